@@ -1,0 +1,120 @@
+import reactNative from '@react-native/eslint-config/flat';
+import i18next from 'eslint-plugin-i18next';
+import imports from 'eslint-plugin-import-x';
+import typescript from 'typescript-eslint';
+
+// Each layer may import the layers after it; those in one group may import each other.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['context'],
+  ['components', 'redux'],
+  ['sync', 'api', 'db', 'services', 'bridge', 'documents', 'i18n', 'theme'],
+  ['domain'],
+];
+const inSource = names => names.map(name => `./src/${name}`);
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: inSource(layer),
+    from: inSource(LAYERS.slice(0, index + 1).flat()),
+    except: ['./types.ts'],
+  })),
+  { target: './src/components', from: './src/redux' },
+  {
+    target: ['./server', './src/documents'],
+    from: inSource([
+      'sync',
+      'api',
+      'db',
+      'services',
+      'bridge',
+      'i18n',
+      'theme',
+      ...LAYERS.slice(0, 4).flat(),
+    ]),
+  },
+];
+
+const SOURCE = ['App.tsx', '{src,web,webview,server,scripts}/**/*.{ts,tsx,mts}'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+export default typescript.config(
+  { ignores: ['build', 'android', 'ios', '**/node_modules'] },
+  // The preset's Flow plugin does not run on ESLint 9, and no file here is Flow.
+  ...reactNative.filter(config => !config.plugins?.['ft-flow']),
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      curly: 'off',
+      'no-void': 'off',
+      'no-bitwise': 'off',
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  { files: ['**/*.mts'], languageOptions: { parser: typescript.parser } },
+  {
+    files: ['**/*.mjs'],
+    languageOptions: { globals: { Buffer: 'readonly', performance: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    plugins: { 'import-x': imports, '@typescript-eslint': typescript.plugin },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver-next': [imports.createNodeResolver({ extensions: ['.ts', '.tsx'] })],
+    },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-call': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  {
+    files: ['src/{domain,documents}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '@react-*', '@op-engineering/*', 'i18next', 'node:*'] },
+      ],
+    },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: ['label', 'title', 'message', 'placeholder', 'hint', 'detail', 'aria-label'],
+          },
+        },
+      ],
+    },
+  },
+);

@@ -1,0 +1,7 @@
+import 'intl-pluralrules';
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import App from './App';
+import { name } from './app.json';
+
+AppRegistry.registerComponent(name, () => App);
