@@ -1,0 +1,100 @@
+import { dequal } from 'dequal';
+import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../domain/records/kinds';
+import { searchText } from '../domain/records/searchText';
+import { nextVersion, type Author } from '../domain/stamp';
+import { anyKind, batches, findRecord, findRecords, tableOf, type Sql } from './records';
+
+export type Topic = Kind | 'drafts' | 'meta';
+
+/** Drops `undefined`, as storing does, so that contents compare equal to what was stored. */
+export function asStored<T>(value: T): T {
+  return JSON.parse(JSON.stringify(value)) as T;
+}
+
+/** The writes of one transaction. Inside it, query through `sql` only: the database's own handle would wait forever. */
+export class Change {
+  readonly topics = new Set<Topic>();
+
+  constructor(
+    readonly sql: Sql,
+    readonly author: Author,
+  ) {}
+
+  /** Stores versions as they are, without a new stamp: for sync and backup import. */
+  async put<K extends Kind>(
+    kind: K,
+    records: readonly Records[K][],
+    { dirty }: { dirty: boolean },
+  ): Promise<void> {
+    for (const batch of batches(records)) {
+      const rows = batch.map(record => ({
+        id: record.id,
+        updatedAt: record.updatedAt,
+        deleted: Number(record.deleted),
+        dirty: Number(dirty),
+        deletionSyncedAt:
+          record.deleted && !dirty ? new Date(this.author.now()).toISOString() : null,
+        search: searchText(kind, record),
+        data: JSON.stringify(record),
+      }));
+      await anyKind(this.sql).replaceInto(tableOf(kind)).values(rows).execute();
+      this.topics.add(kind);
+    }
+  }
+
+  /** Validates, stamps and stores contents, reviving deleted ones. What has not changed is not written. */
+  async save<K extends Kind>(kind: K, contents: Content<K> | readonly Content<K>[]): Promise<void> {
+    const list = [contents].flat() as Content<K>[];
+    const stored = await findRecords(
+      this.sql,
+      kind,
+      list.map(({ id }) => id),
+    );
+    const changed = list.flatMap(content => {
+      const previous = stored.get(content.id);
+      const record = SCHEMAS[kind].parse(
+        asStored({ ...content, deleted: false, ...nextVersion(previous, this.author) }),
+      );
+      return previous && !previous.deleted && dequal(contentOf(previous), contentOf(record))
+        ? []
+        : [record];
+    });
+    await this.put(kind, changed, { dirty: true });
+  }
+
+  /** Changes some fields of a live record; a missing or deleted one is left alone. */
+  async update<K extends Kind>(kind: K, id: string, fields: Partial<Content<K>>): Promise<void> {
+    const record = await findRecord(this.sql, kind, id);
+    if (record && !record.deleted) await this.save(kind, { ...contentOf<K>(record), ...fields });
+  }
+
+  async remove(kind: Kind, ids: string | readonly string[]): Promise<void> {
+    const list = [ids].flat();
+    await this.markDeleted(kind, list, true);
+    for (const batch of batches(list)) {
+      await this.sql
+        .deleteFrom('drafts')
+        .where('kind', '=', kind)
+        .where('id', 'in', batch)
+        .execute();
+    }
+    this.topics.add('drafts');
+  }
+
+  /** Undoes `remove`. */
+  restore(kind: Kind, ids: string | readonly string[]): Promise<void> {
+    return this.markDeleted(kind, [ids].flat(), false);
+  }
+
+  private async markDeleted<K extends Kind>(
+    kind: K,
+    ids: string[],
+    deleted: boolean,
+  ): Promise<void> {
+    const stored = [...(await findRecords(this.sql, kind, ids)).values()];
+    const changed = stored
+      .filter(record => record.deleted !== deleted)
+      .map(record => ({ ...record, deleted, ...nextVersion(record, this.author) }));
+    await this.put(kind, changed, { dirty: true });
+  }
+}

@@ -1,0 +1,121 @@
+import { dequal } from 'dequal';
+import { merge } from '../domain/merge';
+import { rebase } from '../domain/rebase';
+import {
+  contentOf,
+  fieldErrors,
+  type Content,
+  type Kind,
+  type Records,
+} from '../domain/records/kinds';
+import { asStored, type Change } from './change';
+import { findLive, findRecord, type Sql } from './records';
+
+export interface Edit<K extends Kind> {
+  /** What the editor showed before these edits; absent for a record never saved. */
+  shown?: Content<K>;
+  value: Content<K>;
+}
+
+function parseDraft<K extends Kind>(row: { shown: string | null; data: string }): Edit<K> {
+  return {
+    shown: row.shown === null ? undefined : (JSON.parse(row.shown) as Content<K>),
+    value: JSON.parse(row.data) as Content<K>,
+  };
+}
+
+/** The record with any edits that were not valid yet on top. */
+export async function loadEdit<K extends Kind>(
+  sql: Sql,
+  kind: K,
+  id: string,
+): Promise<Edit<K> | undefined> {
+  const row = await sql
+    .selectFrom('drafts')
+    .selectAll()
+    .where('kind', '=', kind)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (row) return parseDraft(row);
+  const record = await findLive(sql, kind, id);
+  const value = record && contentOf<K>(record);
+  return value && { shown: value, value };
+}
+
+/** Drafts of records that were never valid, so that a list can still offer them. */
+export async function unsavedDrafts<K extends Kind>(
+  sql: Sql,
+  kind: K,
+): Promise<{ savedAt: string; value: Content<K> }[]> {
+  const rows = await sql
+    .selectFrom('drafts')
+    .selectAll()
+    .where('kind', '=', kind)
+    .where('shown', 'is', null)
+    .orderBy('savedAt', 'desc')
+    .execute();
+  return rows.map(row => ({ savedAt: row.savedAt, value: parseDraft<K>(row).value }));
+}
+
+const isValid = <K extends Kind>(kind: K, content: Content<K>) =>
+  Object.keys(fieldErrors(kind, content)).length === 0;
+
+/** Prose that arrived while the editor was open, and that its edits replace, becomes a conflict copy. */
+async function keepReplaced<K extends Kind>(
+  change: Change,
+  kind: K,
+  stored: Records[K],
+  replaced: Content<K>,
+) {
+  const saved = await findRecord(change.sql, kind, stored.id);
+  if (!saved) return;
+  const { updatedAt, writer, seen, deleted } = stored;
+  const loser = { ...replaced, updatedAt, writer, seen, deleted } as unknown as Records[K];
+  for (const copy of merge(kind, loser, { ...saved, seen: {} }).copies) {
+    if (!(await findRecord(change.sql, copy.kind, copy.record.id)))
+      await change.put(copy.kind, [copy.record], { dirty: true });
+  }
+}
+
+/** Saves a valid edit as the record and keeps an invalid one as a draft. Returns whether it was valid. */
+export async function saveEdit<K extends Kind>(
+  change: Change,
+  kind: K,
+  edit: Edit<K>,
+): Promise<boolean> {
+  const { shown, value: edited } = asStored(edit);
+  const { id } = edited;
+  if (!isValid(kind, edited)) {
+    const savedAt = new Date(change.author.now()).toISOString();
+    const row = {
+      kind,
+      id,
+      savedAt,
+      shown: shown ? JSON.stringify(shown) : null,
+      data: JSON.stringify(edited),
+    };
+    await change.sql.replaceInto('drafts').values(row).execute();
+    change.topics.add('drafts');
+    return false;
+  }
+  const stored = await findRecord(change.sql, kind, id);
+  if (stored && shown) {
+    const current = contentOf<K>(stored);
+    const rebased = rebase(shown, edited, current);
+    // Two valid edits can be invalid together, such as a later start and an earlier end.
+    const { value, replaced } = isValid(kind, rebased.value)
+      ? rebased
+      : { value: edited, replaced: current };
+    await change.save(kind, value);
+    if (!dequal(value, replaced)) await keepReplaced(change, kind, stored, replaced);
+  } else {
+    await change.save(kind, edited);
+  }
+  const dropped = await change.sql
+    .deleteFrom('drafts')
+    .where('kind', '=', kind)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (dropped.numDeletedRows > 0) change.topics.add('drafts');
+  return true;
+}

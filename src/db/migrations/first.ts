@@ -1,0 +1,52 @@
+function recordTable(name: string, derived: Record<string, string>): string[] {
+  const columns = Object.entries(derived).map(
+    ([column, value]) => `${column} AS (${value}) STORED,`,
+  );
+  return [
+    // `data` comes last, so that reading the other columns never follows its overflow pages.
+    `CREATE TABLE ${name} (
+      id TEXT PRIMARY KEY NOT NULL,
+      updatedAt TEXT NOT NULL,
+      deleted INTEGER NOT NULL,
+      dirty INTEGER NOT NULL,
+      deletionSyncedAt TEXT,
+      ${columns.join('\n')}
+      search TEXT NOT NULL,
+      data TEXT NOT NULL
+    )`,
+    `CREATE INDEX ${name}_dirty ON ${name} (id) WHERE dirty = 1`,
+    `CREATE INDEX ${name}_purge ON ${name} (deletionSyncedAt) WHERE deletionSyncedAt IS NOT NULL`,
+  ];
+}
+
+const fields = (...names: string[]) =>
+  Object.fromEntries(names.map(name => [name, `data ->> '${name}'`]));
+const conflictField = `data ->> '$.conflictOf.field'`;
+
+export const first = [
+  ...recordTable('resumes', fields('title', 'targetPosition', 'theme', 'photoUri')),
+  ...recordTable('entries', fields('resumeId')),
+  ...recordTable(
+    'applications',
+    fields('company', 'role', 'status', 'appliedAt', 'resumeId', 'letterId'),
+  ),
+  ...recordTable('statusEvents', {
+    ...fields('applicationId'),
+    fromStatus: `data ->> 'from'`,
+    toStatus: `data ->> 'to'`,
+  }),
+  ...recordTable('letters', { ...fields('title'), conflictField }),
+  ...recordTable('templates', {
+    ...fields('name', 'category', 'favourite', 'defaultSince'),
+    placeholderCount: `json_array_length(data, '$.placeholders')`,
+    conflictField,
+  }),
+  'CREATE INDEX entries_resume ON entries (resumeId, updatedAt)',
+  'CREATE INDEX applications_list ON applications (deleted, updatedAt, id, status, appliedAt, resumeId, company, role, search)',
+  'CREATE INDEX statusEvents_application ON statusEvents (applicationId, deleted, toStatus, fromStatus)',
+  'CREATE INDEX letters_list ON letters (deleted, updatedAt)',
+  'CREATE TABLE drafts (kind TEXT NOT NULL, id TEXT NOT NULL, savedAt TEXT NOT NULL, shown TEXT, data TEXT NOT NULL, PRIMARY KEY (kind, id))',
+  'CREATE TABLE snapshot (kind TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (kind, id))',
+  'CREATE TABLE purged (kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, PRIMARY KEY (kind, id))',
+  'CREATE TABLE meta (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+];

@@ -1,0 +1,52 @@
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Status } from '../domain/records/application';
+import type { Kind } from '../domain/records/kinds';
+import type { ResumeTheme } from '../domain/records/resume';
+
+/** `data` is the whole record as JSON. The other columns exist so that lists need not parse it. */
+export interface RecordRow {
+  id: string;
+  updatedAt: string;
+  deleted: number;
+  dirty: number;
+  deletionSyncedAt: Generated<string | null>;
+  search: string;
+  data: string;
+}
+
+type Derived<Columns> = RecordRow & { [Name in keyof Columns]: GeneratedAlways<Columns[Name]> };
+
+export interface Tables {
+  resumes: Derived<{
+    title: string;
+    targetPosition: string;
+    theme: ResumeTheme;
+    photoUri: string | null;
+  }>;
+  entries: Derived<{ resumeId: string }>;
+  applications: Derived<{
+    company: string;
+    role: string;
+    status: Status;
+    appliedAt: string | null;
+    resumeId: string | null;
+    letterId: string | null;
+  }>;
+  statusEvents: Derived<{ applicationId: string; fromStatus: Status | null; toStatus: Status }>;
+  letters: Derived<{ title: string; conflictField: string | null }>;
+  templates: Derived<{
+    name: string;
+    category: string;
+    placeholderCount: number;
+    favourite: number | null;
+    defaultSince: string | null;
+    conflictField: string | null;
+  }>;
+  /** Edits that are not valid yet. `shown` is the content they started from; null for a record never saved. */
+  drafts: { kind: Kind; id: string; savedAt: string; shown: string | null; data: string };
+  /** The records as they were before the last backup import. */
+  snapshot: { kind: Kind; id: string; data: string };
+  /** What is left of a deleted record after its purge. */
+  purged: { kind: Kind; id: string; updatedAt: string };
+  meta: { key: string; value: string };
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { calendarDateSchema } from '../calendarDate';
+import { idSchema, instantSchema, openObject, requiredText, stampShape } from './common';
+
+export const STATUSES = ['draft', 'sent', 'interview', 'rejected', 'accepted'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const applicationSchema = openObject({
+  ...stampShape,
+  company: requiredText,
+  contactName: z.string().optional(),
+  companyWebsite: z.string().optional(),
+  location: z.string().optional(),
+  role: requiredText,
+  jobDescription: z.string().default(''),
+  status: z.enum(STATUSES),
+  appliedAt: calendarDateSchema.optional(),
+  resumeId: idSchema.optional(),
+  letterId: idSchema.optional(),
+  notes: z.string().default(''),
+  createdAt: instantSchema,
+});
+export type Application = z.infer<typeof applicationSchema>;
+
+export const statusEventSchema = openObject({
+  ...stampShape,
+  applicationId: idSchema,
+  from: z.enum(STATUSES).optional(),
+  to: z.enum(STATUSES),
+  at: instantSchema,
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;

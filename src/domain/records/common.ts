@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+/** Keeps fields that this release does not know, without widening the inferred type. */
+export function openObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
+  return z.looseObject(shape) as unknown as z.ZodObject<Shape>;
+}
+
+export const idSchema = z.string().min(1).max(100);
+
+/** Normalised to UTC with milliseconds, so that text order is time order. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, local: true })
+  .transform(text => new Date(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`).toISOString());
+
+export const requiredText = z.string().refine(text => text.trim() !== '', 'validation.required');
+
+/** `<sha-256>.jpg` or `<sha-256>.png` in the database's image folder; a `data:` URI in backups and sync. */
+export const imageSchema = z.string();
+
+export const stampShape = {
+  id: idSchema,
+  updatedAt: instantSchema,
+  deleted: z.boolean().default(false),
+  /** The install that wrote this version; empty when it came from a file that does not say. */
+  writer: z.string().max(100).default(''),
+  /** The latest `updatedAt` from each writer that this version was made in knowledge of. */
+  seen: z.record(z.string(), instantSchema).default({}),
+};
+
+export type Stamp = z.infer<z.ZodObject<typeof stampShape>>;
+
+/** On a conflict copy: the record and the field whose losing text it holds. */
+export const conflictSchema = z.object({
+  id: idSchema,
+  field: z.enum(['body', 'description', 'summary', 'jobDescription', 'notes']),
+});
+export type Conflict = z.infer<typeof conflictSchema>;

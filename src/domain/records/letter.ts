@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { richTextSchema } from '../richText';
+import {
+  conflictSchema,
+  idSchema,
+  imageSchema,
+  instantSchema,
+  openObject,
+  requiredText,
+  stampShape,
+} from './common';
+
+export const LETTER_LAYOUTS = ['plain', 'usBlock', 'din5008', 'japanese'] as const;
+export type LetterLayout = (typeof LETTER_LAYOUTS)[number];
+
+export const TYPEFACES = ['sans', 'serif'] as const;
+
+const pageShape = {
+  body: richTextSchema,
+  layout: z.enum(LETTER_LAYOUTS).optional(),
+  typeface: z.enum(TYPEFACES).optional(),
+  logoUri: imageSchema.optional(),
+  signatureUri: imageSchema.optional(),
+  conflictOf: conflictSchema.optional(),
+};
+
+export const letterSchema = openObject({
+  ...stampShape,
+  ...pageShape,
+  title: z.string().default(''),
+  applicationId: idSchema.optional(),
+  templateId: idSchema.optional(),
+  /** A language tag; `languageOf` gives the one to print in. */
+  language: z.string().default('en'),
+});
+export type Letter = z.infer<typeof letterSchema>;
+
+export const templateSchema = openObject({
+  ...stampShape,
+  ...pageShape,
+  name: requiredText,
+  category: z.string().default('Other'),
+  placeholders: z.array(z.string()).default([]),
+  sourcePdfName: z.string().optional(),
+  language: z.string().optional(),
+  favourite: z.boolean().optional(),
+  /** The template with the latest value is the default cover letter. */
+  defaultSince: instantSchema.optional(),
+});
+export type Template = z.infer<typeof templateSchema>;

@@ -1,0 +1,26 @@
+import type { Stamp } from './records/common';
+
+export interface Author {
+  writer: string;
+  now: () => number;
+}
+
+type Version = Pick<Stamp, 'updatedAt' | 'writer' | 'seen'>;
+
+/** The stamp of a version that follows `previous`, even on a clock that runs behind. */
+export function nextVersion(previous: Version | undefined, { writer, now }: Author): Version {
+  const earliest = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+  return {
+    updatedAt: new Date(Math.max(now(), earliest)).toISOString(),
+    writer,
+    seen: previous ? { ...previous.seen, [previous.writer]: previous.updatedAt } : {},
+  };
+}
+
+export function hasSeen(version: Version, other: Version): boolean {
+  const latest = version.seen[other.writer];
+  // Versions from files without a writer form no line, so only the very same one counts as seen.
+  return other.writer
+    ? latest !== undefined && latest >= other.updatedAt
+    : latest === other.updatedAt;
+}

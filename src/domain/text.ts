@@ -1,0 +1,40 @@
+/** Text as search compares it: without case, accents or width variants. */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßøłđæœıς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .normalize('NFC');
+}
+
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+  ς: 'σ',
+};
+
+export function characterCount(text: string): number {
+  return Array.from(text).length;
+}
+
+// Hermes has no Intl.Segmenter. This keeps flags, accents, skin tones and joined emoji whole.
+const CHARACTER =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
+
+/** At most `limit` code points, without splitting what a reader sees as one character. */
+export function truncate(text: string, limit: number): string {
+  let kept = '';
+  let room = limit;
+  for (const character of text.slice(0, limit * 2 + 32).match(CHARACTER) ?? []) {
+    room -= characterCount(character);
+    if (room < 0) break;
+    kept += character;
+  }
+  return kept;
+}
