@@ -1,0 +1,57 @@
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { MainBundlePath } from 'react-native-fs';
+import { WebView } from 'react-native-webview';
+
+export type PageName = 'paginator' | 'editor' | 'pdfReader';
+
+export type FrameProps = {
+  ref: Ref<{ post: (text: string) => void }>;
+  page: PageName;
+  label: string;
+  onMessage: (text: string) => void;
+  /** The page's process has died; it starts again by itself. */
+  onLost: () => void;
+};
+
+const FOLDER =
+  Platform.OS === 'android'
+    ? 'file:///android_asset/webview/'
+    : encodeURI(`file://${MainBundlePath}/webview/`);
+
+/** The WebView that runs one bundled page. It may navigate nowhere else. */
+export function Frame({ ref, page, label, onMessage, onLost }: FrameProps) {
+  const webView = useRef<WebView>(null);
+  const [life, setLife] = useState(0);
+  useImperativeHandle(ref, () => ({ post: text => webView.current?.postMessage(text) }), []);
+  const restart = () => {
+    onLost();
+    setLife(life + 1);
+  };
+  const file = `${page}.html`;
+  return (
+    <WebView
+      key={life}
+      ref={webView}
+      aria-label={label}
+      source={{ uri: FOLDER + file }}
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) =>
+        url.startsWith('file://') && url.endsWith(`/webview/${file}`)
+      }
+      allowFileAccess
+      allowFileAccessFromFileURLs
+      allowingReadAccessToURL={FOLDER}
+      textZoom={100}
+      nestedScrollEnabled
+      hideKeyboardAccessoryView
+      keyboardDisplayRequiresUserAction={false}
+      onMessage={event => onMessage(event.nativeEvent.data)}
+      onContentProcessDidTerminate={restart}
+      onRenderProcessGone={restart}
+      style={styles.clear}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ clear: { backgroundColor: 'transparent' } });

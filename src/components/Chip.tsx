@@ -1,0 +1,58 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { radius, size, space, useColors } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  /** The accessible name, where the label alone does not say what a press does. */
+  name?: string;
+};
+
+export function Chip({ label, onPress, selected, icon, name }: Props) {
+  const colors = useColors();
+  const ink = selected ? colors.onBrand : colors.brandText;
+  const [fill, pressedFill] = selected
+    ? [colors.brand, colors.brandPressed]
+    : [colors.tinted, colors.hairline];
+  return (
+    <Pressable
+      role="button"
+      aria-label={name ?? label}
+      {...chosenState(selected)}
+      onPress={onPress}
+      style={({ pressed }) => [styles.chip, { backgroundColor: pressed ? pressedFill : fill }]}
+    >
+      {icon && <Icon name={icon} size={16} color={ink} />}
+      <Text variant="label" style={[styles.label, { color: ink }]}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** A button's chosen state: phones read `accessibilityState`, browsers `aria-pressed`. */
+export function chosenState(selected: boolean | undefined) {
+  return selected === undefined
+    ? {}
+    : { accessibilityState: { selected }, 'aria-pressed': selected };
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    borderRadius: radius.chip,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { column, space } from '../theme';
+import { QueryState } from './LoadState';
+import { Screen, useContentStyle } from './Screen';
+import type { HeaderProps } from './ScreenHeader';
+
+type Props<Item> = HeaderProps & {
+  query: { data?: readonly Item[]; error?: unknown; refetch: () => unknown };
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  /** Search, chips and the like, which stay above the list. */
+  controls?: ReactNode;
+  /** Sheets and other parts that are not in the list. */
+  children?: ReactNode;
+};
+
+export function ListScreen<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  controls,
+  children,
+  ...header
+}: Props<Item>) {
+  const content = useContentStyle(header.root);
+  return (
+    <Screen {...header}>
+      {controls ? <View style={[column, styles.controls]}>{controls}</View> : null}
+      <FlatList
+        data={query.error ? [] : query.data}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
+        keyboardShouldPersistTaps="handled"
+        windowSize={7}
+        contentContainerStyle={[content, styles.list]}
+      />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: 12 },
+  list: { gap: 12 },
+});

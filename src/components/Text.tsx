@@ -1,0 +1,11 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { textStyles, useColors } from '../theme';
+
+export type Tone = 'text' | 'quiet' | 'quietOnFill' | 'brandText' | 'onBrand' | 'error';
+
+type Props = TextProps & { variant?: keyof typeof textStyles; tone?: Tone };
+
+export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props) {
+  const colors = useColors();
+  return <NativeText style={[textStyles[variant], { color: colors[tone] }, style]} {...rest} />;
+}

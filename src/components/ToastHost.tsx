@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { radius, shadows, size, space, useColors } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import type { ToastAction } from './notices';
+import { Text } from './Text';
+
+type Props = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({ type, text1, isVisible, hide, props: { action } }: Props) {
+  const colors = useColors();
+  if (!isVisible) return null;
+  const failed = type === 'error';
+  return (
+    <View
+      style={[
+        styles.toast,
+        { backgroundColor: colors.card, borderColor: failed ? colors.error : colors.hairline },
+      ]}
+    >
+      <Icon
+        name={failed ? 'alert-circle' : 'information-circle'}
+        color={failed ? colors.error : colors.brandText}
+      />
+      <Text role="alert" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          kind="plain"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const render = (props: Props) => <ToastCard {...props} />;
+const config = { info: render, error: render, success: render };
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={config} position="bottom" bottomOffset={bottom + size.tabBar + space.lg} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: 520,
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 12,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: 12 },
+  action: { maxWidth: '45%', paddingHorizontal: space.sm },
+});

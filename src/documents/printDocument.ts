@@ -1,0 +1,47 @@
+import type { Language } from '../domain/language';
+import type { Paper } from '../domain/paper';
+
+/** In CSS pixels, 96 to the inch. */
+export interface Margins {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+/** A run of pages that starts on a new sheet: a résumé, a letter, or one row of a mail merge. */
+export interface PrintPart {
+  /**
+   * Markup of top-level elements, in reading order. One that does not fit is split between lines,
+   * list items or table rows. An element with `data-keep` stays with the start of what follows it.
+   */
+  blocks: string[];
+  /** Markup laid over the whole first page, outside the flow: bands, fold marks, an address window. */
+  firstPageArt?: string;
+  /** Markup laid over each later page; `data-page-number` and `data-page-count` elements are filled in. */
+  laterPageArt?: string;
+}
+
+/** What the paginator lays out. Plain JSON, so that it crosses into the WebView. */
+export interface PrintDocument {
+  title: string;
+  /** Chooses between Japanese and Chinese glyph shapes. */
+  language: Language;
+  paper: Paper;
+  margins: Margins;
+  /** The first page's top margin, where it differs. */
+  firstPageTop?: number;
+  /** Styles for `.page` and what is inside it. Fonts are named `var(--sans)`, `var(--serif)` and so on. */
+  css: string;
+  parts: PrintPart[];
+  /** The stored images that `<img data-image="…">` elements name. */
+  images: string[];
+  /** Ever tighter extra styles. The first with which everything fits one page is used; if none does, none is. */
+  onePageSteps?: string[];
+}
+
+export interface PageLayout {
+  pageCount: number;
+  /** How many lines of text the last page holds. */
+  lastPageLines: number;
+}

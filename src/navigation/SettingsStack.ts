@@ -1,0 +1,6 @@
+import { createStack } from './createStack';
+
+export const SettingsStack = createStack({
+  Settings: () => import('../screens/settings/SettingsScreen'),
+  Account: () => import('../screens/account/AccountScreen'),
+});

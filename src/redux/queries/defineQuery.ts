@@ -1,0 +1,46 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import type { Topic } from '../../db/change';
+import type { Database } from '../../db/database';
+import { KINDS } from '../../domain/records/kinds';
+import type { Settings } from '../../domain/settings';
+import { databaseNamed } from '../databases';
+
+export const queryCache = createApi({
+  reducerPath: 'queries',
+  baseQuery: fakeBaseQuery<unknown>(),
+  tagTypes: [...KINDS, 'drafts', 'meta'],
+  keepUnusedDataFor: 0,
+  endpoints: () => ({}),
+});
+
+export interface Query<Result> {
+  /** The latest result; while the argument changes, the one before. */
+  data?: Result;
+  error?: unknown;
+  refetch: () => unknown;
+}
+
+/** A hook over a repository function, which runs again after each commit that touches one of `topics`. */
+export function defineQuery<Result, Arg = void>(
+  name: string,
+  topics: Topic[],
+  read: (database: Database, arg: Arg) => Promise<Result>,
+): (arg: Arg, options?: { skip: boolean }) => Query<Result> {
+  const { endpoints } = queryCache.injectEndpoints({
+    overrideExisting: __DEV__ || 'throw',
+    endpoints: build => ({
+      [name]: build.query<unknown, unknown>({
+        providesTags: topics,
+        async queryFn(arg, { getState }) {
+          try {
+            const { databaseName } = (getState() as { settings: Settings }).settings;
+            return { data: (await read(await databaseNamed(databaseName), arg as Arg)) ?? null };
+          } catch (error) {
+            return { error };
+          }
+        },
+      }),
+    }),
+  });
+  return endpoints[name]?.useQuery as (arg: Arg) => Query<Result>;
+}

@@ -1,0 +1,3 @@
+export function deviceLocale(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().locale;
+}

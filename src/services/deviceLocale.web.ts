@@ -1,0 +1,3 @@
+import type * as Phone from './deviceLocale';
+
+export const deviceLocale: typeof Phone.deviceLocale = () => navigator.language;

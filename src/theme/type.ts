@@ -1,0 +1,15 @@
+export const fonts = {
+  regular: 'Poppins-Regular',
+  semibold: 'Poppins-SemiBold',
+  bold: 'Poppins-Bold',
+};
+
+export const textStyles = {
+  title: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 28 },
+  section: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
+  card: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+  meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+};
