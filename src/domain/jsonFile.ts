@@ -1,0 +1,35 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
+import { UserError } from './userError';
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return utf8toString(bytes);
+  } catch {
+    throw new UserError('error.jsonNotUtf8');
+  }
+}
+
+/** The value in a JSON file, or a refusal that says what the file is instead. */
+export function parseJsonFile(bytes: Uint8Array): unknown {
+  // `trim` takes a byte order mark too.
+  const text = decode(bytes).trim();
+  if (text === '') throw new UserError('error.fileEmpty');
+  if (!/^[[{]/.test(text)) throw new UserError('error.jsonNotJson');
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    if (isCutShort(text)) throw new UserError('error.jsonCutShort');
+    throw new UserError('error.jsonDamaged', { cause: (error as Error).message });
+  }
+}
+
+/** Whether the text ends inside a string, an object or a list. */
+function isCutShort(text: string): boolean {
+  let depth = 0;
+  let quoted = false;
+  for (const [token] of text.matchAll(/\\.|["[\]{}]/g)) {
+    if (token === '"') quoted = !quoted;
+    else if (!quoted && token.length === 1) depth += token === '{' || token === '[' ? 1 : -1;
+  }
+  return quoted || depth > 0;
+}

@@ -1,0 +1,66 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { CachesDirectoryPath, mkdir, readFile, stat, unlink, writeFile } from 'react-native-fs';
+import Share from 'react-native-share';
+
+export interface PickOptions {
+  maxBytes: number;
+  /** The refusal for a larger file, which is then not read. */
+  tooLarge: (size: number) => Error;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** react-native-fs takes bare paths and decodes nothing. */
+export const pathOf = (uri: string) =>
+  uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+
+/** Lets the user choose a file of any type, since Android's labels cannot be trusted. Nothing means cancelled. */
+export async function pickFile({
+  maxBytes,
+  tooLarge,
+}: PickOptions): Promise<PickedFile | undefined> {
+  const picked = await pick().catch((error: unknown) => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return undefined;
+    throw error;
+  });
+  if (!picked) return undefined;
+  const [{ uri, name, size }] = picked;
+  if (size !== null && size > maxBytes) throw tooLarge(size);
+  // The copy gets a plain name, because Android misreads a path with # or ? in it.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') throw new Error(copy.copyError);
+  const path = pathOf(copy.localUri);
+  try {
+    const copiedSize = Number((await stat(path)).size);
+    if (copiedSize > maxBytes) throw tooLarge(copiedSize);
+    return { name: name ?? '', bytes: fromBase64(await readFile(path, 'base64')) };
+  } finally {
+    await unlink(path.slice(0, path.lastIndexOf('/')));
+  }
+}
+
+const OUTBOX = `${CachesDirectoryPath}/outbox`;
+
+/** Offers text as a file in the share sheet. `name` comes from `fileName`. */
+export async function shareFile({
+  name,
+  type,
+  text,
+}: {
+  name: string;
+  type: string;
+  text: string;
+}): Promise<void> {
+  // The receiving app may read a file late, so it is removed only when the next one is shared.
+  await unlink(OUTBOX).catch(() => undefined);
+  await mkdir(OUTBOX);
+  await writeFile(`${OUTBOX}/${name}`, text, 'utf8');
+  await Share.open({ url: encodeURI(`file://${OUTBOX}/${name}`), type, failOnCancel: false });
+}
