@@ -1,0 +1,113 @@
+import { borderOf, cellShape, columnShares } from '../domain/richTable';
+import { plainText, type RichMark, type RichNode } from '../domain/richText';
+import { tidyRichText } from '../domain/tidyRichText';
+import { html, type Html } from './html';
+import { borderStyleOf, TABLE_CSS } from './tableBorders';
+
+export interface RichBlock {
+  markup: Html;
+  /** The paragraph's or heading's `role`, which a letter layout places. */
+  role?: string;
+}
+
+function marked(inner: Html, { type, attrs }: RichMark): Html {
+  if (type === 'link') return html`<a href="${String(attrs?.href)}">${inner}</a>`;
+  return type === 'bold' ? html`<strong>${inner}</strong>` : html`<em>${inner}</em>`;
+}
+
+function inline(node: RichNode): Html {
+  if (node.type === 'hardBreak') return html`<br />`;
+  return (node.marks ?? []).reduceRight(marked, html`${plainText(node)}`);
+}
+
+function textBlock({ type, attrs, content = [] }: RichNode): Html {
+  const { textAlign, role, level } = (attrs ?? {}) as Record<string, string | undefined>;
+  // Without a break of its own, an empty line or an empty last line has no height.
+  const open = (content[content.length - 1]?.type ?? 'hardBreak') === 'hardBreak';
+  const tag = type === 'heading' ? `h${level}` : 'p';
+  const attributes = [
+    type === 'heading' && html` data-keep`,
+    role && html` data-role="${role}"`,
+    textAlign && html` style="text-align:${textAlign}"`,
+  ];
+  return html`<${tag} class="rt"${attributes}>${content.map(inline)}${open && html`<br />`}</${tag}>`;
+}
+
+function cell(node: RichNode): Html {
+  const { colspan, rowspan } = cellShape(node.attrs);
+  const tag = node.type === 'tableHeader' ? 'th' : 'td';
+  const spans = [
+    colspan > 1 && html` colspan="${colspan}"`,
+    rowspan > 1 && html` rowspan="${rowspan}"`,
+  ];
+  return html`<${tag}${spans}>${node.content?.map(block)}</${tag}>`;
+}
+
+function table({ attrs, content: rows = [] }: RichNode): Html {
+  const columns = columnShares(rows).map(share => html`<col style="width:${share}%" />`);
+  const body = rows.map(
+    row =>
+      html`<tr>
+        ${row.content?.map(cell)}
+      </tr>`,
+  );
+  const style = borderStyleOf(borderOf(attrs));
+  return html`<table class="rt rt-table" style="${style}">
+    <colgroup>
+      ${columns}
+    </colgroup>
+    <tbody>
+      ${body}
+    </tbody>
+  </table>`;
+}
+
+function block(node: RichNode): Html {
+  const children = () => node.content?.map(block);
+  switch (node.type) {
+    case 'notice':
+      return html``;
+    case 'table':
+      return table(node);
+    case 'bulletList':
+      return html`<ul class="rt">
+        ${children()}
+      </ul>`;
+    case 'orderedList':
+      return html`<ol class="rt" start="${Number(node.attrs?.start ?? 1)}">
+        ${children()}
+      </ol>`;
+    case 'listItem':
+      return html`<li>${children()}</li>`;
+    default:
+      return textBlock(node);
+  }
+}
+
+const isEmptyLine = (node: RichNode | undefined) => node?.type === 'paragraph' && !node.content;
+
+/** One element for each top-level block that prints. Empty lines at the end would only add a blank page. */
+export function richTextBlocks(doc: RichNode | undefined): RichBlock[] {
+  const nodes = (tidyRichText(doc).content ?? []).filter(node => node.type !== 'notice');
+  while (isEmptyLine(nodes[nodes.length - 1])) nodes.pop();
+  return nodes.map(node => ({ markup: block(node), role: node.attrs?.role as string | undefined }));
+}
+
+export function richTextHtml(doc: RichNode | undefined): Html {
+  return html`${richTextBlocks(doc).map(({ markup }) => markup)}`;
+}
+
+/** Every block has the class `rt`. `--rt-gap` sets the space below a paragraph. */
+export const RICH_TEXT_CSS = `
+.rt { margin: 0 0 var(--rt-gap, 0.6em); overflow-wrap: break-word; }
+p.rt, h1.rt, h2.rt, h3.rt { white-space: pre-wrap; tab-size: 4; }
+h1.rt, h2.rt, h3.rt { font-weight: 700; line-height: 1.3; }
+h1.rt { font-size: 1.6em; }
+h2.rt { font-size: 1.3em; }
+h3.rt { font-size: 1.1em; }
+ul.rt { padding-left: 1.3em; }
+ol.rt { padding-left: 1.9em; }
+li > .rt { margin-bottom: 0.15em; }
+td > .rt:last-child, th > .rt:last-child { margin-bottom: 0; }
+.rt a { color: inherit; }
+${TABLE_CSS}`;
