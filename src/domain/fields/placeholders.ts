@@ -1,0 +1,86 @@
+import type { RichNode, RichText } from '../richText';
+import { fieldNode, fieldOf, FieldSet, type TemplateField } from './field';
+import { mapInline, nodesOfType, textRuns } from './tree';
+
+/** `{{name}}` or `{{Any label}}`, also in the full-width braces of a Japanese or Chinese keyboard. Group 1 is the label. */
+export const PLACEHOLDER =
+  /[{｛]{2}(\w+|(?=[^{}｛｝\n]{0,79}[\p{L}\p{N}_])[^{}｛｝\n]{1,80})[}｝]{2}/u;
+
+/** What is left of a mistyped placeholder, such as `{{name}` or `name}}`, once the whole ones are fields. */
+export const BROKEN_BRACE = /[{｛]{2}[^\s{}｛｝]{0,30}[}｝]*|[{｛]?[^\s{}｛｝]{0,30}[}｝]{2}/u;
+
+const everywhere = (pattern: RegExp) => new RegExp(pattern.source, 'gu');
+const PLACEHOLDERS = everywhere(PLACEHOLDER);
+const BROKEN_BRACES = everywhere(BROKEN_BRACE);
+
+export const hasBrace = (text: string) => /[{}｛｝]/.test(text);
+
+function convertRun(nodes: RichNode[], text: string, fields: FieldSet): RichNode[] {
+  const matches = hasBrace(text) ? [...text.matchAll(PLACEHOLDERS)] : [];
+  if (matches.length === 0) return nodes;
+  const converted: RichNode[] = [];
+  let next = 0;
+  let done = 0;
+  let end = 0;
+  for (const node of nodes) {
+    end += node.text?.length ?? 0;
+    const copyUpTo = (to: number) => {
+      if (to > done) converted.push({ ...node, text: text.slice(done, to) });
+      done = Math.max(done, to);
+    };
+    // A placeholder takes the format of its label's first character.
+    for (let match; (match = matches[next]) && match.index + 2 < end; next++) {
+      copyUpTo(match.index);
+      converted.push(fieldNode(fields.forLabel(match[1] ?? ''), node.marks));
+      done = match.index + match[0].length;
+    }
+    copyUpTo(Math.min(end, matches[next]?.index ?? end));
+  }
+  return converted;
+}
+
+function uniqueFields(doc: RichNode): TemplateField[] {
+  const fields = new Map<string, TemplateField>();
+  for (const node of nodesOfType(doc, 'field')) {
+    const field = fieldOf(node);
+    fields.set(field.name, { ...field, ...fields.get(field.name) });
+  }
+  return [...fields.values()];
+}
+
+/** Turns each placeholder that is still plain text into a field node. Gives the same object when there is none. */
+export function withFieldNodes<Node extends RichNode>(doc: Node): Node {
+  let fields: FieldSet | undefined;
+  return mapInline(doc, content => {
+    if (!content.some(({ text }) => text && hasBrace(text))) return content;
+    const known = (fields ??= new FieldSet(uniqueFields(doc)));
+    return textRuns(content).flatMap(({ nodes, text }) => convertRun(nodes, text, known));
+  });
+}
+
+/** Each field once, in reading order. */
+export function listFields(doc: RichNode): TemplateField[] {
+  return uniqueFields(withFieldNodes(doc));
+}
+
+export const placeholderNames = (doc: RichNode) => listFields(doc).map(({ name }) => name);
+
+/** The mistyped placeholders of a body, as they read. */
+export function brokenPlaceholders(doc: RichNode): string[] {
+  const broken = new Set<string>();
+  mapInline(withFieldNodes(doc), content => {
+    for (const { text } of textRuns(content))
+      if (hasBrace(text)) text.match(BROKEN_BRACES)?.forEach(piece => broken.add(piece));
+    return content;
+  });
+  return [...broken];
+}
+
+/** Gives every use of the field called `name` a new definition. */
+export function replaceField(doc: RichText, name: string, field: TemplateField): RichText {
+  return mapInline(withFieldNodes(doc), content =>
+    content.map(node =>
+      node.type === 'field' && fieldOf(node).name === name ? fieldNode(field, node.marks) : node,
+    ),
+  );
+}

@@ -1,0 +1,11 @@
+import { findLive } from '../../db/records';
+import { listTemplates } from '../../db/repositories/templates';
+import { defineQuery } from './defineQuery';
+
+export const useTemplateList = defineQuery('templateList', ['templates'], listTemplates);
+
+export const useTemplate = defineQuery(
+  'template',
+  ['templates'],
+  ({ sql }, id: string | undefined) => findLive(sql, 'templates', id),
+);
