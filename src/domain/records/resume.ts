@@ -28,6 +28,8 @@ const personalSchema = openObject({
   summary: richTextSchema.optional(),
   street: optionalText,
   postcode: optionalText,
+  /** The state, province or prefecture. */
+  region: optionalText,
   country: optionalText,
   links: z.array(openObject({ label: text, url: text })).optional(),
   nameReading: optionalText,

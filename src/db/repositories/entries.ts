@@ -1,0 +1,170 @@
+import { sql as raw } from 'kysely';
+import { newId } from '../../domain/ids';
+import { rebase } from '../../domain/rebase';
+import type { Section } from '../../domain/records/entry';
+import { contentOf, type Content } from '../../domain/records/kinds';
+import {
+  byOrder,
+  moved,
+  newestFirst,
+  ORDER_GAP,
+  orderAfter,
+  placed,
+  renumbered,
+  type Placed,
+} from '../../domain/resume/order';
+import type { Change } from '../change';
+import { loadEdit, saveEdit } from '../drafts';
+import { parseRecord, type Sql } from '../records';
+
+type EntryContent = Content<'entries'>;
+
+/** An entry as its editor shows it. */
+export interface EditedEntry {
+  value: EntryContent;
+  /** What prints and syncs; absent while the entry has never been valid. */
+  saved?: EntryContent;
+  /** Whether `value` holds edits that are not valid yet. */
+  unfinished: boolean;
+}
+
+/** A résumé's live entries of all sections, in order, hidden ones included. */
+export async function resumeEntries(sql: Sql, resumeId: string): Promise<EntryContent[]> {
+  const rows = await sql
+    .selectFrom('entries')
+    .select('data')
+    .where('resumeId', '=', resumeId)
+    .where('deleted', '=', 0)
+    .execute();
+  return rows.map(row => contentOf<'entries'>(parseRecord('entries', row))).sort(byOrder);
+}
+
+export async function editedEntries(sql: Sql, resumeId: string): Promise<EditedEntry[]> {
+  const entries = new Map<string, EditedEntry>();
+  for (const saved of await resumeEntries(sql, resumeId))
+    entries.set(saved.id, { value: saved, saved, unfinished: false });
+  const drafts = await sql
+    .selectFrom('drafts')
+    .select('id')
+    .where('kind', '=', 'entries')
+    .where(raw<string>`data ->> 'resumeId'`, '=', resumeId)
+    .execute();
+  for (const { id } of drafts) {
+    const edit = await loadEdit(sql, 'entries', id);
+    if (!edit) continue;
+    const saved = entries.get(id)?.saved;
+    const value = saved && edit.shown ? rebase(edit.shown, edit.value, saved).value : edit.value;
+    entries.set(id, { value, saved, unfinished: true });
+  }
+  return [...entries.values()].sort((a, b) => byOrder(a.value, b.value));
+}
+
+async function sectionEntries(sql: Sql, resumeId: string, section: Section) {
+  const entries = await editedEntries(sql, resumeId);
+  return entries.map(({ value }) => value).filter(entry => entry.section === section);
+}
+
+/** Changes some fields of an entry, and of its unfinished edits alike. */
+export async function updateEntry(
+  change: Change,
+  id: string,
+  fields: Partial<EntryContent>,
+): Promise<void> {
+  const edit = await loadEdit(change.sql, 'entries', id);
+  if (!edit) return;
+  await change.update('entries', id, fields);
+  if (edit.shown === edit.value) return;
+  await saveEdit(change, 'entries', {
+    shown: edit.shown && { ...edit.shown, ...fields },
+    value: { ...edit.value, ...fields },
+  });
+}
+
+async function saveOrders(change: Change, orders: readonly Placed[]) {
+  for (const { id, order } of orders) await updateEntry(change, id, { order });
+}
+
+/** Moves an entry to position `to` of its section. */
+export async function moveEntry(
+  change: Change,
+  { id, resumeId, section }: EntryContent,
+  to: number,
+): Promise<void> {
+  const entries = await sectionEntries(change.sql, resumeId, section);
+  const from = entries.findIndex(entry => entry.id === id);
+  const target = Math.max(0, Math.min(to, entries.length - 1));
+  if (from >= 0 && from !== target)
+    await saveOrders(change, placed(moved(entries, from, target), target));
+}
+
+/** Puts a section's newest entry first. Gives what undoes it. */
+export async function sortEntriesByDate(change: Change, resumeId: string, section: Section) {
+  const entries = await sectionEntries(change.sql, resumeId, section);
+  const sorted = newestFirst(entries);
+  if (sorted.some((entry, index) => entry !== entries[index]))
+    await saveOrders(change, renumbered(sorted));
+  return (later: Change) => saveOrders(later, entries);
+}
+
+/** Adds copies after the entries that a résumé already has. Gives their ids. */
+export async function copyEntries(
+  change: Change,
+  originals: readonly EditedEntry[],
+  resumeId: string,
+): Promise<string[]> {
+  const existing = await editedEntries(change.sql, resumeId);
+  const first = orderAfter(existing.map(({ value }) => value));
+  const copies = originals.map(({ value, saved, unfinished }, index) => {
+    const own = { id: newId(), resumeId, order: first + index * ORDER_GAP };
+    return { value: { ...value, ...own }, shown: saved && { ...saved, ...own }, unfinished };
+  });
+  await change.save(
+    'entries',
+    copies.flatMap(({ shown }) => shown ?? []),
+  );
+  for (const copy of copies) if (copy.unfinished) await saveEdit(change, 'entries', copy);
+  return copies.map(({ value }) => value.id);
+}
+
+/** Puts a copy right after its original. */
+export async function duplicateEntry(
+  change: Change,
+  { id, resumeId, section }: EntryContent,
+): Promise<void> {
+  const entries = await editedEntries(change.sql, resumeId);
+  const siblings = entries.filter(({ value }) => value.section === section);
+  const index = siblings.findIndex(({ value }) => value.id === id);
+  const original = siblings[index];
+  if (!original) return;
+  const [copyId = ''] = await copyEntries(change, [original], resumeId);
+  await moveEntry(change, { ...original.value, id: copyId }, index + 1);
+}
+
+/** Deletes an entry. Gives what brings it back, with any unfinished edits. */
+export async function deleteEntry(change: Change, id: string) {
+  const edit = await loadEdit(change.sql, 'entries', id);
+  await change.remove('entries', id);
+  return async (later: Change) => {
+    await later.restore('entries', id);
+    if (edit) await saveEdit(later, 'entries', edit);
+  };
+}
+
+/** Adds skills to the end of their section. Gives the new entries. */
+export async function addSkills(
+  change: Change,
+  resumeId: string,
+  skills: readonly Pick<EntryContent, 'title' | 'group' | 'level'>[],
+): Promise<EntryContent[]> {
+  const first = orderAfter(await sectionEntries(change.sql, resumeId, 'skill'));
+  const added = skills.map((skill, index) => ({
+    ...skill,
+    id: newId(),
+    resumeId,
+    section: 'skill' as const,
+    order: first + index * ORDER_GAP,
+    current: false,
+  }));
+  await change.save('entries', added);
+  return added;
+}

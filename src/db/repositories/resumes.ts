@@ -1,0 +1,93 @@
+import { newId } from '../../domain/ids';
+import { contentOf, type Content } from '../../domain/records/kinds';
+import { MAX_TITLE_LENGTH, type ResumeTheme } from '../../domain/records/resume';
+import { ORDER_GAP } from '../../domain/resume/order';
+import { truncate } from '../../domain/text';
+import type { Change } from '../change';
+import { loadEdit, saveEdit } from '../drafts';
+import { findLive, type Sql } from '../records';
+import { copyEntries, editedEntries } from './entries';
+
+export interface ResumeSummary {
+  id: string;
+  title: string;
+  targetPosition: string;
+  theme: ResumeTheme;
+  photoUri: string | null;
+  /** The latest change to the résumé or to one of its entries. */
+  updatedAt: string;
+}
+
+export type NewResume = Pick<Content<'resumes'>, 'title'> &
+  Partial<Omit<Content<'resumes'>, 'id' | 'createdAt'>>;
+export type NewEntry = Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>;
+
+/** Live résumés, the latest change first. */
+export async function listResumes(sql: Sql): Promise<ResumeSummary[]> {
+  const rows = await sql
+    .selectFrom('resumes')
+    .select(['id', 'title', 'targetPosition', 'theme', 'photoUri', 'updatedAt'])
+    .select(query =>
+      query
+        .selectFrom('entries')
+        .select(({ fn }) => fn.max('entries.updatedAt').as('latest'))
+        .whereRef('entries.resumeId', '=', 'resumes.id')
+        .as('entryUpdatedAt'),
+    )
+    .where('deleted', '=', 0)
+    .execute();
+  return rows
+    .map(({ entryUpdatedAt, ...row }) =>
+      entryUpdatedAt && entryUpdatedAt > row.updatedAt
+        ? { ...row, updatedAt: entryUpdatedAt }
+        : row,
+    )
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+}
+
+/** Stores a résumé with its entries in the given order, all under new ids. Gives the résumé's id. */
+export async function createResume(
+  change: Change,
+  resume: NewResume,
+  entries: readonly NewEntry[] = [],
+): Promise<string> {
+  const id = newId();
+  const createdAt = new Date(change.author.now()).toISOString();
+  // Saving fills in the schema's defaults.
+  await change.save('resumes', { ...resume, id, createdAt } as Content<'resumes'>);
+  await change.save(
+    'entries',
+    entries.map((entry, index) => ({
+      ...entry,
+      id: newId(),
+      resumeId: id,
+      order: (index + 1) * ORDER_GAP,
+    })),
+  );
+  return id;
+}
+
+/** Copies a résumé with its photo and every entry, unfinished edits included. Gives the copy's id. */
+export async function duplicateResume(
+  change: Change,
+  id: string,
+  titleOfCopy: (title: string) => string,
+): Promise<string | undefined> {
+  const original = await findLive(change.sql, 'resumes', id);
+  if (!original) return undefined;
+  const title = truncate(titleOfCopy(original.title), MAX_TITLE_LENGTH);
+  const copyId = await createResume(change, { ...contentOf<'resumes'>(original), title });
+  const [edit, copy] = [
+    await loadEdit(change.sql, 'resumes', id),
+    await loadEdit(change.sql, 'resumes', copyId),
+  ];
+  if (edit && copy) {
+    const { createdAt } = copy.value;
+    await saveEdit(change, 'resumes', {
+      shown: copy.value,
+      value: { ...edit.value, id: copyId, title, createdAt },
+    });
+  }
+  await copyEntries(change, await editedEntries(change.sql, id), copyId);
+  return copyId;
+}

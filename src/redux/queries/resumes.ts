@@ -1,0 +1,17 @@
+import { editedEntries, resumeEntries } from '../../db/repositories/entries';
+import { listResumes } from '../../db/repositories/resumes';
+import { defineQuery } from './defineQuery';
+
+export const useResumeList = defineQuery('resumeList', ['resumes', 'entries'], ({ sql }) =>
+  listResumes(sql),
+);
+
+export const useResumeEntries = defineQuery('resumeEntries', ['entries'], ({ sql }, id: string) =>
+  resumeEntries(sql, id),
+);
+
+export const useEditedEntries = defineQuery(
+  'editedEntries',
+  ['entries', 'drafts'],
+  ({ sql }, id: string) => editedEntries(sql, id),
+);
