@@ -1,7 +1,9 @@
 import { dequal } from 'dequal';
 import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../domain/records/kinds';
 import { searchText } from '../domain/records/searchText';
+import type { DeletedResume } from '../domain/merge';
 import { nextVersion, type Author } from '../domain/stamp';
+import { findStubs, forgetStubs } from './stubs';
 import { anyKind, batches, findRecord, findRecords, tableOf, type Sql } from './records';
 
 export type Topic = Kind | 'drafts' | 'meta';
@@ -10,6 +12,8 @@ export type Topic = Kind | 'drafts' | 'meta';
 export function asStored<T>(value: T): T {
   return JSON.parse(JSON.stringify(value)) as T;
 }
+
+const LIVE = { deleted: false, entriesSeen: undefined };
 
 /** The writes of one transaction. Inside it, query through `sql` only: the database's own handle would wait forever. */
 export class Change {
@@ -38,6 +42,11 @@ export class Change {
         data: JSON.stringify(record),
       }));
       await anyKind(this.sql).replaceInto(tableOf(kind)).values(rows).execute();
+      await forgetStubs(
+        this.sql,
+        kind,
+        batch.map(({ id }) => id),
+      );
       this.topics.add(kind);
     }
   }
@@ -50,11 +59,15 @@ export class Change {
       kind,
       list.map(({ id }) => id),
     );
+    const stubs = await findStubs(
+      this.sql,
+      kind,
+      list.map(({ id }) => id).filter(id => !stored.has(id)),
+    );
     const changed = list.flatMap(content => {
       const previous = stored.get(content.id);
-      const record = SCHEMAS[kind].parse(
-        asStored({ ...content, deleted: false, ...nextVersion(previous, this.author) }),
-      );
+      const version = nextVersion(previous ?? stubs.get(content.id), this.author);
+      const record = SCHEMAS[kind].parse(asStored({ ...content, ...LIVE, ...version }));
       return previous && !previous.deleted && dequal(contentOf(previous), contentOf(record))
         ? []
         : [record];
@@ -92,9 +105,21 @@ export class Change {
     deleted: boolean,
   ): Promise<void> {
     const stored = [...(await findRecords(this.sql, kind, ids)).values()];
-    const changed = stored
-      .filter(record => record.deleted !== deleted)
-      .map(record => ({ ...record, deleted, ...nextVersion(record, this.author) }));
+    const changed: Records[K][] = [];
+    for (const record of stored.filter(each => each.deleted !== deleted)) {
+      const entriesSeen =
+        deleted && kind === 'resumes' ? await this.entriesOf(record.id) : undefined;
+      changed.push({ ...record, deleted, entriesSeen, ...nextVersion(record, this.author) });
+    }
     await this.put(kind, changed, { dirty: true });
+  }
+
+  private async entriesOf(resumeId: string): Promise<DeletedResume['entriesSeen']> {
+    const rows = await this.sql
+      .selectFrom('entries')
+      .select(['id', 'updatedAt'])
+      .where('resumeId', '=', resumeId)
+      .execute();
+    return Object.fromEntries(rows.map(({ id, updatedAt }) => [id, updatedAt]));
   }
 }

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { merge } from '../domain/merge';
+import { conflictCopies } from '../domain/merge';
 import { rebase } from '../domain/rebase';
 import {
   contentOf,
@@ -9,6 +9,7 @@ import {
   type Records,
 } from '../domain/records/kinds';
 import { asStored, type Change } from './change';
+import { keepCopies } from './mergeRecords';
 import { findLive, findRecord, type Sql } from './records';
 
 export interface Edit<K extends Kind> {
@@ -71,10 +72,7 @@ async function keepReplaced<K extends Kind>(
   if (!saved) return;
   const { updatedAt, writer, seen, deleted } = stored;
   const loser = { ...replaced, updatedAt, writer, seen, deleted } as unknown as Records[K];
-  for (const copy of merge(kind, loser, { ...saved, seen: {} }).copies) {
-    if (!(await findRecord(change.sql, copy.kind, copy.record.id)))
-      await change.put(copy.kind, [copy.record], { dirty: true });
-  }
+  await keepCopies(change, conflictCopies(kind, loser, saved));
 }
 
 /** Saves a valid edit as the record and keeps an invalid one as a draft. Returns whether it was valid. */

@@ -1,11 +1,15 @@
 import { dequal } from 'dequal';
 import { v5 } from 'uuid';
 import type { Conflict, Stamp } from './records/common';
+import type { Entry } from './records/entry';
 import type { Kind, Records, Tagged } from './records/kinds';
-import { isBlank, richTextOf, type RichText } from './richText';
-import { hasSeen } from './stamp';
+import type { Resume } from './records/resume';
+import { isBlank, plainText, richTextOf, type RichText } from './richText';
+import { hasSeen, isSameVersion } from './stamp';
 
 const COPY_NAMESPACE = '7c0f6f0e-3d55-4b0a-9d0b-6a1f1f3c52e4';
+
+type Field = Conflict['field'];
 
 export interface Merged<K extends Kind> {
   winner: Records[K];
@@ -13,58 +17,68 @@ export interface Merged<K extends Kind> {
   copies: Tagged[];
 }
 
-function copyStamp(loser: Stamp, field: Conflict['field']) {
-  const { id, updatedAt, writer } = loser;
-  const copyId = v5([id, field, updatedAt, writer].join('|'), COPY_NAMESPACE);
-  return { id: copyId, updatedAt, writer, deleted: false, seen: {}, conflictOf: { id, field } };
-}
-
-function isLost(
-  text: RichText | undefined,
-  kept: RichText | undefined,
-  winner: Stamp,
-): text is RichText {
-  return !isBlank(text) && (winner.deleted || !dequal(text, kept));
-}
-
-function asLetter(loser: Stamp, field: Conflict['field'], title: string, body: RichText): Tagged {
-  return { kind: 'letters', record: { ...copyStamp(loser, field), title, body, language: 'en' } };
-}
-
-const COPIES: { [K in Kind]: (loser: Records[K], winner: Records[K]) => Tagged[] } = {
-  resumes: (loser, winner) =>
-    isLost(loser.personal.summary, winner.personal.summary, winner)
-      ? [asLetter(loser, 'summary', loser.title, loser.personal.summary)]
-      : [],
-  entries: (loser, winner) =>
-    isLost(loser.description, winner.description, winner)
-      ? [
-          {
-            kind: 'entries',
-            record: { ...loser, ...copyStamp(loser, 'description'), hidden: true },
-          },
-        ]
-      : [],
-  applications: (loser, winner) =>
-    (['jobDescription', 'notes'] as const)
-      .filter(field => isLost(richTextOf(loser[field]), richTextOf(winner[field]), winner))
-      .map(field =>
-        asLetter(loser, field, `${loser.company} – ${loser.role}`, richTextOf(loser[field])),
-      ),
-  statusEvents: () => [],
-  letters: (loser, winner) =>
-    isLost(loser.body, winner.body, winner)
-      ? [{ kind: 'letters', record: { ...loser, ...copyStamp(loser, 'body') } }]
-      : [],
-  templates: (loser, winner) => {
-    const { defaultSince: _defaultSince, ...rest } = loser;
-    return isLost(loser.body, winner.body, winner)
-      ? [{ kind: 'templates', record: { ...rest, ...copyStamp(loser, 'body') } }]
-      : [];
-  },
+const PROSE: { [K in Kind]: (record: Records[K]) => Partial<Record<Field, RichText>> } = {
+  resumes: ({ personal }) => ({ summary: personal.summary }),
+  entries: ({ description }) => ({ description }),
+  applications: ({ jobDescription, notes }) => ({
+    jobDescription: richTextOf(jobDescription),
+    notes: richTextOf(notes),
+  }),
+  statusEvents: () => ({}),
+  letters: ({ body }) => ({ body }),
+  templates: ({ body }) => ({ body }),
 };
 
-/** Decides between two versions of one record, for the server, the client, an open editor and backup Merge. */
+/** Depends on the loser alone, so that everyone who meets the conflict makes the same record. */
+function copyStamp({ id, updatedAt, writer }: Stamp, field: Field, text: RichText) {
+  // JSON escapes half a surrogate pair, which the hash would refuse.
+  const name = JSON.stringify([id, field, updatedAt, writer, plainText(text)]);
+  const conflictOf = { id, field };
+  return { id: v5(name, COPY_NAMESPACE), updatedAt, writer, deleted: false, seen: {}, conflictOf };
+}
+
+function asLetter(loser: Stamp, field: Field, body: RichText, title: string): Tagged {
+  return {
+    kind: 'letters',
+    record: { ...copyStamp(loser, field, body), title, body, language: 'en' },
+  };
+}
+
+const COPY: { [K in Kind]?: (loser: Records[K], field: Field, text: RichText) => Tagged } = {
+  resumes: (loser, field, text) => asLetter(loser, field, text, loser.title),
+  entries: (loser, field, text) => ({
+    kind: 'entries',
+    record: { ...loser, ...copyStamp(loser, field, text), hidden: true },
+  }),
+  applications: (loser, field, text) =>
+    asLetter(loser, field, text, `${loser.company} – ${loser.role}`),
+  letters: (loser, field, text) => ({
+    kind: 'letters',
+    record: { ...loser, ...copyStamp(loser, field, text) },
+  }),
+  templates: ({ defaultSince: _defaultSince, ...loser }, field, text) => ({
+    kind: 'templates',
+    record: { ...loser, ...copyStamp(loser, field, text) },
+  }),
+};
+
+/** The loser's prose that the winner lacks. Whoever deleted a version gave up its prose. */
+export function conflictCopies<K extends Kind>(
+  kind: K,
+  loser: Records[K],
+  winner: Records[K],
+): Tagged[] {
+  if (loser.deleted) return [];
+  const kept = winner.deleted ? {} : PROSE[kind](winner);
+  return (Object.entries(PROSE[kind](loser)) as [Field, RichText][])
+    .filter(([field, text]) => !dequal(text, kept[field]) && !isBlank(text))
+    .flatMap(([field, text]) => COPY[kind]?.(loser, field, text) ?? []);
+}
+
+/**
+ * Decides between two versions of one record, for the server, the client and backup Merge.
+ * Two files can give different contents the same stamp; then `stored` stays.
+ */
 export function merge<K extends Kind>(
   kind: K,
   stored: Records[K] | undefined,
@@ -77,7 +91,22 @@ export function merge<K extends Kind>(
       : incoming.updatedAt > stored.updatedAt;
   const winner: Records[K] = incomingWins ? incoming : stored;
   const loser: Records[K] = incomingWins ? stored : incoming;
-  const sameVersion = winner.updatedAt === loser.updatedAt && winner.writer === loser.writer;
-  const settled = sameVersion || loser.deleted || hasSeen(winner, loser);
-  return { winner, copies: settled ? [] : COPIES[kind](loser, winner) };
+  const settled = !isSameVersion(winner, loser) && hasSeen(winner, loser);
+  return { winner, copies: settled ? [] : conflictCopies(kind, loser, winner) };
+}
+
+/** A deletion marks only the résumé, and lists the `updatedAt` of each entry that went with it. */
+export type DeletedResume = Resume & { entriesSeen?: Record<string, string> };
+
+/** A description that the résumé's deletion did not know of would vanish with it, so it becomes a letter. */
+export function orphanCopies(
+  { deleted, entriesSeen, title }: DeletedResume,
+  entry: Entry,
+): Tagged[] {
+  const { description } = entry;
+  if (!deleted || !entriesSeen || entry.deleted || !description || isBlank(description)) return [];
+  if (entry.updatedAt <= (entriesSeen[entry.id] ?? '')) return [];
+  return [
+    asLetter(entry, 'description', description, [title, entry.title].filter(Boolean).join(' – ')),
+  ];
 }

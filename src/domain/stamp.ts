@@ -5,7 +5,7 @@ export interface Author {
   now: () => number;
 }
 
-type Version = Pick<Stamp, 'updatedAt' | 'writer' | 'seen'>;
+export type Version = Pick<Stamp, 'updatedAt' | 'writer' | 'seen'>;
 
 /** The stamp of a version that follows `previous`, even on a clock that runs behind. */
 export function nextVersion(previous: Version | undefined, { writer, now }: Author): Version {
@@ -15,6 +15,10 @@ export function nextVersion(previous: Version | undefined, { writer, now }: Auth
     writer,
     seen: previous ? { ...previous.seen, [previous.writer]: previous.updatedAt } : {},
   };
+}
+
+export function isSameVersion(one: Version, other: Version): boolean {
+  return one.updatedAt === other.updatedAt && one.writer === other.writer;
 }
 
 export function hasSeen(version: Version, other: Version): boolean {

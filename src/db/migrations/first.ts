@@ -47,6 +47,6 @@ export const first = [
   'CREATE INDEX letters_list ON letters (deleted, updatedAt)',
   'CREATE TABLE drafts (kind TEXT NOT NULL, id TEXT NOT NULL, savedAt TEXT NOT NULL, shown TEXT, data TEXT NOT NULL, PRIMARY KEY (kind, id))',
   'CREATE TABLE snapshot (kind TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (kind, id))',
-  'CREATE TABLE purged (kind TEXT NOT NULL, id TEXT NOT NULL, updatedAt TEXT NOT NULL, PRIMARY KEY (kind, id))',
+  'CREATE TABLE purged (kind TEXT NOT NULL, id TEXT NOT NULL, version TEXT NOT NULL, PRIMARY KEY (kind, id))',
   'CREATE TABLE meta (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
 ];

@@ -1,0 +1,143 @@
+import { dequal } from 'dequal';
+import { merge, orphanCopies } from '../domain/merge';
+import { KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
+import { isSameVersion } from '../domain/stamp';
+import type { Change } from './change';
+import { anyKind, batches, findRecords, parseRecord, tableOf } from './records';
+import { findStubs } from './stubs';
+
+export interface MergeCounts {
+  added: number;
+  updated: number;
+  kept: number;
+  /** Conflict copies that are new here, whether this merge made them or they came with it. */
+  copies: number;
+}
+
+async function markClean({ sql, author }: Change, kind: Kind, ids: string[]) {
+  const now = new Date(author.now()).toISOString();
+  for (const batch of batches(ids)) {
+    await anyKind(sql)
+      .updateTable(tableOf(kind))
+      .set(eb => ({
+        dirty: 0,
+        deletionSyncedAt: eb.case().when('deleted', '=', 1).then(now).end(),
+      }))
+      .where('id', 'in', batch)
+      .where('dirty', '=', 1)
+      .execute();
+  }
+}
+
+async function mergeKind<K extends Kind>(
+  change: Change,
+  kind: K,
+  records: Records[K][],
+  fromServer: boolean,
+  counts: MergeCounts,
+): Promise<Tagged[]> {
+  const ids = records.map(({ id }) => id);
+  const stored = await findRecords(change.sql, kind, ids);
+  const stubs = await findStubs(
+    change.sql,
+    kind,
+    ids.filter(id => !stored.has(id)),
+  );
+  const copies: Tagged[] = [];
+  const taken = new Map<string, Records[K]>();
+  const serverLacks: Records[K][] = [];
+  const serverHas: string[] = [];
+  for (const incoming of records) {
+    const { id } = incoming;
+    const stub = stubs.get(id);
+    const local =
+      taken.get(id) ?? stored.get(id) ?? (stub && { ...incoming, ...stub, deleted: true });
+    if (local && isSameVersion(local, incoming) && dequal(local, incoming)) {
+      counts.kept += 1;
+      serverHas.push(id);
+      continue;
+    }
+    // Between equal stamps the server's version stays, on every device.
+    const merged =
+      fromServer && local ? merge(kind, incoming, local) : merge(kind, local, incoming);
+    copies.push(...merged.copies);
+    if (merged.winner === incoming) {
+      taken.set(id, incoming);
+      counts[local ? 'updated' : 'added'] += 1;
+      if (!local && !incoming.deleted && 'conflictOf' in incoming) counts.copies += 1;
+    } else {
+      counts.kept += 1;
+      serverLacks.push(merged.winner);
+    }
+  }
+  await change.put(kind, [...taken.values()], { dirty: !fromServer });
+  if (fromServer) {
+    await markClean(change, kind, serverHas);
+    await change.put(kind, serverLacks, { dirty: true });
+  }
+  return copies;
+}
+
+async function mergeAll(
+  change: Change,
+  records: readonly Tagged[],
+  fromServer: boolean,
+  counts: MergeCounts,
+) {
+  const copies: Tagged[][] = [];
+  for (const kind of KINDS) {
+    const ofKind = records.filter(tagged => tagged.kind === kind).map(({ record }) => record);
+    if (ofKind.length > 0) copies.push(await mergeKind(change, kind, ofKind, fromServer, counts));
+  }
+  return copies.flat();
+}
+
+async function orphanedProse({ sql }: Change, records: readonly Tagged[]): Promise<Tagged[]> {
+  const resumeIds = new Set<string>();
+  for (const { kind, record } of records) {
+    if (kind === 'entries') resumeIds.add(record.resumeId);
+    else if (kind === 'resumes' && record.deleted) resumeIds.add(record.id);
+  }
+  const copies: Tagged[] = [];
+  for (const batch of batches([...resumeIds])) {
+    const rows = await sql
+      .selectFrom('resumes')
+      .crossJoin('entries')
+      .select(['resumes.data as resume', 'entries.data'])
+      .whereRef('entries.resumeId', '=', 'resumes.id')
+      .where('resumes.id', 'in', batch)
+      .where('resumes.deleted', '=', 1)
+      .execute();
+    for (const row of rows)
+      copies.push(
+        ...orphanCopies(parseRecord('resumes', { data: row.resume }), parseRecord('entries', row)),
+      );
+  }
+  return copies;
+}
+
+const noCounts = (): MergeCounts => ({ added: 0, updated: 0, kept: 0, copies: 0 });
+
+/** Stores conflict copies, except those that are here already or were deleted. Gives how many are new. */
+export async function keepCopies(change: Change, copies: readonly Tagged[]): Promise<number> {
+  const counts = noCounts();
+  for (let rest = copies; rest.length > 0;) rest = await mergeAll(change, rest, false, counts);
+  return counts.copies;
+}
+
+/**
+ * Applies versions from elsewhere, whose images are already stored, and keeps the prose that loses.
+ * `dirty: false` says that they are the server's own; a file's still have to be sent there.
+ */
+export async function mergeIn(
+  change: Change,
+  records: readonly Tagged[],
+  { dirty }: { dirty: boolean },
+): Promise<MergeCounts> {
+  const counts = noCounts();
+  const copies = await mergeAll(change, records, !dirty, counts);
+  const made =
+    (await keepCopies(change, copies)) +
+    (await keepCopies(change, await orphanedProse(change, records)));
+  return { ...counts, copies: counts.copies + made };
+}
