@@ -12,6 +12,5 @@ export const LettersStack = createStack({
   ...letterScreens,
   TemplateManager: () => import('../screens/templates/TemplateManagerScreen'),
   TemplateEditor: () => import('../screens/templates/TemplateEditorScreen'),
-  PdfImport: () => import('../screens/pdfImport/PdfImportScreen'),
   MailMerge: () => import('../screens/mailMerge/MailMergeScreen'),
 });

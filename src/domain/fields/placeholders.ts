@@ -1,6 +1,6 @@
 import type { RichNode, RichText } from '../richText';
-import { fieldNode, fieldOf, FieldSet, type TemplateField } from './field';
-import { mapInline, nodesOfType, textRuns } from './tree';
+import { fieldNode, fieldOf, FieldSet, labelOf, type TemplateField } from './field';
+import { LITERAL_MARK, mapInline, nodesOfType, textRuns } from './tree';
 
 /** `{{name}}` or `{{Any label}}`, also in the full-width braces of a Japanese or Chinese keyboard. Group 1 is the label. */
 export const PLACEHOLDER =
@@ -82,5 +82,17 @@ export function replaceField(doc: RichText, name: string, field: TemplateField):
     content.map(node =>
       node.type === 'field' && fieldOf(node).name === name ? fieldNode(field, node.marks) : node,
     ),
+  );
+}
+
+/** A body as it prints while fields are unfilled: each shows its fallback, or else `{{its label}}`. */
+export function withFieldsAsText(doc: RichText): RichText {
+  return mapInline(doc, content =>
+    content.map(node => {
+      if (node.type !== 'field') return node;
+      const field = fieldOf(node);
+      const marks = [...(node.marks ?? []), { type: LITERAL_MARK }];
+      return { type: 'text', text: field.fallback ?? `{{${labelOf(field)}}}`, marks };
+    }),
   );
 }

@@ -48,3 +48,10 @@ export const templateSchema = openObject({
   defaultSince: instantSchema.optional(),
 });
 export type Template = z.infer<typeof templateSchema>;
+
+/** How a letter or template looks on paper. */
+export type LetterPage = Pick<Letter, 'layout' | 'typeface' | 'logoUri' | 'signatureUri'>;
+
+export function pageOf({ layout, typeface, logoUri, signatureUri }: LetterPage): LetterPage {
+  return { layout, typeface, logoUri, signatureUri };
+}

@@ -1,10 +1,11 @@
 export type LetterRoutes = {
   LetterList: undefined;
-  LetterEditor: { id: string };
+  /** With `fresh`, nothing is stored until the first change. */
+  LetterEditor: { id: string; fresh?: boolean };
   LetterPreview: { id: string };
+  LetterFill: { id: string };
   TemplateManager: undefined;
-  TemplateEditor: { id: string };
+  TemplateEditor: { id: string; imported?: boolean };
   TemplateFill: { templateId: string; applicationId?: string };
-  PdfImport: undefined;
   MailMerge: { templateId?: string } | undefined;
 };

@@ -1,0 +1,114 @@
+import { withFieldsAsText } from '../../domain/fields';
+import { languageOf, type Language } from '../../domain/language';
+import { LETTER_ROLES, roleOf } from '../../domain/letterRoles';
+import type { Paper } from '../../domain/paper';
+import type { LetterPage } from '../../domain/records/letter';
+import type { RichNode, RichText } from '../../domain/richText';
+import { html, type Html } from '../html';
+import type { PrintDocument, PrintPart } from '../printDocument';
+import { RICH_TEXT_CSS, richTextBlocks } from '../richTextHtml';
+import type { Layout } from './layout';
+import { LAYOUTS } from './layouts';
+
+export interface LetterContent extends LetterPage {
+  title: string;
+  /** Each starts on a new sheet. */
+  bodies: RichText[];
+  /** A language tag. */
+  language: string | undefined;
+  paper: Paper;
+}
+
+const isEmptyLine = (block: RichNode | undefined) =>
+  block?.type === 'paragraph' && !block.content?.length;
+
+const kept = (block: Html) => html`<div data-keep>${block}</div>`;
+
+/** The body's blocks, with the signature image, or room to sign by hand, above the signer's name. */
+function signedBlocks(content: RichNode[], signatureUri: string | undefined): Html[] {
+  const blocks = richTextBlocks({ type: 'doc', content });
+  const roles = blocks.map(({ role }) => role);
+  const markup = blocks.map(block =>
+    block.role === 'closing' || block.role === 'subject' ? kept(block.markup) : block.markup,
+  );
+  const name = roles.indexOf('signature');
+  const closing = roles.lastIndexOf('closing');
+  if (name < 0 && !signatureUri) return markup;
+  const beside = content.find(block => roleOf(block) === (name < 0 ? 'closing' : 'signature'));
+  const side = ['center', 'right'].find(align => align === beside?.attrs?.textAlign) ?? '';
+  const signature = signatureUri
+    ? html`<div class="signature ${side}" data-keep>
+        <img data-image="${signatureUri}" alt="" />
+      </div>`
+    : html`<div class="signature blank" data-keep></div>`;
+  markup.splice(name >= 0 ? name : closing >= 0 ? closing + 1 : markup.length, 0, signature);
+  return markup;
+}
+
+const PAGE_NUMBER = html`<div class="page-number">
+  <span data-page-number></span> / <span data-page-count></span>
+</div>`;
+
+function partOf(body: RichText, layout: Layout, { logoUri, signatureUri }: LetterPage): PrintPart {
+  const blocks = withFieldsAsText(body).content ?? [];
+  const flow = blocks.filter(block => !layout.lifts.some(role => role === roleOf(block)));
+  if (flow.length < blocks.length) while (isEmptyLine(flow[0])) flow.shift();
+  const head = layout.head({
+    part: role => blocks.filter(block => roleOf(block) === role),
+    logo: logoUri ? html`<img class="logo" data-image="${logoUri}" alt="" />` : undefined,
+  });
+  return {
+    blocks: [...head, ...signedBlocks(flow, signatureUri)].flatMap(block => block?.markup ?? []),
+    firstPageArt: layout.firstPageArt?.markup,
+    // A plain page carries nothing that the user did not write.
+    laterPageArt: layout === LAYOUTS.plain ? undefined : PAGE_NUMBER.markup,
+  };
+}
+
+const SAME_PART = LETTER_ROLES.map(role => `.page > [data-role='${role}'] + [data-role='${role}']`);
+
+const LETTER_CSS = `
+.page { font-size: 10.5pt; line-height: 1.42; color: #111; --rt-gap: 0.85em; }
+.page [data-role='sender'], .page [data-role='recipient'], .page [data-role='date'] { margin-bottom: var(--part-gap, 1.6em); }
+.page [data-role='subject'] { font-weight: 700; margin-bottom: 1.2em; }
+.page [data-role='closing'], .page [data-role='signature'] { margin-bottom: 0.3em; }
+${SAME_PART.slice(0, 3).join(', ')} { margin-top: calc(-1 * var(--part-gap, 1.6em)); }
+.page .logo-line { margin-bottom: 1.6em; }
+.page .logo { max-width: 220px; max-height: 76px; vertical-align: top; }
+.page .signature { height: 60px; }
+.page .signature.blank { height: 42px; }
+.page .signature.center { text-align: center; }
+.page .signature.right { text-align: right; }
+.page .signature img { max-width: 240px; max-height: 56px; vertical-align: top; }
+.page-number { position: absolute; left: 0; right: 0; bottom: 36px; text-align: center; font-size: 8.5pt; color: #555; }`;
+
+const OPEN_LINES = '.page { line-height: 1.7; }';
+
+/** Japanese and Chinese text needs more room between its lines. */
+const LANGUAGE_CSS: Partial<Record<Language, string>> = { ja: OPEN_LINES, zh: OPEN_LINES };
+
+const FRENCH_ADDRESS = `.page [data-role='recipient'], .page [data-role='date'] { margin-left: 55%; }`;
+
+/** One letter, or one for each row of a mail merge. */
+export function letterDocument(letter: LetterContent): PrintDocument {
+  const { title, bodies, paper, typeface = 'sans', logoUri, signatureUri } = letter;
+  const language = languageOf(letter.language);
+  const layout = LAYOUTS[letter.layout ?? 'plain'];
+  return {
+    title,
+    language,
+    paper,
+    margins: layout.margins,
+    firstPageTop: layout.firstPageTop,
+    css: [
+      RICH_TEXT_CSS,
+      LETTER_CSS,
+      `.page { font-family: var(--${typeface}); }`,
+      LANGUAGE_CSS[language],
+      language === 'fr' && layout === LAYOUTS.plain ? FRENCH_ADDRESS : '',
+      layout.css,
+    ].join('\n'),
+    parts: bodies.map(body => partOf(body, layout, letter)),
+    images: [logoUri, signatureUri].flatMap(name => name || []),
+  };
+}
