@@ -1,7 +1,69 @@
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { useDispatch } from 'react-redux';
+import { Row, RowGroup } from '../../components/Row';
+import { FormScreen } from '../../components/Screen';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../domain/language';
+import { PAPERS } from '../../domain/paper';
+import { DATE_FORMATS, type Settings } from '../../domain/settings';
+import type { ScreenProps } from '../../navigation/types';
+import { settingsChanged, useSetting } from '../../redux/settings';
+import { BackupRows } from './components/BackupRows';
+import { ChoiceRow } from './components/ChoiceRow';
 
-export default function SettingsScreen() {
+const languages = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  return <Screen root title={t('tab.settings')} />;
+  const dispatch = useDispatch();
+  const change = (settings: Partial<Settings>) => dispatch(settingsChanged(settings));
+  // On New Year's Eve nobody can take the day for the month.
+  const sampleDay = new Date(new Date().getFullYear(), 11, 31);
+  return (
+    <FormScreen root title={t('tab.settings')}>
+      <RowGroup title={t('settings.general')}>
+        <ChoiceRow
+          label={t('settings.uiLanguage')}
+          icon="language-outline"
+          choices={languages}
+          value={useSetting('uiLanguage')}
+          onChange={uiLanguage => change({ uiLanguage })}
+        />
+        <ChoiceRow
+          label={t('settings.dateFormat')}
+          icon="calendar-outline"
+          choices={DATE_FORMATS.map(value => ({
+            value,
+            label: value === 'auto' ? t('settings.dateFormatAuto') : format(sampleDay, value),
+          }))}
+          value={useSetting('dateFormat')}
+          onChange={dateFormat => change({ dateFormat })}
+        />
+        <ChoiceRow
+          label={t('settings.defaultPaper')}
+          icon="document-outline"
+          choices={PAPERS.map(value => ({ value, label: t(`paper.${value}`) }))}
+          value={useSetting('defaultPaper')}
+          onChange={defaultPaper => change({ defaultPaper })}
+        />
+        <ChoiceRow
+          label={t('settings.spellLanguage')}
+          icon="text-outline"
+          choices={languages}
+          value={useSetting('spellLanguage')}
+          onChange={spellLanguage => change({ spellLanguage })}
+        />
+      </RowGroup>
+      <BackupRows />
+      <RowGroup title={t('settings.sync')}>
+        <Row
+          label={t('settings.account')}
+          detail={t('settings.accountHint')}
+          icon="person-circle-outline"
+          chevron
+          onPress={() => navigation.navigate('Account')}
+        />
+      </RowGroup>
+    </FormScreen>
+  );
 }

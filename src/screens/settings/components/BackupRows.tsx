@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/Notice';
+import { confirm } from '../../../components/prompts';
+import { Row, RowGroup } from '../../../components/Row';
+import { useAction } from '../../../context/useAction';
+import { useDates } from '../../../context/useDates';
+import { exportBackup } from '../../../db/backup/exportBackup';
+import { mergeBackup, replaceWithBackup, restoreSnapshot } from '../../../db/backup/importBackup';
+import type { Database } from '../../../db/database';
+import { linkedAccount } from '../../../db/account';
+import { BACKUP_LIMIT, MAX_BACKUP_MB, type Backup } from '../../../domain/backup/format';
+import { readBackup } from '../../../domain/backup/readBackup';
+import { calendarDay } from '../../../domain/calendarDate';
+import { fileName } from '../../../domain/fileName';
+import { parseJsonFile } from '../../../domain/jsonFile';
+import { describeError } from '../../../i18n/describeError';
+import { useSnapshotTime } from '../../../redux/queries/backup';
+import { pickFile, shareFile } from '../../../services/files';
+import { ImportDialog, type ImportMode } from './ImportDialog';
+
+type Job = 'export' | 'import' | 'restore';
+type Outcome = { kind: 'success' | 'warning' | 'error'; message: string };
+
+export function BackupRows() {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const run = useAction();
+  const snapshotTime = useSnapshotTime().data;
+  const [running, setRunning] = useState<Job>();
+  const [outcome, setOutcome] = useState<Outcome>();
+  const [offer, setOffer] = useState<{ backup: Backup; linked: boolean }>();
+
+  // A refusal names a record and a field, which takes longer to act on than a toast lasts.
+  const start = (job: Job, work: (database: Database) => Promise<Outcome | undefined>) => {
+    setOutcome(undefined);
+    setRunning(job);
+    run(async database => {
+      try {
+        setOutcome(await work(database));
+      } catch (error) {
+        setOutcome({ kind: 'error', message: `${describeError(error)}\n${t('backup.unchanged')}` });
+      } finally {
+        setRunning(undefined);
+      }
+    });
+  };
+
+  const exportFile = () =>
+    start('export', async database => {
+      const { text, draftCount } = await exportBackup(database);
+      const name = fileName(`${t('app.name')} ${calendarDay(Date.now())}`, 'json');
+      await shareFile({ name, type: 'application/json', text });
+      if (draftCount === 0) return undefined;
+      return { kind: 'warning', message: t('backup.draftsLeftOut', { count: draftCount }) };
+    });
+
+  const chooseFile = () =>
+    start('import', async database => {
+      const file = await pickFile(BACKUP_LIMIT);
+      if (!file) return undefined;
+      const backup = readBackup(parseJsonFile(file.bytes));
+      setOffer({ backup, linked: !!(await linkedAccount(database.sql)) });
+      return undefined;
+    });
+
+  const apply = (backup: Backup, mode: ImportMode) =>
+    start('import', async database => ({
+      kind: 'success',
+      message:
+        mode === 'merge'
+          ? t('backup.merged', { ...(await mergeBackup(database, backup)) })
+          : t('backup.replaced', { count: await replaceWithBackup(database, backup) }),
+    }));
+
+  const restore = (date: string) =>
+    start('restore', async database => {
+      const warning = (await linkedAccount(database.sql)) ? `\n${t('backup.willSync')}` : '';
+      const confirmed = await confirm({
+        title: t('backup.restore'),
+        message: t('backup.restoreQuestion', { date }) + warning,
+        confirmLabel: t('backup.restoreConfirm'),
+        icon: 'time-outline',
+      });
+      if (!confirmed) return undefined;
+      await restoreSnapshot(database);
+      return { kind: 'success', message: t('backup.restored') };
+    });
+
+  const state = (job: Job, detail: string) => ({
+    detail: running === job ? t('backup.working') : detail,
+    disabled: running !== undefined,
+  });
+  const snapshotDate = snapshotTime && dates.dayAndTime(snapshotTime);
+  return (
+    <>
+      <RowGroup title={t('backup.title')}>
+        <Row
+          label={t('backup.export')}
+          icon="share-outline"
+          {...state('export', t('backup.exportHint'))}
+          onPress={exportFile}
+        />
+        <Row
+          label={t('backup.import')}
+          icon="download-outline"
+          {...state('import', t('backup.importHint', { limit: MAX_BACKUP_MB }))}
+          onPress={chooseFile}
+        />
+        {snapshotDate ? (
+          <Row
+            label={t('backup.restore')}
+            icon="time-outline"
+            {...state('restore', t('backup.restoreHint', { date: snapshotDate }))}
+            onPress={() => restore(snapshotDate)}
+          />
+        ) : null}
+      </RowGroup>
+      {outcome && <Notice {...outcome} />}
+      {offer && (
+        <ImportDialog
+          {...offer}
+          onAnswer={mode => {
+            setOffer(undefined);
+            if (mode) apply(offer.backup, mode);
+          }}
+        />
+      )}
+    </>
+  );
+}
