@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./icon.svg" />
     <link rel="stylesheet" href="./app.css" />
     <title>Resume Job Tracker</title>
   </head>

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Resume Job Tracker</string>
+</resources>
