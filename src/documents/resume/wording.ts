@@ -340,3 +340,8 @@ export const WORDING: Record<Language, Wording> = {
 export function defaultHeading(heading: Heading, language: Language): string {
   return WORDING[language].headings[heading];
 }
+
+/** A remark to append, with the space that its language puts before it; nothing for no remark. */
+export function bracketed(remark: string, { brackets: [open, close] }: Wording): string {
+  return remark && open + remark + close;
+}

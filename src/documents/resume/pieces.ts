@@ -1,0 +1,28 @@
+import { safeHref } from '../../domain/links';
+
+/** A short run of text on a line that holds several: a contact, a place, a grade. */
+export interface Piece {
+  text: string;
+  /** Printed before the text, with its colon. */
+  label?: string;
+  href?: string;
+  kind?: 'email' | 'phone' | 'address' | 'link' | 'lead';
+}
+
+export const clean = (text: string | undefined) => text?.replace(/\s*[\r\n]\s*/g, ' ').trim() ?? '';
+
+export function joined(texts: readonly (string | undefined)[], separator: string): string {
+  return texts.map(clean).filter(Boolean).join(separator);
+}
+
+/** A list of one piece, or of none when there is no text. */
+export function piece(text: string | undefined, rest?: Omit<Piece, 'text'>): Piece[] {
+  return clean(text) ? [{ ...rest, text: clean(text) }] : [];
+}
+
+/** A web address as people read it, without its scheme. */
+export function linkPiece(url: string | undefined, label?: string): Piece[] {
+  const href = safeHref(url);
+  const text = href ? clean(url).replace(/^(https?:\/\/|mailto:|tel:)|\/$/gi, '') : url;
+  return piece(text, { href, label, kind: 'link' });
+}

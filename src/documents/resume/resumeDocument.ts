@@ -1,0 +1,69 @@
+import type { Language } from '../../domain/language';
+import type { Content } from '../../domain/records/kinds';
+import type { ResumeTheme } from '../../domain/records/resume';
+import type { PrintDocument } from '../printDocument';
+import { RICH_TEXT_CSS } from '../richTextHtml';
+import { DENSITY, densityCss, onePageSteps } from './density';
+import { resumeBlocks, runningHead } from './markup';
+import { hasHeader, outlineOf } from './outline';
+import { joined } from './pieces';
+import { BASE_CSS, CJK_CSS } from './themes/base';
+import { classic } from './themes/classic';
+import { minimalist } from './themes/minimalist';
+import { modern } from './themes/modern';
+import { pink } from './themes/pink';
+import { skin } from './themes/skin';
+import type { Theme } from './themes/theme';
+import { visibleResume, type VisibleResume } from './visible';
+import { WORDING } from './wording';
+
+const THEMES: Record<ResumeTheme, Theme> = { classic, modern, minimalist, skin, pink };
+
+/**
+ * What an employer sees as the file's name. The résumé's title is the user's own note, such as
+ * "Copy of Acme", so it serves only when there is no name to print.
+ */
+export function documentTitle({ personal, language }: VisibleResume, title: string): string {
+  const { documentName } = WORDING[language];
+  return personal.fullName?.trim()
+    ? joined([personal.fullName, documentName], ' - ')
+    : title.trim() || documentName;
+}
+
+export function resumeDocument(
+  resume: Content<'resumes'>,
+  entries: readonly Content<'entries'>[],
+  fallbackLanguage: Language,
+): PrintDocument {
+  const visible = visibleResume(resume, entries, fallbackLanguage);
+  const outline = outlineOf(visible);
+  const { language, photo } = outline;
+  const theme = THEMES[resume.theme];
+  const density = resume.density ?? 'normal';
+  const scaled = (side: keyof Theme['margins']) =>
+    Math.round(theme.margins[side] * DENSITY[density].margins);
+  const margins = {
+    top: scaled('top'),
+    right: scaled('right'),
+    bottom: scaled('bottom'),
+    left: scaled('left'),
+  };
+  return {
+    title: documentTitle(visible, resume.title),
+    language,
+    paper: resume.paperSize,
+    margins,
+    firstPageTop: hasHeader(outline) ? theme.firstPageTop : undefined,
+    css: [
+      RICH_TEXT_CSS,
+      `.page { --top: ${margins.top}px; --right: ${margins.right}px; --left: ${margins.left}px; }`,
+      densityCss(DENSITY[density]),
+      BASE_CSS,
+      theme.css,
+      language === 'ja' || language === 'zh' ? CJK_CSS : '',
+    ].join('\n'),
+    parts: [{ blocks: resumeBlocks(outline, theme), laterPageArt: runningHead(outline) }],
+    images: photo ? [photo] : [],
+    onePageSteps: resume.fitOnePage ? onePageSteps(density) : undefined,
+  };
+}

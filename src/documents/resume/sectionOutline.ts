@@ -1,0 +1,196 @@
+import type { Language } from '../../domain/language';
+import { safeHref } from '../../domain/links';
+import type { Content } from '../../domain/records/kinds';
+import { isBlank, type RichText } from '../../domain/richText';
+import { fold } from '../../domain/text';
+import { namesDays, printedDate, printedPeriod } from './dates';
+import { clean, joined, linkPiece, piece, type Piece } from './pieces';
+import type { VisibleSection } from './visible';
+import { WORDING, type Wording } from './wording';
+
+type Entry = Content<'entries'>;
+
+/** A job, course, project or certificate. */
+export interface Post {
+  shape: 'post';
+  title: Piece[];
+  dates: string;
+  /** The line under the title. */
+  context: Piece[];
+  description?: RichText;
+  /** The line after the description. */
+  closing: Piece[];
+}
+
+/** Consecutive roles at one employer. */
+export interface Employer {
+  shape: 'employer';
+  name: Piece[];
+  roles: Post[];
+}
+
+/** A group of skills, or the languages. */
+export interface Listing {
+  shape: 'listing';
+  label: string;
+  /** The level that every item shares. */
+  note: string;
+  items: { name: string; note: string }[];
+  descriptions: RichText[];
+}
+
+export type OutlineItem = Post | Employer | Listing | { shape: 'text'; text: RichText };
+
+const descriptionOf = ({ description }: Entry) => (isBlank(description) ? undefined : description);
+
+export function levelName({ level }: Pick<Entry, 'level'>, words: Wording): string {
+  if (level === undefined) return '';
+  return typeof level === 'number' ? words.skillLevels[level] : words.languageLevels[level];
+}
+
+/** Splits a list wherever an item does not belong with the one before it. */
+export function runsOf<T>(items: readonly T[], together: (a: T, b: T) => boolean): [T, ...T[]][] {
+  const runs: [T, ...T[]][] = [];
+  for (const item of items) {
+    const run = runs[runs.length - 1];
+    if (run && together(run[0], item)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
+/** Skills by group, in the order in which the groups first appear. */
+export function skillGroups(entries: readonly Entry[]): [string, Entry[]][] {
+  const groups = new Map<string, [string, Entry[]]>();
+  for (const entry of entries) {
+    const key = fold(clean(entry.group));
+    const group = groups.get(key) ?? [clean(entry.group), []];
+    group[1].push(entry);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+function organisationOf({ organisation, url }: Entry): Piece[] {
+  const href = safeHref(url);
+  return href && clean(organisation)
+    ? piece(organisation, { kind: 'lead', href })
+    : [...piece(organisation, { kind: 'lead' }), ...linkPiece(url)];
+}
+
+/** Without a title of its own, a post is headed by the first thing it says. */
+function post(
+  entry: Entry,
+  title: string,
+  dates: string,
+  context: Piece[],
+  closing: Piece[] = [],
+): Post {
+  return {
+    shape: 'post',
+    title: clean(title) ? piece(title) : context.slice(0, 1),
+    dates,
+    context: clean(title) ? context : context.slice(1),
+    description: descriptionOf(entry),
+    closing,
+  };
+}
+
+function listing(label: string, entries: Entry[], noteOf: (entry: Entry) => string): Listing {
+  const notes = entries.map(noteOf);
+  const shared = label && notes.length > 1 && new Set(notes).size === 1 ? (notes[0] ?? '') : '';
+  return {
+    shape: 'listing',
+    label,
+    note: shared,
+    items: entries.map((entry, index) => ({
+      name: clean(entry.title),
+      note: shared ? '' : (notes[index] ?? ''),
+    })),
+    descriptions: entries.flatMap(entry => descriptionOf(entry) ?? []),
+  };
+}
+
+export function sectionItems(
+  { section, entries }: VisibleSection,
+  language: Language,
+): OutlineItem[] {
+  const words = WORDING[language];
+  const withDays = namesDays(entries);
+  const period = (entry: Entry) => printedPeriod(entry, language, withDays);
+  const labelled = (label: keyof Wording['labels'], text: string | undefined) =>
+    piece(text, { label: words.labels[label] + words.colon });
+  const job = (entry: Entry, employer: Piece[]) =>
+    post(entry, entry.title, period(entry), [
+      ...employer,
+      ...piece(entry.location),
+      ...piece(entry.employmentType && words.employment[entry.employmentType]),
+    ]);
+  const employerKey = (entry: Entry) => fold(clean(entry.organisation));
+
+  switch (section) {
+    case 'experience':
+      return runsOf(
+        entries,
+        (a, b) => employerKey(a) !== '' && employerKey(a) === employerKey(b),
+      ).map(([first, ...later]) =>
+        later.length === 0
+          ? job(first, organisationOf(first))
+          : {
+              shape: 'employer',
+              name: organisationOf({
+                ...first,
+                url: [first, ...later].find(role => role.url)?.url,
+              }),
+              roles: [first, ...later].map(role => job(role, [])),
+            },
+      );
+    case 'education':
+      return entries.map(entry =>
+        post(entry, joined([entry.title, entry.fieldOfStudy], words.comma), period(entry), [
+          ...organisationOf(entry),
+          ...piece(entry.location),
+          ...labelled('grade', entry.grade),
+        ]),
+      );
+    case 'project':
+      return entries.map(entry =>
+        post(
+          entry,
+          entry.title,
+          period(entry),
+          [
+            ...piece(entry.role, { kind: 'lead' }),
+            ...piece(entry.organisation),
+            ...linkPiece(entry.url),
+          ],
+          labelled('technologies', joined(entry.technologies ?? [], words.comma)),
+        ),
+      );
+    case 'certification':
+      return entries.map(entry =>
+        post(entry, entry.title, printedDate(entry.startDate, language, withDays), [
+          ...piece(entry.organisation, { kind: 'lead' }),
+          ...labelled(
+            'validUntil',
+            entry.current ? '' : printedDate(entry.endDate, language, withDays),
+          ),
+          ...labelled('credentialId', entry.credentialId),
+          ...linkPiece(entry.url),
+        ]),
+      );
+    case 'skill':
+      return skillGroups(entries).map(([label, skills]) =>
+        listing(label, skills, skill => levelName(skill, words)),
+      );
+    case 'language':
+      return [
+        listing('', entries, entry =>
+          joined(
+            [levelName(entry, words), entry.cefr, joined([entry.test, entry.score], ' ')],
+            words.comma,
+          ),
+        ),
+      ];
+  }
+}

@@ -1,0 +1,59 @@
+import type { Language } from '../../domain/language';
+import type { Section } from '../../domain/records/entry';
+import type { Content } from '../../domain/records/kinds';
+import type { Personal } from '../../domain/records/resume';
+import { byOrder, printedSections } from '../../domain/resume/order';
+import { isBlank } from '../../domain/richText';
+import { defaultHeading, type Heading } from './wording';
+
+export interface VisibleSection {
+  section: Section;
+  heading: string;
+  entries: Content<'entries'>[];
+}
+
+/** A résumé without what is hidden or empty. Pages, plain text and the export all start here. */
+export interface VisibleResume {
+  language: Language;
+  personal: Partial<Personal>;
+  photo?: string;
+  summaryHeading: string;
+  sections: VisibleSection[];
+}
+
+function saysSomething(entry: Content<'entries'>): boolean {
+  const { title, organisation, fieldOfStudy, role, test, url, startDate, endDate } = entry;
+  const texts = [title, organisation, fieldOfStudy, role, test, url, startDate, endDate];
+  return (
+    [...texts, entry.location, entry.grade, entry.credentialId].some(text => text?.trim()) ||
+    !!entry.technologies?.length ||
+    !isBlank(entry.description)
+  );
+}
+
+export function visibleResume(
+  resume: Content<'resumes'>,
+  entries: readonly Content<'entries'>[],
+  fallbackLanguage: Language,
+): VisibleResume {
+  const language = resume.language ?? fallbackLanguage;
+  const headingOf = (heading: Heading) =>
+    resume.headings?.[heading]?.trim() || defaultHeading(heading, language);
+  const shown = entries.filter(entry => !entry.hidden && saysSomething(entry)).sort(byOrder);
+  return {
+    language,
+    personal: Object.fromEntries(
+      Object.entries(resume.personal).filter(([field]) => !resume.hiddenFields?.includes(field)),
+    ),
+    photo: resume.photoHidden ? undefined : resume.photoUri || undefined,
+    summaryHeading: headingOf('summary'),
+    sections: printedSections(resume)
+      .filter(section => !resume.hiddenSections?.includes(section))
+      .map(section => ({
+        section,
+        heading: headingOf(section),
+        entries: shown.filter(entry => entry.section === section),
+      }))
+      .filter(section => section.entries.length > 0),
+  };
+}
