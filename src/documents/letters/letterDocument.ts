@@ -65,7 +65,7 @@ function partOf(body: RichText, layout: Layout, { logoUri, signatureUri }: Lette
   };
 }
 
-const SAME_PART = LETTER_ROLES.map(role => `.page > [data-role='${role}'] + [data-role='${role}']`);
+const SAME_PART = LETTER_ROLES.map(role => `.flow > [data-role='${role}'] + [data-role='${role}']`);
 
 const LETTER_CSS = `
 .page { font-size: 10.5pt; line-height: 1.42; color: #111; --rt-gap: 0.85em; }

@@ -48,7 +48,11 @@ function closeGaps(line: RichNode[], isEmpty: (node: RichNode) => boolean): Rich
     const last = kept[kept.length - 1];
     if (gap && isSeparator(node) && (!last || (isSeparator(last) && last.text?.trim()))) continue;
     if (gap && node.text && CLOSES_GAP.test(node.text)) trimLast();
-    kept.push(gap && !last && node.text ? { ...node, text: node.text.trimStart() } : node);
+    kept.push(
+      gap && !last && node.text
+        ? { ...node, text: node.text.replace(/^[\s,;·•|、，]+/, '') }
+        : node,
+    );
     gap = false;
   }
   if (gap) {
