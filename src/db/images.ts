@@ -1,17 +1,24 @@
 import { sql } from 'kysely';
-import { dataUriOf, imageOf, isImageName } from '../domain/image';
+import { dataUriOf, imageOf, isImageName, type StoredImage } from '../domain/image';
 import { IMAGE_FIELDS, KINDS, type Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 
 /** Images stored since the database opened. Their records may not be saved yet. */
 const recent = new WeakMap<Database, Set<string>>();
 
-/** Stores a JPEG or PNG `data:` URI without its metadata, and gives the name that records refer to it by. */
-export async function storeImage(database: Database, dataUri: string): Promise<string> {
-  const { name, base64 } = imageOf(dataUri);
+/** Stores an image, and gives the name that records refer to it by. */
+export async function keepImage(
+  database: Database,
+  { name, base64 }: StoredImage,
+): Promise<string> {
   recent.set(database, (recent.get(database) ?? new Set<string>()).add(name));
   await database.images.write(name, base64);
   return name;
+}
+
+/** Stores a JPEG or PNG `data:` URI without its metadata. */
+export async function storeImage(database: Database, dataUri: string): Promise<string> {
+  return keepImage(database, imageOf(dataUri));
 }
 
 export async function imageDataUri(database: Database, name: string): Promise<string> {

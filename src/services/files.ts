@@ -1,6 +1,17 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
-import { CachesDirectoryPath, mkdir, readFile, stat, unlink, writeFile } from 'react-native-fs';
+import { Platform } from 'react-native';
+import {
+  appendFile,
+  CachesDirectoryPath,
+  mkdir,
+  read,
+  readFile,
+  stat,
+  unlink,
+  writeFile,
+} from 'react-native-fs';
 import Share from 'react-native-share';
 
 export interface PickOptions {
@@ -17,6 +28,28 @@ export interface PickedFile {
 /** react-native-fs takes bare paths and decodes nothing. */
 export const pathOf = (uri: string) =>
   uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+
+// A large file in one piece overflows Android's Java heap.
+const SLICE = 3 * 1024 * 1024;
+
+export async function readBytes(path: string, size: number): Promise<Uint8Array> {
+  // On iOS `read` declares its numbers as pointers, which the new architecture cannot pass.
+  if (Platform.OS === 'ios') return fromBase64(await readFile(path, 'base64'));
+  const bytes = new Uint8Array(size);
+  for (let at = 0; at < size;) {
+    const slice = fromBase64(await read(path, Math.min(SLICE, size - at), at, 'base64'));
+    bytes.set(slice, at);
+    at += slice.length;
+  }
+  return bytes;
+}
+
+export async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await writeFile(path, '', 'base64');
+  for (let at = 0; at < bytes.length; at += SLICE) {
+    await appendFile(path, toBase64(bytes.subarray(at, at + SLICE)), 'base64');
+  }
+}
 
 /** Lets the user choose a file of any type, since Android's labels cannot be trusted. Nothing means cancelled. */
 export async function pickFile({
@@ -40,7 +73,7 @@ export async function pickFile({
   try {
     const copiedSize = Number((await stat(path)).size);
     if (copiedSize > maxBytes) throw tooLarge(copiedSize);
-    return { name: name ?? '', bytes: fromBase64(await readFile(path, 'base64')) };
+    return { name: name ?? '', bytes: await readBytes(path, copiedSize) };
   } finally {
     await unlink(path.slice(0, path.lastIndexOf('/')));
   }
@@ -61,6 +94,6 @@ export async function shareFile({
   // The receiving app may read a file late, so it is removed only when the next one is shared.
   await unlink(OUTBOX).catch(() => undefined);
   await mkdir(OUTBOX);
-  await writeFile(`${OUTBOX}/${name}`, text, 'utf8');
+  await writeBytes(`${OUTBOX}/${name}`, utf8fromStringLoose(text));
   await Share.open({ url: encodeURI(`file://${OUTBOX}/${name}`), type, failOnCancel: false });
 }
