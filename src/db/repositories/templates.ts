@@ -1,27 +1,31 @@
 import { sql as raw } from 'kysely';
-import { placeholderNames, withFieldNodes } from '../../domain/fields';
+import { withFieldNodes } from '../../domain/fields';
 import { newId } from '../../domain/ids';
 import { contentOf, type Content } from '../../domain/records/kinds';
-import type { RichText } from '../../domain/richText';
+import type { LetterLayout } from '../../domain/records/letter';
+import type { RichNode } from '../../domain/richText';
+import { categoryChoices, sameCategory } from '../../domain/templateCategory';
+import { SKETCH_BLOCKS, sketchOf } from '../../domain/templateSketch';
 import { fold } from '../../domain/text';
 import type { Database } from '../database';
-import { findLive } from '../records';
+import { batches, findLive, type Sql } from '../records';
 
 export type NewTemplate = Omit<Content<'templates'>, 'id' | 'placeholders' | 'category'> & {
   category?: string;
 };
-
-/** A template's body together with the placeholder list that must go with it. */
-export function templateBody(body: RichText): Pick<Content<'templates'>, 'body' | 'placeholders'> {
-  return { body, placeholders: placeholderNames(body) };
-}
 
 /** Stores a new template and gives its id. */
 export async function createTemplate(database: Database, template: NewTemplate): Promise<string> {
   const id = newId();
   const { category = 'Other', body } = template;
   await database.write(change =>
-    change.save('templates', { ...template, ...templateBody(withFieldNodes(body)), category, id }),
+    change.save('templates', {
+      ...template,
+      body: withFieldNodes(body),
+      placeholders: [],
+      category,
+      id,
+    }),
   );
   return id;
 }
@@ -35,18 +39,33 @@ export async function duplicateTemplate(database: Database, id: string, name: st
 
 export interface TemplateFilter {
   search?: string;
-  /** Stored category texts, any of which matches. */
-  categories?: string[];
+  category?: string;
   favourites?: boolean;
   sort?: 'name' | 'date';
   limit?: number;
+}
+
+async function storedCategories(sql: Sql): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('templates')
+    .select('category')
+    .distinct()
+    .where('deleted', '=', 0)
+    .execute();
+  return rows.map(row => row.category);
+}
+
+/** The standard categories and the user's own, and whether there is any template. */
+export async function templateCategories({ sql }: Database) {
+  const stored = await storedCategories(sql);
+  return { choices: categoryChoices(stored), any: stored.length > 0 };
 }
 
 export type TemplateSummary = Awaited<ReturnType<typeof listTemplates>>[number];
 
 /** Reads no bodies. */
 export async function listTemplates({ sql }: Database, filter: TemplateFilter | void) {
-  const { search = '', categories, favourites, sort = 'date', limit } = filter ?? {};
+  const { search = '', category, favourites, sort = 'date', limit } = filter ?? {};
   let query = sql
     .selectFrom('templates')
     .select([
@@ -61,7 +80,10 @@ export async function listTemplates({ sql }: Database, filter: TemplateFilter | 
     .where('deleted', '=', 0);
   for (const word of fold(search).split(/\s+/).filter(Boolean))
     query = query.where(raw<boolean>`instr(search, ${word}) > 0`);
-  if (categories) query = query.where('category', 'in', categories);
+  if (category !== undefined) {
+    const spellings = (await storedCategories(sql)).filter(text => sameCategory(text, category));
+    query = query.where('category', 'in', spellings);
+  }
   if (favourites) query = query.where('favourite', '=', 1);
   // The search text starts with the folded name, so it sorts without regard to case or accents.
   query =
@@ -72,6 +94,38 @@ export async function listTemplates({ sql }: Database, filter: TemplateFilter | 
     .orderBy('id')
     .limit(limit ?? -1)
     .execute();
+}
+
+const OPENING = raw.join(
+  Array.from({ length: SKETCH_BLOCKS }, (_, index) => raw.lit(`$.body.content[${index}]`)),
+);
+
+export type TemplateCardData = Awaited<ReturnType<typeof templateCards>>[number];
+
+/** The list with a sketch of each first page, which is made from the start of the body alone. */
+export async function templateCards(database: Database, filter: TemplateFilter) {
+  const templates = await listTemplates(database, filter);
+  const defaultId = await defaultCoverLetterId(database);
+  const openings = new Map<string, string>();
+  for (const batch of batches(templates.map(({ id }) => id))) {
+    const rows = await database.sql
+      .selectFrom('templates')
+      .select(['id', raw<string>`json_extract(data, '$.layout', ${OPENING})`.as('opening')])
+      .where('id', 'in', batch)
+      .execute();
+    for (const { id, opening } of rows) openings.set(id, opening);
+  }
+  return templates.map(template => {
+    const [layout, ...blocks] = JSON.parse(openings.get(template.id) ?? '[]') as [
+      LetterLayout | null,
+      ...(RichNode | null)[],
+    ];
+    const sketch = sketchOf(
+      blocks.filter(block => block !== null),
+      layout ?? 'plain',
+    );
+    return { ...template, sketch, isDefault: template.id === defaultId };
+  });
 }
 
 export async function defaultCoverLetterId({ sql }: Database): Promise<string | undefined> {

@@ -82,3 +82,14 @@ export function fieldOf({ attrs = {} }: RichNode): TemplateField {
 export function fieldNode(field: TemplateField, marks?: RichMark[]): RichNode {
   return { type: 'field', attrs: { ...field }, ...(marks?.length ? { marks } : {}) };
 }
+
+/** Why an edited field cannot stand beside the others, as locale keys. */
+export function fieldProblems(field: TemplateField, others: readonly TemplateField[]) {
+  const taken = new Set(others.flatMap(other => [labelKey(other.name), labelKey(labelOf(other))]));
+  const clash = (text = '') =>
+    taken.has(labelKey(text)) ? ('validation.fieldTaken' as const) : undefined;
+  return {
+    name: FIELD_NAME.test(field.name) ? clash(field.name) : ('validation.fieldName' as const),
+    label: clash(field.label),
+  };
+}

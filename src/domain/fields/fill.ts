@@ -1,7 +1,7 @@
 import type { RichNode, RichText } from '../richText';
 import { fieldOf } from './field';
 import { hasBrace, listFields, PLACEHOLDER, withFieldNodes } from './placeholders';
-import { holdsInline, isLiteral, LITERAL_MARK, nodesOfType, textRuns } from './tree';
+import { holdsInline, isLiteral, linesOf, LITERAL_MARK, nodesOfType, textRuns } from './tree';
 
 type Values = ReadonlyMap<string, string>;
 
@@ -65,12 +65,7 @@ function closeGaps(line: RichNode[], isEmpty: (node: RichNode) => boolean): Rich
 function fillInline(content: RichNode[], values: Values): RichNode[] | undefined {
   if (content.every(node => valueOf(node, values) === undefined)) return content;
   const isEmpty = (node: RichNode) => valueOf(node, values) === '';
-  const lines: RichNode[][] = [[]];
-  for (const node of content) {
-    if (node.type === 'hardBreak') lines.push([]);
-    else lines[lines.length - 1]?.push(node);
-  }
-  const kept = lines.flatMap(line => {
+  const kept = linesOf(content).flatMap(line => {
     if (!line.some(isEmpty)) return [line];
     const rest = closeGaps(line, isEmpty);
     return rest.length > 0 ? [rest] : [];

@@ -90,3 +90,10 @@ const MEANINGS = new Map(
 export function meaningOf({ name, label = '' }: TemplateField): KnownName | undefined {
   return MEANINGS.get(keyOf(label)) ?? MEANINGS.get(keyOf(name));
 }
+
+/** A field without a kind of its own has that of its meaning, so a plain `{{date}}` is a date. */
+export function kindOf(field: TemplateField): FieldKind {
+  const meaning = meaningOf(field);
+  const known: Known | undefined = meaning && KNOWN[meaning];
+  return field.kind ?? known?.kind ?? 'text';
+}

@@ -1,6 +1,6 @@
 import type { RichNode, RichText } from '../richText';
-import { fieldNode, fieldOf, FieldSet, labelOf, type TemplateField } from './field';
-import { LITERAL_MARK, mapInline, nodesOfType, textRuns } from './tree';
+import { FIELD_NAME, fieldNode, fieldOf, FieldSet, labelOf, type TemplateField } from './field';
+import { linesOf, LITERAL_MARK, mapInline, nodesOfType, textRuns } from './tree';
 
 /** `{{name}}` or `{{Any label}}`, also in the full-width braces of a Japanese or Chinese keyboard. Group 1 is the label. */
 export const PLACEHOLDER =
@@ -48,13 +48,25 @@ function uniqueFields(doc: RichNode): TemplateField[] {
   return [...fields.values()];
 }
 
-/** Turns each placeholder that is still plain text into a field node. Gives the same object when there is none. */
+const isMisnamed = (node: RichNode) =>
+  node.type === 'field' && !FIELD_NAME.test(fieldOf(node).name);
+
+/**
+ * Turns each placeholder that is still plain text into a field node, and gives a valid name to a field
+ * from elsewhere that has none. Gives the same object when there is nothing to do.
+ */
 export function withFieldNodes<Node extends RichNode>(doc: Node): Node {
   let fields: FieldSet | undefined;
   return mapInline(doc, content => {
-    if (!content.some(({ text }) => text && hasBrace(text))) return content;
-    const known = (fields ??= new FieldSet(uniqueFields(doc)));
-    return textRuns(content).flatMap(({ nodes, text }) => convertRun(nodes, text, known));
+    if (!content.some(node => hasBrace(node.text ?? '') || isMisnamed(node))) return content;
+    const known = (fields ??= new FieldSet(
+      uniqueFields(doc).filter(({ name }) => FIELD_NAME.test(name)),
+    ));
+    const renamed = (node: RichNode) =>
+      fieldNode({ ...fieldOf(node), ...known.forLabel(labelOf(fieldOf(node))) }, node.marks);
+    return textRuns(content)
+      .flatMap(({ nodes, text }) => convertRun(nodes, text, known))
+      .map(node => (isMisnamed(node) ? renamed(node) : node));
   });
 }
 
@@ -95,4 +107,21 @@ export function withFieldsAsText(doc: RichText): RichText {
       return { type: 'text', text: field.fallback ?? `{{${labelOf(field)}}}`, marks };
     }),
   );
+}
+
+/** The fields that stand among words of the template, in a line or a table row, and so would leave a hole if empty. */
+export function fieldsAmongWords(doc: RichNode): Set<string> {
+  const names = new Set<string>();
+  const inspect = (line: RichNode[]) => {
+    if (!line.some(({ text = '' }) => /[\p{L}\p{N}]/u.test(text))) return;
+    for (const node of line) if (node.type === 'field') names.add(fieldOf(node).name);
+  };
+  const converted = withFieldNodes(doc);
+  mapInline(converted, content => {
+    linesOf(content).forEach(inspect);
+    return content;
+  });
+  for (const row of nodesOfType(converted, 'tableRow'))
+    inspect([...nodesOfType(row, 'text'), ...nodesOfType(row, 'field')]);
+  return names;
 }

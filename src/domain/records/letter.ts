@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { placeholderNames } from '../fields';
 import { richTextSchema } from '../richText';
 import {
   conflictSchema,
@@ -46,6 +47,13 @@ export const templateSchema = openObject({
   favourite: z.boolean().optional(),
   /** The template with the latest value is the default cover letter. */
   defaultSince: instantSchema.optional(),
+}).overwrite(template => {
+  // The body decides, whoever wrote the record. A list that agrees with it keeps its order.
+  const names = placeholderNames(template.body);
+  const listed = new Set(template.placeholders);
+  const agrees =
+    template.placeholders.length === names.length && names.every(name => listed.has(name));
+  return agrees ? template : { ...template, placeholders: names };
 });
 export type Template = z.infer<typeof templateSchema>;
 

@@ -1,3 +1,5 @@
+import type { LetterSource } from '../../db/repositories/letters';
+
 export type LetterRoutes = {
   LetterList: undefined;
   /** With `fresh`, nothing is stored until the first change. */
@@ -6,6 +8,6 @@ export type LetterRoutes = {
   LetterFill: { id: string };
   TemplateManager: undefined;
   TemplateEditor: { id: string; imported?: boolean };
-  TemplateFill: { templateId: string; applicationId?: string };
+  TemplateFill: { source: LetterSource; applicationId?: string };
   MailMerge: { templateId?: string } | undefined;
 };

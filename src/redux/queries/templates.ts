@@ -1,5 +1,5 @@
 import { findLive } from '../../db/records';
-import { listTemplates } from '../../db/repositories/templates';
+import { listTemplates, templateCards, templateCategories } from '../../db/repositories/templates';
 import { defineQuery } from './defineQuery';
 
 export const useTemplateList = defineQuery('templateList', ['templates'], listTemplates);
@@ -8,4 +8,12 @@ export const useTemplate = defineQuery(
   'template',
   ['templates'],
   ({ sql }, id: string | undefined) => findLive(sql, 'templates', id),
+);
+
+export const useTemplateCards = defineQuery('templateCards', ['templates'], templateCards);
+
+export const useTemplateCategories = defineQuery(
+  'templateCategories',
+  ['templates'],
+  templateCategories,
 );

@@ -1,0 +1,90 @@
+import { newId } from '../../domain/ids';
+import type { Language } from '../../domain/language';
+import type { Conflict, Stamp } from '../../domain/records/common';
+import type { Content } from '../../domain/records/kinds';
+import type { Template } from '../../domain/records/letter';
+import { loadStarter } from '../../domain/starters/loadStarter';
+import type { Starter } from '../../domain/starters/starter';
+import type { Database } from '../database';
+import { findLive } from '../records';
+import { listResumes } from './resumes';
+
+export interface LetterSummary {
+  id: string;
+  title: string;
+  updatedAt: string;
+  conflictField: Conflict['field'] | null;
+  application?: { company: string; role: string };
+}
+
+/** Live letters, the latest change first. */
+export async function listLetters({ sql }: Database): Promise<LetterSummary[]> {
+  const letters = await sql
+    .selectFrom('letters')
+    .select(['id', 'title', 'updatedAt', 'conflictField'])
+    .$narrowType<Pick<LetterSummary, 'conflictField'>>()
+    .where('deleted', '=', 0)
+    .orderBy('updatedAt', 'desc')
+    .execute();
+  const linked = await sql
+    .selectFrom('applications')
+    .select(['letterId', 'company', 'role'])
+    .where('deleted', '=', 0)
+    .where('letterId', 'is not', null)
+    .execute();
+  const applications = new Map(
+    linked.map(({ letterId, ...application }) => [letterId, application]),
+  );
+  return letters.map(letter => ({ ...letter, application: applications.get(letter.id) }));
+}
+
+/** Stores a letter and gives its id. With `applicationId` it becomes that application's cover letter in the same step. */
+export function createLetter(
+  database: Database,
+  letter: Omit<Content<'letters'>, 'id'>,
+): Promise<string> {
+  const id = newId();
+  return database.write(async change => {
+    const application = await findLive(change.sql, 'applications', letter.applicationId);
+    await change.save('letters', { ...letter, id, applicationId: application?.id });
+    if (application) await change.update('applications', application.id, { letterId: id });
+    return id;
+  });
+}
+
+/** What a letter is made from: a stored template, or a starter that is not stored for it. */
+export type LetterSource = { templateId: string } | { starter: Starter; language: Language };
+
+export type SourceTemplate = Omit<Template, keyof Stamp | 'placeholders'> & { id?: string };
+
+export function sourceTemplate(
+  { sql }: Database,
+  source: LetterSource,
+): Promise<SourceTemplate | undefined> {
+  return 'templateId' in source
+    ? findLive(sql, 'templates', source.templateId)
+    : loadStarter(source.starter, source.language);
+}
+
+/** What fields fill themselves from: the application, and the chosen résumé, or else the application's, or else the latest. */
+export async function fillSources(
+  { sql }: Database,
+  chosen: { applicationId?: string; resumeId?: string },
+) {
+  const application = await findLive(sql, 'applications', chosen.applicationId);
+  const resumes = await listResumes(sql);
+  const resume =
+    (await findLive(sql, 'resumes', chosen.resumeId ?? application?.resumeId)) ??
+    (await findLive(sql, 'resumes', resumes[0]?.id));
+  return { application, resume, resumes };
+}
+
+export async function applicationOfLetter({ sql }: Database, letterId: string) {
+  const row = await sql
+    .selectFrom('applications')
+    .select('id')
+    .where('letterId', '=', letterId)
+    .where('deleted', '=', 0)
+    .executeTakeFirst();
+  return { applicationId: row?.id };
+}

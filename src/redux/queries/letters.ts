@@ -1,0 +1,19 @@
+import {
+  applicationOfLetter,
+  fillSources,
+  listLetters,
+  sourceTemplate,
+} from '../../db/repositories/letters';
+import { defineQuery } from './defineQuery';
+
+export const useLetterList = defineQuery('letterList', ['letters', 'applications'], listLetters);
+
+export const useSourceTemplate = defineQuery('sourceTemplate', ['templates'], sourceTemplate);
+
+export const useFillSources = defineQuery('fillSources', ['applications', 'resumes'], fillSources);
+
+export const useApplicationOfLetter = defineQuery(
+  'applicationOfLetter',
+  ['applications'],
+  applicationOfLetter,
+);
