@@ -48,6 +48,13 @@ export function levelName({ level }: Pick<Entry, 'level'>, words: Wording): stri
   return typeof level === 'number' ? words.skillLevels[level] : words.languageLevels[level];
 }
 
+export function fluencyText(entry: Entry, words: Wording): string {
+  return joined(
+    [levelName(entry, words), entry.cefr, joined([entry.test, entry.score], ' ')],
+    words.comma,
+  );
+}
+
 /** Splits a list wherever an item does not belong with the one before it. */
 export function runsOf<T>(items: readonly T[], together: (a: T, b: T) => boolean): [T, ...T[]][] {
   const runs: [T, ...T[]][] = [];
@@ -184,13 +191,6 @@ export function sectionItems(
         listing(label, skills, skill => levelName(skill, words)),
       );
     case 'language':
-      return [
-        listing('', entries, entry =>
-          joined(
-            [levelName(entry, words), entry.cefr, joined([entry.test, entry.score], ' ')],
-            words.comma,
-          ),
-        ),
-      ];
+      return [listing('', entries, entry => fluencyText(entry, words))];
   }
 }

@@ -21,11 +21,14 @@ export interface VisibleResume {
   sections: VisibleSection[];
 }
 
-function saysSomething(entry: Content<'entries'>): boolean {
+export function saysSomething(
+  entry: Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>,
+): boolean {
   const { title, organisation, fieldOfStudy, role, test, url, startDate, endDate } = entry;
   const texts = [title, organisation, fieldOfStudy, role, test, url, startDate, endDate];
   return (
     [...texts, entry.location, entry.grade, entry.credentialId].some(text => text?.trim()) ||
+    !!entry.employmentType ||
     !!entry.technologies?.length ||
     !isBlank(entry.description)
   );

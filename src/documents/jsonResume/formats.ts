@@ -1,0 +1,26 @@
+import { safeHref } from '../../domain/links';
+
+/** Gives typed text in the form that the schema demands, or nothing if it has none. */
+export type Format = (typed: string) => string | undefined;
+
+export const asUri: Format = typed => {
+  const href = safeHref(typed);
+  if (!href || /\p{Cs}/u.test(href)) return undefined;
+  const [address = '', ...fragments] = href
+    .replace(/%(?![\da-f]{2})|[^\w\-.~:/?#@!$&'()*+,;=%]+/gi, encodeURIComponent)
+    .split('#');
+  return fragments.length > 0 ? `${address}#${fragments.join('%23')}` : address;
+};
+
+export const asEmail: Format = typed =>
+  /^[\w%+'-]+(\.[\w%+'-]+)*@([a-z\d]([a-z\d-]{0,60}[a-z\d])?\.)+[a-z]{2,60}$/i.test(typed)
+    ? typed
+    : undefined;
+
+export const asDate: Format = typed => (/^[12]\d{3}(-\d\d){0,2}$/.test(typed) ? typed : undefined);
+
+/** Where the schema's form differs from what was typed, the typed text travels under this key. */
+export const typedKey = (key: string) => `${key}AsTyped`;
+
+/** The key under `meta` for the theme, paper, headings and other choices of this app. */
+export const SETTINGS_KEY = 'resumeJobTracker';

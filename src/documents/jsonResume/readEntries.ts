@@ -1,0 +1,137 @@
+import type { Section } from '../../domain/records/entry';
+import type { Content } from '../../domain/records/kinds';
+import { joined } from '../resume/pieces';
+import { saysSomething } from '../resume/visible';
+import { employmentTypeOf, fluencyOf, skillLevelOf } from './levels';
+import { readDate, readEnd, readPeriod, readProse, readUrl } from './readFields';
+import type { Source } from './source';
+
+export type ImportedEntry = Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>;
+type Fields = Partial<ImportedEntry>;
+
+const TEXTS = ['description', 'summary'];
+const describe = (source: Source) => readProse(source, TEXTS, ['highlights']);
+
+/** A place is text, though some files give it in the parts of an address. */
+const readPlace = (source: Source) =>
+  source.object(
+    'location',
+    place =>
+      joined(
+        [place.text('city'), place.text('region'), place.text('country', 'countryCode')],
+        ', ',
+      ),
+    'city',
+  ) || undefined;
+
+const job = (source: Source): Fields[] => [
+  {
+    title: source.text('position', 'title', 'role'),
+    organisation: source.text('name', 'company', 'organization', 'employer'),
+    location: readPlace(source),
+    employmentType: source.parsed(['employmentType', 'type'], employmentTypeOf),
+    url: readUrl(source),
+    ...readPeriod(source),
+    description: describe(source),
+  },
+];
+
+const course = (source: Source): Fields[] => [
+  {
+    title: source.text('studyType', 'degree'),
+    fieldOfStudy: source.text('area'),
+    organisation: source.text('institution', 'school', 'name'),
+    location: readPlace(source),
+    grade: source.text('score', 'gpa', 'grade'),
+    url: readUrl(source),
+    ...readPeriod(source),
+    description: readProse(source, TEXTS, ['highlights', 'courses']),
+  },
+];
+
+/** With keywords, the name is a group and each keyword a skill in it. */
+function skills(source: Source): Fields[] {
+  const name = source.text('name', 'category');
+  const keywords = source.texts('keywords');
+  const named = !!name || keywords.length > 0;
+  const level = named ? source.parsed(['level'], skillLevelOf) : undefined;
+  const description = describe(source);
+  if (keywords.length === 0) return [{ title: name, level, description }];
+  return keywords.map((title, index) => ({
+    title,
+    group: name,
+    level,
+    description: index === 0 ? description : undefined,
+  }));
+}
+
+function language(source: Source): Fields[] {
+  const title = source.text('language', 'name');
+  const [test, score] = [source.text('test'), source.text('score')];
+  if (!title && !test) return [{ title: source.text('fluency', 'level') }];
+  // Our export names the test in `fluency` too, for programs that know no other key.
+  const text = source.text('fluency', 'level') ?? '';
+  const named = joined([test, score], ' ');
+  const { rest, ...fluency } = fluencyOf(
+    text.endsWith(named) ? text.slice(0, text.length - named.length) : text,
+  );
+  source.leave('fluency', rest, 'unreadable');
+  if (named) source.leave('fluency', [fluency.test, fluency.score], 'noPlace');
+  return [{ title, ...fluency, ...(named && { test, score }), description: describe(source) }];
+}
+
+function project(source: Source): Fields[] {
+  const technologies = [...source.texts('keywords'), ...source.texts('technologies')];
+  return [
+    {
+      title: source.text('name', 'title'),
+      role: joined([...source.texts('roles'), source.text('role')], ', ') || undefined,
+      organisation: source.text('entity'),
+      technologies: technologies.length > 0 ? technologies : undefined,
+      url: readUrl(source),
+      ...readPeriod(source),
+      description: describe(source),
+    },
+  ];
+}
+
+function certificate(source: Source): Fields[] {
+  const startDate = readDate(source, 'date', 'startDate');
+  return [
+    {
+      title: source.text('name', 'title'),
+      organisation: source.text('issuer'),
+      startDate,
+      endDate: readEnd(source, startDate, 'expiryDate', 'expirationDate', 'endDate'),
+      credentialId: source.text('credentialId'),
+      url: readUrl(source),
+      description: describe(source),
+    },
+  ];
+}
+
+/** Each list of the file, with the key that bare text in it stands for. */
+export const LISTS: [key: string, Section, textKey: string, (source: Source) => Fields[]][] = [
+  ['work', 'experience', 'name', job],
+  ['education', 'education', 'institution', course],
+  ['skills', 'skill', 'name', skills],
+  ['languages', 'language', 'language', language],
+  ['projects', 'project', 'name', project],
+  ['certificates', 'certification', 'name', certificate],
+  ['certifications', 'certification', 'name', certificate],
+];
+
+export function readEntries(file: Source): ImportedEntry[] {
+  return LISTS.flatMap(([key, section, textKey, read]) =>
+    file.objects(key, textKey, source =>
+      read(source)
+        .map(fields => ({
+          ...fields,
+          section,
+          title: fields.title ?? '',
+          current: fields.current ?? false,
+        }))
+        .filter(saysSomething),
+    ),
+  );
+}

@@ -1,0 +1,83 @@
+import { dequal } from 'dequal';
+import { isBlank, type RichMark, type RichNode } from '../../domain/richText';
+import { tidyRichText } from '../../domain/tidyRichText';
+import { html } from '../html';
+import { mergedRuns, readMarkdown } from './readMarkdown';
+
+type Spelling = (node: RichNode) => string;
+
+function escaped(text: string): string {
+  return text
+    .replace(/[\\`*_[\]&]/g, '\\$&')
+    .replace(/</g, '&lt;')
+    .replace(/^(\s*)([-+#]|\d+[.)])/, marker => `${marker.slice(0, -1)}\\${marker.slice(-1)}`)
+    .replace(
+      /^\s*[•●▪◦‣・·]/,
+      bullet => `${bullet.slice(0, -1)}&#${bullet.charCodeAt(bullet.length - 1)};`,
+    );
+}
+
+function starred(inner: string, { type, attrs }: RichMark): string {
+  if (type === 'link') return `[${inner}](${String(attrs?.href)})`;
+  return type === 'bold' ? `**${inner}**` : `*${inner}*`;
+}
+
+function tagged(inner: string, { type, attrs }: RichMark): string {
+  if (type === 'link') return `<a href="${html`${String(attrs?.href)}`.markup}">${inner}</a>`;
+  return type === 'bold' ? `<b>${inner}</b>` : `<i>${inner}</i>`;
+}
+
+const spelling =
+  (escape: (text: string) => string, mark: typeof starred, lineBreak: string): Spelling =>
+  ({ text, marks = [] }) =>
+    text === undefined ? lineBreak : marks.reduceRight(mark, escape(text));
+
+/** The plainest first. Stars do not work everywhere, for instance between Japanese brackets and letters. */
+const SPELLINGS = [spelling(text => text, starred, '\n'), spelling(escaped, starred, '\n')];
+const SURE_SPELLING = spelling(escaped, tagged, '<br>');
+
+function paragraph({ content = [] }: RichNode): string {
+  const runs = mergedRuns(content);
+  const wanted = [{ type: 'paragraph', content: runs }];
+  const written = (spell: Spelling) => runs.map(spell).join('').trim();
+  return (
+    SPELLINGS.map(written).find(text => dequal(readMarkdown(text), wanted)) ??
+    written(SURE_SPELLING)
+  );
+}
+
+const isList = ({ type }: RichNode) => type === 'bulletList' || type === 'orderedList';
+const itemsOf = (list: RichNode) =>
+  (list.content ?? []).map(item => blocks(item.content ?? [])).filter(Boolean);
+
+function block(node: RichNode): string {
+  if (node.type === 'paragraph' || node.type === 'heading') return paragraph(node);
+  if (!isList(node)) return blocks(node.content ?? []);
+  const start = Number(node.attrs?.start ?? 1);
+  return itemsOf(node)
+    .map((item, index) => {
+      const marker = node.type === 'bulletList' ? '- ' : `${start + index}. `;
+      return marker + item.replace(/\n(?!\n)/g, `\n${' '.repeat(marker.length)}`);
+    })
+    .join('\n');
+}
+
+function blocks(nodes: readonly RichNode[]): string {
+  return nodes
+    .filter(node => !isBlank(node))
+    .map(block)
+    .join('\n\n');
+}
+
+export function writeMarkdown(doc: RichNode | undefined): string {
+  return blocks(tidyRichText(doc).content ?? []);
+}
+
+/** A description as JSON Resume divides it: the closing bullets, and the text before them. */
+export function summaryAndHighlights(doc: RichNode | undefined): [string, string[]] {
+  const nodes = (tidyRichText(doc).content ?? []).filter(node => !isBlank(node));
+  const last = nodes[nodes.length - 1];
+  return last?.type === 'bulletList'
+    ? [blocks(nodes.slice(0, -1)), itemsOf(last)]
+    : [blocks(nodes), []];
+}
