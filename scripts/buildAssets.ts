@@ -2,6 +2,7 @@ import { build } from 'esbuild';
 import { cpSync, existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { buildDocumentFonts } from './documentFonts';
 
 // Builds what ships beside the JavaScript bundle: the interface fonts, and each page under webview/
 // as one classic script with the files that its assets.ts lists.
@@ -57,6 +58,7 @@ async function main() {
       `${OUT}/fonts/Poppins-${weight.slice(3)}.ttf`,
     );
   }
+  await buildDocumentFonts(`${OUT}/webview`);
   await Promise.all(
     readdirSync('webview')
       .filter(page => existsSync(`webview/${page}/main.ts`))

@@ -31,7 +31,10 @@ export interface PrintDocument {
   margins: Margins;
   /** The first page's top margin, where it differs. */
   firstPageTop?: number;
-  /** Styles for `.page` and what is inside it. Fonts are named `var(--sans)`, `var(--serif)` and so on. */
+  /**
+   * Styles for `.page` and what is inside it: `.art`, then `.flow` with the blocks. The fonts are
+   * `var(--sans)`, `--serif`, `--poppins`, `--inter`, `--source-sans`, `--garamond` and `--lora`.
+   */
   css: string;
   parts: PrintPart[];
   /** The stored images that `<img data-image="…">` elements name. */
@@ -44,4 +47,6 @@ export interface PageLayout {
   pageCount: number;
   /** How many lines of text the last page holds. */
   lastPageLines: number;
+  /** With `onePageSteps`, false says that even the tightest step was not enough. */
+  fitsOnePage: boolean;
 }

@@ -1,0 +1,57 @@
+import type { PageLayout, PrintDocument } from '../documents/printDocument';
+import type { Language } from '../domain/language';
+
+export interface Typesetting {
+  document: PrintDocument;
+  interfaceLanguage: Language;
+}
+
+export interface Shown extends PageLayout {
+  /** Characters that no bundled font has, which the device's own fonts draw. */
+  foreignCharacters: string[];
+  missingImages: number;
+}
+
+/** Where a link is on its page, in CSS pixels from the top left corner. */
+export interface PageLink {
+  href: string;
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Static HTML with its fonts and images inlined, for one run of a converter. */
+export interface PageBatch {
+  html: string;
+  /** One entry for each page box. */
+  pages: { links: PageLink[] }[];
+}
+
+export interface PdfAssembly {
+  title: string;
+  language: Language;
+  files: { base64: string; pages: PageBatch['pages'] }[];
+}
+
+export interface PaginatorPage {
+  show(request: Typesetting): Shown;
+  /** Multiplies the zoom. */
+  zoomBy(factor: number): void;
+  /** Lays a document out apart from the one on show. */
+  printable(request: Typesetting & { pagesPerBatch: number }): PageBatch[];
+  /** One PDF, in base64, with its title, its language and any links that the converter dropped. */
+  assemble(request: PdfAssembly): string;
+}
+
+export interface Viewpoint {
+  page: number;
+  canZoomIn: boolean;
+  canZoomOut: boolean;
+}
+
+export interface PaginatorApp {
+  /** A stored image as a `data:` URI. */
+  image(name: string): string;
+  moved(viewpoint: Viewpoint): void;
+}

@@ -1,0 +1,62 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { PageLostError, type Remote } from '../../bridge/channel';
+import type { PaginatorPage, Shown, Typesetting } from '../../bridge/paginatorContract';
+import { UserError } from '../../domain/userError';
+
+type Page = { remote: Remote<PaginatorPage> };
+
+const START_TIMEOUT_MS = 20_000;
+
+/** Keeps the paginator showing the newest request. Requests that arrive while it is busy replace each other. */
+export function usePaginator(request: Typesetting) {
+  const [page, setPage] = useState<Page>();
+  const [state, setState] = useState<{ shown?: Shown; error?: unknown }>({});
+  const [attempt, setAttempt] = useState(0);
+  const busy = useRef<Promise<unknown>>(undefined);
+  const current = useRef<Page>(undefined);
+  const waiting = useRef<((page: Page) => void)[]>([]);
+
+  const onReady = useCallback((next: Page | undefined) => {
+    current.current = next;
+    setPage(next);
+    if (next) waiting.current.splice(0).forEach(resolve => resolve(next));
+  }, []);
+
+  useEffect(() => {
+    if (!page) return;
+    let replaced = false;
+    const show = async () => {
+      try {
+        if (!replaced) setState({ shown: await page.remote.show(request) });
+      } catch (error) {
+        if (!(error instanceof PageLostError)) setState({ error });
+      }
+    };
+    busy.current = busy.current ? busy.current.then(show) : show();
+    return () => {
+      replaced = true;
+    };
+  }, [page, request, attempt]);
+
+  const started = () =>
+    new Promise<Page>((resolve, reject) => {
+      if (current.current) return resolve(current.current);
+      const timer = setTimeout(() => reject(new UserError('error.pdfTimeout')), START_TIMEOUT_MS);
+      waiting.current.push(next => {
+        clearTimeout(timer);
+        resolve(next);
+      });
+    });
+
+  /** Runs work on the page once it has started, and once more if its process dies meanwhile. */
+  async function withPage<T>(work: (remote: Page['remote']) => Promise<T>): Promise<T> {
+    try {
+      return await work((await started()).remote);
+    } catch (error) {
+      if (!(error instanceof PageLostError)) throw error;
+      return work((await started()).remote);
+    }
+  }
+
+  return { ...state, onReady, withPage, retry: () => setAttempt(attempt + 1) };
+}

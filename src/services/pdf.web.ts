@@ -1,0 +1,30 @@
+import type * as Phone from './pdf';
+
+// Served by web/host/pdfEndpoint.ts.
+const ENDPOINT = '/pdf';
+
+let available = false;
+
+/** Asking also starts the host's browser, so the first PDF does not wait for it. */
+export const canConvert: typeof Phone.canConvert = async () => {
+  available ||= await fetch(`${ENDPOINT}/start`, { method: 'POST' })
+    .then(response => response.json())
+    .then((answer: { available?: boolean }) => answer.available === true)
+    .catch(() => false);
+  return available;
+};
+
+export const convertToPdf: typeof Phone.convertToPdf = async ({ html, paper, whole }, signal) => {
+  const response = await fetch(`${ENDPOINT}?paper=${paper}&tagged=${whole}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'text/plain; charset=utf-8' },
+    body: new Blob([html]),
+    signal,
+  });
+  if (!response.ok) throw new Error(((await response.json()) as { message: string }).message);
+  return {
+    base64: await response.text(),
+    pageCount: Number(response.headers.get('Page-Count')),
+    finished: whole,
+  };
+};

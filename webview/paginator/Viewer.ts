@@ -1,0 +1,107 @@
+import type { Viewpoint } from '../../src/bridge/paginatorContract';
+import type { Size } from '../../src/documents/paperSize';
+import { onPinch, type Point } from './pinch';
+import css from './viewer.css';
+
+// As in viewer.css.
+const GUTTER = 12;
+const GAP = 20;
+
+/** On a wide screen a page starts no larger than this. */
+const LARGEST_FIT = 1.1;
+const ZOOM = { least: 0.5, most: 5 };
+
+const element = (id: string) => Object.assign(document.createElement('div'), { id });
+
+/** Scrolls and zooms the pages, and says which one is in view. */
+export class Viewer {
+  readonly frame = element('frame');
+  private readonly scroller = element('scroller');
+  private box?: Size;
+  private pageCount = 0;
+  /** 1 fits a page's width into the view. */
+  private zoom = 1;
+  private scale = 1;
+  private reported = '';
+
+  constructor(private readonly report: (viewpoint: Viewpoint) => void) {
+    document.head.append(Object.assign(document.createElement('style'), { textContent: css }));
+    this.scroller.tabIndex = 0;
+    this.scroller.append(this.frame);
+    document.body.append(this.scroller);
+    this.scroller.addEventListener('scroll', () => this.tell(), { passive: true });
+    for (const type of ['click', 'auxclick', 'dragstart'])
+      this.frame.addEventListener(type, event => event.preventDefault());
+    window.addEventListener('resize', () => this.rescale({ x: 0, y: 0 }));
+    onPinch(this.scroller, (factor, centre) => this.zoomBy(factor, centre));
+  }
+
+  private get sheets() {
+    return this.frame.lastElementChild as HTMLElement;
+  }
+
+  /** The frame keeps its size meanwhile, and so the scroll position holds. */
+  atFullSize(measure: () => void): void {
+    this.sheets.style.transform = 'scale(1)';
+    try {
+      measure();
+    } finally {
+      this.sheets.style.transform = `scale(${this.scale})`;
+    }
+  }
+
+  present(box: Size, pageCount: number): void {
+    this.box = box;
+    this.pageCount = pageCount;
+    this.rescale({ x: 0, y: 0 });
+  }
+
+  zoomBy(factor: number, centre?: Point): void {
+    this.zoom = Math.min(ZOOM.most, Math.max(ZOOM.least, this.zoom * factor));
+    // The buttons come back to the fitted size exactly, even after a pinch or a limit.
+    if (!centre && Math.abs(Math.log(this.zoom)) < Math.abs(Math.log(factor)) / 2) this.zoom = 1;
+    const { clientWidth, clientHeight, scrollTop } = this.scroller;
+    this.rescale(centre ?? { x: clientWidth / 2, y: scrollTop > 0 ? clientHeight / 2 : 0 });
+  }
+
+  /** Sizes the pages, keeping the spot under `anchor` where it is. */
+  private rescale(anchor: Point) {
+    const { box, scroller, frame } = this;
+    if (!box || scroller.clientWidth <= 2 * GUTTER) return;
+    const scale =
+      this.zoom * Math.min(LARGEST_FIT, (scroller.clientWidth - 2 * GUTTER) / box.width);
+    const before = frame.getBoundingClientRect();
+    const growth = scale / this.scale;
+    this.scale = scale;
+    this.sheets.style.transform = `scale(${scale})`;
+    frame.style.width = `${Math.floor(box.width * scale)}px`;
+    frame.style.height = `${this.pageCount * (box.height + GAP) * scale}px`;
+    if (growth !== 1 && before.width > 2 * GUTTER) {
+      const after = frame.getBoundingClientRect();
+      const shift = (from: number, to: number, at: number) => to + (at - from) * growth - at;
+      scroller.scrollBy(
+        shift(before.left, after.left, anchor.x),
+        shift(before.top, after.top, anchor.y),
+      );
+    }
+    this.tell();
+  }
+
+  private tell() {
+    if (!this.box) return;
+    const { scrollTop, scrollHeight, clientHeight } = this.scroller;
+    // The point that counts slides down the view, so that the first and the last page both get their turn.
+    const progress = scrollTop / Math.max(1, scrollHeight - clientHeight);
+    const index = Math.floor(
+      (scrollTop + clientHeight * progress) / ((this.box.height + GAP) * this.scale),
+    );
+    const viewpoint = {
+      page: Math.max(1, Math.min(this.pageCount, index + 1)),
+      canZoomIn: this.zoom < ZOOM.most,
+      canZoomOut: this.zoom > ZOOM.least,
+    };
+    if (JSON.stringify(viewpoint) === this.reported) return;
+    this.reported = JSON.stringify(viewpoint);
+    this.report(viewpoint);
+  }
+}

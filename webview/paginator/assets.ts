@@ -1,0 +1,1 @@
+export const assets = { 'harfbuzz-subset.wasm': 'harfbuzzjs/dist/harfbuzz-subset.wasm' };

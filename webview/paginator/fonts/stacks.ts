@@ -1,0 +1,55 @@
+import type { Typesetting } from '../../../src/bridge/paginatorContract';
+import type { Language } from '../../../src/domain/language';
+import { CJK, SANS, SERIF, TYPEFACES, type Family } from './catalog';
+import { charactersOf, loadFace } from './files';
+
+export type CjkLanguage = keyof typeof CJK;
+
+export const isCjk = (language: Language): language is CjkLanguage => language in CJK;
+
+async function covers(family: Family, characters: string[]): Promise<boolean> {
+  if (characters.length === 0) return true;
+  const known = await charactersOf(family.regular);
+  return characters.every(character => known.has(character));
+}
+
+/** Whose glyph shapes ideographs take: the document's language, else what its text shows, else the interface's. */
+async function cjkLanguageOf(
+  { document, interfaceLanguage }: Typesetting,
+  characters: string[],
+): Promise<CjkLanguage> {
+  if (isCjk(document.language)) return document.language;
+  if (characters.some(character => /[\p{Script=Hiragana}\p{Script=Katakana}]/u.test(character)))
+    return 'ja';
+  if (interfaceLanguage === 'zh') return 'zh';
+  const ideographs = characters.filter(character => /\p{Script=Han}/u.test(character));
+  return (await covers(CJK.ja.sans, ideographs)) ? 'ja' : 'zh';
+}
+
+/** Declares the font variables that a document names, and loads the upright faces that they start with. */
+export async function chooseFonts(
+  request: Typesetting,
+): Promise<{ variables: string; cjk: CjkLanguage }> {
+  const { css, parts, onePageSteps = [] } = request.document;
+  const markup = parts
+    .map(part => [part.firstPageArt, part.laterPageArt, ...part.blocks].join(''))
+    .join('');
+  const characters = [...new Set(markup.match(/[^ -~]/gu))];
+  const latinLetters = characters.filter(character => /\p{Script=Latin}/u.test(character));
+  const cjk = await cjkLanguageOf(request, characters);
+  const [own, other] = cjk === 'ja' ? [CJK.ja, CJK.zh] : [CJK.zh, CJK.ja];
+  const source = css + onePageSteps.join('') + markup;
+
+  const declarations = Object.entries(TYPEFACES).map(async ([variable, { family, serif }]) => {
+    const named = source.includes(`var(--${variable})`);
+    if (!named && family !== SANS) return '';
+    const base = serif ? SERIF : SANS;
+    // A typeface without, say, Vietnamese letters gives way altogether; words in two typefaces look broken.
+    const first = (await covers(family, latinLetters)) ? family : base;
+    if (named) await Promise.all(first.faces.filter(face => !face.italic).map(loadFace));
+    const stack = new Set([first, base, serif ? own.serif : own.sans, own.sans, other.sans]);
+    const names = [...stack].map(({ name }) => `"${name}"`);
+    return `--${variable}:${names.join()},${serif ? 'serif' : 'sans-serif'};`;
+  });
+  return { variables: (await Promise.all(declarations)).join(''), cjk };
+}
