@@ -8,6 +8,7 @@ import { fluencyText, levelName, runsOf, skillGroups } from '../resume/sectionOu
 import { visibleResume, type VisibleResume } from '../resume/visible';
 import { defaultHeading, WORDING, type Wording } from '../resume/wording';
 import { asDate, asEmail, asUri, SETTINGS_KEY, typedKey, type Format } from './formats';
+import { SECTION_KEYS } from './parts';
 import { isObject } from './source';
 import { summaryAndHighlights, writeMarkdown } from './writeMarkdown';
 
@@ -69,67 +70,52 @@ const each =
   (write: (entry: Entry, words: Wording) => Json) => (entries: Entry[], words: Wording) =>
     entries.map(entry => write(entry, words));
 
-const WRITERS: Record<Section, [key: string, (entries: Entry[], words: Wording) => Json[]]> = {
-  experience: [
-    'work',
-    each((entry, words) => ({
-      name: entry.organisation,
-      position: entry.title,
-      location: entry.location,
-      employmentType: entry.employmentType && words.employment[entry.employmentType],
-      ...url(entry),
-      ...period(entry),
-      ...prose(entry, 'summary', 'highlights'),
-    })),
-  ],
-  education: [
-    'education',
-    each(entry => ({
-      institution: entry.organisation,
-      studyType: entry.title,
-      area: entry.fieldOfStudy,
-      location: entry.location,
-      score: entry.grade,
-      ...url(entry),
-      ...period(entry),
-      ...prose(entry, 'summary', 'courses'),
-    })),
-  ],
-  skill: ['skills', skills],
-  language: [
-    'languages',
-    each((entry, words) => ({
-      language: entry.title,
-      fluency: fluencyText(entry, words),
-      test: clean(entry.test),
-      score: clean(entry.score),
-      summary: writeMarkdown(entry.description),
-    })),
-  ],
-  project: [
-    'projects',
-    each(entry => ({
-      name: entry.title,
-      roles: [entry.role],
-      entity: entry.organisation,
-      keywords: entry.technologies,
-      ...url(entry),
-      ...period(entry),
-      ...prose(entry, 'description', 'highlights'),
-    })),
-  ],
-  certification: [
-    'certificates',
-    each(entry => ({
-      name: entry.title,
-      issuer: entry.organisation,
-      ...formatted('date', entry.startDate, asDate),
-      expiryDate: entry.current ? undefined : entry.endDate,
-      credentialId: entry.credentialId,
-      ...url(entry),
-      summary: writeMarkdown(entry.description),
-    })),
-  ],
+const WRITERS: Record<Section, (entries: Entry[], words: Wording) => Json[]> = {
+  experience: each((entry, words) => ({
+    name: entry.organisation,
+    position: entry.title,
+    location: entry.location,
+    employmentType: entry.employmentType && words.employment[entry.employmentType],
+    ...url(entry),
+    ...period(entry),
+    ...prose(entry, 'summary', 'highlights'),
+  })),
+  education: each(entry => ({
+    institution: entry.organisation,
+    studyType: entry.title,
+    area: entry.fieldOfStudy,
+    location: entry.location,
+    score: entry.grade,
+    ...url(entry),
+    ...period(entry),
+    ...prose(entry, 'summary', 'courses'),
+  })),
+  skill: skills,
+  language: each((entry, words) => ({
+    language: entry.title,
+    fluency: fluencyText(entry, words),
+    test: clean(entry.test),
+    score: clean(entry.score),
+    summary: writeMarkdown(entry.description),
+  })),
+  project: each(entry => ({
+    name: entry.title,
+    roles: [entry.role],
+    entity: entry.organisation,
+    keywords: entry.technologies,
+    ...url(entry),
+    ...period(entry),
+    ...prose(entry, 'description', 'highlights'),
+  })),
+  certification: each(entry => ({
+    name: entry.title,
+    issuer: entry.organisation,
+    ...formatted('date', entry.startDate, asDate),
+    expiryDate: entry.current ? undefined : entry.endDate,
+    credentialId: entry.credentialId,
+    ...url(entry),
+    summary: writeMarkdown(entry.description),
+  })),
 };
 
 function basics(personal: Partial<Personal>, image: string | undefined): Json {
@@ -179,10 +165,10 @@ export function exportJsonResume(
   const visible = visibleResume(resume, entries, fallbackLanguage);
   const { language, personal, photo, sections } = visible;
   const { theme, paperSize, density, fitOnePage } = resume;
-  const lists = sections.map(({ section, entries: shown }) => {
-    const [key, write] = WRITERS[section];
-    return [key, write(shown, WORDING[language])] as const;
-  });
+  const lists = sections.map(
+    ({ section, entries: shown }) =>
+      [SECTION_KEYS[section], WRITERS[section](shown, WORDING[language])] as const,
+  );
   const file = {
     $schema: SCHEMA,
     basics: basics(personal, photo),

@@ -14,6 +14,7 @@ import { UserError } from '../../domain/userError';
 import { clean } from '../resume/pieces';
 import { asEmail, SETTINGS_KEY } from './formats';
 import { guessLanguage } from './guessLanguage';
+import { OTHER_SECTIONS } from './parts';
 import { LISTS, readEntries, type ImportedEntry } from './readEntries';
 import { readDate, readFormatted, readProse, readUrl } from './readFields';
 import { isObject, Source, type Leftover } from './source';
@@ -28,20 +29,14 @@ export interface ImportedResume {
   leftovers: Leftover[];
 }
 
-const OTHER_SCHEMA_KEYS = [
-  'volunteer',
-  'awards',
-  'publications',
-  'interests',
-  'references',
-  'meta',
-];
-
 function checkKind(file: unknown): asserts file is Record<string, unknown> {
   if (!isObject(file)) throw new UserError('error.notJsonResume');
   if (file.format === 'app-backup') throw new UserError('error.jsonResumeIsBackup');
-  const keys = ['basics', ...LISTS.map(([key]) => key), ...OTHER_SCHEMA_KEYS];
-  if (!keys.some(key => key in file)) throw new UserError('error.notJsonResume');
+  const keys = ['basics', ...LISTS.map(([key]) => key), ...OTHER_SECTIONS];
+  // Many other kinds of file have a `meta`.
+  const onlyMeta =
+    'meta' in file && Object.keys(file).every(key => key === 'meta' || key === '$schema');
+  if (!onlyMeta && !keys.some(key => key in file)) throw new UserError('error.notJsonResume');
   const count = LISTS.flatMap(([key]) => file[key]).reduce<number>(
     (sum, item) =>
       sum +

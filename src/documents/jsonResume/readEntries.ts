@@ -3,6 +3,7 @@ import type { Content } from '../../domain/records/kinds';
 import { joined } from '../resume/pieces';
 import { saysSomething } from '../resume/visible';
 import { employmentTypeOf, fluencyOf, skillLevelOf } from './levels';
+import { SECTION_KEYS } from './parts';
 import { readDate, readEnd, readPeriod, readProse, readUrl } from './readFields';
 import type { Source } from './source';
 
@@ -112,12 +113,12 @@ function certificate(source: Source): Fields[] {
 
 /** Each list of the file, with the key that bare text in it stands for. */
 export const LISTS: [key: string, Section, textKey: string, (source: Source) => Fields[]][] = [
-  ['work', 'experience', 'name', job],
-  ['education', 'education', 'institution', course],
-  ['skills', 'skill', 'name', skills],
-  ['languages', 'language', 'language', language],
-  ['projects', 'project', 'name', project],
-  ['certificates', 'certification', 'name', certificate],
+  [SECTION_KEYS.experience, 'experience', 'name', job],
+  [SECTION_KEYS.education, 'education', 'institution', course],
+  [SECTION_KEYS.skill, 'skill', 'name', skills],
+  [SECTION_KEYS.language, 'language', 'language', language],
+  [SECTION_KEYS.project, 'project', 'name', project],
+  [SECTION_KEYS.certification, 'certification', 'name', certificate],
   ['certifications', 'certification', 'name', certificate],
 ];
 
