@@ -1,1 +1,7 @@
-module.exports = { arrowParens: 'avoid', singleQuote: true, trailingComma: 'all', printWidth: 100 };
+module.exports = {
+  arrowParens: 'avoid',
+  singleQuote: true,
+  trailingComma: 'all',
+  printWidth: 100,
+  embeddedLanguageFormatting: 'off',
+};

@@ -1,5 +1,6 @@
+import { fieldOf, labelOf } from '../domain/fields';
 import { borderOf, cellShape, columnShares } from '../domain/richTable';
-import { plainText, type RichMark, type RichNode } from '../domain/richText';
+import { type RichMark, type RichNode } from '../domain/richText';
 import { tidyRichText } from '../domain/tidyRichText';
 import { html, type Html } from './html';
 import { borderStyleOf, TABLE_CSS } from './tableBorders';
@@ -10,14 +11,21 @@ export interface RichBlock {
   role?: string;
 }
 
+const MARK_TAGS: Record<string, string> = { bold: 'strong', italic: 'em', underline: 'u' };
+
 function marked(inner: Html, { type, attrs }: RichMark): Html {
   if (type === 'link') return html`<a href="${String(attrs?.href)}">${inner}</a>`;
-  return type === 'bold' ? html`<strong>${inner}</strong>` : html`<em>${inner}</em>`;
+  const tag = MARK_TAGS[type];
+  return tag ? html`<${tag}>${inner}</${tag}>` : inner;
 }
 
 function inline(node: RichNode): Html {
-  if (node.type === 'hardBreak') return html`<br />`;
-  return (node.marks ?? []).reduceRight(marked, html`${plainText(node)}`);
+  if (node.type === 'hardBreak') return html`<br>`;
+  const inner =
+    node.type === 'field'
+      ? html`<span class="field">{{${labelOf(fieldOf(node))}}}</span>`
+      : html`${node.text}`;
+  return (node.marks ?? []).reduceRight(marked, inner);
 }
 
 function textBlock({ type, attrs, content = [] }: RichNode): Html {
@@ -30,7 +38,7 @@ function textBlock({ type, attrs, content = [] }: RichNode): Html {
     role && html` data-role="${role}"`,
     textAlign && html` style="text-align:${textAlign}"`,
   ];
-  return html`<${tag} class="rt"${attributes}>${content.map(inline)}${open && html`<br />`}</${tag}>`;
+  return html`<${tag} class="rt"${attributes}>${content.map(inline)}${open && html`<br>`}</${tag}>`;
 }
 
 function cell(node: RichNode): Html {
@@ -44,22 +52,10 @@ function cell(node: RichNode): Html {
 }
 
 function table({ attrs, content: rows = [] }: RichNode): Html {
-  const columns = columnShares(rows).map(share => html`<col style="width:${share}%" />`);
-  const body = rows.map(
-    row =>
-      html`<tr>
-        ${row.content?.map(cell)}
-      </tr>`,
-  );
+  const columns = columnShares(rows).map(share => html`<col style="width:${share}%">`);
+  const body = rows.map(row => html`<tr>${row.content?.map(cell)}</tr>`);
   const style = borderStyleOf(borderOf(attrs));
-  return html`<table class="rt rt-table" style="${style}">
-    <colgroup>
-      ${columns}
-    </colgroup>
-    <tbody>
-      ${body}
-    </tbody>
-  </table>`;
+  return html`<table class="rt rt-table" style="${style}"><colgroup>${columns}</colgroup><tbody>${body}</tbody></table>`;
 }
 
 function block(node: RichNode): Html {
@@ -67,16 +63,14 @@ function block(node: RichNode): Html {
   switch (node.type) {
     case 'notice':
       return html``;
+    case 'horizontalRule':
+      return html`<hr class="rt">`;
     case 'table':
       return table(node);
     case 'bulletList':
-      return html`<ul class="rt">
-        ${children()}
-      </ul>`;
+      return html`<ul class="rt">${children()}</ul>`;
     case 'orderedList':
-      return html`<ol class="rt" start="${Number(node.attrs?.start ?? 1)}">
-        ${children()}
-      </ol>`;
+      return html`<ol class="rt" start="${Number(node.attrs?.start)}" type="${String(node.attrs?.type ?? 1)}">${children()}</ol>`;
     case 'listItem':
       return html`<li>${children()}</li>`;
     default:
@@ -105,6 +99,7 @@ h1.rt, h2.rt, h3.rt { font-weight: 700; line-height: 1.3; }
 h1.rt { font-size: 1.6em; }
 h2.rt { font-size: 1.3em; }
 h3.rt { font-size: 1.1em; }
+hr.rt { border: 0; border-top: 1px solid; }
 ul.rt { padding-left: 1.3em; }
 ol.rt { padding-left: 1.9em; }
 li > .rt { margin-bottom: 0.15em; }

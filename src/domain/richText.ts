@@ -41,7 +41,8 @@ function isNode(value: unknown, depth: number): value is RichNode {
   );
 }
 
-export const richTextSchema = z.custom<RichText>(
+// Marked pure so that the editor page, which needs only the helpers, is bundled without zod.
+export const richTextSchema = /* @__PURE__ */ z.custom<RichText>(
   value => isNode(value, 0) && value.type === 'doc',
   'validation.richText',
 );

@@ -1,3 +1,4 @@
+import { LITERAL_MARK } from './fields';
 import { safeHref } from './links';
 import { borderOf, cellShape, tableGrid } from './richTable';
 import type { RichMark, RichNode, RichText } from './richText';
@@ -17,6 +18,7 @@ const OTHER_NAMES = new Map([
   ['bullet_list', 'bulletList'],
   ['taskList', 'bulletList'],
   ['ordered_list', 'orderedList'],
+  ['horizontal_rule', 'horizontalRule'],
   ['list_item', 'listItem'],
   ['taskItem', 'listItem'],
   ['table_row', 'tableRow'],
@@ -31,7 +33,7 @@ const CELLS = new Set(['tableCell', 'tableHeader']);
 const BLOCKS = new Set([
   ...LISTS,
   ...CELLS,
-  ...['paragraph', 'heading', 'notice', 'listItem', 'table', 'tableRow'],
+  ...['paragraph', 'heading', 'notice', 'horizontalRule', 'listItem', 'table', 'tableRow'],
 ]);
 const EMPTY: RichNode = { type: 'paragraph' };
 
@@ -45,7 +47,8 @@ function marksOf({ marks }: RichNode): Pick<RichNode, 'marks'> {
   const address = find('link')?.attrs?.href;
   const href = isText(address) && safeHref(address);
   const kept: RichMark[] = href ? [{ type: 'link', attrs: { href } }] : [];
-  for (const type of ['bold', 'italic']) if (find(type)) kept.push({ type });
+  for (const type of ['bold', 'italic', 'underline', LITERAL_MARK])
+    if (find(type)) kept.push({ type });
   return kept.length > 0 ? { marks: kept } : {};
 }
 
@@ -80,6 +83,14 @@ function textBlock(like: RichNode, content: RichNode[]): RichNode {
   };
 }
 
+function numbering({ attrs }: RichNode) {
+  const start = Math.floor(Number(attrs?.start ?? attrs?.order ?? 1));
+  return {
+    start: start >= 0 && start < 1e9 ? start : 1,
+    ...(/^[aAiI]$/.test(String(attrs?.type)) && { type: attrs?.type }),
+  };
+}
+
 function list(node: RichNode, depth: number): RichNode[] {
   const items: RichNode[][] = [];
   for (const child of node.content ?? []) {
@@ -89,18 +100,9 @@ function list(node: RichNode, depth: number): RichNode[] {
     else items.push(content[0]?.type === 'paragraph' ? content : [EMPTY, ...content]);
   }
   if (items.length === 0) return [];
-  const start = Math.floor(Number(node.attrs?.start ?? node.attrs?.order ?? 1));
   const type = typeOf(node);
-  return [
-    {
-      type,
-      ...(type === 'orderedList' &&
-        start >= 0 &&
-        start < 1e9 &&
-        start !== 1 && { attrs: { start } }),
-      content: items.map(content => ({ type: 'listItem', content })),
-    },
-  ];
+  const content = items.map(item => ({ type: 'listItem', content: item }));
+  return [{ type, ...(type === 'orderedList' && { attrs: numbering(node) }), content }];
 }
 
 function table(node: RichNode, depth: number): RichNode[] {
@@ -128,6 +130,7 @@ function block(node: RichNode, depth: number): RichNode[] {
   const type = typeOf(node);
   if (type === 'notice' && !node.content?.length)
     return [{ type, attrs: { page: Number(node.attrs?.page) || null } }];
+  if (type === 'horizontalRule' && !node.content?.length) return [{ type }];
   if (type === 'paragraph' || type === 'heading') {
     if (node.content?.some(holdsBlock)) return blocks(node.content, depth, node);
     return [textBlock(node, (node.content ?? []).flatMap(inlines))];
@@ -163,7 +166,8 @@ const filled = (content: RichNode[]) => (content.length > 0 ? content : [EMPTY])
 /**
  * The same text in the only shapes that the editor and the printer know. A tree from a backup or
  * another program may hold anything: unknown nodes give up their text, unknown marks are dropped.
+ * `depth` is how deep in another tree the result will sit.
  */
-export function tidyRichText(doc: RichNode | undefined): RichText {
-  return { type: 'doc', content: filled(blocks(doc?.content ?? [], 0)) };
+export function tidyRichText(doc: RichNode | undefined, depth = 0): RichText {
+  return { type: 'doc', content: filled(blocks(doc?.content ?? [], depth)) };
 }

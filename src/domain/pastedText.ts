@@ -1,0 +1,119 @@
+import { isBlank, type RichNode } from './richText';
+
+/** Group 1 is the indent and group 2 a number. Word's Symbol bullets arrive as private-use characters. */
+const MARKER =
+  /^(\s*)(?:[•◦▪▫■□●○‣∙·・･➢➤✓✔\uf0a7\uf0b7\uf0d8\uf0fc]\s*|[-–—*－](?:\s+|$)|o\t\s*|(\d{1,3})[.)）．]\s+)/;
+
+interface Item {
+  line: RichNode;
+  indent: number;
+  number?: number;
+}
+
+const leadingText = ({ content = [] }: RichNode) =>
+  content
+    .slice(0, 4)
+    .map(node => node.text ?? '\0')
+    .join('');
+
+function withoutFirst(content: RichNode[], count: number): RichNode[] {
+  const [first, ...rest] = content;
+  if (!first?.text || count === 0) return content;
+  return first.text.length > count
+    ? [{ ...first, text: first.text.slice(count) }, ...rest]
+    : withoutFirst(rest, count - first.text.length);
+}
+
+function itemOf(block: RichNode | undefined): Item | undefined {
+  const match = block?.type === 'paragraph' && MARKER.exec(leadingText(block));
+  if (!match) return undefined;
+  const [marker, indent = '', number] = match;
+  const line = { type: 'paragraph', content: withoutFirst(block.content ?? [], marker.length) };
+  if (isBlank(line)) return undefined;
+  const hollow = /[o◦○]/.test(marker) ? 1 : 0;
+  return {
+    line,
+    indent: indent.replace(/\t/g, '    ').length + hollow * 2,
+    number: number ? Number(number) : undefined,
+  };
+}
+
+/** A paragraph whose lines are bullets, as one paragraph for each line. */
+function splitLines(block: RichNode): RichNode[] {
+  if (block.type !== 'paragraph') return [block];
+  const lines: RichNode[][] = [[]];
+  for (const node of block.content ?? []) {
+    if (node.type === 'hardBreak') lines.push([]);
+    else lines[lines.length - 1]?.push(node);
+  }
+  const paragraphs = lines.map(content => ({ ...block, content }));
+  const bulleted = paragraphs.some(line => itemOf(line) && itemOf(line)?.number === undefined);
+  return bulleted ? paragraphs.filter(line => !isBlank(line)) : [block];
+}
+
+/** A number makes an item only beside the one before or after it: "3. März" is a date. */
+function countsOn(items: (Item | undefined)[], index: number): boolean {
+  const { number = 0, indent = 0 } = items[index] ?? {};
+  return [-1, 1].some(step => {
+    let at = index + step;
+    const isChild = (item?: Item) =>
+      item && (item.indent > indent + 1 || item.number === undefined);
+    while (isChild(items[at])) at += step;
+    return items[at]?.number === number + step;
+  });
+}
+
+const MAX_LEVELS = 4;
+
+/** Lines that begin with a bullet or count upwards become lists; an indented one nests. */
+export function withTypedLists(blocks: readonly RichNode[]): RichNode[] {
+  const lines = blocks.flatMap(splitLines);
+  const items = lines.map(itemOf);
+  const result: RichNode[] = [];
+  let open: { type: string; indent: number; content: RichNode[] }[] = [];
+  lines.forEach((block, index) => {
+    const item = items[index];
+    if (!item || (item.number !== undefined && !countsOn(items, index))) {
+      open = [];
+      result.push(block);
+      return;
+    }
+    const { line, indent, number } = item;
+    const type = number === undefined ? 'bulletList' : 'orderedList';
+    const top = () => open[open.length - 1];
+    while (open.length > 1 && indent + 1 < (top()?.indent ?? 0)) open.pop();
+    const deeper = open.length < MAX_LEVELS && indent > (top()?.indent ?? indent) + 1;
+    if (!deeper && top()?.type !== type) open.pop();
+    if (deeper || top()?.type !== type) {
+      const content: RichNode[] = [];
+      const parent = top()?.content.slice(-1)[0]?.content ?? result;
+      parent.push({ type, ...(number !== undefined && { attrs: { start: number } }), content });
+      open.push({ type, indent, content });
+    }
+    top()?.content.push({ type: 'listItem', content: [line] });
+  });
+  return result;
+}
+
+/** Only the paragraphs and lists that a résumé's description offers; other blocks give up their text. */
+export function asDescription(blocks: readonly RichNode[]): RichNode[] {
+  return blocks.flatMap(block => {
+    const { type, content = [] } = block;
+    if (type === 'paragraph' || type === 'heading')
+      return isBlank(block) && blocks.length > 1
+        ? []
+        : { type: 'paragraph', content: content.map(withoutUnderline) };
+    if (type.endsWith('List')) return { ...block, content: asDescription(content) };
+    if (type !== 'listItem') return asDescription(content);
+    const inner = asDescription(content);
+    return {
+      type,
+      content: inner[0]?.type === 'paragraph' ? inner : [{ type: 'paragraph' }, ...inner],
+    };
+  });
+}
+
+const withoutUnderline = (node: RichNode): RichNode => ({
+  ...node,
+  marks: node.marks?.filter(({ type }) => type !== 'underline'),
+});

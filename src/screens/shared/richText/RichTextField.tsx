@@ -1,0 +1,55 @@
+import { useImperativeHandle, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { EditorApp, EditorPage } from '../../../bridge/editorContract';
+import { PageView } from '../../../bridge/PageView';
+import { Field, useFieldBox, type FieldProps } from '../../../components/Field';
+import { commonTools } from './commonTools';
+import { LinkSheet } from './LinkSheet';
+import { Toolbar } from './Toolbar';
+import { useEditor, type EditorProps } from './useEditor';
+
+const FIRST_HEIGHT = 104;
+
+type Props = EditorProps & FieldProps & { ref?: Ref<{ focus: () => void }> };
+
+/** A form field for a description: lists, bold, italic and links. It grows with its text. */
+export function RichTextField({ hint, error, accessory, ref, ...props }: Props) {
+  const { t } = useTranslation();
+  const [height, setHeight] = useState(FIRST_HEIGHT);
+  const [linking, setLinking] = useState(false);
+  const { view, control, status } = useEditor('description', props, size => setHeight(size.height));
+  const box = useFieldBox({ focused: status.focused, error });
+  useImperativeHandle(ref, () => ({ focus: () => control.run({ name: 'focus' }) }), [control]);
+  const { toggle, link, undo, redo } = commonTools(t, status, control);
+  const tools = [
+    toggle('bulletList'),
+    toggle('bold'),
+    toggle('italic'),
+    link(() => setLinking(true)),
+    undo,
+    redo,
+  ];
+  return (
+    <Field label={props.label} hint={hint} error={error} accessory={accessory}>
+      <View style={[box, styles.box]}>
+        <PageView<EditorPage, EditorApp> {...view} style={{ height }} />
+        <Toolbar rows={[tools]} />
+      </View>
+      {linking && (
+        <LinkSheet
+          href={status.href}
+          onDone={command => {
+            setLinking(false);
+            control.run(command);
+          }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A border that thickened with the focus would rewrap the text.
+  box: { flexDirection: 'column', alignItems: 'stretch', overflow: 'hidden', borderWidth: 1 },
+});

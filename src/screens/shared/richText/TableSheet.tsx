@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import type { EditorStatus, TableAction } from '../../../bridge/editorContract';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ChipGroup, ChipRow } from '../../../components/ChipGroup';
+import { Field } from '../../../components/Field';
+import { Sheet } from '../../../components/Sheet';
+import { BORDER_STYLES, BORDER_WIDTHS, type TableBorder } from '../../../domain/richTable';
+import { BorderColorField } from './BorderColorField';
+import { useCommandSheet, type CommandSheetProps } from './useCommandSheet';
+
+type Props = CommandSheetProps & {
+  table: NonNullable<EditorStatus['table']>;
+  onBorder: (border: Partial<TableBorder>) => void;
+};
+
+export function TableSheet({ table: { border, canMerge, canSplit }, onBorder, ...props }: Props) {
+  const { t, i18n } = useTranslation();
+  const { overlay, finish } = useCommandSheet(props);
+  const actions: TableAction[] = [
+    'addRowBefore',
+    'addRowAfter',
+    'addColumnBefore',
+    'addColumnAfter',
+    'deleteRow',
+    'deleteColumn',
+  ];
+  if (canMerge) actions.push('mergeCells');
+  if (canSplit) actions.push('splitCell');
+  const widths = BORDER_WIDTHS.map(value => ({
+    value: value as number,
+    label: t('editor.points', { size: value.toLocaleString(i18n.language) }),
+  }));
+  return (
+    <Sheet {...overlay} title={t('editor.tableOptions')}>
+      <Field label={t('editor.rowsAndColumns')}>
+        <ChipRow label={t('editor.rowsAndColumns')}>
+          {actions.map(name => (
+            <Chip key={name} label={t(`editor.table.${name}`)} onPress={() => finish({ name })} />
+          ))}
+        </ChipRow>
+      </Field>
+      <Field label={t('editor.borderWidth')}>
+        <ChipGroup
+          label={t('editor.borderWidth')}
+          options={widths}
+          value={border.borderWidth}
+          onChange={borderWidth => onBorder({ borderWidth })}
+        />
+      </Field>
+      <Field label={t('editor.borderStyle')}>
+        <ChipGroup
+          label={t('editor.borderStyle')}
+          options={BORDER_STYLES.map(value => ({ value, label: t(`editor.border.${value}`) }))}
+          value={border.borderStyle}
+          onChange={borderStyle => onBorder({ borderStyle })}
+        />
+      </Field>
+      <BorderColorField
+        value={border.borderColor}
+        onChange={borderColor => onBorder({ borderColor })}
+      />
+      <Button
+        kind="plain"
+        icon="trash-outline"
+        label={t('editor.table.deleteTable')}
+        onPress={() => finish({ name: 'deleteTable' })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { PageLostError, type Handlers, type Remote } from '../../../bridge/channel';
+import { EditedText } from '../../../bridge/editedText';
+import type {
+  EditorApp,
+  EditorCommand,
+  EditorKind,
+  EditorPage,
+  EditorStatus,
+} from '../../../bridge/editorContract';
+import { showError } from '../../../components/notices';
+import type { RichText } from '../../../domain/richText';
+import { useEditorLook, type LookProps } from './useEditorLook';
+import { useSpelling } from './useSpelling';
+
+export type EditorProps = LookProps & {
+  value: RichText | undefined;
+  /** Called with every edit, so there is nothing to flush. Opening a text never calls it. */
+  onChange: (value: RichText) => void;
+};
+
+export interface EditorControl {
+  run(command: EditorCommand): void;
+  selectedText(): Promise<string>;
+}
+
+const IDLE: EditorStatus = {
+  focused: false,
+  active: [],
+  heading: 0,
+  alignment: 'left',
+  role: null,
+  canUndo: false,
+  canRedo: false,
+};
+
+/** A page that has died starts again by itself, with the text that this side holds. */
+function report(error: unknown) {
+  if (!(error instanceof PageLostError)) showError(error);
+}
+
+/** Runs one editor page. Spread `view` onto a `PageView`. */
+export function useEditor(
+  kind: EditorKind,
+  { value, onChange, ...appearance }: EditorProps,
+  measured: EditorApp['measured'] = () => undefined,
+) {
+  const [text] = useState(() => new EditedText(value));
+  const [page, setPage] = useState<{ remote: Remote<EditorPage> }>();
+  const live = useRef(page);
+  const [status, setStatus] = useState(IDLE);
+  const look = useEditorLook(appearance);
+  const { spelling, handlers: spellingHandlers } = useSpelling();
+
+  useEffect(() => {
+    const outside = text.offer(value);
+    if (outside) live.current?.remote.setText(outside).catch(report);
+  }, [text, value]);
+  useEffect(() => void page?.remote.setLook(look).catch(report), [page, look]);
+  useEffect(() => void page?.remote.setSpelling(spelling).catch(report), [page, spelling]);
+
+  const control = useMemo<EditorControl>(
+    () => ({
+      run: command => void page?.remote.run(command).catch(report),
+      selectedText: async () => (await page?.remote.selectedText().catch(report)) ?? '',
+    }),
+    [page],
+  );
+
+  const handlers: Handlers<EditorApp> = {
+    ...spellingHandlers,
+    measured,
+    statusChanged: setStatus,
+    edited(edit) {
+      const edited = text.take(edit);
+      if (edited) onChange(edited);
+      return !!edited;
+    },
+  };
+  const onReady = (started: typeof page) => {
+    started?.remote.open({ kind, text: text.start(), look }).catch(report);
+    setStatus(IDLE);
+    setPage(started);
+    live.current = started;
+  };
+  const view = { page: 'editor', label: look.label, handlers, onReady } as const;
+  return { view, control, status, ready: !!page };
+}

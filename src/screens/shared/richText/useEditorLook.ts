@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { EditorLook } from '../../../bridge/editorContract';
+import { languageOf } from '../../../domain/language';
+import { LETTER_ROLES } from '../../../domain/letterRoles';
+import { useColors } from '../../../theme';
+
+export type LookProps = {
+  /** The accessible name of the text. */
+  label: string;
+  placeholder?: string;
+  /** The text's language tag, where it is not the interface's. */
+  language?: string;
+};
+
+export function useEditorLook({ label, placeholder = '', language }: LookProps): EditorLook {
+  const { t, i18n } = useTranslation();
+  const { text, quiet, brandText, tinted, hairline, error } = useColors();
+  const { fontScale } = useWindowDimensions();
+  return useMemo(
+    () => ({
+      label,
+      placeholder,
+      language: languageOf(language ?? i18n.language),
+      fontScale,
+      colors: { text, quiet, brand: brandText, tinted, hairline, error },
+      roleLabels: Object.fromEntries(LETTER_ROLES.map(role => [role, t(`editor.role.${role}`)])),
+      notice: t('editor.scannedPage', { page: '{page}' }),
+    }),
+    [
+      label,
+      placeholder,
+      language,
+      fontScale,
+      text,
+      quiet,
+      brandText,
+      tinted,
+      hairline,
+      error,
+      t,
+      i18n,
+    ],
+  );
+}

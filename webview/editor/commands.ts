@@ -1,0 +1,120 @@
+import type { ChainedCommands, Editor } from '@tiptap/core';
+import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
+import type { Transaction } from '@tiptap/pm/state';
+import { findTable, mergeCells, splitCell } from '@tiptap/pm/tables';
+import type { EditorCommand, EditorStatus, Toggle } from '../../src/bridge/editorContract';
+import type { TemplateField } from '../../src/domain/fields';
+import { borderOf, type TableBorder } from '../../src/domain/richTable';
+import { ALIGNMENTS } from '../../src/domain/tidyRichText';
+import { textblocksBetween } from './textblocks';
+
+function setBorder(tr: Transaction, border: Partial<TableBorder>) {
+  const table = findTable(tr.selection.$from);
+  if (table) tr.setNodeMarkup(table.pos, null, borderOf({ ...table.node.attrs, ...border }));
+}
+
+function setOnBlocks(tr: Transaction, name: string, value: unknown) {
+  for (const { $from, $to } of tr.selection.ranges)
+    for (const { start } of textblocksBetween(tr.doc, $from.pos, $to.pos))
+      tr.setNodeAttribute(start - 1, name, value);
+}
+
+/** Spaces at the edges of the selection stay: a double tap often takes one along. */
+function insertField(tr: Transaction, field: TemplateField) {
+  const { from, to, $from, $to, empty } = tr.selection;
+  const marks = empty ? (tr.storedMarks ?? $from.marks()) : $from.marksAcross($to);
+  const node = tr.doc.type.schema.node('field', field, undefined, marks ?? []);
+  const text = tr.doc.textBetween(from, to, '\n', '*');
+  const [before, after] = [
+    text.length - text.trimStart().length,
+    text.length - text.trimEnd().length,
+  ];
+  if (text.trim() && before + after > 0 && $from.sameParent($to))
+    tr.replaceWith(from + before, to - after, node);
+  else tr.replaceSelectionWith(node, false);
+}
+
+function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
+  const chain = editor.chain();
+  const edit = (change: (tr: Transaction) => unknown) =>
+    chain.command(({ tr }) => {
+      change(tr);
+      return true;
+    });
+  switch (command.name) {
+    case 'focus':
+      return chain;
+    case 'bold':
+    case 'italic':
+    case 'underline':
+      return chain.toggleMark(command.name);
+    case 'bulletList':
+    case 'orderedList':
+      return chain.toggleList(command.name, 'listItem');
+    case 'heading':
+      return command.level ? chain.setHeading({ level: command.level }) : chain.setParagraph();
+    case 'align':
+      return edit(tr => setOnBlocks(tr, 'textAlign', command.alignment));
+    case 'role':
+      return edit(tr => setOnBlocks(tr, 'role', command.role));
+    case 'link': {
+      const attrs = { href: command.href };
+      return editor.state.selection.empty && !editor.isActive('link')
+        ? chain
+            .insertContent({ type: 'text', text: command.text, marks: [{ type: 'link', attrs }] })
+            .unsetMark('link')
+        : chain.extendMarkRange('link').setLink(attrs);
+    }
+    case 'unlink':
+      return chain.unsetLink();
+    case 'field':
+      return edit(tr => insertField(tr, command.field));
+    case 'insertTable':
+      return chain
+        .setTextSelection(editor.state.selection.to)
+        .insertTable({ rows: 2, cols: 2, withHeaderRow: false });
+    case 'border':
+      return edit(tr => setBorder(tr, command.border));
+    case 'deleteRow':
+    case 'deleteColumn':
+      // The last row or column takes its table along.
+      return chain.command(
+        ({ commands }) => commands[command.name as 'deleteRow']() || commands.deleteTable(),
+      );
+    default:
+      return chain[command.name]();
+  }
+}
+
+export function runCommand(editor: Editor, command: EditorCommand): void {
+  // Borders are set from a sheet that stays open, and the keyboard would cover it.
+  if (command.name !== 'border') editor.view.focus();
+  editor.view.dispatch(closeHistory(editor.state.tr));
+  chainFor(editor, command).scrollIntoView().run();
+}
+
+const TOGGLES: Toggle[] = ['bold', 'italic', 'underline', 'bulletList', 'orderedList'];
+
+export function statusOf(editor: Editor): EditorStatus {
+  const { state } = editor;
+  const { $from } = state.selection;
+  const block = $from.parent.attrs as { level?: number; textAlign?: string; role?: string | null };
+  const table = findTable($from);
+  return {
+    focused: editor.isFocused,
+    active: TOGGLES.filter(name => editor.isActive(name)),
+    heading: block.level ?? 0,
+    alignment: ALIGNMENTS.find(alignment => alignment === block.textAlign) ?? 'left',
+    role: block.role ?? null,
+    href: editor.getAttributes('link').href as string | undefined,
+    table: table
+      ? {
+          border: borderOf(table.node.attrs),
+          canMerge: mergeCells(state),
+          canSplit: splitCell(state),
+        }
+      : undefined,
+    canUndo: undoDepth(state) > 0,
+    canRedo: redoDepth(state) > 0,
+  };
+}

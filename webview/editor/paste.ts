@@ -1,0 +1,76 @@
+import { Fragment, Slice, type ResolvedPos } from '@tiptap/pm/model';
+import type { EditorProps } from '@tiptap/pm/view';
+import type { EditorKind } from '../../src/bridge/editorContract';
+import { asDescription, withTypedLists } from '../../src/domain/pastedText';
+import { isBlank, type RichNode } from '../../src/domain/richText';
+import { tidyRichText } from '../../src/domain/tidyRichText';
+import { prepareHtml } from './pastedHtml';
+import { childrenOf } from './tree';
+
+const isList = (node: RichNode | undefined) => !!node?.type.endsWith('List');
+
+function blocksFor(slice: Slice, kind: EditorKind, $at: ResolvedPos): RichNode[] {
+  const depth = Math.max(0, $at.depth - 1);
+  const pasted =
+    tidyRichText({ type: 'doc', content: childrenOf(slice.content) }, depth).content ?? [];
+  const blocks = kind === 'description' ? asDescription(pasted) : pasted;
+  // A few words with a dash in front are not a list when they land inside a sentence.
+  const midSentence =
+    $at.parentOffset > 0 && blocks.length === 1 && blocks[0]?.content?.length === 1;
+  const role = $at.parent.attrs.role as string | null;
+  return (midSentence ? blocks : withTypedLists(blocks)).map(block =>
+    block.type === 'paragraph' && role ? { ...block, attrs: { ...block.attrs, role } } : block,
+  );
+}
+
+function sliceOf(blocks: RichNode[], $at: ResolvedPos): Slice {
+  const content = Fragment.fromJSON($at.doc.type.schema, blocks);
+  const { openStart, openEnd } = Slice.maxOpen(content, false);
+  const inList = $at.depth > 1 && $at.node(-1).type.name === 'listItem';
+  const wholeBlocks = isList(blocks[0])
+    ? !inList
+    : blocks.length > 1 && $at.parent.content.size === 0 && !inList;
+  return new Slice(content, wholeBlocks ? 0 : openStart, openEnd);
+}
+
+function holdsLetterBlock(slice: Slice): boolean {
+  let found = false;
+  slice.content.descendants(({ type }) => {
+    found ||= /^(table|heading|notice|horizontalRule)/.test(type.name);
+  });
+  return found;
+}
+
+export function pasteProps(kind: EditorKind): EditorProps {
+  let ownCopy = false;
+  return {
+    transformPastedText(text) {
+      ownCopy = false;
+      return text;
+    },
+    transformPastedHTML(markup) {
+      ownCopy = markup.includes(' data-pm-slice="');
+      return ownCopy ? markup : prepareHtml(markup);
+    },
+    transformPasted(slice, { state, dragging }) {
+      if ((ownCopy || dragging) && (kind === 'letter' || !holdsLetterBlock(slice))) return slice;
+      const { $from } = state.selection;
+      return slice.size === 0 ? slice : sliceOf(blocksFor(slice, kind, $from), $from);
+    },
+    // A picture alone must not wipe out the selection that it was pasted over.
+    handlePaste: (_, event, { content }) =>
+      !event.clipboardData?.getData('text/plain') &&
+      content.childCount <= 1 &&
+      content.firstChild?.type.name !== 'table' &&
+      isBlank({ type: 'doc', content: childrenOf(content) }),
+    handleDOMEvents: {
+      // Android keyboards deliver their own clipboard as typed text.
+      beforeinput(view, event) {
+        if (event.inputType !== 'insertText' || !event.cancelable) return false;
+        if (!event.data || !/\S\s*\n\s*\S/.test(event.data)) return false;
+        event.preventDefault();
+        return view.pasteText(event.data);
+      },
+    },
+  };
+}

@@ -1,0 +1,124 @@
+import { borderOf, type TableBorder } from '../../src/domain/richTable';
+import { BORDER_ATTRIBUTES } from './tables';
+
+const NOT_TEXT =
+  'script, style, template, iframe, object, embed, svg, math, canvas, audio, video, img, select, [hidden]';
+
+const styleOf = (element: Element) => element.getAttribute('style') ?? '';
+
+/** Word writes a list as paragraphs that name their level and start with their own marker. */
+function rebuildWordLists(page: Document) {
+  let open: HTMLElement[] = [];
+  for (const paragraph of page.querySelectorAll('p[style*="mso-list"]')) {
+    const level = Number(/mso-list:\s*l\d+\s+level(\d)/.exec(styleOf(paragraph))?.[1]);
+    if (!level) continue;
+    const marker = [...paragraph.querySelectorAll('span')].find(span =>
+      /mso-list:\s*ignore/i.test(styleOf(span)),
+    );
+    const counter = /^\(?(\w+)[.)]/.exec(marker?.textContent?.trim() ?? '')?.[1];
+    const tag = counter ? 'OL' : 'UL';
+    marker?.remove();
+    open = open[0] === paragraph.previousElementSibling ? open.slice(0, level) : [];
+    if (open.length === level && open[level - 1]?.tagName !== tag) open.pop();
+    if (open.length < level) {
+      const list = page.createElement(tag);
+      if (counter && /^\d+$/.test(counter)) list.setAttribute('start', counter);
+      else if (counter && /^[aAiI]$/.test(counter)) list.setAttribute('type', counter);
+      const parent = open[open.length - 1]?.lastElementChild;
+      if (parent) parent.append(list);
+      else paragraph.before(list);
+      open.push(list);
+    }
+    open[open.length - 1]?.appendChild(page.createElement('li')).append(paragraph);
+  }
+}
+
+const POINTS_PER_UNIT: Record<string, number> = { pt: 1, px: 0.75, in: 72, cm: 28.35, mm: 2.835 };
+
+function pointsOf(length: string | null | undefined): number {
+  const [, size, unit = 'px'] = /^([\d.]+)([a-z]+)?/.exec(length?.trim() ?? '') ?? [];
+  return Number(size) * (POINTS_PER_UNIT[unit] ?? 1) || 0;
+}
+
+function hexOf(color: string): string {
+  const pen = document.createElement('canvas').getContext('2d');
+  if (!pen) return '';
+  pen.fillStyle = color;
+  return pen.fillStyle;
+}
+
+/** The first line that the table or its first cell draws. Without a word on borders it gets the default. */
+function drawnBorder(table: HTMLTableElement): Partial<TableBorder> {
+  const cell = table.rows[0]?.cells[0];
+  const lines = [cell ?? table, table].flatMap(({ style }) =>
+    ['bottom', 'right', 'top', 'left'].map(side => {
+      const [width, line, color] = ['width', 'style', 'color'].map(part =>
+        style.getPropertyValue(`border-${side}-${part}`),
+      );
+      return { width, line, color };
+    }),
+  );
+  const drawn = lines.find(({ line }) => line && !/^(none|hidden|initial)$/.test(line));
+  if (drawn)
+    return borderOf({
+      borderWidth: /^[\d.]/.test(drawn.width ?? '') ? pointsOf(drawn.width) : undefined,
+      borderStyle: /dashed|dotted/.test(drawn.line ?? '') ? 'dashed' : 'solid',
+      borderColor: hexOf(drawn.color ?? ''),
+    });
+  const none = table.getAttribute('border') === '0' || lines.some(({ line }) => line);
+  return none ? { borderWidth: 0 } : {};
+}
+
+const widthOf = (element: HTMLElement) =>
+  pointsOf(element.style.width) || pointsOf(element.getAttribute('width'));
+
+function describeTable(table: HTMLTableElement) {
+  for (const [key, value] of Object.entries(drawnBorder(table)))
+    table.setAttribute(BORDER_ATTRIBUTES[key as keyof TableBorder], String(value));
+  if (table.caption) table.before(table.ownerDocument.createElement('div'));
+  if (table.caption) table.previousElementSibling?.append(...table.caption.childNodes);
+  table.deleteCaption();
+  const columns = [
+    ...table.querySelectorAll<HTMLTableColElement>(':scope > colgroup > col'),
+  ].flatMap(column => Array<number>(column.span).fill(widthOf(column)));
+  const measured = columns.some(Boolean);
+  [...table.rows].forEach((row, index) => {
+    for (const cell of row.cells) {
+      // A merged cell's own width says nothing about how its columns share it.
+      const own = Array<number>(cell.colSpan).fill(cell.colSpan > 1 ? 0 : widthOf(cell));
+      const widths =
+        measured && index === 0
+          ? columns.splice(0, cell.colSpan)
+          : own.map(width => (measured ? 0 : width));
+      cell.setAttribute('colwidth', widths.map(width => Math.round(width * 10)).join());
+      if (cell.childElementCount === 0 && (cell.align || cell.style.textAlign)) {
+        const line = cell.ownerDocument.createElement('p');
+        line.style.textAlign = cell.style.textAlign || cell.align;
+        line.append(...cell.childNodes);
+        cell.append(line);
+      }
+    }
+  });
+}
+
+/** Pasted markup in the terms that the editor's schema reads. The parsed page is inert: it runs and loads nothing. */
+export function prepareHtml(markup: string): string {
+  const page = new DOMParser().parseFromString(markup, 'text/html');
+  page.querySelectorAll(NOT_TEXT).forEach(element => element.remove());
+  for (const element of page.body.querySelectorAll<HTMLElement>('[style], [align]')) {
+    if (element.style.display === 'none') element.remove();
+    if (element.matches('p, h1, h2, h3'))
+      element.style.textAlign ||= element.getAttribute('align') ?? '';
+  }
+  for (const minor of page.querySelectorAll('h4, h5, h6')) {
+    const heading = page.createElement('h3');
+    heading.append(...minor.childNodes);
+    minor.replaceWith(heading);
+  }
+  for (const code of page.querySelectorAll('pre'))
+    code.innerHTML = code.innerHTML.replace(/\n/g, '<br>');
+  page.querySelectorAll('br.Apple-interchange-newline').forEach(end => end.remove());
+  rebuildWordLists(page);
+  page.querySelectorAll('table').forEach(describeTable);
+  return page.body.innerHTML;
+}
