@@ -7,6 +7,7 @@ import { PromptHost } from './src/components/prompts';
 import { ToastHost } from './src/components/ToastHost';
 import { DatabaseGate } from './src/context/DatabaseGate';
 import { LanguageGate } from './src/context/LanguageGate';
+import { SyncHost } from './src/context/SyncHost';
 import { Tabs } from './src/navigation/Tabs';
 import { persistor, store } from './src/redux/store';
 import { useColors } from './src/theme';
@@ -23,6 +24,7 @@ export default function App() {
             <LanguageGate>
               <DatabaseGate>
                 <Tabs />
+                <SyncHost />
               </DatabaseGate>
               <PromptHost />
               <ToastHost />

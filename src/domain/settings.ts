@@ -26,6 +26,9 @@ export interface Settings {
   lastSyncAt?: string;
 }
 
+/** The database that the app starts with, before any account. */
+export const FIRST_DATABASE = 'local';
+
 const LETTER_PAPER_REGIONS = /[-_](US|CA|MX|PH|CL|CO|VE|CR|GT|PA|PR|SV|NI)\b/;
 
 export function initialSettings(deviceLocale: string): Settings {
@@ -36,6 +39,6 @@ export function initialSettings(deviceLocale: string): Settings {
     spellLanguage: language,
     defaultPaper: LETTER_PAPER_REGIONS.test(deviceLocale) ? 'letter' : 'a4',
     spellHintShown: false,
-    databaseName: 'local',
+    databaseName: FIRST_DATABASE,
   };
 }

@@ -1,0 +1,59 @@
+import { addUser, normalEmail, removeUser, resetPassword } from './accounts';
+import { readConfig, UsageError, type Config } from './config';
+import { openDatabase, type Db } from './database';
+import { readPassword } from './readPassword';
+
+const USAGE = `Usage: resume-job-tracker-server [COMMAND EMAIL]
+
+Without a command, it serves sign-in and sync.
+
+  add-user EMAIL        create an account; the password is read from standard input
+  reset-password EMAIL  set a new password the same way, and sign every device out
+  remove-user EMAIL     delete an account and its records
+
+Settings: HOST, PORT, DATA_DIR, DATABASE_URL, TRUST_PROXY, ALLOWED_ORIGINS`;
+
+const COMMANDS = new Map<string, (db: Db, email: string) => Promise<string>>([
+  [
+    'add-user',
+    async (db, email) => addUser(db, email, await readPassword()).then(() => `Added ${email}.`),
+  ],
+  [
+    'reset-password',
+    async (db, email) =>
+      resetPassword(db, email, await readPassword()).then(() => `Reset the password of ${email}.`),
+  ],
+  ['remove-user', (db, email) => removeUser(db, email).then(() => `Removed ${email}.`)],
+]);
+
+async function serve(db: Db, config: Config) {
+  const { createApp } = await import('./app');
+  const app = await createApp(db, config);
+  const stopped = new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  console.log(
+    `The sync server is at ${await app.listen({ host: config.HOST, port: config.PORT })}`,
+  );
+  await stopped;
+  await app.close();
+}
+
+async function main([name, email, ...extra]: string[]) {
+  if (name === '--help' || name === '-h') return console.log(USAGE);
+  const command = COMMANDS.get(name ?? '');
+  if (name !== undefined && (!command || !email || extra.length > 0)) throw new UsageError(USAGE);
+  const config = readConfig(process.env);
+  const db = await openDatabase(config);
+  try {
+    if (command && email) console.log(await command(db, normalEmail(email)));
+    else await serve(db, config);
+  } finally {
+    await db.destroy();
+  }
+}
+
+main(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    error instanceof UsageError ? error.message : `Failed: ${error.message || error.code}`,
+  );
+  process.exitCode = 1;
+});

@@ -1,0 +1,6 @@
+import { linkedAccount } from '../../db/account';
+import { defineQuery } from './defineQuery';
+
+export const useLinkedAccount = defineQuery('accountOfDatabase', ['meta'], ({ sql }) =>
+  linkedAccount(sql),
+);

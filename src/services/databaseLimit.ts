@@ -1,0 +1,2 @@
+/** How many databases the device can hold. */
+export const MAX_DATABASES: number = Infinity;

@@ -1,0 +1,126 @@
+import { BackendError, failureOf } from '../api/backend';
+import type { Database } from '../db/database';
+import {
+  keyOf,
+  MAX_RECORD_BYTES,
+  PAGE_BYTES,
+  type SyncReply,
+  type SyncRequest,
+} from '../domain/sync/protocol';
+import { applyReply, readPosition } from './inbox';
+import { listDirty, loadPage, type Dirty, type Outgoing } from './outbox';
+
+const MIN_PAGE_BYTES = 30_000;
+
+export type Send = (request: SyncRequest) => Promise<SyncReply>;
+
+/** What passes learn about the connection and the records, and hand on to the next. */
+export interface Memory {
+  pageBytes: number;
+  /** The `updatedAt` of each refused record, which is not sent again until it changes. */
+  refused: Map<string, string>;
+}
+
+export const freshMemory = (): Memory => ({ pageBytes: PAGE_BYTES, refused: new Map() });
+
+/** Filled in page by page, so that a pass that breaks off still tells what it did. */
+export interface Report {
+  timestamp?: string;
+  copies: number;
+  unreadable: number;
+  /** Without a field, the record is too large. */
+  refused: { record: Outgoing['stored']; field?: string }[];
+}
+
+export const emptyReport = (): Report => ({ copies: 0, unreadable: 0, refused: [] });
+
+function byKind(page: Outgoing[]): SyncRequest['records'] {
+  const records: SyncRequest['records'] = {};
+  for (const { kind, wire } of page) (records[kind] ??= []).push(wire);
+  return records;
+}
+
+/**
+ * Pushes what is dirty and pulls what is new. Each record is sent once, so that steady typing does not
+ * keep a pass going. Gives whether there is more to send.
+ */
+export async function syncPass(
+  database: Database,
+  send: Send,
+  memory = freshMemory(),
+  report = emptyReport(),
+): Promise<boolean> {
+  const done = new Set<string>();
+  const isOpen = ({ kind, id }: Dirty) => !done.has(keyOf(kind, id));
+  const sendable = async () =>
+    (await listDirty(database)).filter(
+      ({ kind, id, updatedAt }) => memory.refused.get(keyOf(kind, id)) !== updatedAt,
+    );
+  function refuse({ key, updatedAt, stored }: Outgoing, field?: string) {
+    done.add(key);
+    memory.refused.set(key, updatedAt);
+    report.refused.push({ record: stored, field });
+  }
+
+  let position = await readPosition(database);
+  let queue: Dirty[] = [];
+  let more = true;
+  let restarted = false;
+  for (;;) {
+    if (queue.length === 0) {
+      const dirty = await sendable();
+      queue = dirty.filter(isOpen);
+      if (queue.length === 0 && !more) return dirty.length > 0;
+    }
+    const loaded = await loadPage(database, queue, memory.pageBytes);
+    const rest = queue.slice(loaded.length);
+    const page = loaded.filter(item => item !== undefined);
+    const [first] = page;
+    const bytes = page.reduce((sum, item) => sum + item.bytes, 0);
+
+    let reply: SyncReply;
+    try {
+      if (bytes > MAX_RECORD_BYTES) throw new BackendError(413);
+      reply = await send({ ...position, pageBytes: memory.pageBytes, records: byKind(page) });
+    } catch (error) {
+      // On a slow line, only a smaller page will ever arrive in time.
+      if (failureOf(error) === 'timeout')
+        memory.pageBytes = Math.max(MIN_PAGE_BYTES, memory.pageBytes >> 2);
+      if (failureOf(error) !== 413 || !first) throw error;
+      if (page.length > 1) memory.pageBytes = bytes >> 1;
+      else {
+        refuse(first);
+        queue = rest;
+      }
+      continue;
+    }
+
+    if (reply.restored && restarted) throw new BackendError('garbled');
+    const applied = await applyReply(database, reply, page);
+    const stalled = reply.more && reply.cursor <= position.cursor;
+    ({ position, more } = applied);
+    report.copies += applied.copies;
+    report.unreadable += applied.unreadable.size;
+    report.timestamp = reply.timestamp;
+    if (reply.restored) {
+      restarted = true;
+      done.clear();
+      queue = [];
+      continue;
+    }
+
+    const refusals = new Map(reply.refused.map(({ kind, id, field }) => [keyOf(kind, id), field]));
+    for (const item of page) {
+      if (refusals.has(item.key)) refuse(item, refusals.get(item.key));
+      else if (applied.answered.has(item.key)) done.add(item.key);
+      // Its stored version cannot be read here, so it stays dirty; sending it again would not help.
+      if (applied.unreadable.has(item.key)) memory.refused.set(item.key, item.updatedAt);
+    }
+    const deferred = page.filter(isOpen);
+    if (stalled || (first && deferred.length === page.length)) throw new BackendError('garbled');
+    queue = [
+      ...queue.slice(0, loaded.length).filter((item, index) => loaded[index] && isOpen(item)),
+      ...rest,
+    ];
+  }
+}
