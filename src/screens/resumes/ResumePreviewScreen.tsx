@@ -1,7 +1,168 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { IconButton } from '../../components/IconButton';
+import { DraftState } from '../../components/LoadState';
+import { Notice } from '../../components/Notice';
+import { showMenu } from '../../components/prompts';
+import { Row, RowGroup, type RowProps } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { useAction } from '../../context/useAction';
+import { inlineImages } from '../../db/images';
+import { documentTitle } from '../../documents/resume/resumeDocument';
+import { visibleResume } from '../../documents/resume/visible';
+import { fileName } from '../../domain/fileName';
+import type { ScreenProps } from '../../navigation/types';
+import { useSetting } from '../../redux/settings';
+import { shareFile } from '../../services/files';
+import { size, space, useColors } from '../../theme';
+import type { PagePreviewHandle } from '../shared/PagePreview';
+import { PageSetup } from './components/PageSetup';
+import { ResumePages } from './components/ResumePages';
+import { ThemeChips } from './components/ThemeChips';
+import { usePrintedResume } from './usePrintedResume';
 
-export default function ResumePreviewScreen() {
+type Output = 'savePdf' | 'print';
+
+export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'ResumePreview'>) {
+  const { id } = route.params;
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const colors = useColors();
+  const run = useAction();
+  const language = useSetting('uiLanguage');
+  const wide = useWindowDimensions().width >= size.split;
+  const { printed, unfinished, update, state } = usePrintedResume(id);
+  const pages = useRef<PagePreviewHandle>(null);
+  const [busy, setBusy] = useState<Output>();
+  const [setupOpen, setSetupOpen] = useState(false);
+  if (!printed)
+    return (
+      <Screen wide title={t('common.preview')}>
+        <DraftState draft={state} />
+      </Screen>
+    );
+
+  const { resume, entries } = printed;
+  const output = (kind: Output) => () =>
+    run(async () => {
+      setBusy(kind);
+      try {
+        await pages.current?.[kind]();
+      } finally {
+        setBusy(undefined);
+      }
+    });
+  const exportJson = () =>
+    run(async database => {
+      const { exportJsonResume } = await import('../../documents/jsonResume/exportJsonResume');
+      await shareFile({
+        name: fileName(documentTitle(visibleResume(resume, [], language), resume.title), 'json'),
+        type: 'application/json',
+        text: exportJsonResume(await inlineImages(database, 'resumes', resume), entries, language),
+      });
+    });
+  const formats: RowProps[] = [
+    {
+      icon: 'document-text-outline',
+      label: t('resumeText.title'),
+      detail: t('resumeText.hint'),
+      onPress: () => navigation.navigate('ResumeText', { id }),
+    },
+    {
+      icon: 'code-slash-outline',
+      label: t('jsonResume.export'),
+      detail: t('jsonResume.exportHint'),
+      onPress: exportJson,
+    },
+  ];
+
+  const chips = (
+    <ThemeChips scroll={!wide} theme={resume.theme} onChange={theme => update({ theme })} />
+  );
+  const setup = <PageSetup resume={resume} onChange={update} />;
+  const warning = unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />;
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        kind="tinted"
+        icon="print-outline"
+        label={t('resumePreview.print')}
+        busy={busy === 'print'}
+        disabled={busy === 'savePdf'}
+        onPress={output('print')}
+        style={styles.button}
+      />
+      <Button
+        icon="download-outline"
+        label={t('resumePreview.savePdf')}
+        busy={busy === 'savePdf'}
+        disabled={busy === 'print'}
+        onPress={output('savePdf')}
+        style={styles.button}
+      />
+    </View>
+  );
+  const menus = (
+    <>
+      <IconButton
+        icon={setupOpen ? 'options' : 'options-outline'}
+        color={setupOpen ? colors.brandText : undefined}
+        label={t('resumePreview.setup')}
+        onPress={() => setSetupOpen(!setupOpen)}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('resumePreview.otherFormats')}
+        onPress={() => showMenu(t('resumePreview.otherFormats'), formats)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      wide
+      title={resume.title.trim() || t('common.untitled')}
+      actions={wide ? buttons : menus}
+      footer={!wide && buttons}
+    >
+      <View style={[styles.fill, wide && styles.beside]}>
+        {wide ? (
+          <ScrollView style={styles.side} contentContainerStyle={styles.panel}>
+            {warning}
+            <Field label={t('theme.label')}>{chips}</Field>
+            {setup}
+            <RowGroup title={t('resumePreview.otherFormats')}>
+              {formats.map(row => (
+                <Row key={row.label} {...row} />
+              ))}
+            </RowGroup>
+          </ScrollView>
+        ) : (
+          <View style={styles.above}>
+            {chips}
+            {warning}
+          </View>
+        )}
+        <ResumePages ref={pages} resume={resume} entries={entries} />
+        {!wide && setupOpen && (
+          <ScrollView style={styles.drawer} contentContainerStyle={styles.panel}>
+            {setup}
+          </ScrollView>
+        )}
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  side: { width: 360, flexGrow: 0 },
+  above: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
+  drawer: { flexGrow: 0, maxHeight: '50%' },
+  panel: { padding: space.md, gap: space.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

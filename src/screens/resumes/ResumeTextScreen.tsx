@@ -1,7 +1,57 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { DraftState } from '../../components/LoadState';
+import { Notice } from '../../components/Notice';
+import { FormScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAction } from '../../context/useAction';
+import { outlineOf } from '../../documents/resume/outline';
+import { documentTitle } from '../../documents/resume/resumeDocument';
+import { resumeText } from '../../documents/resume/resumeText';
+import { visibleResume } from '../../documents/resume/visible';
+import { fileName } from '../../domain/fileName';
+import type { ScreenProps } from '../../navigation/types';
+import { useSetting } from '../../redux/settings';
+import { shareFile } from '../../services/files';
+import { usePrintedResume } from './usePrintedResume';
 
-export default function ResumeTextScreen() {
+export default function ResumeTextScreen({ route }: ScreenProps<'ResumeText'>) {
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const run = useAction();
+  const language = useSetting('uiLanguage');
+  const { printed, unfinished, state } = usePrintedResume(route.params.id);
+  const title = t('resumeText.title');
+  if (!printed)
+    return (
+      <FormScreen title={title}>
+        <DraftState draft={state} />
+      </FormScreen>
+    );
+
+  const visible = visibleResume(printed.resume, printed.entries, language);
+  const text = resumeText(outlineOf(visible));
+  const name = fileName(documentTitle(visible, printed.resume.title), 'txt');
+  const share = () => run(() => shareFile({ name, type: 'text/plain', text: `${text}\n` }));
+  return (
+    <FormScreen
+      title={title}
+      footer={text && <Button icon="share-outline" label={t('resumeText.share')} onPress={share} />}
+    >
+      {unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />}
+      {text ? (
+        <>
+          <Text tone="quiet">{t('resumeText.hint')}</Text>
+          <Card>
+            <Text selectable accessibilityLanguage={visible.language}>
+              {text}
+            </Text>
+          </Card>
+        </>
+      ) : (
+        <EmptyState icon="document-text-outline" title={t('resumePreview.empty')} />
+      )}
+    </FormScreen>
+  );
 }

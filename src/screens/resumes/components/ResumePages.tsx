@@ -1,0 +1,65 @@
+import throttle from 'lodash.throttle';
+import { useDeferredValue, useEffect, useMemo, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../../components/Notice';
+import type { PageLayout } from '../../../documents/printDocument';
+import { resumeDocument } from '../../../documents/resume/resumeDocument';
+import type { Content } from '../../../domain/records/kinds';
+import { useSetting } from '../../../redux/settings';
+import { space, useColors } from '../../../theme';
+import { PagePreview, type PagePreviewHandle } from '../../shared/PagePreview';
+
+export type ResumePagesProps = {
+  resume: Content<'resumes'>;
+  entries: readonly Content<'entries'>[];
+  onLayout?: (layout: PageLayout) => void;
+  ref?: Ref<PagePreviewHandle>;
+};
+
+const THROTTLE_MS = 60;
+
+/** The first change shows at once; steady typing is followed at intervals, and never holds up a keystroke. */
+function useThrottled<Value>(value: Value): Value {
+  const [shown, setShown] = useState(value);
+  const show = useMemo(() => throttle(setShown, THROTTLE_MS), []);
+  useEffect(() => void show(value), [show, value]);
+  useEffect(() => () => show.cancel(), [show]);
+  return useDeferredValue(shown);
+}
+
+/** A résumé's pages, and what there is to say about them. */
+export function ResumePages({ resume, entries, onLayout, ref }: ResumePagesProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const language = useSetting('uiLanguage');
+  const input = useThrottled(
+    useMemo(() => [resume, entries, language] as const, [resume, entries, language]),
+  );
+  const document = useMemo(() => resumeDocument(...input), [input]);
+  const [fits, setFits] = useState(true);
+  const empty = document.parts.every(part => part.blocks.length === 0);
+  const overflows = resume.fitOnePage && !fits;
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.recessed }]}>
+      {empty || overflows ? (
+        <View style={styles.notice}>
+          <Notice
+            kind={empty ? 'info' : 'warning'}
+            message={t(empty ? 'resumePreview.empty' : 'resumePreview.cannotFit')}
+          />
+        </View>
+      ) : null}
+      <PagePreview
+        ref={ref}
+        document={document}
+        onLayout={layout => {
+          setFits(layout.fitsOnePage);
+          onLayout?.(layout);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, notice: { padding: space.sm } });
