@@ -11,6 +11,8 @@ type Props<Item> = HeaderProps & {
   empty: ReactElement;
   /** Search, chips and the like, which stay above the list. */
   controls?: ReactNode;
+  /** Called as the end of the list comes near, for a query that is read in pages. */
+  onEndReached?: () => void;
   /** Sheets and other parts that are not in the list. */
   children?: ReactNode;
 };
@@ -20,6 +22,7 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
   empty,
   controls,
+  onEndReached,
   children,
   ...header
 }: Props<Item>) {
@@ -33,6 +36,7 @@ export function ListScreen<Item extends { id: string }>({
         renderItem={({ item }) => renderItem(item)}
         ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
         keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
         windowSize={7}
         contentContainerStyle={[content, styles.list]}
       />

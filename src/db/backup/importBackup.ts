@@ -5,6 +5,7 @@ import { contentOf, KINDS, type Kind, type Tagged } from '../../domain/records/k
 import { linkedAccount } from '../account';
 import type { Change } from '../change';
 import type { Database } from '../database';
+import { keepImage } from '../images';
 import { mergeIn, type MergeCounts } from '../mergeRecords';
 import { anyKind, tableOf } from '../records';
 import { readSnapshot, replaceDrafts, snapshotTime, takeSnapshot } from './snapshot';
@@ -51,7 +52,7 @@ async function importWith<T>(
   { images }: Backup,
   apply: (change: Change) => Promise<T>,
 ): Promise<T> {
-  for (const image of images) await database.images.write(image.name, image.base64);
+  for (const image of images) await keepImage(database, image);
   return database.write(async change => {
     await takeSnapshot(change);
     return apply(change);

@@ -1,3 +1,4 @@
+import { placeholderNames } from '../fields';
 import { imageOf, type StoredImage } from '../image';
 import { IMAGE_FIELDS, KINDS, type Kind, type Records } from '../records/kinds';
 import { parseWireRecord } from '../records/wire';
@@ -88,6 +89,8 @@ function readKind<K extends Kind>(
     if (records.has(record.id)) throw refusal('error.backupDuplicate', { id: record.id });
     const field = takeImages(kind, record, images);
     if (field) throw refusal('error.backupImage', { field });
+    if ('placeholders' in record && !fields.placeholders && kind === 'templates')
+      record.placeholders = placeholderNames(record.body);
     records.set(record.id, record);
   });
   return records;

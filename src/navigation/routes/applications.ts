@@ -1,6 +1,6 @@
 export type ApplicationRoutes = {
   ApplicationList: undefined;
-  ApplicationDetail: { id: string };
+  ApplicationDetail: { id: string; isNew?: boolean };
   Dashboard: undefined;
   Settings: undefined;
   Account: undefined;

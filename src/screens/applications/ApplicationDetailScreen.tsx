@@ -1,7 +1,143 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { ChipGroup } from '../../components/ChipGroup';
+import { Field } from '../../components/Field';
+import { DraftState } from '../../components/LoadState';
+import { showNotice } from '../../components/notices';
+import { FormScreen, Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { useAction } from '../../context/useAction';
+import { useDraft } from '../../context/useDraft';
+import { changeStatus, newApplication } from '../../db/repositories/applications';
+import { STATUSES, type Status } from '../../domain/records/application';
+import { describeInvalid } from '../../i18n/describeError';
+import type { ScreenProps } from '../../navigation/types';
+import { useCoverLetterStart } from '../letters/useCoverLetterStart';
+import { DateField } from '../shared/DateField';
+import { LinkedDocuments } from './components/LinkedDocuments';
+import { StatusHistory } from './components/StatusHistory';
 
-export default function ApplicationDetailScreen() {
+type RequiredField = 'company' | 'role';
+type OptionalField = 'contactName' | 'companyWebsite' | 'location';
+
+export default function ApplicationDetailScreen({ route }: ScreenProps<'ApplicationDetail'>) {
+  const { id, isNew } = route.params;
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const run = useAction();
+  const startLetter = useCoverLetterStart();
+  const scroller = useRef<ScrollView>(null);
+  const draft = useDraft(
+    'applications',
+    id,
+    isNew ? () => newApplication(id, Date.now()) : undefined,
+  );
+  // An empty form is not a mistake: a new one asks for a field only after something else was filled in.
+  const [asking, setAsking] = useState(!isNew);
+  const { value, errors, update } = draft;
+  if (!value) {
+    return (
+      <Screen title={t('tab.applications')}>
+        <DraftState draft={draft} />
+      </Screen>
+    );
+  }
+
+  /** Status changes and letters belong to a saved application. */
+  const whenValid = (action: () => void) => {
+    if (Object.keys(errors).length === 0) return action();
+    setAsking(true);
+    scroller.current?.scrollTo({ y: 0 });
+    return showNotice(t('application.completeFirst'));
+  };
+
+  const setStatus = (status: Status) =>
+    run(async database => {
+      await database.write(change => changeStatus(change, id, status));
+      // Sync may have set this very status meanwhile; then no commit brings it to the screen.
+      await draft.reload();
+    });
+
+  const edit: typeof update = patch => {
+    setAsking(true);
+    update(patch);
+  };
+  const required = (name: RequiredField) => ({
+    value: value[name],
+    onChangeText: (text: string) => update({ [name]: text }),
+    error: asking ? describeInvalid(errors[name]) : undefined,
+  });
+  const optional = (name: OptionalField) => ({
+    value: value[name] ?? '',
+    onChangeText: (text: string) => edit({ [name]: text || undefined }),
+  });
+
+  return (
+    <FormScreen title={value.company.trim() || t('application.new')} scrollRef={scroller}>
+      <TextField
+        label={t('application.company')}
+        {...required('company')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField label={t('application.role')} {...required('role')} autoCapitalize="words" />
+      <Field label={t('application.status')}>
+        <ChipGroup
+          label={t('application.status')}
+          options={STATUSES.map(status => ({ value: status, label: t(`status.${status}`) }))}
+          value={value.status}
+          onChange={status => whenValid(() => setStatus(status))}
+        />
+      </Field>
+      <DateField
+        dayOnly
+        label={t('application.appliedAt')}
+        value={value.appliedAt}
+        onChange={appliedAt => edit({ appliedAt })}
+        error={describeInvalid(errors.appliedAt)}
+      />
+      <LinkedDocuments
+        application={value}
+        onResumeChange={resumeId => edit({ resumeId })}
+        onCreateLetter={() => whenValid(() => startLetter(id))}
+      />
+      <TextField
+        label={t('application.contact')}
+        {...optional('contactName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        label={t('application.website')}
+        {...optional('companyWebsite')}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        label={t('application.location')}
+        {...optional('location')}
+        autoCapitalize="words"
+      />
+      <TextField
+        multiline
+        label={t('application.jobDescription')}
+        value={value.jobDescription}
+        onChangeText={jobDescription => edit({ jobDescription })}
+        style={styles.longText}
+      />
+      <TextField
+        multiline
+        label={t('application.notes')}
+        value={value.notes}
+        onChangeText={notes => edit({ notes })}
+        style={styles.longText}
+      />
+      <StatusHistory applicationId={id} />
+    </FormScreen>
+  );
 }
+
+// A pasted job advertisement scrolls in its field, and leaves the rest of the form within reach.
+const styles = StyleSheet.create({ longText: { maxHeight: 280 } });

@@ -1,7 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState } from '../../components/LoadState';
+import { FormScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { Dashboard } from '../../domain/dashboard';
+import { useDashboard } from '../../redux/queries/applications';
+import { space } from '../../theme';
+import { useNewApplication } from '../applications/useNewApplication';
+import { Pipeline } from './components/Pipeline';
+import { RateCard } from './components/RateCard';
+import { WeeklyChart } from './components/WeeklyChart';
+
+function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card style={styles.card}>
+        <Text role="heading" aria-level={2} variant="card">
+          {t('dashboard.total', { count: total })}
+        </Text>
+        <Pipeline counts={counts} />
+      </Card>
+      <View style={styles.rates}>
+        <RateCard
+          name={t('dashboard.interviewRate')}
+          share={interviews}
+          explanation={t('dashboard.interviewShare', { ...interviews })}
+        />
+        <RateCard
+          name={t('dashboard.responseRate')}
+          share={responses}
+          explanation={t('dashboard.responseShare', { ...responses })}
+        />
+      </View>
+      <Card style={styles.card}>
+        <View>
+          <Text role="heading" aria-level={2} variant="card">
+            {t('dashboard.weekly')}
+          </Text>
+          <Text variant="meta" tone="quiet">
+            {t('dashboard.weeklyTotal', {
+              total: weeks.reduce((sum, week) => sum + week.count, 0),
+            })}
+          </Text>
+        </View>
+        <WeeklyChart weeks={weeks} />
+      </Card>
+    </>
+  );
+}
 
 export default function DashboardScreen() {
   const { t } = useTranslation();
-  return <Screen root title={t('tab.dashboard')} />;
+  const create = useNewApplication();
+  // Out of sight it need not follow each autosave; on return it is counted anew, for the present week.
+  const query = useDashboard(undefined, { skip: !useIsFocused() });
+  return (
+    <FormScreen root title={t('tab.dashboard')}>
+      {!query.data || query.error ? (
+        <QueryState query={query} />
+      ) : query.data.total === 0 ? (
+        <EmptyState
+          icon="stats-chart-outline"
+          title={t('dashboard.empty')}
+          message={t('dashboard.emptyHint')}
+        >
+          <Button label={t('applications.createFirst')} onPress={create} />
+        </EmptyState>
+      ) : (
+        <Figures {...query.data} />
+      )}
+    </FormScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  rates: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

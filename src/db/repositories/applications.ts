@@ -1,0 +1,116 @@
+import { sql } from 'kysely';
+import { calendarDay, type CalendarDate } from '../../domain/calendarDate';
+import { newId } from '../../domain/ids';
+import type { Status, StatusEvent } from '../../domain/records/application';
+import type { Content } from '../../domain/records/kinds';
+import { fold } from '../../domain/text';
+import type { Change } from '../change';
+import { unsavedDrafts } from '../drafts';
+import { findLive, parseRecord, type Sql } from '../records';
+
+/** Far from the depth at which SQLite refuses a condition, should a whole text be pasted in. */
+const MAX_WORDS = 50;
+
+export interface ApplicationFilter {
+  search: string;
+  status?: Status;
+  sort: 'updated' | 'applied';
+  limit: number;
+}
+
+export interface ApplicationSummary {
+  id: string;
+  company: string;
+  role: string;
+  status: Status;
+  updatedAt: string;
+  appliedAt: CalendarDate | null;
+  resumeTitle: string | null;
+  /** It has edits that are not valid yet. */
+  unfinished: boolean;
+}
+
+export function newApplication(id: string, now: number): Content<'applications'> {
+  const createdAt = new Date(now).toISOString();
+  return { id, company: '', role: '', jobDescription: '', status: 'draft', notes: '', createdAt };
+}
+
+async function neverSaved(
+  db: Sql,
+  words: string[],
+  status?: Status,
+): Promise<ApplicationSummary[]> {
+  return (await unsavedDrafts(db, 'applications'))
+    .map(({ savedAt, value: { id, company, role } }) => ({
+      id,
+      company,
+      role,
+      status: 'draft' as const,
+      updatedAt: savedAt,
+      appliedAt: null,
+      resumeTitle: null,
+      unfinished: true,
+    }))
+    .filter(draft => draft.status === (status ?? 'draft'))
+    .filter(({ company, role }) => words.every(word => fold(`${company}\n${role}`).includes(word)));
+}
+
+/** The first `limit` matches, newest first, after the half-filled ones. Each word must be in the company or the role. */
+export async function listApplications(
+  db: Sql,
+  { search, status, sort, limit }: ApplicationFilter,
+): Promise<ApplicationSummary[]> {
+  const words = fold(search).split(/\s+/).filter(Boolean);
+  let query = db
+    .selectFrom('applications')
+    .select(['id', 'company', 'role', 'status', 'updatedAt', 'appliedAt'])
+    .select([
+      sql<string | null>`(SELECT title FROM resumes WHERE id = resumeId AND deleted = 0)`.as(
+        'resumeTitle',
+      ),
+      sql<number>`id IN (SELECT id FROM drafts WHERE kind = 'applications')`.as('hasDraft'),
+    ])
+    .where('deleted', '=', 0);
+  if (status) query = query.where('status', '=', status);
+  for (const word of words.slice(0, MAX_WORDS))
+    query = query.where(sql<boolean>`instr(search, ${word})`);
+  if (sort === 'applied') query = query.orderBy('appliedAt', 'desc');
+  const rows = await query
+    .orderBy('updatedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return [
+    ...(await neverSaved(db, words, status)),
+    ...rows.map(({ hasDraft, ...row }) => ({ ...row, unfinished: hasDraft === 1 })),
+  ];
+}
+
+/** The latest change first. */
+export async function statusHistory(db: Sql, applicationId: string): Promise<StatusEvent[]> {
+  const rows = await db
+    .selectFrom('statusEvents')
+    .select('data')
+    .where('applicationId', '=', applicationId)
+    .where('deleted', '=', 0)
+    .orderBy(sql`data ->> 'at'`, 'desc')
+    .orderBy('id')
+    .execute();
+  return rows.map(row => parseRecord('statusEvents', row));
+}
+
+/** Any status can follow any other. Sent fills an empty applied date with today. */
+export async function changeStatus(change: Change, id: string, to: Status): Promise<void> {
+  const application = await findLive(change.sql, 'applications', id);
+  if (!application || application.status === to) return;
+  const now = change.author.now();
+  const appliedAt = application.appliedAt ?? (to === 'sent' ? calendarDay(now) : undefined);
+  await change.update('applications', id, { status: to, appliedAt });
+  await change.save('statusEvents', {
+    id: newId(),
+    applicationId: id,
+    from: application.status,
+    to,
+    at: new Date(now).toISOString(),
+  });
+}

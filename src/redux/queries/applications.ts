@@ -1,0 +1,43 @@
+import {
+  listApplications,
+  statusHistory,
+  type ApplicationFilter,
+} from '../../db/repositories/applications';
+import { readDashboard } from '../../db/repositories/dashboard';
+import { findLive } from '../../db/records';
+import { defineQuery } from './defineQuery';
+
+export const useApplicationList = defineQuery(
+  'applicationList',
+  ['applications', 'resumes', 'drafts'],
+  async ({ sql }, filter: ApplicationFilter) => {
+    const matches = await listApplications(sql, filter);
+    const some =
+      matches.length > 0
+        ? matches
+        : await listApplications(sql, { search: '', sort: 'updated', limit: 1 });
+    return { matches, hasAny: some.length > 0 };
+  },
+);
+
+export const useStatusHistory = defineQuery(
+  'statusHistory',
+  ['statusEvents'],
+  ({ sql }, id: string) => statusHistory(sql, id),
+);
+
+/** Null when the link is empty, or its letter has been deleted. */
+export const useLinkedLetter = defineQuery(
+  'linkedLetter',
+  ['letters'],
+  async ({ sql }, { id }: { id?: string }) => {
+    const letter = await findLive(sql, 'letters', id);
+    return letter ? { id: letter.id, title: letter.title } : null;
+  },
+);
+
+export const useDashboard = defineQuery(
+  'dashboard',
+  ['applications', 'statusEvents'],
+  ({ sql, author }) => readDashboard(sql, author.now()),
+);

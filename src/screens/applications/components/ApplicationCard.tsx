@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { confirm } from '../../../components/prompts';
+import { Text } from '../../../components/Text';
+import { useAction } from '../../../context/useAction';
+import { useDates } from '../../../context/useDates';
+import type { ApplicationFilter, ApplicationSummary } from '../../../db/repositories/applications';
+import type { Navigation } from '../../../navigation/types';
+import { space, useColors } from '../../../theme';
+import { StatusBadge } from './StatusBadge';
+
+type Props = ApplicationSummary & Pick<ApplicationFilter, 'sort'>;
+
+export const ApplicationCard = memo(function Card(application: Props) {
+  const { id, company, role, status, appliedAt, updatedAt, resumeTitle, unfinished, sort } =
+    application;
+  const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
+  const colors = useColors();
+  const dates = useDates();
+  const run = useAction();
+  const name = company.trim() || t('common.untitled');
+  const date =
+    sort === 'applied'
+      ? appliedAt
+        ? t('applications.applied', { date: dates.calendar(appliedAt) })
+        : t('applications.notApplied')
+      : t('common.updated', { date: dates.day(updatedAt) });
+  const note = unfinished ? t('applications.unfinished') : date;
+
+  const remove = () =>
+    run(async database => {
+      const confirmed = await confirm({
+        title: t('common.deleteQuestion', { name }),
+        message: t('applications.deleteHint'),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      });
+      if (confirmed) await database.write(change => change.remove('applications', id));
+    });
+
+  return (
+    <ListCard
+      label={name}
+      hint={[role, t(`status.${status}`), note, resumeTitle].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('ApplicationDetail', { id })}
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label={t('applications.deleteNamed', { name })}
+          color={colors.quiet}
+          onPress={remove}
+        />
+      }
+    >
+      <View style={styles.texts}>
+        <Text variant="card" numberOfLines={2}>
+          {name}
+        </Text>
+        {role ? <Text numberOfLines={2}>{role}</Text> : null}
+        {resumeTitle ? (
+          <View style={styles.resume}>
+            <Icon name="document-text-outline" size={14} color={colors.quiet} />
+            <Text variant="meta" tone="quiet" numberOfLines={1} style={styles.shrink}>
+              {resumeTitle}
+            </Text>
+          </View>
+        ) : null}
+        <View style={styles.state}>
+          <StatusBadge status={status} />
+          <Text variant="meta" tone={unfinished ? 'error' : 'quiet'} style={styles.shrink}>
+            {note}
+          </Text>
+        </View>
+      </View>
+    </ListCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: 2 },
+  resume: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: 2 },
+  state: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: 6,
+  },
+  shrink: { flexShrink: 1 },
+});

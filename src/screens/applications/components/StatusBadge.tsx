@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import type { Status } from '../../../domain/records/application';
+import { radius, space, useColors } from '../../../theme';
+
+export function StatusBadge({ status }: { status: Status }) {
+  const { t } = useTranslation();
+  const { text, fill } = useColors().status[status];
+  return (
+    <View style={[styles.badge, { backgroundColor: fill }]}>
+      <Text variant="badge" style={{ color: text }}>
+        {t(`status.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: radius.button, paddingHorizontal: space.sm, paddingVertical: space.xs },
+});

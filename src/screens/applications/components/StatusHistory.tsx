@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { QueryState } from '../../../components/LoadState';
+import { RowGroup } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import { useDates } from '../../../context/useDates';
+import { useStatusHistory } from '../../../redux/queries/applications';
+import { space, useColors } from '../../../theme';
+
+export function StatusHistory({ applicationId }: { applicationId: string }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const dates = useDates();
+  const query = useStatusHistory(applicationId);
+  return (
+    <RowGroup title={t('application.history')}>
+      {!query.data && <QueryState query={query} />}
+      {query.data?.length === 0 && (
+        <Text tone="quiet" style={styles.event}>
+          {t('application.noHistory')}
+        </Text>
+      )}
+      {query.data?.map(({ id, from, to, at }) => (
+        <View key={id} accessible style={styles.event}>
+          <View style={[styles.dot, { backgroundColor: colors.status[to].text }]} />
+          <View style={styles.texts}>
+            <Text variant="label">
+              {[from, to].flatMap(status => (status ? t(`status.${status}`) : [])).join(' → ')}
+            </Text>
+            <Text variant="meta" tone="quiet">
+              {dates.dayAndTime(at)}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  event: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+  },
+  dot: { width: 10, height: 10, borderRadius: 5 },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Text } from '../../../components/Text';
+import { percentOf, type Share } from '../../../domain/dashboard';
+import { space } from '../../../theme';
+
+const NO_RATE = '—';
+
+type Props = { name: string; share: Share; explanation: string };
+
+export function RateCard({ name, share, explanation }: Props) {
+  const { t } = useTranslation();
+  const value = percentOf(share);
+  return (
+    <Card accessible role="group" style={styles.card}>
+      <Text variant="label">{name}</Text>
+      <Text variant="title" tone="brandText" style={styles.value}>
+        {value === undefined ? NO_RATE : t('dashboard.percent', { value })}
+      </Text>
+      <Text variant="meta" tone="quiet">
+        {value === undefined ? t('dashboard.noneSent') : explanation}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 160, gap: space.xs },
+  value: { fontSize: 28, lineHeight: 36 },
+});
