@@ -1,0 +1,116 @@
+import type { Align, Frame, Grid, Line, Row, Run } from './blocks';
+import { shareOf, sortedBy, splitWhere } from './collections';
+import { boundsOf, centreOf, near, overlap, widthOf, type Span } from './geometry';
+import type { Rule } from './page';
+import { rowsOf, runsIn, spaceBelow } from './rows';
+import { isHorizontal } from './rules';
+import { isFigure, startsLower } from './wording';
+
+/** The fullest rows set the columns; a piece that reaches across several sets none. */
+function columnsOf(rows: Row[]): Span[] {
+  const columns: Span[] = [];
+  for (const piece of sortedBy(rows, row => -row.pieces.length).flatMap(row => row.pieces)) {
+    const [column, second] = columns.filter(other => overlap(other, piece) > 0);
+    if (!column) columns.push({ left: piece.left, right: piece.right });
+    else if (!second) {
+      column.left = Math.min(column.left, piece.left);
+      column.right = Math.max(column.right, piece.right);
+    }
+  }
+  const uses = (row: Row, column: Span) => row.pieces.some(piece => overlap(piece, column) > 0);
+  // A heading on the left of its column and figures on the right never meet in a row.
+  return splitWhere(
+    sortedBy(columns, column => column.left),
+    (column, before) =>
+      columns.length === 2 || rows.some(row => uses(row, column) && uses(row, before)),
+  ).map(group => ({ left: group[0].left, right: Math.max(...group.map(({ right }) => right)) }));
+}
+
+function alignOf(lines: Line[], table: Frame, isFirst: boolean): Align {
+  const bounds = boundsOf(lines);
+  const share = (edge: (span: Span) => number) =>
+    shareOf(lines, line => near(edge(line), edge(bounds), 1.5));
+  const [left, right] = [share(span => span.left), share(span => span.right)];
+  if (share(centreOf) > Math.max(left, right)) return 'center';
+  if (right !== left) return right > left ? 'right' : 'left';
+  return !isFirst && near(bounds.right, table.right, 6) ? 'right' : 'left';
+}
+
+/** A table without vertical rules from its cells' runs, spread over the frame. */
+export function spreadGrid(cells: Run[][][], columns: Span[], frame: Frame): Grid {
+  const aligns = columns.map((_, index) =>
+    alignOf(
+      cells.flatMap(row => rowsOf(row[index] ?? [])),
+      frame,
+      index === 0,
+    ),
+  );
+  const edges = columns.map((column, index) => {
+    const before = columns[index - 1];
+    if (!before) return column.left;
+    if (aligns[index] === 'left') return column.left;
+    return aligns[index - 1] === 'right' ? before.right : (before.right + column.left) / 2;
+  });
+  const bounds = boundsOf(cells.flat(2));
+  const end =
+    aligns[aligns.length - 1] === 'left' ? Math.max(frame.right, bounds.right) : bounds.right;
+  const widths = edges.map((left, index) => (edges[index + 1] ?? end) - left);
+  const cellOf = (runs: Run[], span: Span, align?: Align) => ({
+    content: { runs, frame: { left: span.left, right: span.right, walled: false, align } },
+    colspan: 1,
+    rowspan: 1,
+  });
+  const rows = cells.map(row =>
+    columns.map((column, index) => cellOf(row[index] ?? [], column, aligns[index])),
+  );
+  // Totals stand on the right, behind an empty column.
+  const indent = bounds.left - frame.left;
+  if (indent > widthOf(frame) * 0.25) {
+    widths.unshift(indent);
+    for (const row of rows) row.unshift(cellOf([], frame));
+  }
+  return { ...bounds, rows, widths };
+}
+
+/** The table that aligned rows make, if they have two columns or more. */
+export function openTableOf(rows: Row[], rules: readonly Rule[], frame: Frame): Grid | undefined {
+  const columns = columnsOf(rows);
+  if (columns.length < 2) return undefined;
+  const bounds = boundsOf(rows);
+  const dividers = rules.filter(
+    rule => isHorizontal(rule) && overlap(rule, bounds) > widthOf(bounds) * 0.8,
+  );
+  const lines = rows.map((row, index) => {
+    const cells = columns.map((): Line[] => []);
+    for (const piece of row.pieces) {
+      const shared = columns.map(column => overlap(column, piece));
+      cells[shared.indexOf(Math.max(...shared))]?.push(piece);
+    }
+    const above = rows[index - 1];
+    return {
+      cells,
+      texts: cells.map(pieces => pieces.map(piece => piece.text).join(' ')),
+      space: above ? spaceBelow(above, row) : 0,
+      rule: dividers.find(({ top }) => above && top > above.baseline && top < row.baseline),
+    };
+  });
+  const widest = Math.max(...lines.map(line => line.space));
+  const groups = splitWhere(lines, ({ texts, space, rule }, _, group) => {
+    if (rule) return true;
+    const above = (column: number) => group.find(line => line.texts[column])?.texts[column] ?? '';
+    if (space < 0 || texts.every((text, column) => !text || !above(column))) return space > 0.6;
+    const repeatsFigure = texts.some((text, column) => isFigure(text) && isFigure(above(column)));
+    const [first = '', ...others] = texts;
+    if (!first) return repeatsFigure && (columns.length > 2 || space > 0.6);
+    if (!others.some(Boolean)) return space > 0.6;
+    const wraps = texts.every(
+      (text, column) => !text || (startsLower(text) && !startsLower(above(column))),
+    );
+    const tighter = space < 0.45 && shareOf(lines, line => line.space > space + 0.3) > 0.25;
+    return repeatsFigure || !(wraps || (tighter && widest > 0.6));
+  });
+  const cells = groups.map(group =>
+    columns.map((_, column) => runsIn(group.flatMap(line => line.cells[column] ?? []))),
+  );
+  return { ...spreadGrid(cells, columns, frame), border: lines.find(line => line.rule)?.rule };
+}

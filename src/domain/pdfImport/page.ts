@@ -1,0 +1,48 @@
+// What the reader finds on a page. Lengths are points; y grows downwards on the page as displayed.
+
+export interface Box {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export interface Face {
+  bold: boolean;
+  italic: boolean;
+  serif: boolean;
+}
+
+export interface Glyph {
+  text: string;
+  /** Where the glyph starts on its baseline. */
+  x: number;
+  y: number;
+  width: number;
+  size: number;
+  /** The direction of writing in degrees, clockwise; vertical text has 90. */
+  angle: number;
+  face: Face;
+}
+
+/** A horizontal or vertical line; one side of its box has no length. */
+export interface Rule extends Box {
+  thickness: number;
+  color: string;
+  dashed: boolean;
+}
+
+export interface Link extends Box {
+  href: string;
+}
+
+export interface PageContent {
+  width: number;
+  height: number;
+  /** In the order in which the file draws them. */
+  glyphs: Glyph[];
+  rules: Rule[];
+  /** Small round or square shapes, which is how browsers draw bullets. */
+  dots: Box[];
+  links: Link[];
+}

@@ -1,0 +1,51 @@
+/// <reference lib="es2023.array" />
+import { plainText, type RichNode, type RichText } from '../richText';
+import type { Block } from './blocks';
+import { prevailing } from './collections';
+import { carryOver } from './continuation';
+import { detectLanguage } from './detectLanguage';
+import type { ImportedDraft } from './draft';
+import { findHeadings } from './headings';
+import { vocabularyOf } from './hyphens';
+import { blocksOf, type Sheet } from './pageLayout';
+import { withBracesAsText } from './suggestions';
+import { blockNodes } from './tree';
+
+/** The document that the pages show, as the editor's tree. */
+export function rebuild(sheets: readonly Sheet[]): ImportedDraft {
+  // Stretches of pages with text; a number is a page without.
+  const parts: (Block[] | number)[] = [];
+  let bodyBefore: Block[] = [];
+  sheets.forEach((sheet, index) => {
+    if (sheet.runs.length === 0) {
+      bodyBefore = [];
+      parts.push(index + 1);
+      return;
+    }
+    const { head, body, foot } = blocksOf(sheet, sheets);
+    carryOver(bodyBefore, body);
+    if (body.length > 0) bodyBefore = body;
+    const last = parts.at(-1);
+    if (Array.isArray(last)) last.push(...head, ...body, ...foot);
+    else parts.push([...head, ...body, ...foot]);
+  });
+
+  const runs = sheets.flatMap(sheet => sheet.runs);
+  const bodySize = prevailing(runs, run => Math.round(run.size * 2) / 2) ?? 0;
+  const style = {
+    bodySize,
+    vocabulary: vocabularyOf(runs.map(run => run.text).join(' ')),
+    headings: findHeadings(parts.filter(part => Array.isArray(part)).flat(), bodySize),
+  };
+  const content = parts.flatMap((part): RichNode[] =>
+    Array.isArray(part)
+      ? blockNodes(part, style)
+      : [{ type: 'notice', attrs: { page: part } }, { type: 'paragraph' }],
+  );
+  const body: RichText = { type: 'doc', content };
+  return {
+    body: withBracesAsText(body),
+    language: detectLanguage(plainText(body)),
+    typeface: prevailing(runs, run => run.serif) ? 'serif' : 'sans',
+  };
+}

@@ -1,0 +1,161 @@
+import { fieldForLabel, fieldNode, labelKey, labelOf } from '../fields/field';
+import { hasBrace, listFields, PLACEHOLDER } from '../fields/placeholders';
+import { linesOf, LITERAL_MARK, mapInline } from '../fields/tree';
+import type { Language } from '../language';
+import { plainText, type RichNode, type RichText } from '../richText';
+import { defaultLabel, fieldKindOf, findsIn, type Find, type LikelyKind } from './likelyFields';
+
+/** A text that is offered as a field, at every place where it has the same label. */
+export interface Suggestion {
+  key: string;
+  text: string;
+  kind: LikelyKind;
+  label: string;
+  /** The words around its first place. */
+  before: string;
+  after: string;
+  places: number;
+}
+
+const CONTEXT = 32;
+
+/** One character stands for each field or line break, so that offsets match the nodes. */
+const textOf = (nodes: RichNode[]) => nodes.map(node => node.text ?? '\uFFFC').join('');
+
+type Visit = (nodes: RichNode[], finds: (Find & { key: string })[]) => RichNode[];
+
+/** In a table row such as "Total | $610.00", the cell before gives the label. */
+function cellLabel(cell: RichNode | undefined): string | undefined {
+  const text = plainText(cell).replace(/ ?[:：]$/, '');
+  return /^\p{L}[^\n{]{0,30}$/u.test(text) && findsIn(text).length === 0 ? text : undefined;
+}
+
+function visitLines<Node extends RichNode>(node: Node, visit: Visit, given?: string): Node {
+  if (node.type === 'paragraph' || node.type === 'heading') {
+    return mapInline(node, content =>
+      linesOf(content).flatMap((nodes, index) => {
+        const text = textOf(nodes);
+        const finds = findsIn(text).map(find => {
+          const label = find.label ?? (find.end - find.start === text.length ? given : undefined);
+          return { ...find, label, key: `${label ?? ''}\n${text.slice(find.start, find.end)}` };
+        });
+        return [...(index > 0 ? [{ type: 'hardBreak' }] : []), ...visit(nodes, finds)];
+      }),
+    );
+  }
+  const content = node.content?.map((child, index, cells) =>
+    visitLines(child, visit, node.type === 'tableRow' ? cellLabel(cells[index - 1]) : given),
+  );
+  return content ? { ...node, content } : node;
+}
+
+/** The likely fields of a body in reading order. Different texts get different labels. */
+export function suggestFields(body: RichText, language: Language): Suggestion[] {
+  const taken = new Set(
+    listFields(body).flatMap(field => [field.name, labelOf(field)].map(labelKey)),
+  );
+  const lastNumber = new Map<string, number>();
+  const freeLabel = (stem: string) => {
+    let number = lastNumber.get(stem) ?? 1;
+    const label = () => (number === 1 ? stem : `${stem} ${number}`);
+    while (taken.has(labelKey(label()))) number++;
+    lastNumber.set(stem, number);
+    taken.add(labelKey(label()));
+    return label();
+  };
+  const suggestions = new Map<string, Suggestion>();
+  visitLines(body, (nodes, finds) => {
+    const line = textOf(nodes).replace(/\uFFFC/g, '…');
+    for (const { key, kind, label, start, end } of finds) {
+      const known = suggestions.get(key);
+      if (known) known.places++;
+      else {
+        const stem = label ?? defaultLabel(kind, language);
+        suggestions.set(key, {
+          key,
+          kind,
+          text: line.slice(start, end),
+          label: kind === 'marked' ? stem : freeLabel(stem),
+          before:
+            start > CONTEXT
+              ? `…${line.slice(start - CONTEXT, start).replace(/^\S{0,12} /, '')}`
+              : line.slice(0, start),
+          after:
+            line.length > end + CONTEXT
+              ? `${line.slice(end, end + CONTEXT).replace(/ \S{0,12}$/, '')}…`
+              : line.slice(end),
+          places: 1,
+        });
+      }
+    }
+    return nodes;
+  });
+  return [...suggestions.values()];
+}
+
+function slice(nodes: RichNode[], from: number, to: number): RichNode[] {
+  let end = 0;
+  return nodes.flatMap(node => {
+    const start = end;
+    end += node.text?.length ?? 1;
+    if (Math.max(from, start) >= Math.min(to, end)) return [];
+    return node.text
+      ? { ...node, text: node.text.slice(Math.max(0, from - start), to - start) }
+      : node;
+  });
+}
+
+function replaceStretches(
+  nodes: RichNode[],
+  stretches: { start: number; end: number }[],
+  replace: (covered: RichNode[]) => RichNode[],
+): RichNode[] {
+  const replaced = stretches.flatMap(({ start, end }, index) => [
+    ...slice(nodes, stretches[index - 1]?.end ?? 0, start),
+    ...replace(slice(nodes, start, end)),
+  ]);
+  return [...replaced, ...slice(nodes, stretches[stretches.length - 1]?.end ?? 0, Infinity)];
+}
+
+/** Puts a field in each place of a suggestion. A label that a field has already means that field. */
+export function acceptSuggestion(
+  body: RichText,
+  { key, kind }: Suggestion,
+  label: string,
+): RichText {
+  const existing = listFields(body);
+  const found = fieldForLabel(label, existing);
+  const fieldKind = existing.includes(found) ? undefined : fieldKindOf(kind);
+  const field = fieldKind ? { ...found, kind: fieldKind } : found;
+  return visitLines(body, (nodes, finds) =>
+    replaceStretches(
+      nodes,
+      finds.filter(find => find.key === key),
+      ([first]) => [
+        fieldNode(
+          field,
+          first?.marks?.filter(({ type }) => type !== LITERAL_MARK && type !== 'link'),
+        ),
+      ],
+    ),
+  );
+}
+
+const PLACEHOLDERS = new RegExp(PLACEHOLDER.source, 'gu');
+
+/** Keeps a PDF's own `{{…}}` as text until the user confirms it. */
+export function withBracesAsText(body: RichText): RichText {
+  return mapInline(body, nodes => {
+    const text = textOf(nodes);
+    if (!hasBrace(text)) return nodes;
+    const stretches = [...text.matchAll(PLACEHOLDERS)].map(({ index, 0: found }) => ({
+      start: index,
+      end: index + found.length,
+    }));
+    return replaceStretches(nodes, stretches, covered =>
+      covered.map(node =>
+        node.text ? { ...node, marks: [...(node.marks ?? []), { type: LITERAL_MARK }] } : node,
+      ),
+    );
+  });
+}

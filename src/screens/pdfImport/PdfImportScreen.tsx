@@ -1,7 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
-
-export default function PdfImportScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
-}

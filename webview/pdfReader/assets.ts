@@ -1,0 +1,1 @@
+export const assets = { cmaps: 'pdfjs-dist/cmaps' };

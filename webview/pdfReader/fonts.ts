@@ -1,0 +1,50 @@
+import type { Face } from '../../src/domain/pdfImport/page';
+
+/** The part of pdf.js's font object that is read here. */
+export interface PdfFont {
+  name?: string;
+  bold?: boolean;
+  black?: boolean;
+  italic?: boolean;
+  vertical?: boolean;
+  isSerifFont?: boolean;
+  isType3Font?: boolean;
+  fontMatrix?: number[];
+  bbox?: number[];
+}
+
+export interface Font {
+  face: Face;
+  vertical: boolean;
+  /** Ems per unit of a glyph's width. */
+  unit: number;
+  /** The height of its letters at size 1; bitmap fonts choose their own. */
+  height: number;
+}
+
+// The short forms are TeX's (CMBX10, SFTI1000), URW's (Medi, Ital) and Japanese weights (W6).
+const BOLD = /bold|black|heavy|demi|-medi(ital)?$|[-,]bd|^(cm|sf|ec)(ss)?b|^sfsx|[-_]?w[6-9]\b/i;
+const ITALIC = /ital|oblique|kursiv|slant|[a-z-]It$|^(cm|sf|ec)(bx)?(ti|sl|bi|ssi)/i;
+const SERIF =
+  /serif|times|roman|georgia|garamond|cambria|palatino|pagella|termes|minion|baskerville|book ?antiqua|bookman|century(?!.?gothic)|charter|libertine|merriweather|nimbusrom|mincho|song|simsun|^(cm|sf)(r|bx|ti)/i;
+const SANS = /sans|helvetica|arial|gothic/i;
+
+export function fontOf(font: PdfFont): Font {
+  const name = (font.name ?? '').replace(/^[A-Z]{6}\+/, '');
+  const [unit = 0.001, , , rise = 0.001] = font.fontMatrix ?? [];
+  const [, bottom = 0, , top = 0] = font.bbox ?? [];
+  const drawnHeight = Math.abs((top - bottom) * rise);
+  return {
+    face: {
+      bold: !!font.bold || !!font.black || BOLD.test(name),
+      italic: !!font.italic || ITALIC.test(name),
+      serif: SERIF.test(name) && !SANS.test(name),
+    },
+    vertical: !!font.vertical,
+    unit,
+    height:
+      font.isType3Font && (drawnHeight > 3 || (drawnHeight > 0 && drawnHeight < 0.3))
+        ? drawnHeight
+        : 1,
+  };
+}

@@ -1,0 +1,27 @@
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import * as pdfjsWorker from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { readAsset } from '../shared/readAsset';
+
+// A page on file:// cannot start a worker, so pdf.js runs its worker's code in the page.
+Object.assign(globalThis, { pdfjsWorker: pdfjsWorker as unknown });
+
+class BundledData {
+  fetch({ kind, filename }: { kind: string; filename: string }) {
+    return kind === 'cMapUrl'
+      ? readAsset(`cmaps/${filename}`)
+      : Promise.reject(new Error('Only cMaps are bundled, since nothing is drawn'));
+  }
+}
+
+export const openPdf = (data: Uint8Array) =>
+  getDocument({
+    data,
+    BinaryDataFactory: BundledData,
+    useWorkerFetch: false,
+    useWasm: false,
+    // Gives fonts their names, which tell bold and italic.
+    fontExtraProperties: true,
+    // Pictures are skipped without being decoded.
+    maxImageSize: 0,
+    isOffscreenCanvasSupported: false,
+  });

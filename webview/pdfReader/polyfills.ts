@@ -1,0 +1,10 @@
+// What pdf.js's legacy build and our own code still expect, and Chrome 90 or Safari 15 lacks.
+import 'core-js/actual/array-buffer/transfer-to-fixed-length';
+import 'core-js/actual/array/at';
+import 'core-js/actual/array/find-last';
+import 'core-js/actual/array/find-last-index';
+import 'core-js/actual/object/has-own';
+import 'core-js/actual/promise/with-resolvers';
+import 'core-js/actual/string/at';
+import 'core-js/actual/structured-clone';
+import 'core-js/actual/typed-array/at';

@@ -1,0 +1,122 @@
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { boundsOf } from '../../src/domain/pdfImport/geometry';
+import type { Link, PageContent } from '../../src/domain/pdfImport/page';
+import { fontOf, type Font, type PdfFont } from './fonts';
+import { compose, IDENTITY, pointAt, type Matrix } from './matrix';
+import { newPen } from './pen';
+import { tracePath } from './tracePath';
+import { traceText, type Shown } from './traceText';
+
+type Operators = Record<number, ((...args: never[]) => unknown) | undefined>;
+
+async function linksOf(source: PDFPageProxy, view: Matrix): Promise<Link[]> {
+  const annotations = (await source.getAnnotations()) as {
+    url?: string;
+    rect: [number, number, number, number];
+  }[];
+  return annotations.flatMap(({ url, rect: [x1, y1, x2, y2] }) => {
+    const corners = [pointAt(view, x1, y1), pointAt(view, x2, y2)];
+    const box = boundsOf(corners.map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })));
+    return url ? [{ ...box, href: url }] : [];
+  });
+}
+
+async function fontsOf(source: PDFPageProxy, ids: Set<string>): Promise<Map<string, Font>> {
+  const entries = [...ids].map(async id => {
+    const font = await new Promise<PdfFont>(resolve => void source.commonObjs.get(id, resolve));
+    return [id, fontOf(font)] as const;
+  });
+  return new Map(await Promise.all(entries));
+}
+
+/**
+ * Follows a page's drawing operators. Unlike pdf.js's text extraction they give the place of each
+ * glyph, imitated bold, the lines, and what is filled into form fields.
+ */
+export async function readPage(
+  source: PDFPageProxy,
+  isVisible: (layer: unknown) => boolean,
+): Promise<PageContent> {
+  const { width, height, transform } = source.getViewport({ scale: 1 });
+  const view = transform as unknown as Matrix;
+  const { fnArray, argsArray } = await source.getOperatorList();
+  const argsOf = (index: number) => (argsArray[index] ?? []) as never[];
+  const used = fnArray.flatMap((code, index) => (code === OPS.dependency ? argsOf(index) : []));
+  const fonts = await fontsOf(source, new Set(used.filter((id: string) => /^g_d\d+_f/.test(id))));
+  const page: PageContent = {
+    width,
+    height,
+    glyphs: [],
+    rules: [],
+    dots: [],
+    links: await linksOf(source, view),
+  };
+  const unseen: PageContent = { ...page, glyphs: [], rules: [], dots: [] };
+
+  let pen = newPen(view);
+  let inAnnotation = false;
+  const saved: (typeof pen)[] = [];
+  const layers: boolean[] = [];
+  const target = () => (layers.includes(false) ? unseen : page);
+  const save = () => saved.push({ ...pen });
+  const restore = () => (pen = saved.pop() ?? pen);
+  const concat = (matrix: Matrix | null) => (pen.matrix = compose(pen.matrix, matrix ?? IDENTITY));
+  const startText = (textMatrix: Matrix) =>
+    Object.assign(pen, { textMatrix, x: 0, y: 0, lineX: 0, lineY: 0 });
+  const moveText = (x: number, y: number) => {
+    pen.x = pen.lineX += x;
+    pen.y = pen.lineY += y;
+  };
+  const setFont = (id: string, fontSize: number) =>
+    Object.assign(pen, { font: fonts.get(id), fontSize });
+
+  const operators: Operators = {
+    [OPS.save]: save,
+    [OPS.restore]: restore,
+    [OPS.transform]: (...matrix: number[]) => concat(matrix as unknown as Matrix),
+    [OPS.paintFormXObjectBegin]: (matrix: Matrix | null) => {
+      save();
+      concat(matrix);
+    },
+    [OPS.paintFormXObjectEnd]: restore,
+    [OPS.beginAnnotation]: (_id: string, _box: unknown, placement: Matrix, matrix: Matrix) => {
+      inAnnotation = true;
+      pen = newPen(compose(compose(view, placement), matrix));
+    },
+    [OPS.beginMarkedContent]: () => layers.push(true),
+    [OPS.beginMarkedContentProps]: (tag: string, layer: unknown) =>
+      layers.push(tag !== 'OC' || isVisible(layer)),
+    [OPS.endMarkedContent]: () => layers.pop(),
+    [OPS.setGState]: (entries: [string, unknown][]) => {
+      for (const [key, value] of entries) {
+        if (key === 'Font') setFont(...(value as [string, number]));
+        if (key === 'LW') pen.lineWidth = value as number;
+      }
+    },
+    [OPS.setLineWidth]: (value: number) => (pen.lineWidth = value),
+    [OPS.setDash]: (pattern: number[]) => (pen.dashed = pattern.length > 0),
+    [OPS.setStrokeRGBColor]: (color: string) => (pen.strokeColor = color),
+    [OPS.setFillRGBColor]: (color: string) => (pen.fillColor = color),
+    [OPS.constructPath]: (paint: number, [steps]: [ArrayLike<number> | null]) => {
+      if (steps && !inAnnotation) tracePath(paint, steps, pen, target());
+    },
+    [OPS.beginText]: () => startText(IDENTITY),
+    [OPS.setTextMatrix]: startText,
+    [OPS.setFont]: setFont,
+    [OPS.setCharSpacing]: (value: number) => (pen.charSpacing = value),
+    [OPS.setWordSpacing]: (value: number) => (pen.wordSpacing = value),
+    [OPS.setHScale]: (percent: number) => (pen.stretch = percent / 100),
+    [OPS.setLeading]: (value: number) => (pen.leading = value),
+    [OPS.setTextRise]: (value: number) => (pen.rise = value),
+    [OPS.setTextRenderingMode]: (mode: number) => (pen.renderingMode = mode),
+    [OPS.moveText]: moveText,
+    [OPS.setLeadingMoveText]: (x: number, y: number) => {
+      pen.leading = -y;
+      moveText(x, y);
+    },
+    [OPS.nextLine]: () => moveText(0, -pen.leading),
+    [OPS.showText]: (shown: Shown[]) => traceText(shown, pen, target()),
+  };
+  fnArray.forEach((code, index) => operators[code]?.(...argsOf(index)));
+  return page;
+}

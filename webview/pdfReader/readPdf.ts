@@ -1,0 +1,53 @@
+import type { PdfReaderApp, Reading } from '../../src/bridge/pdfReaderContract';
+import { sheetOf, type Sheet } from '../../src/domain/pdfImport/pageLayout';
+import { rebuild } from '../../src/domain/pdfImport/rebuild';
+import { MAX_PAGES, type Refusal } from '../../src/domain/pdfImport/refusals';
+import { openPdf } from './openPdf';
+import { readPage } from './readPage';
+
+/** pdf.js carries on past content that it cannot read, and says so only in a warning. */
+const LOST_CONTENT =
+  /Invalid stream|ignoring errors during|Unknown command "(?!NaN)|ignoring XObject: "(Format|XRef)/;
+
+const PDF_ERRORS = ['InvalidPDFException', 'UnknownErrorException'];
+
+async function readSheets(
+  data: Uint8Array,
+  onPage: (done: Parameters<PdfReaderApp['progress']>[0]) => Promise<void>,
+): Promise<Sheet[] | Refusal> {
+  const { warn } = console;
+  let damaged = false;
+  console.warn = (message: unknown) => {
+    damaged ||= LOST_CONTENT.test(String(message));
+  };
+  const task = openPdf(data);
+  try {
+    const pdf = await task.promise;
+    const { info } = await pdf.getMetadata();
+    if ((info as { EncryptFilterName?: string }).EncryptFilterName) return { cause: 'protected' };
+    const pages = pdf.numPages;
+    if (pages > MAX_PAGES) return { cause: 'pages', pages };
+    const layers = await pdf.getOptionalContentConfig();
+    const sheets: Sheet[] = [];
+    for (let page = 1; page <= pages && !damaged; page++) {
+      await onPage({ page, pages });
+      const source = await pdf.getPage(page);
+      sheets.push(sheetOf(await readPage(source, layer => layers.isVisible(layer) as boolean)));
+      source.cleanup();
+    }
+    return damaged || pages === 0 ? { cause: 'damaged' } : sheets;
+  } catch (error) {
+    const { name, message } = error as Error;
+    if (name === 'PasswordException' || /encryption/i.test(message)) return { cause: 'protected' };
+    if (PDF_ERRORS.includes(name)) return { cause: 'damaged' };
+    throw error;
+  } finally {
+    console.warn = warn;
+    void task.destroy();
+  }
+}
+
+export async function readPdf(...args: Parameters<typeof readSheets>): Promise<Reading> {
+  const sheets = await readSheets(...args);
+  return Array.isArray(sheets) ? { draft: rebuild(sheets) } : { refusal: sheets };
+}
