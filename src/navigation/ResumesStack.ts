@@ -2,9 +2,7 @@ import { createStack } from './createStack';
 
 export const ResumesStack = createStack({
   ResumeList: () => import('../screens/resumes/ResumeListScreen'),
-  ResumeEditor: () => import('../screens/resumes/ResumeEditorScreen'),
-  PersonalForm: () => import('../screens/resumes/PersonalFormScreen'),
-  EntryForm: () => import('../screens/resumes/EntryFormScreen'),
+  ResumeEditor: () => import('./ResumeEditorStack'),
   ResumePreview: () => import('../screens/resumes/ResumePreviewScreen'),
   ResumeText: () => import('../screens/resumes/ResumeTextScreen'),
 });

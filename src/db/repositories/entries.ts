@@ -3,6 +3,7 @@ import { newId } from '../../domain/ids';
 import { rebase } from '../../domain/rebase';
 import type { Section } from '../../domain/records/entry';
 import { contentOf, type Content } from '../../domain/records/kinds';
+import { isEmptyEntry } from '../../domain/resume/content';
 import {
   byOrder,
   moved,
@@ -13,6 +14,7 @@ import {
   renumbered,
   type Placed,
 } from '../../domain/resume/order';
+import { newItems } from '../../domain/resume/typedList';
 import type { Change } from '../change';
 import { loadEdit, saveEdit } from '../drafts';
 import { parseRecord, type Sql } from '../records';
@@ -150,21 +152,40 @@ export async function deleteEntry(change: Change, id: string) {
   };
 }
 
-/** Adds skills to the end of their section. Gives the new entries. */
+/** An entry whose form is left with nothing in it goes without a question. */
+export async function discardIfEmpty(change: Change, id: string): Promise<void> {
+  const edit = await loadEdit(change.sql, 'entries', id);
+  if (edit && isEmptyEntry(edit.value)) await change.remove('entries', id);
+}
+
+/** The order that puts a new entry last in its section. */
+export async function nextOrder(sql: Sql, resumeId: string, section: Section): Promise<number> {
+  return orderAfter(await sectionEntries(sql, resumeId, section));
+}
+
+/** Adds the skills that the group does not have yet to the end of the section. */
 export async function addSkills(
   change: Change,
   resumeId: string,
-  skills: readonly Pick<EntryContent, 'title' | 'group' | 'level'>[],
-): Promise<EntryContent[]> {
-  const first = orderAfter(await sectionEntries(change.sql, resumeId, 'skill'));
-  const added = skills.map((skill, index) => ({
-    ...skill,
-    id: newId(),
-    resumeId,
-    section: 'skill' as const,
-    order: first + index * ORDER_GAP,
-    current: false,
-  }));
-  await change.save('entries', added);
-  return added;
+  titles: readonly string[],
+  group?: string,
+): Promise<void> {
+  const skills = await sectionEntries(change.sql, resumeId, 'skill');
+  const known = skills.filter(skill => (skill.group || undefined) === group);
+  const first = orderAfter(skills);
+  await change.save(
+    'entries',
+    newItems(
+      titles,
+      known.map(({ title }) => title),
+    ).map((title, index) => ({
+      id: newId(),
+      resumeId,
+      section: 'skill' as const,
+      order: first + index * ORDER_GAP,
+      title,
+      group,
+      current: false,
+    })),
+  );
 }

@@ -1,7 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { DraftState } from '../../components/LoadState';
+import type { FieldErrors } from '../../domain/records/kinds';
+import type { ScreenProps } from '../../navigation/types';
+import { useOpenForm } from './editor/editorContext';
+import { useResumeDraft } from './editor/useResumeDraft';
+import { FieldsForm } from './form/FieldsForm';
+import { FormFrame } from './form/FormFrame';
+import { PERSONAL_FIELDS } from './form/personalFields';
 
-export default function PersonalFormScreen() {
+export default function PersonalFormScreen({ route }: ScreenProps<'PersonalForm'>) {
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const { draft, language } = useResumeDraft();
+  useOpenForm();
+  const errors: FieldErrors = Object.fromEntries(
+    PERSONAL_FIELDS.map(({ name }) => [name, draft.errors[`personal.${name}`]]),
+  );
+  return (
+    <FormFrame title={t('section.personal')}>
+      {draft.value ? (
+        <FieldsForm
+          fields={PERSONAL_FIELDS}
+          values={draft.value.personal}
+          errors={errors}
+          language={language}
+          focus={route.params.focus}
+          hiddenFields={draft.value.hiddenFields}
+          onChange={patch =>
+            draft.update(({ personal }) => ({ personal: { ...personal, ...patch } }))
+          }
+        />
+      ) : (
+        <DraftState draft={draft} />
+      )}
+    </FormFrame>
+  );
 }

@@ -1,7 +1,102 @@
+import { useIsFocused } from '@react-navigation/native';
+import { dequal } from 'dequal';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import type { PageFill } from '../../domain/resume/advice';
+import { size, space, useColors } from '../../theme';
+import { EditorContext, PageFillContext, type OpenForm } from './editor/editorContext';
+import { LivePages } from './editor/LivePages';
+import { PageGauge } from './editor/PageGauge';
 
-export default function ResumeEditorScreen() {
+type Props = { id: string; isNew?: boolean; children: ReactNode };
+
+/** The editor's sections and forms with the live preview: side by side when wide, else one at a time. */
+export default function ResumeEditorScreen({ id, isNew, children }: Props) {
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const wide = useWindowDimensions().width >= size.split;
+  const [form, setOpenForm] = useState<OpenForm>();
+  const [fill, setFill] = useState<PageFill>();
+  const [toggled, setToggled] = useState(false);
+  const covering = toggled && !wide;
+
+  const editor = useMemo(() => {
+    function showPages() {
+      Keyboard.dismiss();
+      setToggled(true);
+    }
+    return { resumeId: id, isNew, setOpenForm, showPages: wide ? undefined : showPages };
+  }, [id, isNew, wide]);
+
+  const onLayout = useCallback(({ pageCount, lastPageLines }: PageFill) => {
+    const next = { pageCount, lastPageLines };
+    setFill(last => (dequal(last, next) ? last : next));
+  }, []);
+
+  useEffect(() => {
+    if (!covering || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setToggled(false);
+      return true;
+    });
+    return () => back.remove();
+  }, [covering]);
+
+  const safe = { paddingTop: insets.top, paddingBottom: insets.bottom };
+  return (
+    <View style={styles.split}>
+      <View
+        aria-hidden={covering}
+        style={[wide ? styles.beside : styles.fill, covering && styles.covered]}
+      >
+        <EditorContext value={editor}>
+          <PageFillContext value={fill}>{children}</PageFillContext>
+        </EditorContext>
+      </View>
+      {focused && !wide && !covering && (
+        <PageGauge resumeId={id} resting={!!form} onLayout={onLayout} />
+      )}
+      {focused && (wide || covering) && (
+        <View
+          style={[
+            wide ? styles.pages : StyleSheet.absoluteFill,
+            safe,
+            { backgroundColor: colors.page, borderColor: colors.hairline },
+          ]}
+        >
+          <LivePages resumeId={id} entryId={form?.entryId} onLayout={onLayout} />
+          {covering && (
+            <Button
+              icon="create-outline"
+              label={t('resume.backToEditing')}
+              onPress={() => setToggled(false)}
+              style={styles.back}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  beside: { width: '44%', maxWidth: 620 },
+  pages: { flex: 1, borderLeftWidth: 1 },
+  // A browser would still tab into what is covered. A phone keeps its views, and so their state.
+  covered: { display: Platform.OS === 'web' ? 'none' : 'flex' },
+  back: { marginHorizontal: space.md, marginVertical: space.sm },
+});

@@ -1,7 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListScreen } from '../../components/ListScreen';
+import { showNotice } from '../../components/notices';
+import { confirm, showMenu } from '../../components/prompts';
+import { useAction } from '../../context/useAction';
+import { createResume, duplicateResume, type ResumeSummary } from '../../db/repositories/resumes';
+import type { ScreenProps } from '../../navigation/types';
+import { useResumeList } from '../../redux/queries/resumes';
+import { useSetting } from '../../redux/settings';
+import { ImportJsonResume } from './components/ImportJsonResume';
+import { ResumeCard } from './components/ResumeCard';
+import { useHeld } from './editor/editorContext';
 
-export default function ResumeListScreen() {
+export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList'>) {
   const { t } = useTranslation();
-  return <Screen root title={t('tab.resumes')} />;
+  const run = useAction();
+  const language = useSetting('uiLanguage');
+  const paperSize = useSetting('defaultPaper');
+  const focused = useIsFocused();
+  // Under the editor, the list is not read again after each autosave.
+  const query = useResumeList(undefined, { skip: !focused });
+  const resumes = useHeld(query.data, focused);
+  const open = (id: string) => navigation.navigate('ResumeEditor', { id });
+
+  const create = () =>
+    run(async database => {
+      const resume = { title: t('resume.defaultTitle'), language, paperSize };
+      const id = await database.write(change => createResume(change, resume));
+      navigation.navigate('ResumeEditor', { id, isNew: true });
+    });
+
+  const duplicate = ({ id }: ResumeSummary) =>
+    run(async database => {
+      const copyId = await database.write(change =>
+        duplicateResume(change, id, name => t('common.copyOf', { name })),
+      );
+      if (copyId)
+        showNotice(t('resumes.duplicated'), {
+          label: t('resumes.openCopy'),
+          onPress: () => open(copyId),
+        });
+    });
+
+  const remove = ({ id, title }: ResumeSummary) =>
+    run(async database => {
+      const confirmed = await confirm({
+        title: t('common.deleteQuestion', { name: title }),
+        message: t('resumes.deleteHint'),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      });
+      if (confirmed) await database.write(change => change.remove('resumes', id));
+    });
+
+  const openMenu = (resume: ResumeSummary) =>
+    showMenu(resume.title, [
+      { label: t('common.open'), icon: 'create-outline', onPress: () => open(resume.id) },
+      { label: t('common.duplicate'), icon: 'copy-outline', onPress: () => duplicate(resume) },
+      {
+        label: t('common.delete'),
+        icon: 'trash-outline',
+        danger: true,
+        onPress: () => remove(resume),
+      },
+    ]);
+
+  return (
+    <ListScreen
+      root
+      title={t('tab.resumes')}
+      actions={<Button icon="add" label={t('common.new')} onPress={create} />}
+      controls={<ImportJsonResume kind="tinted" onImported={open} />}
+      query={{ ...query, data: resumes }}
+      renderItem={resume => (
+        <ResumeCard
+          resume={resume}
+          onOpen={() => open(resume.id)}
+          onMenu={() => openMenu(resume)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="document-text-outline"
+          title={t('resumes.empty')}
+          message={t('resumes.emptyHint')}
+        >
+          <Button label={t('resumes.createFirst')} onPress={create} />
+        </EmptyState>
+      }
+    />
+  );
 }

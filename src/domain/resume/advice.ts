@@ -1,0 +1,74 @@
+import { isBefore, type CalendarDate } from '../calendarDate';
+import type { Section } from '../records/entry';
+import type { Content } from '../records/kinds';
+import type { PersonalField } from '../records/resume';
+import { isFilled } from './content';
+
+type Entry = Content<'entries'>;
+type Advised = Pick<Content<'resumes'>, 'personal' | 'hiddenFields' | 'hiddenSections'>;
+
+export interface PageFill {
+  pageCount: number;
+  lastPageLines: number;
+}
+
+/** Something that would improve the résumé, with the place where it is done. */
+export type Advice =
+  | { kind: 'name' | 'contact' | 'summary'; personal: PersonalField }
+  | { kind: 'experience' | 'education' | 'skill'; section: Section }
+  | { kind: 'title' | 'dates' | 'description' | 'expired'; entry: Entry; field: keyof Entry }
+  | { kind: 'lastPage' };
+
+const SHORT_PAGE_LINES = 3;
+
+function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
+  const { section, title, organisation, startDate, endDate, description } = entry;
+  const advice: Advice[] = [];
+  if (!isFilled(title) && !(section === 'education' && isFilled(organisation)))
+    advice.push({ kind: 'title', entry, field: 'title' });
+  if (section === 'experience' && !startDate)
+    advice.push({ kind: 'dates', entry, field: 'startDate' });
+  if (section === 'experience' && !isFilled(description))
+    advice.push({ kind: 'description', entry, field: 'description' });
+  if (section === 'certification' && endDate && isBefore(endDate, today))
+    advice.push({ kind: 'expired', entry, field: 'endDate' });
+  return advice;
+}
+
+/** Judges what prints, so hidden parts neither count nor draw advice. `done` runs from 0 to 1. */
+export function review(
+  { personal, hiddenFields, hiddenSections }: Advised,
+  entries: readonly Entry[],
+  today: CalendarDate,
+  pages?: PageFill,
+): { done: number; advice: Advice[] } {
+  const printed = entries.filter(
+    entry => !entry.hidden && !hiddenSections?.includes(entry.section),
+  );
+  const hidden = (field: PersonalField) => !!hiddenFields?.includes(field);
+  const prints = (field: PersonalField) => isFilled(personal[field]) && !hidden(field);
+  const has = (section: Section) =>
+    !!hiddenSections?.includes(section) || printed.some(entry => entry.section === section);
+
+  const essentials: [boolean, Advice][] = [
+    [prints('fullName') || hidden('fullName'), { kind: 'name', personal: 'fullName' }],
+    [prints('email') || prints('phone'), { kind: 'contact', personal: 'email' }],
+    [
+      has('experience') || printed.some(({ section }) => section === 'project'),
+      { kind: 'experience', section: 'experience' },
+    ],
+    [has('education'), { kind: 'education', section: 'education' }],
+    [has('skill'), { kind: 'skill', section: 'skill' }],
+    [prints('summary') || hidden('summary'), { kind: 'summary', personal: 'summary' }],
+  ];
+  const missing = essentials.flatMap(([met, advice]) => (met ? [] : [advice]));
+  const flaws = printed.flatMap(entry => entryAdvice(entry, today));
+  if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
+    flaws.unshift({ kind: 'lastPage' });
+
+  // A flaw costs less than its entry earned, so that adding an entry never lowers the figure much.
+  const earned = essentials.length - missing.length;
+  const done = Math.max(0, earned - Math.min(flaws.length / 4, 1)) / essentials.length;
+  const urgent = missing.filter(({ kind }) => kind === 'name' || kind === 'contact');
+  return { done, advice: [...urgent, ...flaws, ...missing.slice(urgent.length)] };
+}

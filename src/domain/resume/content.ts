@@ -1,0 +1,18 @@
+import type { Content } from '../records/kinds';
+import { isBlank, type RichText } from '../richText';
+
+/** Whether a field of a résumé or an entry holds anything that the user entered. */
+export function isFilled(value: unknown): boolean {
+  if (typeof value === 'string') return value.trim() !== '';
+  if (typeof value !== 'object' || value === null) return !!value;
+  return 'type' in value ? !isBlank(value as RichText) : Object.values(value).some(isFilled);
+}
+
+export function isEmptyEntry(entry: Content<'entries'>): boolean {
+  const { id, resumeId, section, order, hidden, current, endExpected, ...entered } = entry;
+  return !isFilled(entered);
+}
+
+export function toggled<T>(list: readonly T[] | undefined, item: T): T[] {
+  return list?.includes(item) ? list.filter(other => other !== item) : [...(list ?? []), item];
+}

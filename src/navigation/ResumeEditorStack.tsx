@@ -1,0 +1,19 @@
+import ResumeEditorScreen from '../screens/resumes/ResumeEditorScreen';
+import { createStack } from './createStack';
+import type { ScreenProps } from './types';
+
+const Forms = createStack({
+  ResumeSections: () => import('../screens/resumes/ResumeSectionsScreen'),
+  PersonalForm: () => import('../screens/resumes/PersonalFormScreen'),
+  EntryForm: () => import('../screens/resumes/EntryFormScreen'),
+  SkillsForm: () => import('../screens/resumes/SkillsFormScreen'),
+});
+
+/** The forms have a stack of their own, so that one live preview stays loaded beside them all. */
+export default function ResumeEditorStack({ route }: ScreenProps<'ResumeEditor'>) {
+  return (
+    <ResumeEditorScreen key={route.params.id} {...route.params}>
+      <Forms />
+    </ResumeEditorScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { DraftState, QueryState } from '../../components/LoadState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAction } from '../../context/useAction';
+import type { EditedEntry } from '../../db/repositories/entries';
+import type { Language } from '../../domain/language';
+import { SECTIONS } from '../../domain/records/entry';
+import type { Navigation } from '../../navigation/types';
+import { useEditedEntries } from '../../redux/queries/resumes';
+import { column, space, useColors } from '../../theme';
+import { CompletenessCard } from './editor/CompletenessCard';
+import { DetailsSection } from './editor/DetailsSection';
+import { useEditor, useHeld } from './editor/editorContext';
+import { EntrySection } from './editor/EntrySection';
+import { PersonalSection } from './editor/PersonalSection';
+import { ProfileHeader } from './editor/ProfileHeader';
+import { ShowPagesButton } from './editor/ShowPagesButton';
+import { useResumeDraft, type ReadyResume } from './editor/useResumeDraft';
+
+type Props = { draft: ReadyResume; language: Language; entries: EditedEntry[] };
+
+function Sections({ draft, language, entries }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation<Navigation>();
+  const run = useAction();
+  const { id, title, personal, headings, hiddenFields, hiddenSections } = draft.value;
+  const blocks = useMemo(
+    () =>
+      SECTIONS.map(section => ({
+        section,
+        entries: entries.filter(({ value }) => value.section === section),
+      })),
+    [entries],
+  );
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View style={[sides, { paddingTop: insets.top, backgroundColor: colors.brand }]}>
+        <ScreenHeader
+          onBrand
+          title={title.trim() || t('common.untitled')}
+          actions={<ShowPagesButton color={colors.onBrand} />}
+        />
+      </View>
+      <ScrollViewContainer keyboardShouldPersistTaps="handled">
+        <ProfileHeader draft={draft} />
+        <View style={sides}>
+          <View style={[column, styles.cards]}>
+            <DetailsSection draft={draft} language={language} />
+            <CompletenessCard
+              personal={personal}
+              hiddenFields={hiddenFields}
+              hiddenSections={hiddenSections}
+              entries={entries}
+            />
+            <PersonalSection draft={draft} />
+            {blocks.map(block => (
+              <EntrySection
+                key={block.section}
+                {...block}
+                heading={headings?.[block.section]}
+                hidden={!!hiddenSections?.includes(block.section)}
+                update={draft.update}
+              />
+            ))}
+          </View>
+        </View>
+      </ScrollViewContainer>
+      <View style={[column, styles.footer, { paddingBottom: insets.bottom + space.sm }]}>
+        <Button
+          icon="document-text-outline"
+          label={t('common.preview')}
+          onPress={() => run(() => navigation.navigate('ResumePreview', { id }))}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const HeldSections = memo(Sections);
+
+/** The editor's first screen. Under an open form it stands still, so typing costs the same however long the résumé is. */
+export default function ResumeSectionsScreen() {
+  const { t } = useTranslation();
+  const { resumeId, showPages } = useEditor();
+  const focused = useIsFocused();
+  const resume = useResumeDraft();
+  const query = useEditedEntries(resumeId, { skip: !focused });
+  const draft = useHeld(resume.draft, focused);
+  const entries = useHeld(query.data, focused);
+
+  if (draft.status !== 'ready' || !entries || query.error) {
+    return (
+      <Screen title={t('tab.resumes')}>
+        {draft.value ? <QueryState query={query} /> : <DraftState draft={draft} />}
+      </Screen>
+    );
+  }
+  return (
+    <>
+      {focused && showPages && <StatusBar barStyle="light-content" />}
+      <HeldSections draft={draft} language={resume.language} entries={entries} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  cards: { padding: space.md, gap: 12 },
+  footer: { paddingHorizontal: space.md, paddingTop: space.sm },
+});

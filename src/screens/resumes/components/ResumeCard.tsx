@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { ListCard } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { useDates } from '../../../context/useDates';
+import type { ResumeSummary } from '../../../db/repositories/resumes';
+import { useStoredImage } from '../../../redux/queries/images';
+import { radius, useColors } from '../../../theme';
+
+type Props = { resume: ResumeSummary; onOpen: () => void; onMenu: () => void };
+
+export function ResumeCard({ resume, onOpen, onMenu }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const dates = useDates();
+  const { title, targetPosition, theme, photoUri, updatedAt } = resume;
+  const photo = useStoredImage(photoUri);
+  const facts = `${t(`theme.${theme}`)} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
+  return (
+    <ListCard
+      label={title}
+      hint={[targetPosition, facts].filter(Boolean).join('. ')}
+      onPress={onOpen}
+      actions={
+        <IconButton
+          icon="ellipsis-vertical"
+          label={t('common.actionsFor', { name: title })}
+          color={colors.quiet}
+          onPress={onMenu}
+        />
+      }
+    >
+      <View style={[styles.picture, { backgroundColor: colors.tinted }]}>
+        {photo ? (
+          <Image aria-hidden source={{ uri: photo }} style={StyleSheet.absoluteFill} />
+        ) : (
+          <Icon name="document-text-outline" size={24} color={colors.brandText} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <Text variant="card" numberOfLines={2}>
+          {title}
+        </Text>
+        {targetPosition.trim() ? <Text numberOfLines={1}>{targetPosition}</Text> : null}
+        <Text variant="meta" tone="quiet">
+          {facts}
+        </Text>
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    width: 48,
+    height: 64,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  texts: { flex: 1, gap: 2 },
+});

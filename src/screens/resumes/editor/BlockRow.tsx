@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { radius, space, useColors } from '../../../theme';
+
+type Props = {
+  title: string;
+  details: string;
+  hidden?: boolean;
+  flawed?: boolean;
+  onPress: () => void;
+  /** A handle before the text. */
+  leading?: ReactNode;
+  /** Buttons after the text. */
+  children?: ReactNode;
+};
+
+/** One entry or personal detail inside its section's card. */
+export function BlockRow({ title, details, hidden, flawed, onPress, leading, children }: Props) {
+  const colors = useColors();
+  return (
+    <View style={[styles.row, !leading && styles.inset, { backgroundColor: colors.card }]}>
+      {leading}
+      <Pressable
+        role="button"
+        aria-label={title}
+        accessibilityHint={details}
+        onPress={onPress}
+        style={({ pressed }) => [styles.main, pressed && { backgroundColor: colors.recessed }]}
+      >
+        <Text variant="label" tone={hidden ? 'quiet' : 'text'} numberOfLines={1}>
+          {title}
+        </Text>
+        {details ? (
+          <Text variant="meta" tone={flawed ? 'error' : 'quiet'} numberOfLines={1}>
+            {details}
+          </Text>
+        ) : null}
+      </Pressable>
+      {children}
+    </View>
+  );
+}
+
+type VisibilityProps = { name: string; hidden: boolean; onPress: () => void };
+
+export function VisibilityButton({ name, hidden, onPress }: VisibilityProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <IconButton
+      icon={hidden ? 'eye-off-outline' : 'eye-outline'}
+      label={hidden ? t('resume.show', { name }) : t('resume.hide', { name })}
+      color={hidden ? colors.quiet : colors.brandText}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+  inset: { paddingLeft: 12 },
+  main: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.button,
+  },
+});

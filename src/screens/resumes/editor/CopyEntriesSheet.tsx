@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { QueryState } from '../../../components/LoadState';
+import { Row } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { useAction } from '../../../context/useAction';
+import { copyEntries } from '../../../db/repositories/entries';
+import type { Section } from '../../../domain/records/entry';
+import { toggled } from '../../../domain/resume/content';
+import { useResumeEntries, useResumeList } from '../../../redux/queries/resumes';
+import { useEditor } from './editorContext';
+import { useEntryText } from './useEntryText';
+
+/** First the résumé to copy from, unless there is only one, then its entries. */
+export function CopyEntriesSheet({ section, onClose }: { section: Section; onClose: () => void }) {
+  const { t } = useTranslation();
+  const run = useAction();
+  const text = useEntryText();
+  const { resumeId } = useEditor();
+  const [pickedId, setPickedId] = useState<string>();
+  const [checked, setChecked] = useState<string[]>([]);
+  const resumes = useResumeList();
+  const others = resumes.data?.filter(({ id }) => id !== resumeId);
+  const source = others?.find(({ id }) => id === pickedId || others.length === 1);
+  const entries = useResumeEntries(source?.id ?? '', { skip: !source });
+  const offered = entries.data?.filter(entry => entry.section === section && !entry.conflictOf);
+
+  function copy() {
+    const originals = (offered ?? [])
+      .filter(({ id }) => checked.includes(id))
+      .map(({ hidden, ...saved }) => ({ value: saved, saved, unfinished: false }));
+    run(database => database.write(change => copyEntries(change, originals, resumeId)));
+    onClose();
+  }
+
+  function content() {
+    if (!others) return <QueryState query={resumes} />;
+    if (others.length === 0) return <EmptyState icon="copy-outline" title={t('copy.noResumes')} />;
+    if (!source)
+      return others.map(({ id, title, targetPosition }) => (
+        <Row
+          key={id}
+          chevron
+          label={title}
+          detail={targetPosition}
+          onPress={() => setPickedId(id)}
+        />
+      ));
+    if (!offered) return <QueryState query={entries} />;
+    if (offered.length === 0) return <EmptyState icon="copy-outline" title={t('copy.noEntries')} />;
+    const all = checked.length === offered.length;
+    return [
+      <Row
+        key="all"
+        label={t('copy.all')}
+        checked={all}
+        onPress={() => setChecked(all ? [] : offered.map(({ id }) => id))}
+      />,
+      ...offered.map(entry => (
+        <Row
+          key={entry.id}
+          label={text.name(entry)}
+          detail={text.details(entry)}
+          checked={checked.includes(entry.id)}
+          onPress={() => setChecked(toggled(checked, entry.id))}
+        />
+      )),
+    ];
+  }
+
+  return (
+    <Sheet
+      visible
+      flush
+      title={source ? t('copy.from', { name: source.title }) : t('resume.copyFrom')}
+      onClose={onClose}
+      footer={
+        !!offered?.length && (
+          <Button label={t('copy.confirm')} disabled={checked.length === 0} onPress={copy} />
+        )
+      }
+    >
+      {content()}
+    </Sheet>
+  );
+}

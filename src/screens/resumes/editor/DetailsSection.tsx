@@ -1,0 +1,95 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { choose } from '../../../components/prompts';
+import { Row } from '../../../components/Row';
+import { TextField } from '../../../components/TextField';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/language';
+import { printedSections } from '../../../domain/resume/order';
+import { describeInvalid } from '../../../i18n/describeError';
+import { space } from '../../../theme';
+import { nextKey } from '../form/textFields';
+import { useEditor } from './editorContext';
+import { SectionCard } from './SectionCard';
+import { SectionOrderSheet } from './SectionOrderSheet';
+import type { ReadyResume } from './useResumeDraft';
+
+/** What belongs to the résumé as a whole: title, target position, language and printed order. */
+export function DetailsSection({ draft, language }: { draft: ReadyResume; language: Language }) {
+  const { t } = useTranslation();
+  const { isNew } = useEditor();
+  const { title, targetPosition } = draft.value;
+  const error = describeInvalid(draft.errors.title);
+  const [expanded, setExpanded] = useState(!!isNew || !!error);
+  const [ordering, setOrdering] = useState(false);
+  const position = useRef<TextInput>(null);
+  const order = printedSections(draft.value);
+
+  async function chooseLanguage() {
+    const chosen = await choose(
+      t('resume.language'),
+      LANGUAGES.map(value => ({
+        value,
+        label: LANGUAGE_NAMES[value],
+        selected: value === language,
+      })),
+    );
+    if (chosen) draft.update({ language: chosen });
+  }
+
+  return (
+    <SectionCard
+      icon="document-text-outline"
+      title={t('resume.details')}
+      summary={
+        error
+          ? t('resume.unfinishedField', { name: t('resume.title') })
+          : [targetPosition.trim(), LANGUAGE_NAMES[language]].filter(Boolean).join(' · ')
+      }
+      flawed={!!error}
+      expanded={expanded}
+      onToggle={() => setExpanded(!expanded)}
+    >
+      <View style={styles.fields}>
+        <TextField
+          {...nextKey(() => position.current?.focus())}
+          label={t('resume.title')}
+          hint={t('resume.titleHint')}
+          error={error}
+          selectTextOnFocus={title === t('resume.defaultTitle')}
+          value={title}
+          onChangeText={text => draft.update({ title: text })}
+        />
+        <TextField
+          {...nextKey(undefined)}
+          ref={position}
+          label={t('resume.targetPosition')}
+          value={targetPosition}
+          onChangeText={text => draft.update({ targetPosition: text })}
+        />
+      </View>
+      <Row
+        chevron
+        label={t('resume.language')}
+        detail={LANGUAGE_NAMES[language]}
+        onPress={() => void chooseLanguage()}
+      />
+      <Row
+        chevron
+        label={t('resume.sectionOrder')}
+        detail={order.map(section => t(`section.${section}`)).join(', ')}
+        onPress={() => setOrdering(true)}
+      />
+      <SectionOrderSheet
+        visible={ordering}
+        order={order}
+        onChange={sectionOrder => draft.update({ sectionOrder })}
+        onClose={() => setOrdering(false)}
+      />
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: space.md, paddingVertical: space.sm, gap: 12 },
+});

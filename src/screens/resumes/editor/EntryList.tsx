@@ -1,0 +1,144 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { NestedReorderableList, useReorderableDrag } from 'react-native-reorderable-list';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { showMenu } from '../../../components/prompts';
+import { useAction } from '../../../context/useAction';
+import { moveEntry, type EditedEntry } from '../../../db/repositories/entries';
+import { moved } from '../../../domain/resume/order';
+import { size, useColors } from '../../../theme';
+import { BlockRow, VisibilityButton } from './BlockRow';
+import { useEntryActions } from './useEntryActions';
+import { useEntryText } from './useEntryText';
+
+type RowProps = { entry: EditedEntry; index: number; count: number; onMove: (to: number) => void };
+
+function EntryRow({ entry: { value, unfinished }, index, count, onMove }: RowProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const drag = useReorderableDrag();
+  const actions = useEntryActions();
+  const text = useEntryText();
+  const name = text.name(value);
+  const details = [value.hidden && t('resume.hidden'), text.details(value)].filter(Boolean);
+
+  const openMenu = () =>
+    showMenu(name, [
+      {
+        label: t('resume.moveUp'),
+        icon: 'arrow-up',
+        disabled: index === 0,
+        onPress: () => onMove(index - 1),
+      },
+      {
+        label: t('resume.moveDown'),
+        icon: 'arrow-down',
+        disabled: index === count - 1,
+        onPress: () => onMove(index + 1),
+      },
+      {
+        label: t('common.duplicate'),
+        icon: 'copy-outline',
+        onPress: () => actions.duplicate(value),
+      },
+      {
+        label: t('common.delete'),
+        icon: 'trash-outline',
+        danger: true,
+        onPress: () => actions.remove(value),
+      },
+    ]);
+
+  return (
+    <BlockRow
+      title={name}
+      details={unfinished ? t('entry.unfinished') : details.join(' · ')}
+      hidden={value.hidden}
+      flawed={unfinished}
+      onPress={() => actions.open(value)}
+      leading={
+        // Screen readers and keyboards reorder through the menu.
+        <View
+          aria-hidden
+          testID="drag-handle"
+          onStartShouldSetResponder={() => count > 1}
+          onResponderGrant={() => void drag()}
+          style={[styles.handle, GRIP]}
+        >
+          <Icon name="reorder-two" size={22} color={count > 1 ? colors.quiet : colors.hairline} />
+        </View>
+      }
+    >
+      <VisibilityButton
+        name={name}
+        hidden={!!value.hidden}
+        onPress={() => actions.toggleHidden(value)}
+      />
+      <IconButton
+        icon="ellipsis-vertical"
+        label={t('common.actionsFor', { name })}
+        color={colors.quiet}
+        onPress={openMenu}
+      />
+    </BlockRow>
+  );
+}
+
+/** One section's entries, which are reordered by their handles. */
+export function EntryList({ entries }: { entries: EditedEntry[] }) {
+  const { t } = useTranslation();
+  const run = useAction();
+  // A dropped row has to stay where it fell until the database has the new order.
+  const [dropped, setDropped] = useState<{ from: EditedEntry[]; list: EditedEntry[] }>();
+  const list = dropped?.from === entries ? dropped.list : entries;
+  // Sideways swipes stay free for going back.
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-2, 2]), []);
+
+  function move(from: number, to: number) {
+    const entry = list[from]?.value;
+    if (!entry) return;
+    setDropped({ from: entries, list: moved(list, from, to) });
+    AccessibilityInfo.announceForAccessibility(
+      t('resume.movedTo', { position: to + 1, total: list.length }),
+    );
+    run(database =>
+      database
+        .write(change => moveEntry(change, entry, to))
+        .catch((error: unknown) => {
+          setDropped(undefined);
+          throw error;
+        }),
+    );
+  }
+
+  return (
+    <NestedReorderableList
+      // A browser reports no layout for a row that only shifts, so the list measures afresh.
+      key={list.length}
+      data={list}
+      keyExtractor={({ value }) => value.id}
+      renderItem={({ item, index }) => (
+        <EntryRow entry={item} index={index} count={list.length} onMove={to => move(index, to)} />
+      )}
+      onReorder={({ from, to }) => move(from, to)}
+      panGesture={pan}
+      scrollEnabled={false}
+      initialNumToRender={list.length}
+    />
+  );
+}
+
+/** Browser-only styles: without the first, a finger on the handle scrolls the page. */
+const GRIP = { touchAction: 'none', cursor: 'grab', userSelect: 'none' } as unknown as ViewStyle;
+
+const styles = StyleSheet.create({
+  handle: {
+    width: size.touch,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,43 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useRef } from 'react';
+import type { PageFill } from '../../../domain/resume/advice';
+
+export interface OpenForm {
+  entryId?: string;
+}
+
+export interface Editor {
+  resumeId: string;
+  isNew?: boolean;
+  /** Absent where the pages are beside the editor anyway. */
+  showPages?: () => void;
+  setOpenForm: (update: (form: OpenForm | undefined) => OpenForm | undefined) => void;
+}
+
+export const EditorContext = createContext<Editor | undefined>(undefined);
+export const PageFillContext = createContext<PageFill | undefined>(undefined);
+
+export function useEditor(): Editor {
+  const editor = useContext(EditorContext);
+  if (!editor) throw new Error('useEditor needs a ResumeEditorScreen above it');
+  return editor;
+}
+
+/** Tells the live preview that a form is open, and whose edits to follow key by key. */
+export function useOpenForm(entryId?: string): void {
+  const { setOpenForm } = useEditor();
+  useFocusEffect(
+    useCallback(() => {
+      const form = { entryId };
+      setOpenForm(() => form);
+      return () => setOpenForm(open => (open === form ? undefined : open));
+    }, [entryId, setOpenForm]),
+  );
+}
+
+/** The last value given while `live`. It keeps what is out of sight from rendering on each keystroke. */
+export function useHeld<T>(value: T, live: boolean): T {
+  const held = useRef(value);
+  if (value !== undefined && (live || held.current === undefined)) held.current = value;
+  return held.current;
+}

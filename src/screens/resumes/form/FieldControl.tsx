@@ -1,0 +1,109 @@
+import { useCallback, useImperativeHandle, useRef, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { Field } from '../../../components/Field';
+import { Row } from '../../../components/Row';
+import type { Language } from '../../../domain/language';
+import type { Personal } from '../../../domain/records/resume';
+import type { RichText } from '../../../domain/richText';
+import { radius, space, useColors } from '../../../theme';
+import { DateField } from '../../shared/DateField';
+import { RichTextField } from '../../shared/richText/RichTextField';
+import type { FieldSpec } from './fieldSpec';
+import { LinksField } from './LinksField';
+import { LineField, ListField, nextKey } from './textFields';
+
+export interface Focusable {
+  focus(): void;
+}
+
+type Props<Values> = {
+  ref: Ref<Focusable>;
+  field: FieldSpec<Values>;
+  /** Of the type that goes with the field's kind. */
+  value: unknown;
+  error?: string;
+  /** Takes the place of the field's hint. */
+  note?: string;
+  language: Language;
+  autoFocus: boolean;
+  onChange: (value: unknown) => void;
+  onNext?: () => void;
+};
+
+export function FieldControl<Values>({ ref, field, value, onChange, ...props }: Props<Values>) {
+  const { error, note, language, autoFocus, onNext } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const input = useRef<Focusable | null>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  // A rich-text field hands over its control again once its page has started, and can take the cursor only then.
+  const keep = useCallback(
+    (control: Focusable | null) => {
+      input.current = control;
+      if (autoFocus && field.kind === 'rich') control?.focus();
+    },
+    [autoFocus, field.kind],
+  );
+
+  const label = t(field.label);
+  const frame = { label, error, hint: note ?? (field.hint && t(field.hint)) };
+  const line = { ...frame, ...nextKey(onNext), ref: keep, autoFocus, onChange };
+  switch (field.kind) {
+    case 'text':
+      return (
+        <LineField
+          {...line}
+          value={value as string | undefined}
+          keyboard={field.keyboard}
+          autoComplete={field.autofill ?? 'off'}
+        />
+      );
+    case 'list':
+      return <ListField {...line} value={value as string[] | undefined} />;
+    case 'date':
+      return (
+        <DateField {...line} value={value as string | undefined} precision={field.precision} />
+      );
+    case 'rich':
+      return (
+        <RichTextField
+          {...frame}
+          ref={keep}
+          language={language}
+          value={value as RichText | undefined}
+          onChange={onChange}
+        />
+      );
+    case 'links':
+      return <LinksField {...frame} value={value as Personal['links']} onChange={onChange} />;
+    case 'toggle':
+      return (
+        <View
+          style={[styles.toggle, { backgroundColor: colors.card, borderColor: colors.hairline }]}
+        >
+          <Row label={label} checked={!!value} onPress={() => onChange(!value)} />
+        </View>
+      );
+    case 'choice':
+      return (
+        <Field {...frame}>
+          <ChipGroup
+            label={label}
+            options={field.choices.map(choice => ({
+              value: choice.value,
+              label: choice.label ? t(choice.label) : String(choice.value),
+            }))}
+            value={value}
+            onChange={onChange}
+            onClear={() => onChange(undefined)}
+          />
+        </Field>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  toggle: { borderRadius: radius.card, borderWidth: 1, marginTop: -space.xs },
+});

@@ -1,0 +1,99 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { dateParts } from '../../../domain/calendarDate';
+import type { Language } from '../../../domain/language';
+import type { FieldErrors } from '../../../domain/records/kinds';
+import { isFilled } from '../../../domain/resume/content';
+import { describeInvalid } from '../../../i18n/describeError';
+import { space } from '../../../theme';
+import { FieldControl, type Focusable } from './FieldControl';
+import type { FieldSpec } from './fieldSpec';
+
+type Props<Values> = {
+  fields: readonly FieldSpec<Values>[];
+  values: Values;
+  errors: FieldErrors;
+  /** The résumé's language, which decides the common fields. */
+  language: Language;
+  /** The field that has the cursor at first. */
+  focus?: string;
+  hiddenFields?: readonly string[];
+  onChange: (patch: Partial<Values>) => void;
+};
+
+const TYPED = new Set(['text', 'date', 'list', 'rich']);
+
+/** Draws a table of fields: the common ones, then the rest behind "More". */
+export function FieldsForm<Values>(props: Props<Values>) {
+  const { fields, values, errors, language, focus, hiddenFields, onChange } = props;
+  const { t } = useTranslation();
+  const inputs = useRef(new Map<string, Focusable | null>()).current;
+  const isRare = ({ more, commonIn }: FieldSpec<Values>) => !!more && !commonIn?.includes(language);
+  const [expanded, setExpanded] = useState(() =>
+    fields.some(field => isRare(field) && (field.name === focus || isFilled(values[field.name]))),
+  );
+
+  // Two boxes that rule each other out can both arrive ticked, and must then both stay in reach.
+  const applies = ({ kind, name, unless }: FieldSpec<Values>) =>
+    !unless || !values[unless] || !!errors[name] || (kind === 'toggle' && !!values[name]);
+  const common = fields.filter(field => applies(field) && !isRare(field));
+  const rare = fields.filter(field => applies(field) && isRare(field));
+  const typed = [...common, ...(expanded ? rare : [])].filter(({ kind }) => TYPED.has(kind));
+
+  function change(name: keyof Values, value: unknown) {
+    const patch: Partial<Record<keyof Values, unknown>> = {};
+    patch[name] = value;
+    // Half a date must not keep the record invalid from a field that is going out of sight.
+    for (const other of fields) {
+      if (value && other.unless === name && other.kind === 'date')
+        patch[other.name] = dateParts(String(values[other.name])) && values[other.name];
+    }
+    onChange(patch as Partial<Values>);
+  }
+
+  function draw(field: FieldSpec<Values>) {
+    const { name } = field;
+    const next = typed[typed.indexOf(field) + 1];
+    return (
+      <View key={name} style={field.half ? styles.half : styles.whole}>
+        <FieldControl
+          ref={input => void inputs.set(name, input)}
+          field={field}
+          value={values[name]}
+          error={describeInvalid(errors[name])}
+          note={hiddenFields?.includes(name) ? t('resume.hiddenNote') : undefined}
+          language={language}
+          autoFocus={name === focus}
+          onChange={value => change(name, value)}
+          onNext={next && (() => inputs.get(next.name)?.focus())}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.form}>
+      {common.map(draw)}
+      {rare.length > 0 && (
+        <View style={[styles.whole, styles.more]}>
+          <Button
+            kind="plain"
+            icon={expanded ? 'chevron-up' : 'chevron-down'}
+            label={expanded ? t('resume.fewer') : t('resume.more')}
+            onPress={() => setExpanded(!expanded)}
+          />
+        </View>
+      )}
+      {expanded && rare.map(draw)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: 12 },
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: '40%', minWidth: 165 },
+  more: { marginVertical: -space.sm },
+});

@@ -1,0 +1,94 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Field, type FieldProps } from '../../../components/Field';
+import { IconButton } from '../../../components/IconButton';
+import type { Personal } from '../../../domain/records/resume';
+import { space, useColors } from '../../../theme';
+import { LineField, nextKey } from './textFields';
+
+type Link = NonNullable<Personal['links']>[number];
+
+type LinkProps = {
+  link: Link;
+  number: number;
+  autoFocus: boolean;
+  onChange: (link: Link) => void;
+  onRemove: () => void;
+};
+
+function LinkCard({ link, number, autoFocus, onChange, onRemove }: LinkProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const address = useRef<TextInput>(null);
+  return (
+    <Card style={styles.list}>
+      <LineField
+        {...nextKey(() => address.current?.focus())}
+        label={t('personal.linkLabel', { number })}
+        placeholder={t('personal.linkExample')}
+        keyboard="name"
+        autoFocus={autoFocus}
+        value={link.label}
+        onChange={label => onChange({ ...link, label })}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            label={t('personal.removeLink', { number })}
+            color={colors.quiet}
+            onPress={onRemove}
+          />
+        }
+      />
+      <LineField
+        ref={address}
+        label={t('personal.linkAddress', { number })}
+        keyboard="url"
+        enterKeyHint="done"
+        value={link.url}
+        onChange={url => onChange({ ...link, url })}
+      />
+    </Card>
+  );
+}
+
+type Props = FieldProps & { value: Link[] | undefined; onChange: (links: Link[]) => void };
+
+export function LinksField({ value = [], onChange, ...field }: Props) {
+  const { t } = useTranslation();
+  const [adding, setAdding] = useState(false);
+  // A new link is stored with its first letter, so an untouched one leaves nothing behind.
+  const shown = adding ? [...value, { label: '', url: '' }] : value;
+
+  function replace(index: number, ...links: Link[]) {
+    if (index === value.length) setAdding(false);
+    onChange([...value.slice(0, index), ...links, ...value.slice(index + 1)]);
+  }
+
+  return (
+    <Field {...field}>
+      <View style={styles.list}>
+        {shown.map((link, index) => (
+          <LinkCard
+            key={index}
+            link={link}
+            number={index + 1}
+            autoFocus={index === value.length}
+            onChange={changed => replace(index, changed)}
+            onRemove={() => replace(index)}
+          />
+        ))}
+        <Button
+          kind="tinted"
+          icon="add"
+          label={t('personal.addLink')}
+          onPress={() => setAdding(true)}
+        />
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm } });

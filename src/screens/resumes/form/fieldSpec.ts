@@ -1,0 +1,52 @@
+import type { ParseKeys } from 'i18next';
+import type { TextInputProps } from 'react-native';
+import type { Language } from '../../../domain/language';
+import { safeHref } from '../../../domain/links';
+import type { Precision } from '../../shared/DateSheet';
+
+export interface Choice {
+  value: string | number;
+  /** Absent where the value reads the same in every language. */
+  label?: ParseKeys;
+}
+
+type Control =
+  | { kind: 'text'; keyboard?: keyof typeof KEYBOARDS; autofill?: TextInputProps['autoComplete'] }
+  | { kind: 'date'; precision?: Precision }
+  | { kind: 'choice'; choices: readonly Choice[] }
+  | { kind: 'toggle' | 'list' | 'rich' | 'links' };
+
+/** One row of a section's table. */
+export type FieldSpec<Values> = Control & {
+  name: keyof Values & string;
+  label: ParseKeys;
+  hint?: ParseKeys;
+  /** Sits behind "More", except in a résumé in one of the languages of `commonIn`. */
+  more?: boolean;
+  commonIn?: readonly Language[];
+  /** Shares a line with its neighbour where there is room. */
+  half?: boolean;
+  /** Appears under the title in the section's block. */
+  listed?: boolean;
+  /** The field has no meaning while this one is set. */
+  unless?: keyof Values & string;
+};
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+export const KEYBOARDS = {
+  sentence: { autoCapitalize: 'sentences' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  email: { ...VERBATIM, inputMode: 'email' },
+  phone: { ...VERBATIM, inputMode: 'tel' },
+  url: { ...VERBATIM, inputMode: 'url' },
+} as const satisfies Record<string, TextInputProps>;
+
+/** A likely slip that still saves and prints, because the user may know better. */
+export function doubtAbout(text: string, keyboard?: keyof typeof KEYBOARDS) {
+  if (!text.trim()) return undefined;
+  if (keyboard === 'email' && !safeHref(text)?.startsWith('mailto:')) return 'resume.doubt.email';
+  if (keyboard === 'url' && !safeHref(text)) return 'resume.doubt.url';
+  return undefined;
+}
