@@ -55,7 +55,11 @@ export default defineConfig({
     // react-native-calendars ships JSX in .js files.
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
-      checks: { moduleLevelDirective: false, bundlerTimings: false },
+      checks: {
+        moduleLevelDirective: false,
+        ineffectiveDynamicImport: false,
+        bundlerTimings: false,
+      },
     },
   },
 });

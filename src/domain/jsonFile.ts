@@ -1,9 +1,10 @@
-import { utf8toString } from '@exodus/bytes/utf8.js';
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { UserError } from './userError';
 
 function decode(bytes: Uint8Array): string {
   try {
-    return utf8toString(bytes);
+    // As a stream, so that a file cut inside a character is reported as cut short.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
   } catch {
     throw new UserError('error.jsonNotUtf8');
   }
@@ -11,7 +12,6 @@ function decode(bytes: Uint8Array): string {
 
 /** The value in a JSON file, or a refusal that says what the file is instead. */
 export function parseJsonFile(bytes: Uint8Array): unknown {
-  // `trim` takes a byte order mark too.
   const text = decode(bytes).trim();
   if (text === '') throw new UserError('error.fileEmpty');
   if (!/^[[{]/.test(text)) throw new UserError('error.jsonNotJson');

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListScreen } from '../../../components/ListScreen';
+import { Row, RowGroup } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
+import { Text } from '../../../components/Text';
+import { useTemplateList } from '../../../redux/queries/templates';
+
+type Props = { onChoose: (id: string) => void; onManage: () => void };
+
+export function TemplateChoice({ onChoose, onManage }: Props) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const query = useTemplateList({ search });
+  const none = search === '' && query.data?.length === 0;
+  return (
+    <ListScreen
+      title={t('merge.title')}
+      query={query}
+      controls={
+        !none && (
+          <>
+            <Text tone="quiet">{t('merge.chooseTemplate')}</Text>
+            <SearchField label={t('merge.search')} value={search} onChange={setSearch} />
+          </>
+        )
+      }
+      renderItem={({ id, name, placeholderCount, conflictField }) => (
+        <RowGroup>
+          <Row
+            chevron
+            icon="document-text-outline"
+            label={conflictField ? t('common.conflictCopy', { name }) : name}
+            detail={t('merge.placeholders', { count: placeholderCount })}
+            onPress={() => onChoose(id)}
+          />
+        </RowGroup>
+      )}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('merge.noTemplates')}
+          message={none ? t('merge.noTemplatesHint') : undefined}
+        >
+          {none && <Button label={t('merge.toTemplates')} onPress={onManage} />}
+        </EmptyState>
+      }
+    />
+  );
+}

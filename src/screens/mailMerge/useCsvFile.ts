@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { decodeCsv, WrongEncoding, type Encoding } from '../../domain/csv/decode';
+import { MAX_CSV_BYTES, readCsv, type CsvTable } from '../../domain/csv/table';
+import type { TemplateField } from '../../domain/fields';
+import { matchColumns, namesAField, type Mapping } from '../../domain/mailMerge';
+import { UserError } from '../../domain/userError';
+import { pickFile, type PickedFile } from '../../services/files';
+
+interface Reading {
+  file?: PickedFile;
+  encoding?: Encoding;
+  error?: unknown;
+  table?: CsvTable;
+  mapping: Mapping;
+}
+
+const NOTHING: Reading = { mapping: new Map() };
+
+const megabytes = (bytes: number) => Math.ceil((bytes / 2 ** 20) * 10) / 10;
+const tooLarge = (size: number) =>
+  new UserError('error.csvTooLarge', { size: megabytes(size), limit: megabytes(MAX_CSV_BYTES) });
+
+function read(file: PickedFile, fields: TemplateField[], encoding?: Encoding): Reading {
+  try {
+    const table = readCsv(decodeCsv(file.bytes, encoding), namesAField(fields));
+    return { file, encoding, table, mapping: matchColumns(fields, table.headers) };
+  } catch (error) {
+    return { ...NOTHING, file, encoding, error };
+  }
+}
+
+/** The chosen list, and which of its columns fills each field. */
+export function useCsvFile(fields: TemplateField[]) {
+  const [reading, setReading] = useState(NOTHING);
+  return {
+    ...reading,
+    needsEncoding: reading.encoding !== undefined || reading.error instanceof WrongEncoding,
+    choose() {
+      pickFile({ maxBytes: MAX_CSV_BYTES, tooLarge }).then(
+        file => file && setReading(read(file, fields)),
+        (error: unknown) => setReading({ ...NOTHING, error }),
+      );
+    },
+    setEncoding: (encoding: Encoding) =>
+      reading.file && setReading(read(reading.file, fields, encoding)),
+    setMapping: (mapping: Mapping) => setReading(current => ({ ...current, mapping })),
+  };
+}
+
+export type CsvFile = ReturnType<typeof useCsvFile>;
