@@ -57,9 +57,10 @@ export class Viewer {
   }
 
   zoomBy(factor: number, centre?: Point): void {
-    this.zoom = Math.min(ZOOM.most, Math.max(ZOOM.least, this.zoom * factor));
-    // The buttons come back to the fitted size exactly, even after a pinch or a limit.
-    if (!centre && Math.abs(Math.log(this.zoom)) < Math.abs(Math.log(factor)) / 2) this.zoom = 1;
+    const zoom = Math.min(ZOOM.most, Math.max(ZOOM.least, this.zoom * factor));
+    // The buttons stop at the fitted size on their way past it.
+    const passesFit = !centre && (this.zoom - 1) * (zoom - 1) < -0.001;
+    this.zoom = passesFit ? 1 : zoom;
     const { clientWidth, clientHeight, scrollTop } = this.scroller;
     this.rescale(centre ?? { x: clientWidth / 2, y: scrollTop > 0 ? clientHeight / 2 : 0 });
   }

@@ -3,23 +3,10 @@ import type { Cut } from './findCut';
 const range = document.createRange();
 const widthOf = (element: Element) => `${element.getBoundingClientRect().width}px`;
 
-/** Fixes a table's columns, which would otherwise follow what is left in them. */
-function holdColumns(table: HTMLTableElement, { start }: Cut) {
-  if (table.querySelector(':scope > colgroup')) return;
-  const widest = [...table.rows].reduce((a, b) => (b.cells.length > a.cells.length ? b : a));
-  const columns = document.createElement('colgroup');
-  for (const cell of widest.cells) {
-    columns.appendChild(document.createElement('col')).style.width = widthOf(cell);
-  }
-  Object.assign(table.style, { width: widthOf(table), tableLayout: 'fixed' });
-  table.prepend(columns);
-  if (start.node === table) start.offset += 1;
-}
-
+/** Boxes side by side would otherwise resize to what is left in them. A table's column group does this for its cells. */
 function holdWidths({ shared }: Cut) {
   const widths = shared.map(({ element }) => widthOf(element));
   shared.forEach(({ element, cut }, index) => {
-    if (element instanceof HTMLTableElement) holdColumns(element, cut);
     holdWidths(cut);
     if (shared.length > 1 && !(element instanceof HTMLTableCellElement)) {
       Object.assign(element.style, { width: widths[index], flex: 'none' });

@@ -1,6 +1,7 @@
 import { PAGE_BOXES } from '../../../src/documents/paperSize';
 import type { PrintDocument } from '../../../src/documents/printDocument';
 
+// A faked slant, which CJK text would get, breaks the lines that software reads back.
 const BEFORE = `
 :where(.page, .page *), .page ::before, .page ::after { box-sizing: border-box; }
 :where(.page *) { margin: 0; padding: 0; }
@@ -10,7 +11,7 @@ const BEFORE = `
 .flow { position: relative; display: flow-root; }
 .page {
   position: relative; overflow: hidden; contain: strict;
-  background: #fff; color: #000; font: 400 14px/1.4 var(--sans);
+  background: #fff; color: #000; font: 400 14px/1.4 var(--sans); font-synthesis: weight;
   overflow-wrap: anywhere; text-rendering: geometricPrecision; text-spacing-trim: space-all;
   -webkit-text-size-adjust: none; text-size-adjust: none;
   -webkit-print-color-adjust: exact; print-color-adjust: exact;

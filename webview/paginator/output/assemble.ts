@@ -1,6 +1,7 @@
 import { PDFDocument, PDFHexString, type PDFPage } from '@cantoo/pdf-lib';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { PageLink, PdfAssembly } from '../../../src/bridge/paginatorContract';
+import { mergeEqualStreams } from './mergeEqualStreams';
 
 const POINTS_PER_PIXEL = 0.75;
 const QUICKLY = { parseSpeed: Infinity, updateMetadata: false };
@@ -35,6 +36,7 @@ export async function assemble({ title, language, files }: PdfAssembly): Promise
       if (!page.node.Annots()?.size()) addLinks(page, file.pages[index]?.links ?? []);
     });
   }
+  if (files.length > 1) mergeEqualStreams(pdf.context);
   pdf.setTitle(title, { showInWindowTitleBar: true });
   pdf.setLanguage(language);
   return toBase64(await pdf.save({ objectsPerTick: Infinity }));

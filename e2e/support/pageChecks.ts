@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { RICH_TEXT_CSS, richTextBlocks } from '../../src/documents/richTextHtml';
+import { printDocument } from './paginator';
+
+/** A half-transparent PNG of one pixel. */
+export const LOGO =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
+
+export const words = (count, prefix = 'w') =>
+  Array.from({ length: count }, (_, index) => `${prefix}${index}`);
+export const wordsIn = text => text.match(/[a-z]+\d+/g) ?? [];
+
+/** Source for any engine: each page's text, and how far its lowest line reaches into the bottom margin. */
+export const MEASURE_PAGES = `[...document.querySelectorAll('.page')].map(page => {
+  const box = page.getBoundingClientRect();
+  const scale = box.height / page.offsetHeight;
+  const limit = box.bottom - parseFloat(getComputedStyle(page).paddingBottom) * scale;
+  const walker = document.createTreeWalker(page.querySelector('.flow'), NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  let bottom = box.top;
+  while (walker.nextNode()) {
+    range.selectNodeContents(walker.currentNode);
+    for (const rect of range.getClientRects()) if (rect.width > 0) bottom = Math.max(bottom, rect.bottom);
+  }
+  return { text: page.querySelector('.flow').innerText, overflow: (bottom - limit) / scale };
+})`;
+
+const length = fc.oneof(
+  { weight: 6, arbitrary: fc.nat(40) },
+  { weight: 1, arbitrary: fc.nat(900) },
+);
+const run = fc.record({
+  type: fc.constant('text'),
+  length,
+  mark: fc.constantFrom(undefined, 'bold', 'italic'),
+});
+const inline = fc.array(fc.oneof(run, run, run, fc.constant({ type: 'hardBreak' })), {
+  maxLength: 3,
+});
+const node = (type, content, attrs = fc.constant(undefined)) =>
+  fc.record({ type: fc.constant(type), content, attrs });
+const some = (item, maxLength) => fc.array(item, { minLength: 1, maxLength });
+const paragraph = node(
+  'paragraph',
+  inline,
+  fc.record({ textAlign: fc.constantFrom('left', 'justify', 'right') }),
+);
+const listOf = item =>
+  fc.oneof(
+    ...['bulletList', 'orderedList'].map(type => node(type, some(node('listItem', item), 5))),
+  );
+const flatList = listOf(some(paragraph, 2));
+const spans = fc.record({
+  rowspan: fc.constantFrom(1, 1, 1, 1, 2, 3),
+  colspan: fc.constantFrom(1, 1, 1, 2),
+});
+const cell = node('tableCell', some(fc.oneof(paragraph, paragraph, paragraph, flatList), 1), spans);
+const block = fc.oneof(
+  paragraph,
+  node('heading', inline, fc.constant({ level: 2 })),
+  listOf(fc.tuple(paragraph, flatList)),
+  flatList,
+  node('table', some(node('tableRow', some(cell, 3)), 4)),
+);
+
+/** Letters of paragraphs, nested lists and tables with merged cells, in which every word is different. */
+export const arbitraryDocument = fc
+  .tuple(some(block, 6), fc.constantFrom('a4', 'letter'))
+  .map(([shapes, paper]) => {
+    const typed = [];
+    const fill = ({ type, length: count, mark, content, attrs }) => {
+      if (type !== 'text') return { type, attrs, content: content?.map(fill) };
+      const text = Array.from(
+        { length: count + 1 },
+        () => `w${typed.push(`w${typed.length}`) - 1} `,
+      ).join('');
+      return { type, text, marks: mark && [{ type: mark }] };
+    };
+    const blocks = richTextBlocks({ type: 'doc', content: shapes.map(fill) }).map(
+      ({ markup }) => markup.markup,
+    );
+    return { document: printDocument(blocks, { css: RICH_TEXT_CSS, paper }), typed };
+  });
+
+/** The words that are not there exactly once. */
+export function miscounted(typed, found) {
+  const counts = new Map(typed.map(word => [word, 0]));
+  for (const word of found) counts.set(word, (counts.get(word) ?? 1) + 1);
+  return [...counts].filter(([, count]) => count !== 1).slice(0, 10);
+}
