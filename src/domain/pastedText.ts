@@ -104,7 +104,7 @@ export function asDescription(blocks: readonly RichNode[]): RichNode[] {
         ? []
         : { type: 'paragraph', content: content.map(withoutUnderline) };
     if (type.endsWith('List')) return { ...block, content: asDescription(content) };
-    if (type !== 'listItem') return asDescription(content);
+    if (type !== 'listItem') return asDescription(content).filter(child => !isBlank(child));
     const inner = asDescription(content);
     return {
       type,
