@@ -67,6 +67,7 @@ for (const paper of ['a4', 'letter']) {
       images: 1,
       links: ['https://example.org/'],
     });
+    expect(pdf.pages[1].items[0].x).toBeCloseTo(45, 0);
     expect(pdf.fonts.toSorted()).toEqual(['NotoSans-Regular', 'NotoSansJP-Regular']);
   });
 }

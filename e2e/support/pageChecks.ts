@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { RICH_TEXT_CSS, richTextBlocks } from '../../src/documents/richTextHtml';
 import { printDocument } from './paginator';
 
-/** A half-transparent PNG of one pixel. */
+/** A half-transparent PNG of four pixels. */
 export const LOGO =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAYAAABytg0kAAAAGElEQVQI1wXBAQEAAAjDIGz+5hNQsYvBAzlpBP6IdgxfAAAAAElFTkSuQmCC';
 
 export const words = (count, prefix = 'w') =>
   Array.from({ length: count }, (_, index) => `${prefix}${index}`);

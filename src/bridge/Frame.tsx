@@ -9,6 +9,8 @@ export type FrameProps = {
   ref: Ref<{ post: (text: string) => void }>;
   page: PageName;
   label: string;
+  /** Keeps the keyboard's focus out, which on a phone the hidden parent view does. */
+  hidden?: boolean;
   onMessage: (text: string) => void;
   /** The page's process has died; it starts again by itself. */
   onLost: () => void;

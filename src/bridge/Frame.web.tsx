@@ -3,7 +3,7 @@ import type * as Phone from './Frame';
 
 const fill = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
 
-export function Frame({ ref, page, label, onMessage }: Phone.FrameProps) {
+export function Frame({ ref, page, label, hidden, onMessage }: Phone.FrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
@@ -17,5 +17,7 @@ export function Frame({ ref, page, label, onMessage }: Phone.FrameProps) {
     window.addEventListener('message', listener);
     return () => window.removeEventListener('message', listener);
   }, [onMessage]);
-  return <iframe ref={frame} title={label} src={`/webview/${page}.html`} style={fill} />;
+  return (
+    <iframe ref={frame} title={label} inert={hidden} src={`/webview/${page}.html`} style={fill} />
+  );
 }

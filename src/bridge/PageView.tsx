@@ -47,6 +47,7 @@ export function PageView<Page extends Methods<Page>, App extends Methods<App>>(
         ref={frame}
         page={props.page}
         label={props.label}
+        hidden={props.hidden}
         onMessage={onMessage}
         onLost={onLost}
       />
