@@ -4,6 +4,7 @@ import { createStack, type Screens } from './createStack';
 export const letterScreens: Screens = {
   LetterEditor: () => import('../screens/letters/LetterEditorScreen'),
   LetterPreview: () => import('../screens/letters/LetterPreviewScreen'),
+  LetterFill: () => import('../screens/letters/LetterFillScreen'),
   TemplateFill: () => import('../screens/templates/TemplateFillScreen'),
 };
 

@@ -73,6 +73,7 @@ const LETTER_CSS = `
 .page [data-role='subject'] { font-weight: 700; margin-bottom: 1.2em; }
 .page [data-role='closing'], .page [data-role='signature'] { margin-bottom: 0.3em; }
 ${SAME_PART.slice(0, 3).join(', ')} { margin-top: calc(-1 * var(--part-gap, 1.6em)); }
+.page em { font-synthesis: weight style; }
 .page .logo-line { margin-bottom: 1.6em; }
 .page .logo { max-width: 220px; max-height: 76px; vertical-align: top; }
 .page .signature { height: 60px; }

@@ -83,13 +83,20 @@ export function fieldNode(field: TemplateField, marks?: RichMark[]): RichNode {
   return { type: 'field', attrs: { ...field }, ...(marks?.length ? { marks } : {}) };
 }
 
-/** Why an edited field cannot stand beside the others, as locale keys. */
-export function fieldProblems(field: TemplateField, others: readonly TemplateField[]) {
+/** Why `original` cannot become `edited` among a body's fields, as locale keys. */
+export function fieldProblems(
+  edited: TemplateField,
+  original: TemplateField,
+  fields: readonly TemplateField[],
+) {
+  const others = fields.filter(({ name }) => name !== original.name);
   const taken = new Set(others.flatMap(other => [labelKey(other.name), labelKey(labelOf(other))]));
-  const clash = (text = '') =>
-    taken.has(labelKey(text)) ? ('validation.fieldTaken' as const) : undefined;
+  const clash = (part: 'name' | 'label') =>
+    edited[part] !== original[part] && taken.has(labelKey(edited[part] ?? ''))
+      ? ('validation.fieldTaken' as const)
+      : undefined;
   return {
-    name: FIELD_NAME.test(field.name) ? clash(field.name) : ('validation.fieldName' as const),
-    label: clash(field.label),
+    name: FIELD_NAME.test(edited.name) ? clash('name') : ('validation.fieldName' as const),
+    label: clash('label'),
   };
 }

@@ -1,7 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { DraftState } from '../../components/LoadState';
+import { showNotice } from '../../components/notices';
 import { Screen } from '../../components/Screen';
+import { useAction } from '../../context/useAction';
+import { useDraft, type Draft } from '../../context/useDraft';
+import { useSettled } from '../../context/useSettled';
+import { createTemplate } from '../../db/repositories/templates';
+import { listFields } from '../../domain/fields';
+import type { Content } from '../../domain/records/kinds';
+import { richTextOf } from '../../domain/richText';
+import { CATEGORIES } from '../../domain/templateCategory';
+import type { Navigation, ScreenProps } from '../../navigation/types';
+import { useSetting } from '../../redux/settings';
+import { NameSheet, type Naming } from '../templates/components/NameSheet';
+import { WritingEditor } from './components/WritingEditor';
+import { shownName } from './names';
+import { useWriting } from './writing';
 
-export default function LetterEditorScreen() {
+type EditorProps = { letter: Content<'letters'>; update: Draft<'letters'>['update'] };
+
+function LetterEditor({ letter, update }: EditorProps) {
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const navigation = useNavigation<Navigation>();
+  const run = useAction();
+  const [savingTemplate, setSavingTemplate] = useState(false);
+  const writing = useWriting(letter);
+  const body = useSettled(letter.body, 400);
+  const hasFields = useMemo(() => listFields(body).length > 0, [body]);
+
+  const saveTemplate = (naming: Naming) =>
+    run(async database => {
+      await createTemplate(database, { ...writing, ...naming });
+      showNotice(t('letters.savedAsTemplate', { name: naming.name }));
+    });
+
+  return (
+    <>
+      <WritingEditor
+        value={writing}
+        onChange={update}
+        name={{
+          label: t('letters.title'),
+          placeholder: t('common.untitled'),
+          value: letter.title,
+          onChangeText: title => update({ title }),
+        }}
+        onKeepCopy={letter.conflictOf && (() => update({ conflictOf: undefined }))}
+        chips={
+          <>
+            {hasFields && (
+              <Chip
+                icon="create-outline"
+                label={t('letters.fillIn')}
+                onPress={() => navigation.navigate('LetterFill', { id: letter.id })}
+              />
+            )}
+            <Chip
+              icon="albums-outline"
+              label={t('letters.saveAsTemplate')}
+              onPress={() => setSavingTemplate(true)}
+            />
+          </>
+        }
+      />
+      {savingTemplate && (
+        <NameSheet
+          title={t('letters.saveAsTemplate')}
+          first={{
+            name: letter.title,
+            category: letter.applicationId ? CATEGORIES.coverLetter : CATEGORIES.other,
+          }}
+          onSave={saveTemplate}
+          onClose={() => setSavingTemplate(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function LetterEditorScreen({ navigation, route }: ScreenProps<'LetterEditor'>) {
+  const { t } = useTranslation();
+  const { id, fresh } = route.params;
+  const language = useSetting('uiLanguage');
+  const draft = useDraft(
+    'letters',
+    id,
+    fresh ? () => ({ id, title: '', body: richTextOf(''), language }) : undefined,
+  );
+  const letter = draft.value;
+  return (
+    <Screen
+      wide
+      title={
+        letter?.conflictOf ? shownName(letter.title, letter.conflictOf.field) : t('letters.letter')
+      }
+      actions={
+        letter && (
+          <Button
+            icon="share-outline"
+            label={t('common.exportPdf')}
+            onPress={() => navigation.navigate('LetterPreview', { id })}
+          />
+        )
+      }
+    >
+      {letter ? (
+        <LetterEditor letter={letter} update={draft.update} />
+      ) : (
+        <DraftState draft={draft} />
+      )}
+    </Screen>
+  );
 }

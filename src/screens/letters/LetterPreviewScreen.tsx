@@ -1,7 +1,82 @@
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { DraftState } from '../../components/LoadState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useDraft } from '../../context/useDraft';
+import { brokenPlaceholders, labelOf, listFields } from '../../domain/fields';
+import type { Content } from '../../domain/records/kinds';
+import type { ScreenProps } from '../../navigation/types';
+import { column, space } from '../../theme';
+import { OutputButtons } from '../shared/OutputButtons';
+import { PagePreview, type PagePreviewHandle } from '../shared/PagePreview';
+import { shownName, someOf } from './names';
+import { useLetterDocument, useWriting } from './writing';
 
-export default function LetterPreviewScreen() {
+function LetterPreview({ letter, onFill }: { letter: Content<'letters'>; onFill: () => void }) {
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const preview = useRef<PagePreviewHandle>(null);
+  const document = useLetterDocument(
+    letter.title.trim() || t('letters.letter'),
+    useWriting(letter),
+  );
+  const { unfilled, broken } = useMemo(
+    () => ({
+      unfilled: listFields(letter.body)
+        .filter(field => !field.fallback)
+        .map(labelOf),
+      broken: brokenPlaceholders(letter.body),
+    }),
+    [letter.body],
+  );
+
+  return (
+    <Screen
+      wide
+      title={shownName(letter.title, letter.conflictOf?.field)}
+      footer={<OutputButtons pages={preview} />}
+    >
+      {unfilled.length + broken.length > 0 && (
+        <View style={[column, styles.notices]}>
+          {unfilled.length > 0 && (
+            <Notice
+              kind="warning"
+              message={t('letters.unfilled', { count: unfilled.length, names: someOf(unfilled) })}
+            >
+              <Button label={t('letters.fillIn')} onPress={onFill} style={styles.fillIn} />
+            </Notice>
+          )}
+          {broken.length > 0 && (
+            <Notice kind="warning" message={t('letters.broken', { names: someOf(broken) })} />
+          )}
+        </View>
+      )}
+      <PagePreview ref={preview} document={document} />
+    </Screen>
+  );
 }
+
+export default function LetterPreviewScreen({ navigation, route }: ScreenProps<'LetterPreview'>) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const draft = useDraft('letters', id);
+  if (draft.value)
+    return (
+      <LetterPreview
+        letter={draft.value}
+        onFill={() => navigation.navigate('LetterFill', { id })}
+      />
+    );
+  return (
+    <Screen title={t('common.preview')}>
+      <DraftState draft={draft} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
+  fillIn: { alignSelf: 'flex-start' },
+});

@@ -1,7 +1,143 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListScreen } from '../../components/ListScreen';
+import { choose } from '../../components/prompts';
+import { SearchField } from '../../components/SearchField';
+import type { TemplateFilter } from '../../db/repositories/templates';
+import { useTemplateCards, useTemplateCategories } from '../../redux/queries/templates';
+import { space } from '../../theme';
+import { LetterTools } from '../letters/components/LetterTools';
+import { categoryLabel } from './categoryLabel';
+import { TemplateCard } from './components/TemplateCard';
+import { useTemplateActions } from './useTemplateActions';
+
+/** About a screenful. The list doubles as its end comes near. */
+const FIRST_CARDS = 10;
+const EVERYTHING = { search: '', category: undefined, favourites: false };
 
 export default function TemplateManagerScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('app.name')} />;
+  const actions = useTemplateActions();
+  const [filter, setFilter] = useState<TemplateFilter & { limit: number }>({
+    sort: 'date',
+    limit: FIRST_CARDS,
+  });
+  const cards = useTemplateCards(filter);
+  const categories = useTemplateCategories().data;
+  const narrow = (patch: TemplateFilter) => setFilter({ ...filter, ...patch, limit: FIRST_CARDS });
+
+  async function chooseSort() {
+    const sort = await choose(
+      t('templates.sort'),
+      (['date', 'name'] as const).map(value => ({
+        value,
+        label: t(`templates.sort.${value}`),
+        selected: value === filter.sort,
+      })),
+    );
+    if (sort) narrow({ sort });
+  }
+
+  return (
+    <ListScreen
+      title={t('templates.title')}
+      actions={
+        <>
+          <IconButton
+            icon="folder-open-outline"
+            label={t('templates.openFile')}
+            onPress={actions.openFile}
+          />
+          <Button icon="add" label={t('common.new')} onPress={actions.create} />
+        </>
+      }
+      controls={
+        <>
+          <LetterTools />
+          {categories?.any && (
+            <>
+              <View style={styles.search}>
+                <SearchField
+                  label={t('templates.search')}
+                  value={filter.search ?? ''}
+                  onChange={search => narrow({ search })}
+                />
+                <IconButton
+                  icon="swap-vertical"
+                  label={t('templates.sort')}
+                  onPress={() => void chooseSort()}
+                />
+              </View>
+              <ChipRow scroll label={t('templates.category')}>
+                <Chip
+                  label={t('templates.all')}
+                  selected={!filter.favourites && filter.category === undefined}
+                  onPress={() => narrow({ category: undefined, favourites: false })}
+                />
+                <Chip
+                  icon="star"
+                  label={t('templates.favourites')}
+                  selected={!!filter.favourites}
+                  onPress={() => narrow({ favourites: !filter.favourites })}
+                />
+                {categories.choices.map(category => (
+                  <Chip
+                    key={category}
+                    label={categoryLabel(category)}
+                    selected={category === filter.category}
+                    onPress={() =>
+                      narrow({ category: category === filter.category ? undefined : category })
+                    }
+                  />
+                ))}
+              </ChipRow>
+            </>
+          )}
+        </>
+      }
+      query={categories ? cards : { ...cards, data: undefined }}
+      onEndReached={() =>
+        cards.data?.length === filter.limit && setFilter({ ...filter, limit: filter.limit * 2 })
+      }
+      renderItem={template => (
+        <TemplateCard
+          template={template}
+          onUse={() => actions.use(template.id)}
+          onFavourite={() => actions.toggleFavourite(template)}
+          onMenu={() => actions.menu(template)}
+        />
+      )}
+      empty={
+        categories?.any ? (
+          <EmptyState icon="search-outline" title={t('templates.noMatch')}>
+            <Button
+              kind="tinted"
+              label={t('templates.showAll')}
+              onPress={() => narrow(EVERYTHING)}
+            />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="albums-outline"
+            title={t('templates.empty')}
+            message={t('templates.emptyHint')}
+          >
+            <Button label={t('templates.create')} onPress={actions.create} />
+          </EmptyState>
+        )
+      }
+    >
+      {actions.sheet}
+    </ListScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSettled } from '../../../context/useSettled';
+import { size } from '../../../theme';
+import { PagePreview } from '../../shared/PagePreview';
+import { useLetterDocument, type Writing } from '../writing';
+
+const PAUSE_MS = 150;
+
+export function LivePreview({ writing }: { writing: Writing }) {
+  return <PagePreview document={useLetterDocument('', useSettled(writing, PAUSE_MS))} />;
+}
+
+export const useIsSplit = () => useWindowDimensions().width >= size.split;
+
+/** Puts the preview beside its children where the window is wide enough. */
+export function BesidePreview({ writing, children }: { writing: Writing; children: ReactNode }) {
+  const focused = useIsFocused();
+  const split = useIsSplit();
+  return (
+    <View style={styles.panes}>
+      <View style={styles.pane}>{children}</View>
+      {split && <View style={styles.pane}>{focused && <LivePreview writing={writing} />}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,83 @@
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipGroup';
+import { Notice } from '../../../components/Notice';
+import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { knownFields } from '../../../domain/fields/knownFields';
+import { space } from '../../../theme';
+import { LetterBodyEditor } from '../../shared/richText/LetterBodyEditor';
+import type { Writing } from '../writing';
+import { BesidePreview } from './LivePreview';
+import { PageSheet } from './PageSheet';
+
+type Props = {
+  value: Writing;
+  onChange: (patch: Partial<Writing>) => void;
+  name: TextFieldProps;
+  /** Chips beside the one for the page layout. */
+  chips: ReactNode;
+  /** Given for a conflict copy: makes it an ordinary record. */
+  onKeepCopy?: () => void;
+  /** Notices above the text. */
+  children?: ReactNode;
+};
+
+function useKeyboardShown() {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return shown;
+}
+
+/** The editor of a letter or a template: its name, its page and its text. */
+export function WritingEditor({ value, onChange, name, chips, onKeepCopy, children }: Props) {
+  const { t } = useTranslation();
+  const [choosingPage, setChoosingPage] = useState(false);
+  const [naming, setNaming] = useState(false);
+  const writing = useKeyboardShown() && !naming;
+  const suggestedFields = useMemo(() => knownFields(value.language), [value.language]);
+  return (
+    <BesidePreview writing={value}>
+      <View style={[styles.details, writing && styles.hidden]}>
+        <TextField {...name} onFocus={() => setNaming(true)} onBlur={() => setNaming(false)} />
+        <ChipRow scroll label={t('common.actionsFor', { name: name.value })}>
+          <Chip
+            icon="options-outline"
+            label={t('page.title')}
+            onPress={() => setChoosingPage(true)}
+          />
+          {chips}
+        </ChipRow>
+        {onKeepCopy && (
+          <Notice message={t('letters.conflictHint')}>
+            <Button kind="tinted" label={t('letters.keepCopy')} onPress={onKeepCopy} />
+          </Notice>
+        )}
+        {children}
+      </View>
+      <LetterBodyEditor
+        value={value.body}
+        onChange={body => onChange({ body })}
+        language={value.language}
+        suggestedFields={suggestedFields}
+      />
+      {choosingPage && (
+        <PageSheet value={value} onChange={onChange} onClose={() => setChoosingPage(false)} />
+      )}
+    </BesidePreview>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
+  // A phone's keyboard leaves room for the text only.
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,19 @@
+import { t } from 'i18next';
+import type { Conflict } from '../../domain/records/common';
+
+/** A letter's or template's name as it is shown. A conflict copy says so, and which text it holds. */
+export function shownName(title: string, conflictField?: string | null): string {
+  const name = title.trim() || t('common.untitled');
+  if (!conflictField) return name;
+  const field = conflictField as Conflict['field'];
+  return t('common.conflictCopy', {
+    name: field === 'body' ? name : t(`letters.copyOf.${field}`, { name }),
+  });
+}
+
+const NAMED = 6;
+
+/** The first few of many names, for a message. */
+export function someOf(names: readonly string[]): string {
+  return names.slice(0, NAMED).join(', ') + (names.length > NAMED ? ', …' : '');
+}

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { letterDocument } from '../../documents/letters/letterDocument';
+import { withFieldNodes } from '../../domain/fields';
+import { languageOf, type Language } from '../../domain/language';
+import { pageOf, type LetterPage } from '../../domain/records/letter';
+import type { RichText } from '../../domain/richText';
+import { useSetting } from '../../redux/settings';
+
+/** What letters and templates have in common. */
+export interface Writing extends LetterPage {
+  body: RichText;
+  language: Language;
+}
+
+/** A letter's or template's text and page. A template from elsewhere that names no language follows the interface. */
+export function useWriting(record: LetterPage & { body: RichText; language?: string }): Writing {
+  const uiLanguage = useSetting('uiLanguage');
+  return useMemo(
+    () => ({
+      ...pageOf(record),
+      body: record.body,
+      language: languageOf(record.language ?? uiLanguage),
+    }),
+    [record, uiLanguage],
+  );
+}
+
+/** One letter on the default paper, as the same object until something that prints changes. */
+export function useLetterDocument(title: string, writing: Writing) {
+  const paper = useSetting('defaultPaper');
+  const { body, language, layout, typeface, logoUri, signatureUri } = writing;
+  return useMemo(
+    () =>
+      letterDocument({
+        title,
+        bodies: [withFieldNodes(body)],
+        language,
+        paper,
+        layout,
+        typeface,
+        logoUri,
+        signatureUri,
+      }),
+    [title, body, language, paper, layout, typeface, logoUri, signatureUri],
+  );
+}

@@ -1,0 +1,131 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { choose } from '../../../components/prompts';
+import { Screen } from '../../../components/Screen';
+import { useAction } from '../../../context/useAction';
+import type { Database } from '../../../db/database';
+import { filledBody, missingFields } from '../../../documents/letters/filledLetter';
+import { labelOf } from '../../../domain/fields';
+import { meaningOf } from '../../../domain/fields/knownFields';
+import { useSetting } from '../../../redux/settings';
+import { space } from '../../../theme';
+import { BesidePreview, LivePreview, useIsSplit } from '../../letters/components/LivePreview';
+import { someOf } from '../../letters/names';
+import { useWriting, type Writing } from '../../letters/writing';
+import { FillFields } from './FillFields';
+import { useAnswers } from './useAnswers';
+import { useDiscardGuard } from './useDiscardGuard';
+
+type Props<Result> = {
+  title: string;
+  actions?: ReactNode;
+  source: Parameters<typeof useWriting>[0];
+  applicationId: string | undefined;
+  submitLabel: string;
+  /** Stores the filled text. `company` is what the form holds for the addressee, if it asks. */
+  onSubmit: (
+    filled: Writing,
+    company: string | undefined,
+    database: Database,
+  ) => Result | Promise<Result>;
+  onDone: (result: Result) => void;
+};
+
+/** A form for a text's fields, with the page that it makes beside it or one press away. */
+export function FillForm<Result>({
+  source,
+  applicationId,
+  submitLabel,
+  onSubmit,
+  onDone,
+  ...header
+}: Props<Result>) {
+  const { t } = useTranslation();
+  const run = useAction();
+  const paper = useSetting('defaultPaper');
+  const split = useIsSplit();
+  const [previewing, setPreviewing] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const writing = useWriting(source);
+  const answers = useAnswers(writing, applicationId);
+  const release = useDiscardGuard(answers.hasTyped);
+  const { body, language } = writing;
+  const { values } = answers;
+  const missing = useMemo(() => missingFields(body, values), [body, values]);
+  const filled = useMemo(
+    () => ({ ...writing, body: filledBody(writing.body, { values, language, paper }, missing) }),
+    [writing, values, language, paper, missing],
+  );
+  const previewOnly = previewing && !split;
+
+  async function submit(database: Database) {
+    const detail = someOf(missing.map(labelOf));
+    const gaps =
+      missing.length === 0
+        ? 'keep'
+        : await choose(t('fill.missing'), [
+            { value: 'keep', icon: 'code-slash-outline', label: t('fill.keep'), detail },
+            { value: 'drop', icon: 'remove-circle-outline', label: t('fill.leaveOut') },
+          ]);
+    if (!gaps) return;
+    const company = answers.fields.find(field => meaningOf(field) === 'company');
+    const result = await onSubmit(
+      gaps === 'keep'
+        ? filled
+        : { ...writing, body: filledBody(body, { values, language, paper }, []) },
+      company && values.get(company.name)?.trim(),
+      database,
+    );
+    release();
+    onDone(result);
+  }
+
+  return (
+    <Screen
+      wide
+      {...header}
+      footer={
+        <View style={styles.buttons}>
+          {!split && (
+            <Button
+              kind="tinted"
+              icon={previewing ? 'create-outline' : 'eye-outline'}
+              label={previewing ? t('fields.title') : t('common.preview')}
+              onPress={() => {
+                Keyboard.dismiss();
+                setPreviewing(!previewing);
+              }}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label={submitLabel}
+            busy={busy}
+            disabled={!answers.sources.data}
+            onPress={() => {
+              setBusy(true);
+              run(database => submit(database).finally(() => setBusy(false)));
+            }}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <BesidePreview writing={filled}>
+        <View style={previewOnly ? styles.hidden : styles.fill}>
+          <FillFields body={body} answers={answers} />
+        </View>
+        {previewOnly && <LivePreview writing={filled} />}
+      </BesidePreview>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ListCard } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import type { TemplateCardData } from '../../../db/repositories/templates';
+import { radius, space, useColors } from '../../../theme';
+import { shownName } from '../../letters/names';
+import { categoryLabel } from '../categoryLabel';
+import { Thumbnail } from './Thumbnail';
+
+type Props = {
+  template: TemplateCardData;
+  onUse: () => void;
+  onFavourite: () => void;
+  onMenu: () => void;
+};
+
+export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const name = shownName(template.name, template.conflictField);
+  const facts = `${categoryLabel(template.category)} · ${t('templates.placeholders', { count: template.placeholderCount })}`;
+  return (
+    <ListCard
+      label={name}
+      hint={template.isDefault ? `${facts} · ${t('templates.default')}` : facts}
+      onPress={onUse}
+      actions={
+        <>
+          <IconButton
+            icon={template.favourite ? 'star' : 'star-outline'}
+            color={template.favourite ? colors.brandText : colors.quiet}
+            label={
+              template.favourite
+                ? t('templates.removeFavourite', { name })
+                : t('templates.addFavourite', { name })
+            }
+            onPress={onFavourite}
+          />
+          <IconButton
+            icon="ellipsis-vertical"
+            label={t('common.actionsFor', { name })}
+            onPress={onMenu}
+          />
+        </>
+      }
+    >
+      <Thumbnail sketch={template.sketch} />
+      <View style={styles.texts}>
+        <Text variant="card" numberOfLines={template.conflictField ? undefined : 2}>
+          {name}
+        </Text>
+        <Text variant="meta" tone="quiet">
+          {facts}
+        </Text>
+        {template.isDefault && (
+          <View style={[styles.badge, { backgroundColor: colors.status.sent.fill }]}>
+            <Text variant="badge" style={{ color: colors.status.sent.text }}>
+              {t('templates.default')}
+            </Text>
+          </View>
+        )}
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: space.xs },
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.button,
+  },
+});

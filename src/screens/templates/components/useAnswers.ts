@@ -1,0 +1,37 @@
+import { useMemo, useState } from 'react';
+import { calendarDay } from '../../../domain/calendarDate';
+import { listFields, type TemplateField } from '../../../domain/fields';
+import { meaningOf } from '../../../domain/fields/knownFields';
+import { suggestedValues } from '../../../domain/fields/suggestedValues';
+import { useFillSources } from '../../../redux/queries/letters';
+import type { Writing } from '../../letters/writing';
+
+export const isAboutSender = (field: TemplateField) => !!meaningOf(field)?.startsWith('sender_');
+
+/** A fill-in form's values: what the user typed, over what fills itself. */
+export function useAnswers({ body, language }: Writing, applicationId: string | undefined) {
+  const [resumeId, setResumeId] = useState<string>();
+  const [typed, setTyped] = useState<ReadonlyMap<string, string>>(new Map());
+  const sources = useFillSources({ applicationId, resumeId });
+  const { application, resume } = sources.data ?? {};
+  const fields = useMemo(() => listFields(body), [body]);
+  const values = useMemo(() => {
+    const today = calendarDay(Date.now());
+    return new Map([
+      ...suggestedValues(fields, { today, language, application, personal: resume?.personal }),
+      ...typed,
+    ]);
+  }, [fields, language, application, resume, typed]);
+  return {
+    sources,
+    fields,
+    values,
+    hasTyped: [...typed.values()].some(Boolean),
+    answer: (name: string, value: string) => setTyped(before => new Map(before).set(name, value)),
+    takeSenderFrom(id: string) {
+      const names = new Set(fields.filter(isAboutSender).map(({ name }) => name));
+      setResumeId(id);
+      setTyped(before => new Map([...before].filter(([name]) => !names.has(name))));
+    },
+  };
+}
