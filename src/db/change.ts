@@ -2,9 +2,17 @@ import { dequal } from 'dequal';
 import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../domain/records/kinds';
 import { searchText } from '../domain/records/searchText';
 import type { DeletedResume } from '../domain/merge';
-import { nextVersion, type Author } from '../domain/stamp';
+import { nextVersion, rankOf, type Author } from '../domain/stamp';
 import { findStubs, forgetStubs } from './stubs';
-import { anyKind, batches, findRecord, findRecords, tableOf, type Sql } from './records';
+import {
+  anyKind,
+  batches,
+  findRecord,
+  findRecords,
+  parseRecord,
+  tableOf,
+  type Sql,
+} from './records';
 
 export type Topic = Kind | 'drafts' | 'meta';
 
@@ -117,9 +125,10 @@ export class Change {
   private async entriesOf(resumeId: string): Promise<DeletedResume['entriesSeen']> {
     const rows = await this.sql
       .selectFrom('entries')
-      .select(['id', 'updatedAt'])
+      .select('data')
       .where('resumeId', '=', resumeId)
       .execute();
-    return Object.fromEntries(rows.map(({ id, updatedAt }) => [id, updatedAt]));
+    const entries = rows.map(row => parseRecord('entries', row));
+    return Object.fromEntries(entries.map(entry => [entry.id, rankOf(entry)]));
   }
 }

@@ -5,6 +5,10 @@ import { FAMILIES } from './stubs';
 
 const KEEP_MS = 30 * 24 * 60 * 60_000;
 
+/** Patching drops the field that only a résumé has. */
+const STUB = sql`json_patch('{}', json_object('updatedAt', updatedAt, 'writer', data ->> 'writer',
+  'seen', json(data -> 'seen'), 'entriesSeen', json(data -> 'entriesSeen')))`;
+
 function hasUnsentChild(kind: Kind) {
   const family = FAMILIES.find(({ parent }) => parent === kind);
   return family
@@ -18,7 +22,7 @@ export async function purge(change: Change): Promise<void> {
   for (const kind of KINDS) {
     const due = sql`FROM ${sql.table(kind)} WHERE deletionSyncedAt <= ${cutoff} AND NOT ${hasUnsentChild(kind)}`;
     await sql`REPLACE INTO purged (kind, id, version)
-      SELECT ${kind}, id, json_object('updatedAt', updatedAt, 'writer', data ->> 'writer', 'seen', json(data -> 'seen'))
+      SELECT ${kind}, id, ${STUB}
       ${due}`.execute(change.sql);
     await sql`DELETE ${due}`.execute(change.sql);
   }

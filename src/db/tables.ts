@@ -46,7 +46,7 @@ export interface Tables {
   drafts: { kind: Kind; id: string; savedAt: string; shown: string | null; data: string };
   /** The records as they were before the last backup import. */
   snapshot: { kind: Kind; id: string; data: string };
-  /** What is left of a deleted record after its purge: its `Version` as JSON. */
+  /** What is left of a deleted record after its purge: its stamps as JSON. */
   purged: { kind: Kind; id: string; version: string };
   meta: { key: string; value: string };
 }

@@ -5,7 +5,7 @@ import type { Entry } from './records/entry';
 import type { Kind, Records, Tagged } from './records/kinds';
 import type { Resume } from './records/resume';
 import { isBlank, plainText, richTextOf, type RichText } from './richText';
-import { hasSeen, isSameVersion } from './stamp';
+import { hasSeen, isSameVersion, rankOf } from './stamp';
 
 const COPY_NAMESPACE = '7c0f6f0e-3d55-4b0a-9d0b-6a1f1f3c52e4';
 
@@ -85,17 +85,14 @@ export function merge<K extends Kind>(
   incoming: Records[K],
 ): Merged<K> {
   if (!stored) return { winner: incoming, copies: [] };
-  const incomingWins =
-    incoming.updatedAt === stored.updatedAt
-      ? incoming.writer > stored.writer
-      : incoming.updatedAt > stored.updatedAt;
+  const incomingWins = rankOf(incoming) > rankOf(stored);
   const winner: Records[K] = incomingWins ? incoming : stored;
   const loser: Records[K] = incomingWins ? stored : incoming;
   const settled = !isSameVersion(winner, loser) && hasSeen(winner, loser);
   return { winner, copies: settled ? [] : conflictCopies(kind, loser, winner) };
 }
 
-/** A deletion marks only the résumé, and lists the `updatedAt` of each entry that went with it. */
+/** A deletion marks only the résumé, and lists the `rankOf` each entry that went with it. */
 export type DeletedResume = Resume & { entriesSeen?: Record<string, string> };
 
 /** A description that the résumé's deletion did not know of would vanish with it, so it becomes a letter. */
@@ -105,7 +102,7 @@ export function orphanCopies(
 ): Tagged[] {
   const { description } = entry;
   if (!deleted || !entriesSeen || entry.deleted || !description || isBlank(description)) return [];
-  if (entry.updatedAt <= (entriesSeen[entry.id] ?? '')) return [];
+  if (rankOf(entry) <= (entriesSeen[entry.id] ?? '')) return [];
   return [
     asLetter(entry, 'description', description, [title, entry.title].filter(Boolean).join(' – ')),
   ];

@@ -17,6 +17,11 @@ export function nextVersion(previous: Version | undefined, { writer, now }: Auth
   };
 }
 
+/** Text that sorts as versions do: by `updatedAt`, then by writer. */
+export function rankOf({ updatedAt, writer }: Pick<Version, 'updatedAt' | 'writer'>): string {
+  return `${updatedAt} ${writer}`;
+}
+
 export function isSameVersion(one: Version, other: Version): boolean {
   return one.updatedAt === other.updatedAt && one.writer === other.writer;
 }

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { startOver } from '../db/account';
 import type { Database } from '../db/database';
-import { storeInlinedImages } from '../db/images';
+import { storeImage } from '../db/images';
 import { mergeIn } from '../db/mergeRecords';
 import { readMeta, writeMeta } from '../db/meta';
 import { IMAGE_FIELDS, KINDS, type Kind, type Tagged } from '../domain/records/kinds';
@@ -16,14 +16,30 @@ export async function readPosition({ sql }: Database): Promise<Position> {
   return JSON.parse((await readMeta(sql, 'cursor')) ?? '{"cursor":0}') as Position;
 }
 
-/** Nothing when the record cannot be read. A failure to store its image is thrown, so that it is fetched again. */
-async function toStored(database: Database, kind: Kind, value: unknown) {
+/**
+ * Nothing when the record cannot be read. A failure to store its image is thrown, so that it is fetched
+ * again. `names` holds the images of this page, since one logo comes with many letters.
+ */
+async function toStored(
+  database: Database,
+  kind: Kind,
+  value: unknown,
+  names: Map<string, string>,
+) {
   const { record } = parseWireRecord(kind, value);
-  if (!record || !IMAGE_FIELDS[kind].some(field => field in record)) return record;
-  return storeInlinedImages(database, kind, record).catch((error: unknown) => {
-    if (error instanceof UserError && error.key === 'error.imageUnreadable') return undefined;
+  const fields: Record<string, unknown> = record ?? {};
+  try {
+    for (const field of IMAGE_FIELDS[kind]) {
+      const dataUri = fields[field] as string | undefined;
+      if (!dataUri) continue;
+      if (!names.has(dataUri)) names.set(dataUri, await storeImage(database, dataUri));
+      fields[field] = names.get(dataUri);
+    }
+  } catch (error) {
+    if (error instanceof UserError) return undefined;
     throw error;
-  });
+  }
+  return record;
 }
 
 export interface Applied {
@@ -44,6 +60,7 @@ export async function applyReply(
   const sentByKey = new Map(sent.map(item => [item.key, item]));
   const answered = new Set<string>();
   const records: Tagged[] = [];
+  const names = new Map<string, string>();
   const unreadable = new Set<string>();
   for (const kind of KINDS) {
     for (const value of reply.records[kind] ?? []) {
@@ -51,7 +68,7 @@ export async function applyReply(
       const own = sentByKey.get(key);
       // An echo of what was sent needs no checking, and its images no hashing.
       const record =
-        own && dequal(own.wire, value) ? own.stored : await toStored(database, kind, value);
+        own && dequal(own.wire, value) ? own.stored : await toStored(database, kind, value, names);
       answered.add(key);
       if (record) records.push({ kind, record } as Tagged);
       else unreadable.add(key);
