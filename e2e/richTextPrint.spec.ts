@@ -54,7 +54,7 @@ test('a table across pages loses nothing and keeps its borders and columns', asy
     for (const { width } of strokes) expect(Math.abs(width - 2)).toBeLessThan(0.1);
     const columns = [
       ...new Set(strokes.filter(line => !line.across).map(line => Math.round(line.x))),
-    ];
+    ].sort((left, right) => left - right);
     expect(columns).toHaveLength(3);
     expect((columns[2] - columns[1]) / (columns[1] - columns[0])).toBeCloseTo(3, 0);
     const rules = strokes.filter(line => line.across).map(line => line.y);
