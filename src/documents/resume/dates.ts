@@ -7,7 +7,7 @@ import { fr } from 'date-fns/locale/fr';
 import { dateParts, localNoon } from '../../domain/calendarDate';
 import type { Language } from '../../domain/language';
 import type { Entry } from '../../domain/records/entry';
-import { bracketed, WORDING } from './wording';
+import { WORDING } from './wording';
 
 interface DateStyle {
   year: string;
@@ -61,6 +61,5 @@ export function printedPeriod(period: Period, language: Language, withDays: bool
   const words = WORDING[language];
   const start = printedDate(period.startDate, language, withDays);
   const end = isOpenEnded(period) ? words.present : printedDate(period.endDate, language, withDays);
-  const range = start && end && start !== end ? start + STYLES[language].to + end : start || end;
-  return period.endExpected && period.endDate ? range + bracketed(words.expected, words) : range;
+  return start && end && start !== end ? start + STYLES[language].to + end : start || end;
 }

@@ -10,7 +10,7 @@ interface Setting {
 
 export const DENSITY: Record<Density, Setting & { margins: number }> = {
   airy: { size: 14, leading: 1.56, space: 1.25, margins: 1.1 },
-  normal: { size: 13.2, leading: 1.45, space: 1, margins: 1 },
+  normal: { size: 13.2, leading: 1.43, space: 1, margins: 1 },
   compact: { size: 12.4, leading: 1.34, space: 0.72, margins: 0.82 },
 };
 

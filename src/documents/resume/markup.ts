@@ -12,8 +12,7 @@ import { bracketed, WORDING, type Wording } from './wording';
  * The rule between a title and its dates is one stretched dash. Being text, it joins the two into
  * one line for programs that read a PDF by position, which would otherwise see a column of dates.
  */
-// prettier-ignore
-const RULE = html`<svg class="rule" viewBox="0 0 16 16" preserveAspectRatio="none" aria-hidden="true"><text y="12.5">—</text></svg>`;
+const RULE = html`<svg class="rule" viewBox="0 0 16 10" preserveAspectRatio="none" aria-hidden="true"><text y="10">—</text></svg>`;
 
 /** An element, or nothing when it would be empty. */
 function tag(name: string, className: string, content: HtmlPart, keep = false): Html {
@@ -33,12 +32,25 @@ function separated(items: Html[], separator: string): Html[] {
   );
 }
 
-function pieces(list: Piece[], withIcons = false): Html[] {
-  const items = list.map(piece => {
-    const text = piece.href ? html`<a href="${piece.href}">${piece.text}</a>` : piece.text;
-    return html`${withIcons && iconOf(piece)}${span('label', piece.label)}${span(piece.kind ?? 'plain', text)}`;
-  });
-  return separated(items, ' · ');
+function pieceMarkup({ text, label, href, kind = 'plain' }: Piece): Html {
+  return html`${span('label', label)}${span(kind, href ? html`<a href="${href}">${text}</a>` : text)}`;
+}
+
+const pieces = (list: Piece[]) => separated(list.map(pieceMarkup), ' · ');
+
+/** Icons leave gaps that read as columns, so the contacts do run down one column and then the next. */
+function contactColumns(contacts: Piece[]): Html {
+  const half = Math.ceil(contacts.length / 2);
+  const column = (list: Piece[]) =>
+    tag(
+      'div',
+      'column',
+      list.map(piece => tag('p', 'contact', [iconOf(piece), span('text', pieceMarkup(piece))])),
+    );
+  return tag('div', 'contacts columns', [
+    column(contacts.slice(0, half)),
+    column(contacts.slice(half)),
+  ]);
 }
 
 function header(outline: Outline, theme: Theme): Html {
@@ -47,7 +59,7 @@ function header(outline: Outline, theme: Theme): Html {
     tag('p', 'reading', nameReading),
     tag('h1', 'name', name),
     tag('p', 'headline', headline),
-    tag('p', 'contacts', pieces(contacts, theme.contactIcons)),
+    theme.contactIcons ? contactColumns(contacts) : tag('p', 'contacts', pieces(contacts)),
     tag('p', 'facts', pieces(facts)),
   ]);
   return tag('header', photo ? 'top with-photo' : 'top', [
@@ -56,12 +68,16 @@ function header(outline: Outline, theme: Theme): Html {
   ]);
 }
 
-const prose = (text: RichText | undefined, place: string) =>
-  richTextBlocks(text).map(({ markup }) => tag('div', `prose ${place}`, markup));
+function prose(text: RichText | undefined, place: string, keepLast = false): Html[] {
+  return richTextBlocks(text).map(({ markup }, index, all) =>
+    tag('div', `prose ${place}`, markup, keepLast && index === all.length - 1),
+  );
+}
 
-function titleLine({ title, dates }: Post, theme: Theme): HtmlPart {
-  const name = tag('h3', 'title', pieces(title));
-  const when = span('dates', dates);
+function titleLine({ title, dates, datesNote }: Post, theme: Theme, aside: HtmlPart): HtmlPart {
+  const inGutter = theme.dates === 'left';
+  const name = tag('h3', 'title', [pieces(title), inGutter && span('note', datesNote), aside]);
+  const when = span('dates', [dates, !inGutter && datesNote]);
   const rule = dates && title.length > 0 && RULE;
   return {
     right: [name, rule, when],
@@ -71,14 +87,17 @@ function titleLine({ title, dates }: Post, theme: Theme): HtmlPart {
   }[theme.dates];
 }
 
-function postBlocks(post: Post, theme: Theme, place: string): Html[] {
+/** Under its employer's heading a role has little context, which then shares the title's line. */
+function postBlocks(post: Post, theme: Theme, place: string, isRole = false): Html[] {
   const rest = [
-    ...prose(post.description, place),
+    ...prose(post.description, place, post.closing.length > 0),
     tag('p', `closing ${place}`, pieces(post.closing)),
   ].filter(block => block.markup);
+  const context = pieces(post.context);
+  const aside = isRole && context.length > 0 && span('aside', [' · ', context]);
   const head = [
-    tag('div', 'line', titleLine(post, theme)),
-    tag('p', 'context', pieces(post.context)),
+    tag('div', 'line', titleLine(post, theme, aside)),
+    !isRole && tag('p', 'context', context),
   ];
   return [tag('div', `head ${place}`, head, rest.length > 0), ...rest];
 }
@@ -86,22 +105,24 @@ function postBlocks(post: Post, theme: Theme, place: string): Html[] {
 function listingBlocks(listing: Listing, theme: Theme, words: Wording, section: string): Html[] {
   const { label, note, items, descriptions } = listing;
   const remark = (text: string) => span('note', bracketed(text, words));
-  const entries = items.map(item => span('tag', [span('what', item.name), remark(item.note)]));
   const list = separated(
-    entries.filter(entry => entry.markup),
-    section === 'language' && theme.skills !== 'tags' ? ' · ' : words.comma,
+    items
+      .map(item => span('tag', [span('what', item.name), remark(item.note)]))
+      .filter(item => item.markup),
+    section === 'language' && theme.skills !== 'tags'
+      ? ' · '
+      : theme.skills === 'tags'
+        ? words.comma.trim()
+        : words.comma,
   );
-  const name =
-    label && span('group', [label, remark(note), theme.skills === 'line' && words.colon]);
-  const content =
-    theme.skills === 'line'
-      ? [name, list]
-      : [
-          theme.skills === 'column'
-            ? html`<span class="gutter">${name}${label && RULE}</span>`
-            : name,
-          tag('p', 'items', list),
-        ];
+  const content = {
+    line: [label && span('group', [label, remark(note), span('note', words.colon)]), list],
+    tags: [label && tag('p', 'group', [label, remark(note)], true), tag('p', 'items', list)],
+    column: [
+      html`<span class="gutter">${span('group', label)}${label && RULE}</span>`,
+      tag('p', 'items', [note && span('note', note + words.colon), list]),
+    ],
+  }[theme.skills];
   return [
     tag('div', `listing in-${section}`, content),
     ...descriptions.flatMap(text => prose(text, 'of-listing')),
@@ -119,7 +140,7 @@ function itemBlocks(item: OutlineItem, theme: Theme, words: Wording, section: st
     case 'employer':
       return [
         tag('h3', 'employer', pieces(item.name), true),
-        ...item.roles.flatMap(role => postBlocks(role, theme, 'of-post of-role')),
+        ...item.roles.flatMap(role => postBlocks(role, theme, 'of-post of-role', true)),
       ];
   }
 }
@@ -136,6 +157,17 @@ export function resumeBlocks(outline: Outline, theme: Theme): string[] {
   ]
     .map(block => block.markup)
     .filter(Boolean);
+}
+
+/** About how many ems the longest date or group name takes, where a wide character is one. */
+export function gutterWidth({ sections }: Outline): number {
+  const texts = sections
+    .flatMap(({ items }) => items)
+    .flatMap((item): OutlineItem[] => (item.shape === 'employer' ? item.roles : [item]))
+    .map(item => (item.shape === 'post' ? item.dates : item.shape === 'listing' ? item.label : ''));
+  const width = (text: string) =>
+    (text.length + text.replace(/[^\u2e80-\uffef]/g, '').length * 0.8) * 0.56;
+  return Math.ceil(texts.reduce((widest, text) => Math.max(widest, width(text)), 0));
 }
 
 export function runningHead({ name }: Outline): string {

@@ -4,7 +4,7 @@ import type { ResumeTheme } from '../../domain/records/resume';
 import type { PrintDocument } from '../printDocument';
 import { RICH_TEXT_CSS } from '../richTextHtml';
 import { DENSITY, densityCss, onePageSteps } from './density';
-import { resumeBlocks, runningHead } from './markup';
+import { gutterWidth, resumeBlocks, runningHead } from './markup';
 import { hasHeader, outlineOf } from './outline';
 import { joined } from './pieces';
 import { BASE_CSS, CJK_CSS } from './themes/base';
@@ -58,6 +58,7 @@ export function resumeDocument(
       RICH_TEXT_CSS,
       `.page { --top: ${margins.top}px; --right: ${margins.right}px; --left: ${margins.left}px; }`,
       densityCss(DENSITY[density]),
+      theme.dates === 'left' ? `.page { --gutter: ${gutterWidth(outline)}; }` : '',
       BASE_CSS,
       theme.css,
       language === 'ja' || language === 'zh' ? CJK_CSS : '',

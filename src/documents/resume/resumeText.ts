@@ -38,7 +38,7 @@ function itemText(item: OutlineItem, words: Wording): string {
       ]);
     case 'post':
       return lines([
-        lines([line(item.title), item.dates], ' — '),
+        lines([line(item.title), item.dates + item.datesNote], ' — '),
         line(item.context),
         prose(item.description),
         line(item.closing),

@@ -6,7 +6,7 @@ import { fold } from '../../domain/text';
 import { namesDays, printedDate, printedPeriod } from './dates';
 import { clean, joined, linkPiece, piece, type Piece } from './pieces';
 import type { VisibleSection } from './visible';
-import { WORDING, type Wording } from './wording';
+import { bracketed, WORDING, type Wording } from './wording';
 
 type Entry = Content<'entries'>;
 
@@ -15,6 +15,8 @@ export interface Post {
   shape: 'post';
   title: Piece[];
   dates: string;
+  /** Says that the end is expected. */
+  datesNote: string;
   /** The line under the title. */
   context: Piece[];
   description?: RichText;
@@ -85,24 +87,6 @@ function organisationOf({ organisation, url }: Entry): Piece[] {
     : [...piece(organisation, { kind: 'lead' }), ...linkPiece(url)];
 }
 
-/** Without a title of its own, a post is headed by the first thing it says. */
-function post(
-  entry: Entry,
-  title: string,
-  dates: string,
-  context: Piece[],
-  closing: Piece[] = [],
-): Post {
-  return {
-    shape: 'post',
-    title: clean(title) ? piece(title) : context.slice(0, 1),
-    dates,
-    context: clean(title) ? context : context.slice(1),
-    description: descriptionOf(entry),
-    closing,
-  };
-}
-
 function listing(label: string, entries: Entry[], noteOf: (entry: Entry) => string): Listing {
   const notes = entries.map(noteOf);
   const shared = label && notes.length > 1 && new Set(notes).size === 1 ? (notes[0] ?? '') : '';
@@ -127,12 +111,32 @@ export function sectionItems(
   const period = (entry: Entry) => printedPeriod(entry, language, withDays);
   const labelled = (label: keyof Wording['labels'], text: string | undefined) =>
     piece(text, { label: words.labels[label] + words.colon });
+  /** Without a title of its own, a post is headed by the first thing it says. */
+  const post = (
+    entry: Entry,
+    title: string,
+    dates: string,
+    context: Piece[],
+    closing: Piece[] = [],
+  ): Post => ({
+    shape: 'post',
+    title: clean(title) ? piece(title) : context.slice(0, 1),
+    dates,
+    datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
+    context: clean(title) ? context : context.slice(1),
+    description: descriptionOf(entry),
+    closing,
+  });
   const job = (entry: Entry, employer: Piece[]) =>
     post(entry, entry.title, period(entry), [
       ...employer,
       ...piece(entry.location),
       ...piece(entry.employmentType && words.employment[entry.employmentType]),
     ]);
+  const degreeOf = ({ title, fieldOfStudy }: Entry) =>
+    language === 'ja' || language === 'zh'
+      ? joined([fieldOfStudy, title], ' ')
+      : joined([title, fieldOfStudy], words.comma);
   const employerKey = (entry: Entry) => fold(clean(entry.organisation));
 
   switch (section) {
@@ -154,7 +158,7 @@ export function sectionItems(
       );
     case 'education':
       return entries.map(entry =>
-        post(entry, joined([entry.title, entry.fieldOfStudy], words.comma), period(entry), [
+        post(entry, degreeOf(entry), period(entry), [
           ...organisationOf(entry),
           ...piece(entry.location),
           ...labelled('grade', entry.grade),

@@ -1,3 +1,7 @@
+import { outlineOf } from '../outline';
+import { resumeText } from '../resumeText';
+import { visibleResume } from '../visible';
+
 export const text = (value, ...marks) => ({
   type: 'text',
   text: value,
@@ -302,3 +306,6 @@ export const chinese = (more = {}) =>
       { section: 'language', title: '中文', level: 'native' },
     ],
   );
+
+export const textOf = ([resume, entries]: [any, any[]], interfaceLanguage: any = 'en') =>
+  resumeText(outlineOf(visibleResume(resume, entries, interfaceLanguage)));

@@ -7,6 +7,7 @@ export const BASE_CSS = `
   --size: calc(var(--base) * var(--scale, 1));
   --gap: calc(var(--base) * var(--space));
   --rt-gap: calc(var(--gap) * 0.25);
+  font-family: var(--text);
   font-size: var(--size);
   line-height: calc(var(--leading) + var(--extra-leading, 0));
   color: var(--ink);
@@ -23,30 +24,34 @@ export const BASE_CSS = `
 .headline { line-height: 1.3; margin-top: 0.25em; }
 .contacts, .facts { font-size: 0.92em; line-height: calc(var(--leading) + 0.2); }
 .contacts { margin-top: calc(var(--gap) * 0.7); }
+.columns { display: flex; gap: 2.2em; }
+.column, .text { min-width: 0; }
+.contact { display: flex; margin: 0; }
 .top .item, .context .item { display: inline-block; max-width: 100%; vertical-align: top; }
 .photo { flex: none; display: block; width: 7.8em; height: 10.4em; object-fit: cover; object-position: 50% 30%; }
 .icon {
-  width: 1.05em; height: 1.05em; margin-right: 0.4em; vertical-align: -0.17em;
+  flex: none; width: 1.05em; height: calc((var(--leading) + 0.2) * 1em); margin-right: 0.55em;
   fill: none; stroke: var(--accent); stroke-width: 1.3; stroke-linecap: round; stroke-linejoin: round;
 }
 .label, .note, .dates, .context, .closing { color: var(--quiet); }
-.note { font-weight: 400; }
+.note, .aside { font-weight: 400; font-style: normal; }
+.aside { color: var(--quiet); font-family: var(--text); font-size: var(--size); line-height: 1; }
+.top, .head, .employer, .heading { break-inside: avoid; }
 .top .separator, .context .separator, .in-language .separator { color: var(--quiet); margin-right: 0.15em; word-spacing: 0.15em; }
 
-.heading { margin-top: calc(var(--gap) * 1.45); line-height: 1.25; }
+.heading { margin-top: calc(var(--gap) * 1.3); line-height: 1.25; }
 .employer, .title { font-size: 1.04em; font-weight: 700; }
 .head, .employer { padding-top: calc(var(--gap) * 0.8); }
-.heading + .head, .heading + .employer, .heading + .listing, .heading + .prose { padding-top: calc(var(--gap) * 0.55); }
-.head.of-role, .head.in-certification { padding-top: calc(var(--gap) * 0.5); }
+.heading + .head, .heading + .employer, .heading + .listing, .heading + .prose { padding-top: calc(var(--gap) * 0.5); }
+.head.of-role, .head.in-certification { padding-top: calc(var(--gap) * 0.55); }
 .employer + .head { padding-top: calc(var(--gap) * 0.2); }
 .of-role .title { font-size: 1em; }
-.line { display: flex; align-items: flex-start; }
+.line { display: flex; align-items: baseline; }
 .title { min-width: 0; }
 .dates { flex: none; max-width: 55%; font-size: 0.92em; }
-.line > .dates, .gutter > .dates { line-height: calc(var(--size) * 1.04 * (var(--leading) + var(--extra-leading, 0))); }
 .rule {
-  flex: 1 1 0; width: 0; min-width: 1em; height: var(--size); margin: calc(var(--size) * (var(--leading) + var(--extra-leading, 0) - 0.9) / 2) 0.4em 0;
-  font: 400 16px var(--sans); fill: var(--hairline); text-rendering: geometricPrecision;
+  flex: 1 1 0; width: 0; min-width: 1em; height: calc(var(--size) * 0.625); margin: 0 0.45em;
+  font: 400 16px var(--inter); fill: var(--hairline); text-rendering: geometricPrecision;
 }
 .prose, .closing { padding-top: var(--rt-gap); }
 .prose > .rt { margin: 0; }
@@ -69,7 +74,7 @@ export const BASE_CSS = `
 /** Dense square characters need more room between lines, and have no italics. */
 export const CJK_CSS = `
 .page { --scale: 0.98; --extra-leading: 0.14; line-break: strict; }
-.page .headline, .page .heading, .page .context, .page .lead, .page .dates { font-style: normal; }
+.page .headline, .page .heading, .page .context, .page .lead, .page .title, .page .runner { font-style: normal; }
 .page .name { letter-spacing: 0.06em; }
 .page .heading { letter-spacing: 0.05em; }
 `;
