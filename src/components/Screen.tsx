@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, size, space, useColors } from '../theme';
+import { RevealingScrollView } from './RevealingScrollView';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 
 type Props = HeaderProps & {
@@ -50,9 +51,13 @@ type ContentProps = { children?: ReactNode; root?: boolean; scrollRef?: Ref<Scro
 export function ScrollContent({ children, root, scrollRef }: ContentProps) {
   const content = useContentStyle(root);
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+    <RevealingScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={content}
+    >
       {children}
-    </ScrollView>
+    </RevealingScrollView>
   );
 }
 

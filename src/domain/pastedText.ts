@@ -2,7 +2,7 @@ import { isBlank, type RichNode } from './richText';
 
 /** Group 1 is the indent and group 2 a number. Word's Symbol bullets arrive as private-use characters. */
 const MARKER =
-  /^(\s*)(?:[•◦▪▫■□●○‣∙·・･➢➤✓✔\uf0a7\uf0b7\uf0d8\uf0fc]\s*|[-–—*－](?:\s+|$)|o\t\s*|(\d{1,3})[.)）．]\s+)/;
+  /^(\s*)(?:[•◦▪▫■□●○‣∙·・･➢➤✓✔\uf0a7\uf0b7\uf0d8\uf0fc](?![・･·•])\s*|[-–—*－](?:\s+|$)|o\t\s*|(\d{1,3})[.)）．]\s+)/;
 
 interface Item {
   line: RichNode;

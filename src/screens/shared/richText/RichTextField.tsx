@@ -1,15 +1,19 @@
-import { useImperativeHandle, useState, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EditorApp, EditorPage } from '../../../bridge/editorContract';
 import { PageView } from '../../../bridge/PageView';
 import { Field, useFieldBox, type FieldProps } from '../../../components/Field';
+import { RevealContext } from '../../../components/RevealingScrollView';
 import { commonTools } from './commonTools';
 import { LinkSheet } from './LinkSheet';
 import { Toolbar } from './Toolbar';
 import { useEditor, type EditorProps } from './useEditor';
 
 const FIRST_HEIGHT = 104;
+
+/** Kept in sight around the caret: its line above, and the toolbar below the last line. */
+const AROUND_CARET = { above: 32, below: 68 };
 
 type Props = EditorProps & FieldProps & { ref?: Ref<{ focus: () => void }> };
 
@@ -18,7 +22,14 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   const { t } = useTranslation();
   const [height, setHeight] = useState(FIRST_HEIGHT);
   const [linking, setLinking] = useState(false);
-  const { view, control, status } = useEditor('description', props, size => setHeight(size.height));
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  const { view, control, status } = useEditor('description', props, ({ height: needed, caret }) => {
+    setHeight(needed);
+    if (caret === undefined || !frame.current) return reveal();
+    const { above, below } = AROUND_CARET;
+    reveal({ view: frame.current, top: caret - above, bottom: caret + below });
+  });
   const box = useFieldBox({ focused: status.focused, error });
   useImperativeHandle(ref, () => ({ focus: () => control.run({ name: 'focus' }) }), [control]);
   const { toggle, link, undo, redo } = commonTools(t, status, control);
@@ -32,7 +43,7 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   ];
   return (
     <Field label={props.label} hint={hint} error={error} accessory={accessory}>
-      <View style={[box, styles.box]}>
+      <View ref={frame} style={[box, styles.box]}>
         <PageView<EditorPage, EditorApp> {...view} style={{ height }} />
         <Toolbar rows={[tools]} />
       </View>
