@@ -1,3 +1,4 @@
+import { median } from '../../src/domain/pdfImport/collections';
 import type { Face } from '../../src/domain/pdfImport/page';
 
 /** The part of pdf.js's font object that is read here. */
@@ -10,12 +11,14 @@ export interface PdfFont {
   isSerifFont?: boolean;
   isType3Font?: boolean;
   fontMatrix?: number[];
-  bbox?: number[];
+  widths?: Record<number, number>;
 }
 
 export interface Font {
   face: Face;
   vertical: boolean;
+  /** Its glyphs are pictures, whatever text they claim to be. */
+  icons: boolean;
   /** Ems per unit of a glyph's width. */
   unit: number;
   /** The height of its letters at size 1; bitmap fonts choose their own. */
@@ -29,11 +32,15 @@ const SERIF =
   /serif|times|roman|georgia|garamond|cambria|palatino|pagella|termes|minion|baskerville|book ?antiqua|bookman|century(?!.?gothic)|charter|libertine|merriweather|nimbusrom|mincho|song|simsun|^(cm|sf)(r|bx|ti)/i;
 const SANS = /sans|helvetica|arial|gothic/i;
 
+/** A letter is about half an em wide, so widths far from that show a font with a scale of its own. */
+function heightByWidths({ widths = {} }: PdfFont, unit: number): number {
+  const usual = Math.abs(median(Object.values(widths).filter(Boolean)) * unit);
+  return usual > 2 || (usual > 0 && usual < 0.15) ? usual / 0.52 : 1;
+}
+
 export function fontOf(font: PdfFont): Font {
   const name = (font.name ?? '').replace(/^[A-Z]{6}\+/, '');
-  const [unit = 0.001, , , rise = 0.001] = font.fontMatrix ?? [];
-  const [, bottom = 0, , top = 0] = font.bbox ?? [];
-  const drawnHeight = Math.abs((top - bottom) * rise);
+  const [unit = 0.001] = font.fontMatrix ?? [];
   return {
     face: {
       bold: !!font.bold || !!font.black || BOLD.test(name),
@@ -41,10 +48,8 @@ export function fontOf(font: PdfFont): Font {
       serif: SERIF.test(name) && !SANS.test(name),
     },
     vertical: !!font.vertical,
+    icons: /awesome|icons|material ?symbols/i.test(name),
     unit,
-    height:
-      font.isType3Font && (drawnHeight > 3 || (drawnHeight > 0 && drawnHeight < 0.3))
-        ? drawnHeight
-        : 1,
+    height: font.isType3Font ? heightByWidths(font, unit) : 1,
   };
 }

@@ -46,7 +46,7 @@ export function traceText(shown: readonly Shown[], pen: Pen, page: PageContent):
     const [x, y] = pointAt(matrix, pen.x - (font.vertical ? fontSize * 0.38 : 0), pen.y + pen.rise);
     const width = Math.abs(advance * (font.vertical ? Math.hypot(c, d) : scale * stretch));
     const onPage = x + width >= 0 && x <= page.width && y >= 0 && y <= page.height;
-    if (onPage && size > 0)
+    if (onPage && size > 0 && !font.icons)
       page.glyphs.push({ text: glyph.unicode, x, y, width, size, angle, face });
     if (font.vertical) pen.y -= advance - spacing;
     else pen.x += (advance + spacing) * stretch;

@@ -33,6 +33,7 @@ const COMPATIBLE = /[\u2E9F\u2EF3\u2F00-\u2FD5\u0132\u0133\uFB00-\uFDFF\uFE10-\u
 const UNPRINTABLE = /[\p{Cc}\p{Co}\p{Cs}\u200B\u200E\u200F\u202A-\u202E\uFEFF\uFFFD-\uFFFF]/u;
 
 function mendCharacter(character: string, japanese: boolean): string {
+  if (character === '‧' && japanese) return '・';
   if (character === '⼾') return japanese ? '戸' : '户';
   const replacement = REPLACEMENTS.get(character);
   if (replacement) return replacement;
@@ -43,6 +44,8 @@ function mendCharacter(character: string, japanese: boolean): string {
 /** The text that a glyph stands for: ligatures spelt out, look-alikes replaced, codes without meaning dropped. */
 export function mendGlyph(text: string, japanese: boolean): string {
   if (text.length === 1 && text >= ' ' && text <= '~') return text;
+  // Word for Mac gives one glyph the codes of all three hyphens.
+  if (/^[-\u00AD\u2010]{2,}$/.test(text)) return '-';
   const mended = Array.from(text, character => mendCharacter(character, japanese)).join('');
   // Right-to-left text is collected from the left and reversed later, ligatures included.
   return RIGHT_TO_LEFT.test(mended) ? reversed(mended) : mended;

@@ -5,12 +5,12 @@ import type { Glyph } from './page';
 
 const BAND = 8;
 
-/** Drops glyphs that are printed over themselves. A copy slightly to the side imitates bold. */
-function withoutDoubles(glyphs: Glyph[]): Glyph[] {
+/** For each glyph, the earlier one of the same text that it is printed over. */
+function twinsOf(glyphs: Glyph[]): (Glyph | undefined)[] {
   const seen = new Map<number, Glyph[]>();
-  return glyphs.filter(glyph => {
+  return glyphs.map(glyph => {
     const reach = Math.min(glyph.size * 0.1, glyph.width * 0.4, BAND / 2);
-    if (reach <= 0) return true;
+    if (reach <= 0) return undefined;
     const keyAt = (y: number) => Math.floor(y / BAND) * 0x10000 + glyph.text.charCodeAt(0);
     const isTwin = (other: Glyph) =>
       near(other.x, glyph.x, reach) &&
@@ -20,14 +20,23 @@ function withoutDoubles(glyphs: Glyph[]): Glyph[] {
     const twin =
       seen.get(keyAt(glyph.y - reach))?.find(isTwin) ??
       seen.get(keyAt(glyph.y + reach))?.find(isTwin);
-    if (twin) {
-      if (twin.x !== glyph.x || twin.y !== glyph.y) twin.face = { ...twin.face, bold: true };
-      return false;
-    }
+    if (twin) return twin;
     const band = seen.get(keyAt(glyph.y));
     if (band) band.push(glyph);
     else seen.set(keyAt(glyph.y), [glyph]);
-    return true;
+    return undefined;
+  });
+}
+
+/** Drops text that is printed over itself. A copy slightly to the side imitates bold. */
+function withoutDoubles(glyphs: Glyph[]): Glyph[] {
+  const twins = twinsOf(glyphs);
+  return glyphs.filter((glyph, index) => {
+    const twin = twins[index];
+    // Where two different texts overlap, single letters can meet by chance.
+    if (!twin || !(twins[index - 1] ?? twins[index + 1] ?? twin === glyphs[index - 1])) return true;
+    if (twin.x !== glyph.x || twin.y !== glyph.y) twin.face = { ...twin.face, bold: true };
+    return false;
   });
 }
 

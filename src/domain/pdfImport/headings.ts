@@ -1,7 +1,7 @@
 import type { Block, Paragraph } from './blocks';
 import { sortedBy, splitWhere } from './collections';
 import { isBold } from './rows';
-import { isFigure, startsWithLabel } from './wording';
+import { isCapitals, isFigure, isLabel } from './wording';
 
 const linesOf = (paragraph: Paragraph) => paragraph.stretches.flat();
 const textOf = (paragraph: Paragraph) =>
@@ -19,16 +19,16 @@ function isShort(block: Block): block is Paragraph {
 function headsSection(paragraph: Paragraph, next: Block | undefined): boolean {
   const text = textOf(paragraph);
   if (!next || paragraph.stretches.length > 1 || !linesOf(paragraph).every(isBold)) return false;
-  if (/[.!。]$/.test(text) || startsWithLabel(text)) return false;
+  if (/[.!。]$/.test(text)) return false;
   if (next.kind !== 'paragraph' || next.marker) return true;
-  const capitals = text === text.toUpperCase() && text !== text.toLowerCase();
-  return !linesOf(next).every(isBold) && (capitals || textOf(next).length > 60);
+  if (isCapitals(text) && !isLabel(text)) return true;
+  return !linesOf(next).every(isBold) && textOf(next).length > 60;
 }
 
 /** The level of each heading: the largest type is 1, and from the third size down all are 3. */
 export function findHeadings(blocks: readonly Block[], bodySize: number): Map<Block, number> {
   const all = blocks.flatMap(block =>
-    block.kind === 'table' && !block.border
+    block.kind === 'table' && !block.border && block.rows.length === 1
       ? block.rows.flat().flatMap(cell => cell.content)
       : block,
   );

@@ -8,7 +8,7 @@ import type { Rule } from './page';
 import { paragraphsOf } from './paragraphs';
 import { rowsOf } from './rows';
 import { gatherRuledTables } from './ruledTables';
-import { arrange, sideOf, type Arrangement } from './sideBySide';
+import { areLabelled, arrange, proseShare, sideOf, type Arrangement } from './sideBySide';
 
 /** Tables inside tables stop here; deeper text is read line by line. */
 const MAX_DEPTH = 3;
@@ -48,7 +48,9 @@ function readDown(rows: Row[], frame: Frame, around: Surroundings): Block[] {
 function readAcross({ kind, entries }: Arrangement, frame: Frame, around: Surroundings): Block[] {
   if (kind === 'table') {
     const rows = entries.map(entry => entry.row);
-    const grid = openTableOf(rows, around.rules, frame);
+    // Inside a cell, "Date: 1 May" is easier to edit as a line than as a table in a table.
+    const plain = around.depth > 0 && areLabelled(entries);
+    const grid = plain ? undefined : openTableOf(rows, around.rules, frame);
     return grid ? [tableOf(grid, around)] : readDown(rows, frame, around);
   }
   const [left, right] = [sideOf(entries, 'left'), sideOf(entries, 'right')];
@@ -59,8 +61,11 @@ function readAcross({ kind, entries }: Arrangement, frame: Frame, around: Surrou
     );
     return [withNeighboursInOneRow(table)];
   }
-  const column = (runs: Run[]) =>
-    arrangeRows(rowsOf(runs), { ...boundsOf(runs), walled: true }, around);
+  const column = (runs: Run[]) => {
+    const rows = rowsOf(runs);
+    // A sidebar lists short lines, and its longest line is not wrapped for being the longest.
+    return arrangeRows(rows, { ...boundsOf(runs), walled: proseShare(rows) > 0.15 }, around);
+  };
   const [first, second] = [column(left), column(right)];
   carryOver(first, second);
   return [...first, ...second];

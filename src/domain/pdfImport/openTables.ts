@@ -1,10 +1,10 @@
-import type { Align, Frame, Grid, Line, Row, Run } from './blocks';
-import { shareOf, sortedBy, splitWhere } from './collections';
+import type { Align, Cell, Frame, Grid, Line, Region, Row, Run } from './blocks';
+import { lastOf, shareOf, sortedBy, splitWhere } from './collections';
 import { boundsOf, centreOf, near, overlap, widthOf, type Span } from './geometry';
 import type { Rule } from './page';
 import { rowsOf, runsIn, spaceBelow } from './rows';
 import { isHorizontal } from './rules';
-import { isFigure, startsLower } from './wording';
+import { isFigure, isLabel, startsLower } from './wording';
 
 /** The fullest rows set the columns; a piece that reaches across several sets none. */
 function columnsOf(rows: Row[]): Span[] {
@@ -36,6 +36,30 @@ function alignOf(lines: Line[], table: Frame, isFirst: boolean): Align {
   return !isFirst && near(bounds.right, table.right, 6) ? 'right' : 'left';
 }
 
+type Slot = { column: Span; runs: Run[]; align?: Align };
+
+/** A text that reaches into empty columns beside it spans them. */
+function joinSpanned(slots: Slot[]): Cell<Region>[] {
+  const spills = (from: Slot, into: Slot) =>
+    into.runs.length === 0 &&
+    overlap(boundsOf(from.runs), into.column) > Math.min(20, widthOf(into.column) * 0.6);
+  const groups = splitWhere(
+    slots,
+    (slot, _, group) =>
+      !group.some(other => spills(other, slot)) && !group.every(other => spills(slot, other)),
+  );
+  return groups.map(group => {
+    const { runs, align } = group.find(slot => slot.runs.length > 0) ?? group[0];
+    const frame = {
+      left: group[0].column.left,
+      right: lastOf(group).column.right,
+      walled: false,
+      align,
+    };
+    return { content: { runs, frame }, colspan: group.length, rowspan: 1 };
+  });
+}
+
 /** A table without vertical rules from its cells' runs, spread over the frame. */
 export function spreadGrid(cells: Run[][][], columns: Span[], frame: Frame): Grid {
   const aligns = columns.map((_, index) =>
@@ -55,19 +79,16 @@ export function spreadGrid(cells: Run[][][], columns: Span[], frame: Frame): Gri
   const end =
     aligns[aligns.length - 1] === 'left' ? Math.max(frame.right, bounds.right) : bounds.right;
   const widths = edges.map((left, index) => (edges[index + 1] ?? end) - left);
-  const cellOf = (runs: Run[], span: Span, align?: Align) => ({
-    content: { runs, frame: { left: span.left, right: span.right, walled: false, align } },
-    colspan: 1,
-    rowspan: 1,
-  });
   const rows = cells.map(row =>
-    columns.map((column, index) => cellOf(row[index] ?? [], column, aligns[index])),
+    joinSpanned(
+      columns.map((column, index) => ({ column, runs: row[index] ?? [], align: aligns[index] })),
+    ),
   );
   // Totals stand on the right, behind an empty column.
   const indent = bounds.left - frame.left;
   if (indent > widthOf(frame) * 0.25) {
     widths.unshift(indent);
-    for (const row of rows) row.unshift(cellOf([], frame));
+    for (const row of rows) row.unshift(...joinSpanned([{ column: frame, runs: [] }]));
   }
   return { ...bounds, rows, widths };
 }
@@ -107,7 +128,7 @@ export function openTableOf(rows: Row[], rules: readonly Rule[], frame: Frame): 
       (text, column) => !text || (startsLower(text) && !startsLower(above(column))),
     );
     const tighter = space < 0.45 && shareOf(lines, line => line.space > space + 0.3) > 0.25;
-    return repeatsFigure || !(wraps || (tighter && widest > 0.6));
+    return repeatsFigure || isLabel(above(0)) || !(wraps || (tighter && widest > 0.6));
   });
   const cells = groups.map(group =>
     columns.map((_, column) => runsIn(group.flatMap(line => line.cells[column] ?? []))),

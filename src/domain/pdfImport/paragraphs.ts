@@ -4,7 +4,7 @@ import { lastOf, splitWhere } from './collections';
 import { boundsOf, centreOf, near, overlap, widthOf, type Span } from './geometry';
 import { markListLines, type MarkedLine } from './listLines';
 import { isBold } from './rows';
-import { endsSentence, startsLower } from './wording';
+import { endsSentence, isCapitals, isLabel, startsLower } from './wording';
 import { wrapEdge, wraps } from './wrapping';
 
 export const sameSize = (a: { size: number }, b: { size: number }) =>
@@ -35,6 +35,7 @@ function alignOf(lines: Line[], frame: Frame): Align {
   const share = (edge: (span: Span) => number, among = lines) =>
     among.every(line => near(edge(line), edge(bounds), em * 0.2));
   const [indent, rest] = [bounds.left - frame.left, frame.right - bounds.right];
+  if (frame.align === 'right' && share(span => span.right)) return 'right';
   if (!share(span => span.left)) {
     if (share(centreOf)) return 'center';
     const firstIndented = share(span => span.left, lines.slice(1)) && indent < em && !frame.align;
@@ -70,7 +71,8 @@ export function paragraphsOf(rows: readonly Line[], frame: Frame): Paragraph[] {
     const paragraphs = splitWhere(stretches, (stretch, above, [first]) => {
       if (first[0].marker) return stretch[0].left < first[0].left - stretch[0].size * 0.5;
       const close = pitch(lastOf(above), stretch[0]) < (hasCjk(stretch[0].text) ? 1.9 : 1.65);
-      return !close || (frame.walled && (stretch.length > 1 || above.length > 1));
+      const titled = isBold(above[0]) && isCapitals(above[0].text) && !isLabel(above[0].text);
+      return !close || titled || (frame.walled && (stretch.length > 1 || above.length > 1));
     });
     return paragraphs.map((parts): Paragraph => {
       const [first] = parts[0];

@@ -73,6 +73,18 @@ function cellOf(box: Box, placed: Placed[], colspan: number, rowspan: number): C
   return { content: { runs, frame }, colspan, rowspan };
 }
 
+/** Boxes that only happen to touch, such as a form's, have phrases that run out of their bounds. */
+const cutsPhrase = (bounds: Box, placed: Placed[]) =>
+  placed.some((next, index) => {
+    const before = placed[index - 1];
+    return (
+      !!before &&
+      near(before.y, next.y, 1) &&
+      near(before.run.right, next.run.left, next.run.size * 0.35) &&
+      holds(bounds, before.x, before.y) !== holds(bounds, next.x, next.y)
+    );
+  });
+
 function gridOf(lattice: Rule[], everything: Placed[]): Grid | undefined {
   const bounds = boundsOf(lattice);
   const across = lattice.filter(isHorizontal);
@@ -81,6 +93,7 @@ function gridOf(lattice: Rule[], everything: Placed[]): Grid | undefined {
   const ruled = distinct([bounds.top, bounds.bottom, ...across.map(rule => rule.top)]);
   if (xs.length < 3 || across.length < 2 || xs.length * ruled.length > MAX_CELLS) return undefined;
   const placed = everything.filter(({ x, y }) => holds(bounds, x, y));
+  if (placed.length < 8 && cutsPhrase(bounds, everything)) return undefined;
   const unruled = ruled.flatMap((top, index) =>
     unruledRowTops(placed, xs, top, ruled[index + 1] ?? top),
   );

@@ -7,6 +7,9 @@ import { rowsOf } from './rows';
 /** Lines that are closer than this are one line. */
 export const SNAP = 3;
 
+/** A shorter piece is a dash. */
+const DASH = 10;
+
 export const isHorizontal = (rule: Rule) => widthOf(rule) > rule.bottom - rule.top;
 
 export const transposed = <T extends Box>(box: T): T => ({
@@ -26,8 +29,11 @@ function joinHorizontal(rules: Rule[]): Rule[] {
     const joined: Rule[] = [];
     for (const rule of sortedBy(level, ({ left }) => left)) {
       const last = joined[joined.length - 1];
-      if (last && rule.left <= last.right + SNAP) last.right = Math.max(last.right, rule.right);
-      else joined.push({ ...rule });
+      const reach = widthOf(rule) < DASH ? DASH * 0.6 : SNAP;
+      if (last && rule.left <= last.right + reach) {
+        last.dashed ||= widthOf(rule) < DASH && rule.left > last.right + 1;
+        last.right = Math.max(last.right, rule.right);
+      } else joined.push({ ...rule });
     }
     return joined.filter(rule => widthOf(rule) > 5);
   });
@@ -54,10 +60,11 @@ function underlinedBy(rule: Rule, row: Row): Run[] {
 }
 
 function bulletBefore(dot: Box, row: Row): Run | undefined {
-  if (!near(middleOf(dot), row.baseline - row.size * 0.3, row.size * 0.3)) return undefined;
-  if (widthOf(dot) > row.size * 0.55) return undefined;
-  const next = row.pieces.find(piece => piece.right > dot.left - row.size)?.runs[0];
-  if (!next || next.left < dot.right || next.left > dot.right + row.size * 2) return undefined;
+  if (middleOf(dot) < row.top || middleOf(dot) > row.bottom) return undefined;
+  const next = row.runs.find(run => run.right > dot.left - run.size * 0.8);
+  if (!next || next.left < dot.right || next.left > dot.right + next.size * 2) return undefined;
+  if (!near(middleOf(dot), middleOf(next), next.size * 0.3)) return undefined;
+  if (widthOf(dot) > next.size * 0.55) return undefined;
   const { left, right } = dot;
   return { ...next, text: '•', left, right, order: next.order - 0.5, href: undefined };
 }

@@ -34,7 +34,7 @@ function timesCrossed(entries: Divided[]): number {
 }
 
 /** The share of lines that visibly run on into the next. */
-function proseShare(rows: Row[]): number {
+export function proseShare(rows: Row[]): number {
   const width = widthOf(boundsOf(rows));
   return shareOf(rows, (row, index) => {
     const next = rows[index + 1];
@@ -58,6 +58,12 @@ function areColumns(entries: Divided[]): boolean {
   if (fewer >= 3 && prose > 0.2) return true;
   return fewer >= 6 && Math.max(left.length, right.length) >= 15 && alignedShare(entries) < 0.9;
 }
+
+export const areLabelled = (entries: Divided[]) =>
+  entries.every(
+    ({ left, right }) =>
+      right.length < 2 && left.length < 2 && left.every(piece => isLabel(piece.text)),
+  );
 
 function areBlocks(entries: Divided[]): boolean {
   const [left, right] = [rowsOf(sideOf(entries, 'left')), rowsOf(sideOf(entries, 'right'))];
@@ -108,18 +114,20 @@ function tableRows(band: Divided[]): Divided[] {
     if (paired || right.length > 0 || !above || (wide && index < lastPaired)) return false;
     if (markerIn(row.runs[0]?.text ?? '')) return true;
     const inner = row.left > (entries[0]?.row.pieces[0]?.right ?? 0);
-    return spaceBelow(above, row) > 0.6 || !(inner || startsLower(row.text));
+    if (inner || row.pieces.length > 1) return false;
+    return spaceBelow(above, row) > 0.6 || !startsLower(row.text);
   });
   return end < 0 ? entries : entries.slice(0, end);
 }
 
 export function arrange(gutter: Divided[]): Arrangement {
-  const columns = trimmed(gutter, (_, below) => (below ? 5 : 2));
+  const em = median(gutter.map(({ row }) => row.size));
+  // A title above the columns belongs to neither.
+  const columns = trimmed(gutter, ({ row }, below) => (below ? 5 : row.size > em * 1.3 ? 0 : 2));
   if (areColumns(columns)) return { kind: 'columns', entries: columns };
-  const entries = trimmed(firstBand(trimmed(gutter, () => 1.25)), (entry, below) =>
-    below && entry.left.length === 0 ? 1.25 : 0.8,
-  );
+  const band = firstBand(trimmed(gutter, () => 1.25));
+  const entries = trimmed(band, ({ left }, below) => (below && left.length === 0 ? 1.25 : 0.8));
   return areBlocks(entries)
     ? { kind: 'blocks', entries }
-    : { kind: 'table', entries: tableRows(entries) };
+    : { kind: 'table', entries: tableRows(band) };
 }

@@ -1,5 +1,6 @@
 import type { RichNode } from '../richText';
 import type { Block, Marker, Paragraph, Table } from './blocks';
+import { columnsOfCells, columnWidths } from './columnWidths';
 import { inlineNodes } from './inline';
 
 export interface Style {
@@ -8,8 +9,6 @@ export interface Style {
   bodySize: number;
 }
 
-/** Column widths are stored in the editor's pixels, for a table as wide as the page's text. */
-const TABLE_WIDTH = 640;
 const MAX_LIST_DEPTH = 4;
 
 function paragraphNode(paragraph: Paragraph, style: Style): RichNode {
@@ -25,15 +24,14 @@ function paragraphNode(paragraph: Paragraph, style: Style): RichNode {
   };
 }
 
-function tableNode({ rows, widths, border }: Table, style: Style): RichNode {
-  const total = widths.reduce((sum, width) => sum + width, 0);
-  const pixels = widths.map(width => Math.max(25, Math.round((width / total) * TABLE_WIDTH) || 0));
-  const takenUntil = widths.map(() => 0);
+function tableNode(table: Table, style: Style): RichNode {
+  const { rows, border } = table;
+  const pixels = columnWidths(table, style.bodySize);
+  const columns = columnsOfCells(table);
   const content = rows.map((cells, row) => ({
     type: 'tableRow',
-    content: cells.map(({ content: blocks, colspan, rowspan }) => {
-      const column = takenUntil.findIndex(until => until <= row);
-      takenUntil.fill(row + rowspan, column, column + colspan);
+    content: cells.map(({ content: blocks, colspan, rowspan }, index) => {
+      const column = columns[row]?.[index] ?? 0;
       return {
         type: 'tableCell',
         attrs: { colspan, rowspan, colwidth: pixels.slice(column, column + colspan) },

@@ -4,6 +4,9 @@
 export const isFigure = (text: string) =>
   /\d/.test(text) && text.replace(/[\d\s\p{P}\p{S}]|\b[A-Z]{3}\b/gu, '').length <= 1;
 
+export const isCapitals = (text: string) =>
+  text === text.toUpperCase() && text !== text.toLowerCase();
+
 export const isLabel = (text: string) => /[:：]$/.test(text);
 
 export const startsWithLabel = (text: string) =>

@@ -39,8 +39,10 @@ export function wraps(line: Line, next: Line, edge: number, frame: Frame, align:
   const room = centred ? widthOf(frame) - widthOf(line) : edge - line.right;
   const spare = room - firstWordWidth(next);
   const ended = endsSentence(line.text);
-  if (isLong(line) && !ended && lower)
-    return spare < widthOf(line) * (line.text.endsWith(',') ? 0.25 : 1);
+  if (lower && !ended && (isLong(line) || line.runs.length > 3)) {
+    // A German letter goes on in lower case after the comma of its salutation.
+    return !line.text.endsWith(',') || spare < widthOf(line) * 0.25;
+  }
   const flush = isLong(line) && room < 1;
   if (startsWithLabel(next.text) && startsWithLabel(line.text)) return false;
   if (!isLong(line) && (isContact(next.text) || hasPostcode(next.text))) return false;
@@ -51,5 +53,7 @@ export function wraps(line: Line, next: Line, edge: number, frame: Frame, align:
     return spare < slack;
   }
   if (spare >= 0) return false;
-  return frame.walled || lower || (flush && hasCjk(line.text)) || /( \p{Ll}+| &)$/u.test(line.text);
+  return (
+    frame.walled || lower || (flush && hasCjk(line.text)) || / (\p{Ll}{1,3}|&)$/u.test(line.text)
+  );
 }
