@@ -69,7 +69,7 @@ function skills(source: Source): Fields[] {
 function language(source: Source): Fields[] {
   const title = source.text('language', 'name');
   const [test, score] = [source.text('test'), source.text('score')];
-  if (!title && !test) return [{ title: source.text('fluency', 'level') }];
+  if (!title && !test) return [{ title: joined([source.text('fluency', 'level'), score], ' ') }];
   // Our export names the test in `fluency` too, for programs that know no other key.
   const text = source.text('fluency', 'level') ?? '';
   const named = joined([test, score], ' ');

@@ -26,7 +26,7 @@ const MARKS = new Map([
   ['em', 'italic'],
   ['i', 'italic'],
   ['a', 'link'],
-  ['u', 'none'],
+  ['u', 'underline'],
   ['span', 'none'],
 ]);
 

@@ -17,14 +17,19 @@ function escaped(text: string): string {
     );
 }
 
-function starred(inner: string, { type, attrs }: RichMark): string {
-  if (type === 'link') return `[${inner}](${String(attrs?.href)})`;
-  return type === 'bold' ? `**${inner}**` : `*${inner}*`;
-}
+const TAGS: Record<string, string> = { bold: 'b', italic: 'i', underline: 'u' };
+const STARS: Record<string, string> = { bold: '**', italic: '*' };
 
 function tagged(inner: string, { type, attrs }: RichMark): string {
   if (type === 'link') return `<a href="${html`${String(attrs?.href)}`.markup}">${inner}</a>`;
-  return type === 'bold' ? `<b>${inner}</b>` : `<i>${inner}</i>`;
+  const tag = TAGS[type];
+  return tag ? `<${tag}>${inner}</${tag}>` : inner;
+}
+
+function starred(inner: string, mark: RichMark): string {
+  if (mark.type === 'link') return `[${inner}](${String(mark.attrs?.href)})`;
+  const stars = STARS[mark.type];
+  return stars ? stars + inner + stars : tagged(inner, mark);
 }
 
 const spelling =

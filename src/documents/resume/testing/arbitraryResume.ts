@@ -104,7 +104,11 @@ export const arbitraryResume = resumePlan.map(({ personal: sizes, entries: plans
       );
     });
     if (section === 'skill')
-      return { ...entry, group: sharing(plan.fields[0]), level: level && level + 1 };
+      return {
+        ...entry,
+        group: sharing(plan.fields[0]),
+        level: level === undefined ? undefined : level + 1,
+      };
     if (section === 'language') return { ...entry, level: LANGUAGE_LEVELS[level], cefr: plan.cefr };
     if (section === 'certification')
       return { ...entry, startDate, endDate, url: `https://example.com/${words(1)}` };

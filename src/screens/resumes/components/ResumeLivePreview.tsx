@@ -1,3 +1,5 @@
+import throttle from 'lodash.throttle';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResumeTheme } from '../../../domain/records/resume';
 import { space } from '../../../theme';
@@ -6,14 +8,26 @@ import { ThemeChips } from './ThemeChips';
 
 type Props = Omit<ResumePagesProps, 'ref'> & { onThemeChange: (theme: ResumeTheme) => void };
 
+const THROTTLE_MS = 60;
+
+/** The first change shows at once; steady typing is followed at intervals, and never holds up a keystroke. */
+function useThrottled<Value>(value: Value): Value {
+  const [shown, setShown] = useState(value);
+  const show = useMemo(() => throttle(setShown, THROTTLE_MS), []);
+  useEffect(() => void show(value), [show, value]);
+  useEffect(() => () => show.cancel(), [show]);
+  return useDeferredValue(shown);
+}
+
 /** The pages beside an editor, under the theme chips. The records may be drafts that are not valid yet. */
-export function ResumeLivePreview({ onThemeChange, ...pages }: Props) {
+export function ResumeLivePreview({ resume, entries, onThemeChange, onLayout }: Props) {
+  const shown = useThrottled(useMemo(() => ({ resume, entries }), [resume, entries]));
   return (
     <View style={styles.fill}>
       <View style={styles.chips}>
-        <ThemeChips scroll theme={pages.resume.theme} onChange={onThemeChange} />
+        <ThemeChips scroll theme={resume.theme} onChange={onThemeChange} />
       </View>
-      <ResumePages {...pages} />
+      <ResumePages {...shown} onLayout={onLayout} />
     </View>
   );
 }

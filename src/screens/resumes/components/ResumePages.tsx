@@ -1,5 +1,4 @@
-import throttle from 'lodash.throttle';
-import { useDeferredValue, useEffect, useMemo, useState, type Ref } from 'react';
+import { useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
@@ -17,26 +16,15 @@ export type ResumePagesProps = {
   ref?: Ref<PagePreviewHandle>;
 };
 
-const THROTTLE_MS = 60;
-
-/** The first change shows at once; steady typing is followed at intervals, and never holds up a keystroke. */
-function useThrottled<Value>(value: Value): Value {
-  const [shown, setShown] = useState(value);
-  const show = useMemo(() => throttle(setShown, THROTTLE_MS), []);
-  useEffect(() => void show(value), [show, value]);
-  useEffect(() => () => show.cancel(), [show]);
-  return useDeferredValue(shown);
-}
-
 /** A résumé's pages, and what there is to say about them. */
 export function ResumePages({ resume, entries, onLayout, ref }: ResumePagesProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const language = useSetting('uiLanguage');
-  const input = useThrottled(
-    useMemo(() => [resume, entries, language] as const, [resume, entries, language]),
+  const document = useMemo(
+    () => resumeDocument(resume, entries, language),
+    [resume, entries, language],
   );
-  const document = useMemo(() => resumeDocument(...input), [input]);
   const [fits, setFits] = useState(true);
   const empty = document.parts.every(part => part.blocks.length === 0);
   const overflows = resume.fitOnePage && !fits;
