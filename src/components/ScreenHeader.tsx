@@ -55,8 +55,14 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: space.xs,
   },
-  root: { minHeight: 72, paddingLeft: space.md, paddingVertical: 12, flexWrap: 'wrap' },
-  title: { flex: 1 },
+  root: {
+    minHeight: 72,
+    paddingLeft: space.md,
+    paddingVertical: 12,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+  },
+  title: { flex: 1, minWidth: 0 },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },
 });

@@ -96,6 +96,7 @@ test('each change of status is one event, and only Sent fills in the local day',
   fc.assert(
     fc.asyncProperty(fc.array(fc.constantFrom(...STATUSES), { maxLength: 8 }), async chosen => {
       const database = await holding(application('a'));
+      database.author.now = () => LATE_EVENING;
       for (const status of chosen) await setStatus(database, status);
       const path = ['draft', ...chosen].filter((status, index, all) => status !== all[index - 1]);
       const history = (await statusHistory(database.sql, 'a')).reverse();

@@ -106,11 +106,15 @@ export async function changeStatus(change: Change, id: string, to: Status): Prom
   const now = change.author.now();
   const appliedAt = application.appliedAt ?? (to === 'sent' ? calendarDay(now) : undefined);
   await change.update('applications', id, { status: to, appliedAt });
+  // The history is ordered by time, so no two changes may share a millisecond.
+  const taken = new Set((await statusHistory(change.sql, id)).map(event => Date.parse(event.at)));
+  let at = now;
+  while (taken.has(at)) at += 1;
   await change.save('statusEvents', {
     id: newId(),
     applicationId: id,
     from: application.status,
     to,
-    at: new Date(now).toISOString(),
+    at: new Date(at).toISOString(),
   });
 }

@@ -125,7 +125,7 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
         label={t('application.jobDescription')}
         value={value.jobDescription}
         onChangeText={jobDescription => edit({ jobDescription })}
-        style={styles.longText}
+        style={[styles.longText, styles.roomy]}
       />
       <TextField
         multiline
@@ -140,4 +140,4 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
 }
 
 // A pasted job advertisement scrolls in its field, and leaves the rest of the form within reach.
-const styles = StyleSheet.create({ longText: { maxHeight: 280 } });
+const styles = StyleSheet.create({ longText: { maxHeight: 280 }, roomy: { minHeight: 200 } });

@@ -1,5 +1,7 @@
 import { format } from 'date-fns/format';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Row, RowGroup } from '../../components/Row';
 import { FormScreen } from '../../components/Screen';
@@ -16,11 +18,12 @@ const languages = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const scroller = useRef<ScrollView>(null);
   const change = (settings: Partial<Settings>) => dispatch(settingsChanged(settings));
   // On New Year's Eve nobody can take the day for the month.
   const sampleDay = new Date(new Date().getFullYear(), 11, 31);
   return (
-    <FormScreen root title={t('tab.settings')}>
+    <FormScreen root title={t('tab.settings')} scrollRef={scroller}>
       <RowGroup title={t('settings.general')}>
         <ChoiceRow
           label={t('settings.uiLanguage')}
@@ -54,7 +57,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
           onChange={spellLanguage => change({ spellLanguage })}
         />
       </RowGroup>
-      <BackupRows />
+      <BackupRows onOutcomeShown={() => scroller.current?.scrollToEnd({ animated: false })} />
       <RowGroup title={t('settings.sync')}>
         <Row
           label={t('settings.account')}

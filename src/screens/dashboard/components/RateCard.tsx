@@ -26,6 +26,6 @@ export function RateCard({ name, share, explanation }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 160, gap: space.xs },
+  card: { flexGrow: 1, flexBasis: 150, gap: space.xs },
   value: { fontSize: 28, lineHeight: 36 },
 });

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
 import { Notice } from '../../../components/Notice';
 import { confirm } from '../../../components/prompts';
 import { Row, RowGroup } from '../../../components/Row';
 import { useAction } from '../../../context/useAction';
 import { useDates } from '../../../context/useDates';
+import { linkedAccount } from '../../../db/account';
 import { exportBackup } from '../../../db/backup/exportBackup';
 import { mergeBackup, replaceWithBackup, restoreSnapshot } from '../../../db/backup/importBackup';
 import type { Database } from '../../../db/database';
-import { linkedAccount } from '../../../db/account';
 import { BACKUP_LIMIT, MAX_BACKUP_MB, type Backup } from '../../../domain/backup/format';
 import { readBackup } from '../../../domain/backup/readBackup';
 import { calendarDay } from '../../../domain/calendarDate';
@@ -22,7 +23,8 @@ import { ImportDialog, type ImportMode } from './ImportDialog';
 type Job = 'export' | 'import' | 'restore';
 type Outcome = { kind: 'success' | 'warning' | 'error'; message: string };
 
-export function BackupRows() {
+/** `onOutcomeShown` lets the screen scroll to the message, which appears beneath the rows. */
+export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
   const { t } = useTranslation();
   const dates = useDates();
   const run = useAction();
@@ -116,7 +118,16 @@ export function BackupRows() {
           />
         ) : null}
       </RowGroup>
-      {outcome && <Notice {...outcome} />}
+      {outcome && (
+        <View
+          onLayout={() => {
+            AccessibilityInfo.announceForAccessibility(outcome.message);
+            onOutcomeShown();
+          }}
+        >
+          <Notice {...outcome} />
+        </View>
+      )}
       {offer && (
         <ImportDialog
           {...offer}
