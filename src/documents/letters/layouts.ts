@@ -27,6 +27,7 @@ const usBlock: Layout = {
     ...markupOf([...part('date'), ...part('recipient')]),
   ],
   css: `
+.page { font-size: 11pt; --rt-gap: 1em; }
 .page .letterhead { display: flex; align-items: flex-start; padding-bottom: 0.9em; margin-bottom: 1.8em; border-bottom: 1px solid #888; }
 .page .from { flex: 1; min-width: 0; font-size: 9.5pt; }
 .page .from .rt { margin: 0; }
@@ -41,10 +42,10 @@ const japanese: Layout = {
     ...markupOf([...part('date'), ...part('recipient'), ...part('sender'), ...part('subject')]),
   ],
   css: `
-.page { --rt-gap: 0.5em; --part-gap: 0.8em; }
+.page { font-size: 11pt; --rt-gap: 0.7em; --part-gap: 1em; }
 .page .logo-line, .page [data-role='date'], .page [data-role='sender'], .page [data-role='closing'],
 .page [data-role='signature'], .page .signature { text-align: right; }
-.page [data-role='subject'] { margin: 1.4em 0 1.2em; font-size: 1.3em; text-align: center; }
+.page [data-role='subject'] { margin: 1.6em 0 1.4em; font-size: 1.3em; text-align: center; }
 .page .signature.blank { display: none; }`,
 };
 

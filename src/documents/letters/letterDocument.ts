@@ -1,6 +1,6 @@
 import { withFieldsAsText } from '../../domain/fields';
 import { languageOf, type Language } from '../../domain/language';
-import { LETTER_ROLES, roleOf } from '../../domain/letterRoles';
+import { roleOf } from '../../domain/letterRoles';
 import type { Paper } from '../../domain/paper';
 import type { LetterPage } from '../../domain/records/letter';
 import type { RichNode, RichText } from '../../domain/richText';
@@ -65,14 +65,18 @@ function partOf(body: RichText, layout: Layout, { logoUri, signatureUri }: Lette
   };
 }
 
-const SAME_PART = LETTER_ROLES.map(role => `.flow > [data-role='${role}'] + [data-role='${role}']`);
+const SAME_PART = ['sender', 'recipient', 'date', 'signature']
+  .map(role => `.flow > [data-role='${role}'] + [data-role='${role}']`)
+  .join(', ');
 
 const LETTER_CSS = `
 .page { font-size: 10.5pt; line-height: 1.42; color: #111; --rt-gap: 0.85em; }
-.page [data-role='sender'], .page [data-role='recipient'], .page [data-role='date'] { margin-bottom: var(--part-gap, 1.6em); }
+.page [data-role='sender'], .page [data-role='recipient'], .page [data-role='date'],
+.page [data-role='signature'] { margin-bottom: var(--part-gap, 1.6em); }
 .page [data-role='subject'] { font-weight: 700; margin-bottom: 1.2em; }
-.page [data-role='closing'], .page [data-role='signature'] { margin-bottom: 0.3em; }
-${SAME_PART.slice(0, 3).join(', ')} { margin-top: calc(-1 * var(--part-gap, 1.6em)); }
+.page [data-role='closing'] { margin-bottom: 0.3em; }
+.page .rt-table { margin-bottom: 1.3em; }
+${SAME_PART} { margin-top: calc(-1 * var(--part-gap, 1.6em)); }
 .page em { font-synthesis: weight style; }
 .page .logo-line { margin-bottom: 1.6em; }
 .page .logo { max-width: 220px; max-height: 76px; vertical-align: top; }
