@@ -113,3 +113,30 @@ test("an action's change reaches an open editor without undoing what was just ty
     language: 'fr',
   });
 });
+
+test('a reload between typing and saving does not drop what sync brought', async () => {
+  const { database, draft } = await openLetter();
+  const stored = await findRecord(database.sql, 'letters', 'l');
+  const remote = { ...stored, body: richTextOf('Remote'), writer: 'b' };
+  await database.write(change => change.put('letters', [remote], { dirty: false }), 'sync');
+  draft.update({ body: richTextOf('Local') });
+  await draft.reload();
+  await draft.flush();
+  const rows = await database.sql.selectFrom('letters').select('data').execute();
+  expect(rows.map(row => plainText(JSON.parse(row.data).body)).sort()).toEqual(['Local', 'Remote']);
+  expect(plainText(draft.state.value.body)).toBe('Local');
+});
+
+test.each([
+  ['another device', 'b', 'Local'],
+  ['this device', 'device-a', undefined],
+])('typing while %s deletes the record', async (_who, writer, expected) => {
+  const { database, draft } = await openLetter();
+  const stored = await findRecord(database.sql, 'letters', 'l');
+  const deletion = { ...stored, deleted: true, writer };
+  await database.write(change => change.put('letters', [deletion], { dirty: false }), 'sync');
+  draft.update({ title: 'Local' });
+  await draft.reload();
+  await draft.flush();
+  expect((await loadEdit(database.sql, 'letters', 'l'))?.value.title).toBe(expected);
+});

@@ -3,6 +3,7 @@ import { rebase } from '../domain/rebase';
 import type { Content, Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 import { loadEdit, saveEdit } from './drafts';
+import { findRecord } from './records';
 
 const SAVE_DELAY_MS = 300;
 
@@ -89,16 +90,21 @@ export class OpenDraft<K extends Kind> {
     this.listeners.forEach(listener => listener());
   }
 
-  private async load() {
+  private async load(): Promise<void> {
     try {
       const edit = await loadEdit(this.database.sql, this.kind, this.id);
+      const deletedElsewhere = !edit && (await this.wasWrittenElsewhere());
       const { value: current, error } = this.state;
+      const unsaved = current && this.written && current !== this.written;
+      if (unsaved && deletedElsewhere) return await this.saveAndLoad();
       const loaded =
         edit?.value ?? (this.shown ? undefined : (this.written ?? this.hooks.create?.()));
       if (!loaded) return this.publish({ status: 'missing' });
       if (current && dequal(loaded, this.written)) return;
-      const unsaved = current && this.written && current !== this.written;
-      const value = unsaved ? rebase(this.written as Content<K>, current, loaded).value : loaded;
+      const { value, replaced } = unsaved
+        ? rebase(this.written as Content<K>, current, loaded)
+        : { value: loaded, replaced: loaded };
+      if (!dequal(value, replaced)) return await this.saveAndLoad();
       this.shown = edit?.shown;
       this.written = loaded;
       this.publish({ status: 'ready', value, error });
@@ -106,6 +112,18 @@ export class OpenDraft<K extends Kind> {
       if (this.state.value) this.hooks.onError(error);
       else this.publish({ status: 'failed', error });
     }
+  }
+
+  private async wasWrittenElsewhere() {
+    const { sql, author } = this.database;
+    const stored = await findRecord(sql, this.kind, this.id);
+    return stored !== undefined && stored.writer !== author.writer;
+  }
+
+  /** For edits that collide with what was stored meanwhile: only a save keeps both texts. */
+  private async saveAndLoad() {
+    await this.save();
+    if (!this.state.error) await this.load();
   }
 
   private async save() {

@@ -10,7 +10,9 @@ export const idSchema = z.string().min(1).max(100);
 /** Normalised to UTC with milliseconds, so that text order is time order. */
 export const instantSchema = z.iso
   .datetime({ offset: true, local: true })
-  .transform(text => new Date(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`).toISOString());
+  .transform(text => new Date(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`).toISOString())
+  // An offset, or the next edit, must not carry it beyond four-digit years.
+  .refine(instant => /^[0-8]/.test(instant));
 
 export const requiredText = z.string().refine(text => text.trim() !== '', 'validation.required');
 

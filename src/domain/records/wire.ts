@@ -36,8 +36,6 @@ function withoutEmpty(value: unknown, [key, ...rest]: PropertyKey[]): unknown {
 function faultyField(kind: Kind, record: Records[Kind]): string | undefined {
   // A database cannot keep these characters in a key.
   if (/[\p{Cc}\p{Cs}]/u.test(record.id)) return 'id';
-  // The next edit must still have a four-digit year, or text order would not be time order.
-  if (!/^[0-8]/.test(record.updatedAt)) return 'updatedAt';
   return IMAGE_FIELDS[kind].find(field => {
     const image = (record as Fields)[field];
     return typeof image === 'string' && image !== '' && !/^data:/i.test(image);

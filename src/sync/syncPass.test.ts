@@ -1,0 +1,182 @@
+import { BackendError } from '../api/backend';
+import { StandIn } from '../api/standIn';
+import { imageDataUri, storeImage } from '../db/images';
+import { purge } from '../db/purge';
+import { plainText } from '../domain/richText';
+import { memoryImages } from '../testing/testDatabase';
+import { retrySkipped } from './inbox';
+import { listDirty } from './outbox';
+import { freshMemory } from './syncPass';
+import { TIME } from './testing/contents';
+import { signedInDevice } from './testing/device';
+import { PIXELS } from './testing/images';
+
+const DAY = 24 * 60 * 60_000;
+let server, time, a, b;
+
+beforeEach(async () => {
+  server = new StandIn();
+  server.addUser('ada', 'password');
+  time = Date.parse(TIME);
+  [a, b] = await Promise.all(
+    ['a', 'b'].map(writer => signedInDevice(server, { writer, now: () => time++ })),
+  );
+});
+
+const syncAll = async (...devices) => {
+  for (const device of devices) await device.sync();
+};
+const bodies = async device =>
+  (await device.visible()).letters.map(({ body }) => plainText(body)).sort();
+const dirtyIds = async device => (await listDirty(device.database)).map(({ id }) => id);
+const rowCount = async (device, table) =>
+  (await device.database.sql.selectFrom(table).selectAll().execute()).length;
+
+async function addArtwork(device) {
+  await device.save('letters', 'l', 'Text');
+  const [logoUri, signatureUri] = await Promise.all(
+    PIXELS.map(uri => storeImage(device.database, uri)),
+  );
+  await device.database.write(change => change.update('letters', 'l', { logoUri, signatureUri }));
+}
+
+test('logos and signatures arrive as stored images', async () => {
+  await addArtwork(a);
+  await syncAll(a, b);
+  const [{ logoUri, signatureUri }] = (await b.visible()).letters;
+  expect(
+    await Promise.all([logoUri, signatureUri].map(name => imageDataUri(b.database, name))),
+  ).toEqual(PIXELS);
+});
+
+test('a page whose image cannot be stored is fetched again', async () => {
+  await addArtwork(a);
+  await a.sync();
+  b.database.images = { ...memoryImages(), write: () => Promise.reject(new Error('disk full')) };
+  await expect(b.sync()).rejects.toThrow('disk full');
+  b.database.images = memoryImages();
+  await b.sync();
+  expect(await b.visible()).toEqual(await a.visible());
+});
+
+test('a record that changes while it is on its way stays dirty', async () => {
+  await a.save('letters', 'l', 'Sent');
+  await a.sync(request => a.send(request).finally(() => a.save('letters', 'l', 'Typed since')));
+  expect(await dirtyIds(a)).toEqual(['l']);
+  await syncAll(a, b);
+  expect(await bodies(b)).toEqual(['Typed since']);
+});
+
+test('each device is told of a conflict copy once', async () => {
+  await a.save('letters', 'l', 'From a');
+  await b.save('letters', 'l', 'From b');
+  const told = [];
+  for (const device of [a, b, a, b, a]) told.push((await device.sync()).copies);
+  expect(told).toEqual([0, 1, 1, 0, 0]);
+  expect(await bodies(a)).toEqual(['From a', 'From b']);
+});
+
+test.each(['deletion', 'edit'])(
+  'a description typed while its résumé is deleted becomes a letter (%s first)',
+  async first => {
+    await a.save('resumes', 'r');
+    await a.save('entries', 'known', 'Deleted on purpose');
+    await syncAll(a, b);
+    await b.save('entries', 'new', 'Typed elsewhere');
+    await a.remove('resumes', 'r');
+    await syncAll(...(first === 'edit' ? [b, a, b] : [a, b, a]));
+    for (const device of [a, b]) expect(await bodies(device)).toEqual(['Typed elsewhere']);
+  },
+);
+
+test('a refused or oversized record stays here, is reported once, and blocks no other', async () => {
+  await a.save('letters', 'bad\n', 'Refused');
+  await a.save('letters', 'huge', 'x'.repeat(15_000_000));
+  await a.save('letters', 'plain', 'Plain');
+  const memory = freshMemory();
+  const { refused } = await a.sync(a.send, memory);
+  expect(refused.map(({ record, field }) => [record.id, field])).toEqual([
+    ['bad\n', 'id'],
+    ['huge', undefined],
+  ]);
+  expect((await a.sync(a.send, memory)).refused).toEqual([]);
+  expect(await dirtyIds(a)).toEqual(['bad\n', 'huge']);
+  await b.sync();
+  expect(await bodies(b)).toEqual(['Plain']);
+});
+
+test.each([413, 'timeout'])(
+  'pages shrink until they pass a line that answers large ones with %s',
+  async failure => {
+    for (let index = 0; index < 20; index++)
+      await a.save('letters', `l${index}`, 'x'.repeat(20_000));
+    const narrow = request =>
+      JSON.stringify(request).length > 100_000
+        ? Promise.reject(new BackendError(failure))
+        : a.send(request);
+    const memory = freshMemory();
+    for (let attempt = 0; attempt < 3; attempt++) await a.sync(narrow, memory).catch(() => {});
+    expect(await dirtyIds(a)).toEqual([]);
+  },
+);
+
+test('a record from a newer release is skipped, and fetched again on request', async () => {
+  await a.save('resumes', 'r');
+  await a.save('letters', 'l', 'Plain');
+  await a.sync();
+  const newer = async request =>
+    JSON.parse(JSON.stringify(await b.send(request)).replace('"classic"', '"neon"'));
+  expect((await b.sync(newer)).unreadable).toBe(1);
+  expect(await b.visible()).toMatchObject({ resumes: [], letters: [{ id: 'l' }] });
+  await retrySkipped(b.database);
+  await b.sync();
+  expect(await b.visible()).toEqual(await a.visible());
+});
+
+test('a server that makes no progress ends the pass', async () => {
+  const stuck = async request => ({ ...(await a.send(request)), more: true });
+  await expect(a.sync(stuck)).rejects.toMatchObject({ failure: 'garbled' });
+});
+
+test('a server restored from an old backup gets back what it lost', async () => {
+  const backup = new Map(server.accounts);
+  await a.save('letters', 'l', 'After the backup');
+  await a.sync();
+  server.accounts = backup;
+  await syncAll(a, b);
+  expect(await bodies(b)).toEqual(['After the backup']);
+});
+
+describe('purging', () => {
+  const purgeAfter = days => {
+    time += days * DAY;
+    return a.database.write(purge, 'sync');
+  };
+  const counts = () =>
+    Promise.all(['resumes', 'entries', 'purged'].map(table => rowCount(a, table)));
+
+  beforeEach(async () => {
+    await a.save('resumes', 'r');
+    await a.save('entries', 'e', 'Text');
+    await syncAll(a, b);
+    await a.remove('resumes', 'r');
+  });
+
+  test('counts 30 days from the sync of the deletion, and takes the children too', async () => {
+    await purgeAfter(90);
+    await a.sync();
+    await purgeAfter(29);
+    expect(await counts()).toEqual([1, 1, 0]);
+    await purgeAfter(2);
+    expect(await counts()).toEqual([0, 0, 1]);
+  });
+
+  test('a purged résumé that is edited elsewhere comes back with its entries', async () => {
+    await a.sync();
+    await purgeAfter(31);
+    await b.save('resumes', 'r', 'Still wanted');
+    await syncAll(b, a);
+    expect(await counts()).toEqual([1, 1, 0]);
+    expect(await a.visible()).toEqual(await b.visible());
+  });
+});
