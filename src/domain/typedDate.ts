@@ -92,12 +92,13 @@ function splitDigits(digits: string): string[][] {
 
 /**
  * Reads a year, month or day as people type it in any of the seven languages. Where day and month
- * could be either way round, they follow `dayPattern`, the user's date-fns pattern.
+ * could be either way round, they follow `dayPattern`, the user's date-fns pattern. `3/21` is
+ * March 2021, except with `expectDay`, where it could as well be a day without its year.
  */
 export function parseTypedDate(
   typed: string,
   dayPattern: string,
-  thisYear = new Date().getFullYear(),
+  { expectDay = false, thisYear = new Date().getFullYear() } = {},
 ): CalendarDate | undefined {
   if (typed.length > MAX_LENGTH) return undefined;
   const text = withWesternYear(withArabicDigits(fold(typed.trim())));
@@ -115,6 +116,7 @@ export function parseTypedDate(
       const [year = '', month, day] = ['y', 'm', 'd'].map(unit => parts[order.indexOf(unit)]);
       if (order.length !== parts.length || [month, day].some(part => part && part.length > 2))
         continue;
+      if (year.length === 2 && !day && (expectDay || (namedMonth && /^\d/.test(text)))) continue;
       const found = {
         year: fullYear(year, thisYear),
         month: month ? Number(month) : namedMonth,

@@ -17,6 +17,7 @@ export type Advice =
   | { kind: 'name' | 'contact' | 'summary'; personal: PersonalField }
   | { kind: 'experience' | 'education' | 'skill'; section: Section }
   | { kind: 'title' | 'dates' | 'description' | 'expired'; entry: Entry; field: keyof Entry }
+  | { kind: 'unfinished'; entry: Entry; field?: undefined }
   | { kind: 'lastPage' };
 
 const SHORT_PAGE_LINES = 3;
@@ -38,23 +39,23 @@ function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
 /** Judges what prints, so hidden parts neither count nor draw advice. `done` runs from 0 to 1. */
 export function review(
   { personal, hiddenFields, hiddenSections }: Advised,
-  entries: readonly Entry[],
+  entries: readonly { value: Entry; unfinished: boolean }[],
   today: CalendarDate,
   pages?: PageFill,
 ): { done: number; advice: Advice[] } {
   const printed = entries.filter(
-    entry => !entry.hidden && !hiddenSections?.includes(entry.section),
+    ({ value }) => !value.hidden && !hiddenSections?.includes(value.section),
   );
   const hidden = (field: PersonalField) => !!hiddenFields?.includes(field);
   const prints = (field: PersonalField) => isFilled(personal[field]) && !hidden(field);
   const has = (section: Section) =>
-    !!hiddenSections?.includes(section) || printed.some(entry => entry.section === section);
+    !!hiddenSections?.includes(section) || printed.some(({ value }) => value.section === section);
 
   const essentials: [boolean, Advice][] = [
     [prints('fullName') || hidden('fullName'), { kind: 'name', personal: 'fullName' }],
     [prints('email') || prints('phone'), { kind: 'contact', personal: 'email' }],
     [
-      has('experience') || printed.some(({ section }) => section === 'project'),
+      has('experience') || printed.some(({ value }) => value.section === 'project'),
       { kind: 'experience', section: 'experience' },
     ],
     [has('education'), { kind: 'education', section: 'education' }],
@@ -62,11 +63,13 @@ export function review(
     [prints('summary') || hidden('summary'), { kind: 'summary', personal: 'summary' }],
   ];
   const missing = essentials.flatMap(([met, advice]) => (met ? [] : [advice]));
-  const flaws = printed.flatMap(entry => entryAdvice(entry, today));
+  const flaws = printed.flatMap(({ value, unfinished }): Advice[] =>
+    unfinished ? [{ kind: 'unfinished', entry: value }] : entryAdvice(value, today),
+  );
   if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
     flaws.unshift({ kind: 'lastPage' });
 
-  // A flaw costs less than its entry earned, so that adding an entry never lowers the figure much.
+  // All flaws together cost no more than one missing essential.
   const earned = essentials.length - missing.length;
   const done = Math.max(0, earned - Math.min(flaws.length / 4, 1)) / essentials.length;
   const urgent = missing.filter(({ kind }) => kind === 'name' || kind === 'contact');

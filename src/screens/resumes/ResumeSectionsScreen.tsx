@@ -6,6 +6,7 @@ import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { DraftState, QueryState } from '../../components/LoadState';
+import { showNotice } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAction } from '../../context/useAction';
@@ -21,6 +22,7 @@ import { useEditor, useHeld } from './editor/editorContext';
 import { EntrySection } from './editor/EntrySection';
 import { PersonalSection } from './editor/PersonalSection';
 import { ProfileHeader } from './editor/ProfileHeader';
+import { SectionOrder } from './editor/SectionOrder';
 import { ShowPagesButton } from './editor/ShowPagesButton';
 import { useResumeDraft, type ReadyResume } from './editor/useResumeDraft';
 
@@ -42,6 +44,12 @@ function Sections({ draft, language, entries }: Props) {
     [entries],
   );
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  function preview() {
+    const count = entries.filter(({ unfinished }) => unfinished).length;
+    if (count > 0) showNotice(t('resume.unfinished', { count }));
+    run(() => navigation.navigate('ResumePreview', { id }));
+  }
 
   return (
     <KeyboardAvoidingView
@@ -76,15 +84,12 @@ function Sections({ draft, language, entries }: Props) {
                 update={draft.update}
               />
             ))}
+            <SectionOrder draft={draft} />
           </View>
         </View>
       </ScrollViewContainer>
       <View style={[column, styles.footer, { paddingBottom: insets.bottom + space.sm }]}>
-        <Button
-          icon="document-text-outline"
-          label={t('common.preview')}
-          onPress={() => run(() => navigation.navigate('ResumePreview', { id }))}
-        />
+        <Button icon="document-text-outline" label={t('common.preview')} onPress={preview} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -42,13 +42,19 @@ export function DateField({
   const typing = typed !== undefined && typed.value === value;
   const parts = dateParts(value ?? '');
   const spelledOut =
-    parts?.month &&
-    format(localNoon(parts), parts.day ? 'PPP' : t('date.longMonthPattern'), {
-      locale: dates.locale,
-    });
+    parts &&
+    format(
+      localNoon(parts),
+      parts.day ? 'PPP' : parts.month ? t('date.longMonthPattern') : 'yyyy',
+      {
+        locale: dates.locale,
+      },
+    );
 
   function type(text: string) {
-    const next = parseTypedDate(text, dates.dayPattern) ?? (text.trim() ? text : undefined);
+    const next =
+      parseTypedDate(text, dates.dayPattern, { expectDay: precision === 'day' }) ??
+      (text.trim() ? text : undefined);
     setTyped({ text, value: next });
     onChange(next);
   }

@@ -7,7 +7,8 @@ import { radius, space, useColors } from '../../../theme';
 
 type Props = {
   title: string;
-  details: string;
+  /** One line each; empty ones are left out. */
+  details: string[];
   hidden?: boolean;
   flawed?: boolean;
   onPress: () => void;
@@ -20,24 +21,29 @@ type Props = {
 /** One entry or personal detail inside its section's card. */
 export function BlockRow({ title, details, hidden, flawed, onPress, leading, children }: Props) {
   const colors = useColors();
+  const lines = details.filter(Boolean);
+  // By the lines that it could have, so that all rows of a list are equally high for dragging.
+  const minHeight = 36 + 16 * details.length;
   return (
-    <View style={[styles.row, !leading && styles.inset, { backgroundColor: colors.card }]}>
+    <View
+      style={[styles.row, !leading && styles.inset, { minHeight, backgroundColor: colors.card }]}
+    >
       {leading}
       <Pressable
         role="button"
         aria-label={title}
-        accessibilityHint={details}
+        accessibilityHint={lines.join('. ')}
         onPress={onPress}
         style={({ pressed }) => [styles.main, pressed && { backgroundColor: colors.recessed }]}
       >
         <Text variant="label" tone={hidden ? 'quiet' : 'text'} numberOfLines={1}>
           {title}
         </Text>
-        {details ? (
-          <Text variant="meta" tone={flawed ? 'error' : 'quiet'} numberOfLines={1}>
-            {details}
+        {lines.map((line, index) => (
+          <Text key={index} variant="meta" tone={flawed ? 'error' : 'quiet'} numberOfLines={1}>
+            {line}
           </Text>
-        ) : null}
+        ))}
       </Pressable>
       {children}
     </View>
@@ -60,7 +66,7 @@ export function VisibilityButton({ name, hidden, onPress }: VisibilityProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 12 },
   inset: { paddingLeft: 12 },
   main: {
     flex: 1,

@@ -34,9 +34,8 @@ function Completeness({ personal, hiddenFields, hiddenSections, entries }: Props
   const pages = useContext(PageFillContext);
   const [all, setAll] = useState(false);
   const { done, advice } = useMemo(() => {
-    const finished = entries.flatMap(({ value, unfinished }) => (unfinished ? [] : [value]));
     const today = calendarDay(Date.now());
-    return review({ personal, hiddenFields, hiddenSections }, finished, today, pages);
+    return review({ personal, hiddenFields, hiddenSections }, entries, today, pages);
   }, [personal, hiddenFields, hiddenSections, entries, pages]);
 
   function follow(item: Advice) {

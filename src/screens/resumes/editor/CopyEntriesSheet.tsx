@@ -62,7 +62,7 @@ export function CopyEntriesSheet({ section, onClose }: { section: Section; onClo
         <Row
           key={entry.id}
           label={text.name(entry)}
-          detail={text.details(entry)}
+          detail={text.details(entry).filter(Boolean).join(' · ')}
           checked={checked.includes(entry.id)}
           onPress={() => setChecked(toggled(checked, entry.id))}
         />

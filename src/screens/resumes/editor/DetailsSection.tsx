@@ -5,25 +5,21 @@ import { choose } from '../../../components/prompts';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/language';
-import { printedSections } from '../../../domain/resume/order';
 import { describeInvalid } from '../../../i18n/describeError';
 import { space } from '../../../theme';
 import { nextKey } from '../form/textFields';
 import { useEditor } from './editorContext';
 import { SectionCard } from './SectionCard';
-import { SectionOrderSheet } from './SectionOrderSheet';
 import type { ReadyResume } from './useResumeDraft';
 
-/** What belongs to the résumé as a whole: title, target position, language and printed order. */
+/** What belongs to the résumé as a whole: its title, target position and language. */
 export function DetailsSection({ draft, language }: { draft: ReadyResume; language: Language }) {
   const { t } = useTranslation();
   const { isNew } = useEditor();
   const { title, targetPosition } = draft.value;
   const error = describeInvalid(draft.errors.title);
   const [expanded, setExpanded] = useState(!!isNew || !!error);
-  const [ordering, setOrdering] = useState(false);
   const position = useRef<TextInput>(null);
-  const order = printedSections(draft.value);
 
   async function chooseLanguage() {
     const chosen = await choose(
@@ -73,18 +69,6 @@ export function DetailsSection({ draft, language }: { draft: ReadyResume; langua
         label={t('resume.language')}
         detail={LANGUAGE_NAMES[language]}
         onPress={() => void chooseLanguage()}
-      />
-      <Row
-        chevron
-        label={t('resume.sectionOrder')}
-        detail={order.map(section => t(`section.${section}`)).join(', ')}
-        onPress={() => setOrdering(true)}
-      />
-      <SectionOrderSheet
-        visible={ordering}
-        order={order}
-        onChange={sectionOrder => draft.update({ sectionOrder })}
-        onClose={() => setOrdering(false)}
       />
     </SectionCard>
   );

@@ -23,7 +23,7 @@ function EntryRow({ entry: { value, unfinished }, index, count, onMove }: RowPro
   const actions = useEntryActions();
   const text = useEntryText();
   const name = text.name(value);
-  const details = [value.hidden && t('resume.hidden'), text.details(value)].filter(Boolean);
+  const details = text.details(value);
 
   const openMenu = () =>
     showMenu(name, [
@@ -55,7 +55,7 @@ function EntryRow({ entry: { value, unfinished }, index, count, onMove }: RowPro
   return (
     <BlockRow
       title={name}
-      details={unfinished ? t('entry.unfinished') : details.join(' · ')}
+      details={unfinished ? [t('entry.unfinished'), ...details.slice(1)] : details}
       hidden={value.hidden}
       flawed={unfinished}
       onPress={() => actions.open(value)}

@@ -67,7 +67,7 @@ export function PersonalSection({ draft }: { draft: ReadyResume }) {
           <BlockRow
             key={name}
             title={t(label)}
-            details={[hidden && t('resume.hidden'), shown(name)].filter(Boolean).join(' · ')}
+            details={[[hidden && t('resume.hidden'), shown(name)].filter(Boolean).join(' · ')]}
             hidden={hidden}
             flawed={!!errorOf(name)}
             onPress={() => open(name)}

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../../context/useDates';
 import type { Content } from '../../../domain/records/kinds';
-import { ENTRY_FIELDS } from '../form/entryFields';
+import { ENTRY_FIELDS, hasDates } from '../form/entryFields';
 
 type Entry = Content<'entries'>;
 
@@ -16,7 +16,8 @@ export function useEntryText() {
       return conflictOf ? t('common.conflictCopy', { name: own }) : own;
     }
 
-    function details(entry: Entry) {
+    /** The listed fields, then a line for the dates in a section that has them. */
+    function details(entry: Entry): string[] {
       const listed = ENTRY_FIELDS[entry.section].map(field => {
         const value = entry[field.name];
         if (!field.listed || typeof value === 'object' || !value) return '';
@@ -26,7 +27,10 @@ export function useEntryText() {
       });
       const end = entry.current ? t('entry.present') : dates.calendar(entry.endDate ?? '');
       const period = [dates.calendar(entry.startDate ?? ''), end].filter(Boolean).join(' – ');
-      return [...listed.filter(text => text !== name(entry)), period].filter(Boolean).join(' · ');
+      const facts = [entry.hidden && t('resume.hidden'), ...listed]
+        .filter(text => text && text !== name(entry))
+        .join(' · ');
+      return hasDates(entry.section) ? [facts, period] : [facts];
     }
 
     return { name, details };

@@ -80,3 +80,6 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'description', kind: 'rich', label: 'entry.description', more: true },
   ],
 };
+
+export const hasDates = (section: Section) =>
+  ENTRY_FIELDS[section].some(({ kind }) => kind === 'date');

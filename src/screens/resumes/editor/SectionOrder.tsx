@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Row, RowGroup } from '../../../components/Row';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { moved, printedSections } from '../../../domain/resume/order';
+import { space } from '../../../theme';
+import type { ReadyResume } from './useResumeDraft';
+
+/** The order in which sections print. The editor's own cards never move. */
+export function SectionOrder({ draft }: { draft: ReadyResume }) {
+  const { t } = useTranslation();
+  const [visible, setVisible] = useState(false);
+  const order = printedSections(draft.value);
+  const move = (from: number, to: number) => draft.update({ sectionOrder: moved(order, from, to) });
+  const onClose = () => setVisible(false);
+  return (
+    <>
+      <RowGroup>
+        <Row
+          chevron
+          icon="swap-vertical"
+          label={t('resume.sectionOrder')}
+          detail={order.map(section => t(`section.${section}`)).join(', ')}
+          onPress={() => setVisible(true)}
+        />
+      </RowGroup>
+      <Sheet
+        flush
+        visible={visible}
+        title={t('resume.sectionOrder')}
+        onClose={onClose}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        {order.map((section, index) => {
+          const name = t(`section.${section}`);
+          return (
+            <View key={section} style={styles.row}>
+              <Text variant="label" style={styles.name}>
+                {name}
+              </Text>
+              <IconButton
+                icon="arrow-up"
+                label={t('resume.moveNamedUp', { name })}
+                disabled={index === 0}
+                onPress={() => move(index, index - 1)}
+              />
+              <IconButton
+                icon="arrow-down"
+                label={t('resume.moveNamedDown', { name })}
+                disabled={index === order.length - 1}
+                onPress={() => move(index, index + 1)}
+              />
+            </View>
+          );
+        })}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
+  name: { flex: 1 },
+});
