@@ -9,14 +9,16 @@ import {
   words,
   wordsIn,
 } from '../support/pageChecks';
-import { printDocument } from '../support/paginator';
+import { PAGINATOR_URL, printDocument } from '../support/paginator';
 import { readPdf } from '../support/pdf';
 import { hasWebKit, openInWebKit } from '../support/webkit';
 
 test.skip(!hasWebKit(), 'Needs xvfb, python3-gi and gir1.2-webkit2-4.1');
 
 let webkit;
-test.beforeAll(async () => (webkit = await openInWebKit({ logo: LOGO })));
+test.beforeAll(
+  async () => (webkit = await openInWebKit(PAGINATOR_URL, { image: () => LOGO, moved() {} })),
+);
 test.afterAll(() => webkit?.close());
 
 test('in WebKit no word is lost, doubled or below the margin', async () => {

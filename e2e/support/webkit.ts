@@ -5,7 +5,6 @@ import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
 import { Channel } from '../../src/bridge/channel';
 import { SHEETS } from '../../src/documents/paperSize';
-import { PAGINATOR_URL } from './paginator';
 
 const PYTHON = '/usr/bin/python3';
 
@@ -15,16 +14,16 @@ export const hasWebKit = () =>
     `command -v xvfb-run && ${PYTHON} -c "import gi; gi.require_version('WebKit2', '4.1')"`,
   ]).status === 0;
 
-/** The built paginator in WebKitGTK, the nearest thing to iOS's WebView that runs on Linux. */
-export async function openInWebKit(images = {}) {
-  const view = spawn('xvfb-run', ['-a', PYTHON, 'e2e/support/webkit.py', PAGINATOR_URL], {
+/** A built page in WebKitGTK, the nearest thing to iOS's WebView that runs on Linux. */
+export async function openInWebKit(url, handlers) {
+  const view = spawn('xvfb-run', ['-a', PYTHON, 'e2e/support/webkit.py', url], {
     env: { ...process.env, LANGUAGE: 'en', GTK_PRINT_BACKENDS: 'file', NO_AT_BRIDGE: '1' },
     stdio: ['pipe', 'pipe', 'ignore'],
   });
   const send = command => view.stdin.write(`${JSON.stringify(command)}\n`);
   const channel = new Channel(
     post => send({ post }),
-    () => ({ image: name => images[name], moved() {} }),
+    () => handlers,
   );
   const events = new EventEmitter().on('message', text => channel.receive(text));
   createInterface(view.stdout).on('line', line =>

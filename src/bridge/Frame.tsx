@@ -5,8 +5,14 @@ import { WebView } from 'react-native-webview';
 
 export type PageName = 'paginator' | 'editor' | 'pdfReader';
 
+export interface FrameHandle {
+  post: (text: string) => void;
+  /** Takes the keyboard, which on Android a `focus()` inside the page cannot. */
+  focus: () => void;
+}
+
 export type FrameProps = {
-  ref: Ref<{ post: (text: string) => void }>;
+  ref: Ref<FrameHandle>;
   page: PageName;
   label: string;
   /** Keeps the keyboard's focus out, which on a phone the hidden parent view does. */
@@ -25,7 +31,14 @@ const FOLDER =
 export function Frame({ ref, page, label, onMessage, onLost }: FrameProps) {
   const webView = useRef<WebView>(null);
   const [life, setLife] = useState(0);
-  useImperativeHandle(ref, () => ({ post: text => webView.current?.postMessage(text) }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      post: text => webView.current?.postMessage(text),
+      focus: () => webView.current?.requestFocus(),
+    }),
+    [],
+  );
   const restart = () => {
     onLost();
     setLife(life + 1);

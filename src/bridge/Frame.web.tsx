@@ -7,7 +7,10 @@ export function Frame({ ref, page, label, hidden, onMessage }: Phone.FrameProps)
   const frame = useRef<HTMLIFrameElement>(null);
   useImperativeHandle(
     ref,
-    () => ({ post: text => frame.current?.contentWindow?.postMessage(text, window.origin) }),
+    () => ({
+      post: text => frame.current?.contentWindow?.postMessage(text, window.origin),
+      focus: () => frame.current?.focus(),
+    }),
     [],
   );
   useEffect(() => {

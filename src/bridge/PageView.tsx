@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Channel, READY, type Handlers, type Methods, type Remote } from './channel';
-import { Frame, type PageName } from './Frame';
+import { Frame, type FrameHandle, type PageName } from './Frame';
 
 type Props<Page extends Methods<Page>, App extends Methods<App>> = {
   page: PageName;
@@ -9,7 +9,7 @@ type Props<Page extends Methods<Page>, App extends Methods<App>> = {
   label: string;
   handlers: Handlers<App>;
   /** Gives the page's methods each time it has started, and nothing when it has died. Keep all state on this side. */
-  onReady: (page: { remote: Remote<Page> } | undefined) => void;
+  onReady: (page: { remote: Remote<Page>; focus: () => void } | undefined) => void;
   /** For a page that only computes. */
   hidden?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -21,7 +21,7 @@ export function PageView<Page extends Methods<Page>, App extends Methods<App>>(
 ) {
   const latest = useRef(props);
   latest.current = props;
-  const frame = useRef<{ post: (text: string) => void }>(null);
+  const frame = useRef<FrameHandle>(null);
   const channel = useRef<Channel<Page>>(undefined);
 
   const onMessage = useCallback((text: string) => {
@@ -31,7 +31,7 @@ export function PageView<Page extends Methods<Page>, App extends Methods<App>>(
       message => frame.current?.post(message),
       () => latest.current.handlers,
     );
-    latest.current.onReady({ remote: channel.current.remote });
+    latest.current.onReady({ remote: channel.current.remote, focus: () => frame.current?.focus() });
   }, []);
 
   const onLost = () => {
