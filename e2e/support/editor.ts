@@ -4,6 +4,8 @@ import { pathToFileURL } from 'node:url';
 import { Channel, READY } from '../../src/bridge/channel';
 import { EditedText } from '../../src/bridge/editedText';
 import { outline } from '../../src/testing/richText';
+import { button, openTab } from './app';
+import { seed } from './backup';
 
 /** The editable text of the editor with this label, inside the app. */
 export const editorText = (page, label = 'Letter text') =>
@@ -109,4 +111,13 @@ export async function openEditor(page, doc?, { kind = 'letter', handlers = {} } 
       expect(app.faults).toEqual([]);
     },
   };
+}
+
+/** Imports one letter and opens it in the app. */
+export async function openLetter(page, body, more = {}) {
+  await seed(page, { letters: [{ title: 'Seeded', body, ...more }] });
+  await openTab(page, 'Letters');
+  await button(page, 'Seeded').click();
+  await editorText(page).waitFor();
+  return editorText(page);
 }

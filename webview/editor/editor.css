@@ -47,7 +47,6 @@ h2,
 h3,
 ul,
 ol,
-.table-frame,
 .rt-notice {
   margin: 0 0 0.6em;
 }
@@ -154,6 +153,10 @@ hr {
 
 /* Borders keep their printed colour, so a table is a piece of paper in the dark too. */
 .table-frame {
+  margin: 0 -6px 0.6em;
+  padding: 6px;
+  border-radius: 6px;
+  background: #fff;
   overflow-x: auto;
 }
 .rt-table {
@@ -163,7 +166,6 @@ hr {
   --error: #dc2626;
   --hairline: #e5e7eb;
   --quiet: #6b7280;
-  background-color: #fff;
   color: var(--text);
   caret-color: var(--brand);
 }

@@ -12,8 +12,8 @@ import { useEditor, type EditorProps } from './useEditor';
 
 const FIRST_HEIGHT = 104;
 
-/** Kept in sight around the caret: its line above, and the toolbar below the last line. */
-const AROUND_CARET = { above: 32, below: 68 };
+/** Kept in sight around the caret: its line, and the toolbar where that is near. */
+const AROUND_CARET = { above: 32, below: 130, toolbar: 56 };
 
 type Props = EditorProps & FieldProps & { ref?: Ref<{ focus: () => void }> };
 
@@ -27,8 +27,12 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   const { view, control, status } = useEditor('description', props, ({ height: needed, caret }) => {
     setHeight(needed);
     if (caret === undefined || !frame.current) return reveal();
-    const { above, below } = AROUND_CARET;
-    reveal({ view: frame.current, top: caret - above, bottom: caret + below });
+    const { above, below, toolbar } = AROUND_CARET;
+    reveal({
+      view: frame.current,
+      top: caret - above,
+      bottom: Math.min(caret + below, needed + toolbar),
+    });
   });
   const box = useFieldBox({ focused: status.focused, error });
   useImperativeHandle(ref, () => ({ focus: () => control.run({ name: 'focus' }) }), [control]);

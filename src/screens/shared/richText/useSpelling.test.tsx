@@ -22,7 +22,10 @@ jest.mock('../../../components/prompts', () => ({
 }));
 jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: key => key }) }));
 
-globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+Object.assign(globalThis, {
+  IS_REACT_ACT_ENVIRONMENT: true,
+  IS_REACT_NATIVE_TEST_ENVIRONMENT: true,
+});
 beforeEach(() => jest.clearAllMocks());
 
 const newStore = () => configureStore({ reducer: { settings: settingsSlice.reducer } });
