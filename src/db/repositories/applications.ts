@@ -61,8 +61,18 @@ export async function listApplications(
   { search, status, sort, limit }: ApplicationFilter,
 ): Promise<ApplicationSummary[]> {
   const words = fold(search).split(/\s+/).filter(Boolean);
-  let query = db
+  const order = [...(sort === 'applied' ? ['appliedAt' as const] : []), 'updatedAt', 'id'] as const;
+  const newestFirst = sql.join(order.map(column => sql`${sql.ref(column)} DESC`));
+  let matches = db
     .selectFrom('applications')
+    .select(['id', 'company', 'role', 'status', 'updatedAt', 'appliedAt', 'resumeId'])
+    .where('deleted', '=', 0);
+  if (status) matches = matches.where('status', '=', status);
+  for (const word of words.slice(0, MAX_WORDS))
+    matches = matches.where(sql<boolean>`instr(search, ${word})`);
+  // Titles and drafts are looked up after the limit, for the shown rows only.
+  const rows = await db
+    .selectFrom(matches.orderBy(newestFirst).limit(limit).as('shown'))
     .select(['id', 'company', 'role', 'status', 'updatedAt', 'appliedAt'])
     .select([
       sql<string | null>`(SELECT title FROM resumes WHERE id = resumeId AND deleted = 0)`.as(
@@ -70,15 +80,7 @@ export async function listApplications(
       ),
       sql<number>`id IN (SELECT id FROM drafts WHERE kind = 'applications')`.as('hasDraft'),
     ])
-    .where('deleted', '=', 0);
-  if (status) query = query.where('status', '=', status);
-  for (const word of words.slice(0, MAX_WORDS))
-    query = query.where(sql<boolean>`instr(search, ${word})`);
-  if (sort === 'applied') query = query.orderBy('appliedAt', 'desc');
-  const rows = await query
-    .orderBy('updatedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit)
+    .orderBy(newestFirst)
     .execute();
   return [
     ...(await neverSaved(db, words, status)),
