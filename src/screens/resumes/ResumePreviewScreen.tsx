@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { DraftState } from '../../components/LoadState';
@@ -18,13 +17,12 @@ import type { ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
 import { shareFile } from '../../services/files';
 import { size, space, useColors } from '../../theme';
+import { OutputButtons } from '../shared/OutputButtons';
 import type { PagePreviewHandle } from '../shared/PagePreview';
 import { PageSetup } from './components/PageSetup';
 import { ResumePages } from './components/ResumePages';
 import { ThemeChips } from './components/ThemeChips';
 import { usePrintedResume } from './usePrintedResume';
-
-type Output = 'savePdf' | 'print';
 
 export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'ResumePreview'>) {
   const { id } = route.params;
@@ -35,7 +33,6 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
   const wide = useWindowDimensions().width >= size.split;
   const { printed, unfinished, update, state } = usePrintedResume(id);
   const pages = useRef<PagePreviewHandle>(null);
-  const [busy, setBusy] = useState<Output>();
   const [setupOpen, setSetupOpen] = useState(false);
   if (!printed)
     return (
@@ -45,15 +42,6 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
     );
 
   const { resume, entries } = printed;
-  const output = (kind: Output) => () =>
-    run(async () => {
-      setBusy(kind);
-      try {
-        await pages.current?.[kind]();
-      } finally {
-        setBusy(undefined);
-      }
-    });
   const exportJson = () =>
     run(async database => {
       const { exportJsonResume } = await import('../../documents/jsonResume/exportJsonResume');
@@ -83,27 +71,7 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
   );
   const setup = <PageSetup resume={resume} onChange={update} />;
   const warning = unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />;
-  const buttons = (
-    <View style={styles.buttons}>
-      <Button
-        kind="tinted"
-        icon="print-outline"
-        label={t('resumePreview.print')}
-        busy={busy === 'print'}
-        disabled={busy === 'savePdf'}
-        onPress={output('print')}
-        style={styles.button}
-      />
-      <Button
-        icon="download-outline"
-        label={t('resumePreview.savePdf')}
-        busy={busy === 'savePdf'}
-        disabled={busy === 'print'}
-        onPress={output('savePdf')}
-        style={styles.button}
-      />
-    </View>
-  );
+  const buttons = <OutputButtons pages={pages} />;
   const menus = (
     <>
       <IconButton
@@ -163,6 +131,4 @@ const styles = StyleSheet.create({
   above: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
   drawer: { flexGrow: 0, maxHeight: '50%' },
   panel: { padding: space.md, gap: space.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
 });
