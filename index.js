@@ -1,5 +1,4 @@
-import 'intl-pluralrules';
-import 'react-native-get-random-values';
+import './src/services/polyfills';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';

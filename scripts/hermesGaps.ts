@@ -15,7 +15,15 @@ const GAPS: Record<string, RegExp> = {
 };
 
 /** Libraries whose uses were read: each tests for the feature first, or is in code that the app never runs. */
-const GUARDED: Record<string, string[]> = {};
+const GUARDED: Record<string, string[]> = {
+  '@exodus/bytes': ['TextDecoder', 'Buffer'],
+  i18next: ['Intl.Segmenter and its kin'],
+  // src/services/polyfills.ts supplies it.
+  kysely: ['toSorted'],
+  'react-native': ['structuredClone'],
+  'react-native-reanimated': ['structuredClone'],
+  uuid: ['crypto.subtle or randomUUID'],
+};
 
 export function missingFromHermes(file: string, source: string): string[] {
   const library = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(file)?.[1];
