@@ -7,6 +7,8 @@ import { outline } from '../../src/testing/richText';
 import { button, openTab } from './app';
 import { seed } from './backup';
 
+export const EDITOR_URL = pathToFileURL(resolve('build/assets/webview/editor.html')).href;
+
 /** The editable text of the editor with this label, inside the app. */
 export const editorText = (page, label = 'Letter text') =>
   page.frameLocator(`iframe[title="${label}"]`).getByRole('textbox');
@@ -80,7 +82,7 @@ export async function openEditor(page, doc?, { kind = 'letter', handlers = {} } 
   await page.addInitScript('window.ReactNativeWebView = { postMessage: text => void toApp(text) }');
   const start = async () => {
     const opened = new Promise(done => (started = done));
-    await page.goto(pathToFileURL(resolve('build/assets/webview/editor.html')).href);
+    await page.goto(EDITOR_URL);
     await opened;
   };
   await start();

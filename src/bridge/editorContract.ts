@@ -45,6 +45,9 @@ export type EditorCommand =
   | { name: 'border'; border: Partial<TableBorder> }
   | { name: 'field'; field: TemplateField };
 
+/** Borders are set from a sheet that stays open, and the keyboard would cover it. */
+export const takesFocus = (command: EditorCommand) => command.name !== 'border';
+
 /** What the toolbar shows for the selection. */
 export interface EditorStatus {
   focused: boolean;

@@ -2,7 +2,12 @@ import type { ChainedCommands, Editor } from '@tiptap/core';
 import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
 import type { Transaction } from '@tiptap/pm/state';
 import { findTable, mergeCells, splitCell } from '@tiptap/pm/tables';
-import type { EditorCommand, EditorStatus, Toggle } from '../../src/bridge/editorContract';
+import {
+  takesFocus,
+  type EditorCommand,
+  type EditorStatus,
+  type Toggle,
+} from '../../src/bridge/editorContract';
 import type { TemplateField } from '../../src/domain/fields';
 import { borderOf, type TableBorder } from '../../src/domain/richTable';
 import { ALIGNMENTS } from '../../src/domain/tidyRichText';
@@ -87,8 +92,7 @@ function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
 }
 
 export function runCommand(editor: Editor, command: EditorCommand): void {
-  // Borders are set from a sheet that stays open, and the keyboard would cover it.
-  if (command.name !== 'border') editor.view.focus();
+  if (takesFocus(command)) editor.view.focus();
   editor.view.dispatch(closeHistory(editor.state.tr));
   chainFor(editor, command).scrollIntoView().run();
 }

@@ -102,6 +102,18 @@ export class Session {
     // The window shrinks when the keyboard rises.
     window.addEventListener('resize', () => editor.isFocused && editor.commands.scrollIntoView());
     if (this.kind === 'description') this.watchSize();
+    if (window.parent !== window) this.takeFrameFocus();
+  }
+
+  /** In a browser, a sheet that closes gives the focus back to the frame, not to the text in it. */
+  private takeFrameFocus() {
+    const take = () =>
+      setTimeout(() => {
+        if (document.hasFocus() && document.activeElement === document.body)
+          this.editor.view.focus();
+      });
+    window.addEventListener('focus', take);
+    this.editor.on('blur', take);
   }
 
   private watchSize() {

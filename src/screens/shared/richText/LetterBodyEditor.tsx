@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useImperativeHandle, useState, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EditorApp, EditorCommand, EditorPage } from '../../../bridge/editorContract';
@@ -22,13 +22,11 @@ type Props = Pick<EditorProps, 'onChange' | 'language'> & {
   value: RichText;
   /** Offered in the field picker beside those that the text has. */
   suggestedFields?: readonly TemplateField[];
-  /** Lets the screen make room while the keyboard is up for the text. */
-  onFocusChange?: (focused: boolean) => void;
   ref?: Ref<LetterBodyHandle>;
 };
 
 /** The text of a letter or template. It fills its parent and scrolls, with its toolbar at the foot. */
-export function LetterBodyEditor({ suggestedFields = [], onFocusChange, ref, ...props }: Props) {
+export function LetterBodyEditor({ suggestedFields = [], ref, ...props }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
@@ -37,7 +35,6 @@ export function LetterBodyEditor({ suggestedFields = [], onFocusChange, ref, ...
     label: t('editor.letterText'),
     placeholder: t('editor.letterPlaceholder'),
   });
-  useEffect(() => void onFocusChange?.(status.focused), [onFocusChange, status.focused]);
   useImperativeHandle(
     ref,
     () => ({

@@ -1,12 +1,14 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { PageLostError, type Handlers, type Remote } from '../../../bridge/channel';
 import { EditedText } from '../../../bridge/editedText';
-import type {
-  EditorApp,
-  EditorCommand,
-  EditorKind,
-  EditorPage,
-  EditorStatus,
+import {
+  takesFocus,
+  type EditorApp,
+  type EditorCommand,
+  type EditorKind,
+  type EditorPage,
+  type EditorStatus,
 } from '../../../bridge/editorContract';
 import { showError } from '../../../components/notices';
 import type { RichText } from '../../../domain/richText';
@@ -46,7 +48,7 @@ export function useEditor(
   measured: EditorApp['measured'] = () => undefined,
 ) {
   const [text] = useState(() => new EditedText(value));
-  const [page, setPage] = useState<{ remote: Remote<EditorPage> }>();
+  const [page, setPage] = useState<{ remote: Remote<EditorPage>; focus: () => void }>();
   const live = useRef(page);
   const [status, setStatus] = useState(IDLE);
   const look = useEditorLook(appearance);
@@ -61,7 +63,10 @@ export function useEditor(
 
   const control = useMemo<EditorControl>(
     () => ({
-      run: command => void page?.remote.run(command).catch(report),
+      run(command) {
+        if (takesFocus(command) && Platform.OS === 'android') page?.focus();
+        page?.remote.run(command).catch(report);
+      },
       selectedText: async () => (await page?.remote.selectedText().catch(report)) ?? '',
     }),
     [page],
