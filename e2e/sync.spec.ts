@@ -19,11 +19,15 @@ async function secondDevice(browser) {
   return page;
 }
 
-async function writeLetter(page, text) {
+async function writeLetter(page, text, onceOpen = async () => {}) {
   await back(page);
   await openTab(page, 'Letters');
   await button(page, 'Offer').click();
-  await page.frameLocator('iframe[title="Letter text"]').getByRole('textbox').fill(text);
+  const editor = page.frameLocator('iframe[title="Letter text"]').getByRole('textbox');
+  await editor.waitFor();
+  await onceOpen();
+  await editor.fill(text);
+  await expect(editor).toHaveText(text);
   await back(page);
   await openAccount(page);
 }
@@ -71,12 +75,10 @@ test('an offline edit goes out on reconnecting, and a conflict copy is announced
   const other = await secondDevice(browser);
   await join(other, server);
 
-  await writeLetter(page, 'Second');
-  await syncNow(page);
-  await context.setOffline(true);
+  // Unlike flight mode, this also cuts off the app's own files on loopback.
+  await writeLetter(page, 'Typed offline', () => context.setOffline(true));
   await expect(page.getByText(OFFLINE)).toBeVisible();
   await expect(button(page, 'Sync now')).toBeDisabled();
-  await writeLetter(page, 'Typed offline');
   await writeLetter(other, 'Typed later');
   await syncNow(other);
 
@@ -168,8 +170,12 @@ test.describe('in Japanese', () => {
     page,
     context,
   }) => {
-    await openTab(page, '設定');
+    await page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('AccountScreen')),
+    );
+    await page.waitForLoadState('networkidle');
     await context.setOffline(true);
+    await openTab(page, '設定');
     await button(page, 'アカウント').click();
     await expect(page.getByText('オフライン — 変更はこの端末に保存されています')).toBeVisible();
     await expect(button(page, '今すぐ同期')).toBeDisabled();

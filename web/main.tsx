@@ -2,3 +2,11 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
+
+const AFTER_START_MS = 1000;
+
+// The screens that tell of a lost connection must not need one to load.
+setTimeout(() => {
+  import('../src/screens/settings/SettingsScreen').catch(() => undefined);
+  import('../src/screens/account/AccountScreen').catch(() => undefined);
+}, AFTER_START_MS);

@@ -1,6 +1,6 @@
 import type { Sql } from './records';
 
-type MetaKey = 'account' | 'databases' | 'cursor' | 'pullAgain' | 'skipped';
+type MetaKey = 'account' | 'databases' | 'cursor' | 'pullAgain' | 'skipped' | 'snapshotAt';
 
 export async function readMeta(sql: Sql, key: MetaKey): Promise<string | undefined> {
   const row = await sql
