@@ -235,5 +235,5 @@ test('a logo and a signature print, and the signature is shared only when ticked
   await open(bytes);
   await button(page, 'Use').click();
   await button(page, 'Create letter').click();
-  expect((await exportLetter(page)).pages[0].images).toHaveLength(2);
+  expect((await exportLetter(page)).pages[0].images).toBe(2);
 });

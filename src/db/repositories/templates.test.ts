@@ -1,0 +1,88 @@
+import { richTextOf } from '../../domain/richText';
+import { testDatabase } from '../../testing/testDatabase';
+import { findLive } from '../records';
+import { createLetter } from './letters';
+import {
+  createTemplate,
+  defaultCoverLetterId,
+  duplicateTemplate,
+  listTemplates,
+  setDefaultCoverLetter,
+  templateCards,
+  templateCategories,
+} from './templates';
+
+let database;
+beforeEach(async () => (database = await testDatabase()));
+
+const add = (name, text = '', more = {}) =>
+  createTemplate(database, { name, body: richTextOf(text), ...more });
+const names = async filter =>
+  (await listTemplates(database, { sort: 'name', ...filter })).map(({ name }) => name);
+
+test('the placeholder list follows the body on every write', async () => {
+  const id = await add('A', '{{a}} {{First Name}} {{a}}');
+  expect((await findLive(database.sql, 'templates', id)).placeholders).toEqual(['a', 'first_name']);
+  await database.write(change =>
+    change.update('templates', id, { body: richTextOf('{{b}}'), placeholders: ['x', 'y'] }),
+  );
+  expect(await templateCards(database, {})).toMatchObject([
+    { placeholderCount: 1, sketch: [{ kind: 'field' }] },
+  ]);
+});
+
+test('search covers names, text and labels, and takes no character as a wildcard', async () => {
+  await add('Kündigung', 'Die Straße ist 100% fertig');
+  await add('Note', '{{氏名}} 様');
+  expect(await names({ search: 'STRASSE kundig' })).toEqual(['Kündigung']);
+  expect(await names({ search: '%' })).toEqual(['Kündigung']);
+  expect(await names({ search: '氏名' })).toEqual(['Note']);
+});
+
+test('spellings of one category share a chip', async () => {
+  for (const category of ['coverLetter', 'Cover Letter', '', 'Club', 'club'])
+    await add(`in ${category}`, '', { category });
+  expect((await templateCategories(database)).choices.map(text => text.toLowerCase())).toEqual([
+    'cover letter',
+    'reference',
+    'invoice',
+    'other',
+    'club',
+  ]);
+  expect(await names({ category: 'Cover letter' })).toHaveLength(2);
+  expect(await names({ category: 'Other' })).toEqual(['in ']);
+});
+
+test('there is one default cover letter, which neither a copy nor an undo takes over', async () => {
+  const [first, second] = [await add('A'), await add('B')];
+  await setDefaultCoverLetter(database, first);
+  await duplicateTemplate(database, first, 'Copy');
+  await database.write(change => change.remove('templates', first));
+  expect(await defaultCoverLetterId(database)).toBeUndefined();
+  await setDefaultCoverLetter(database, second);
+  await database.write(change => change.restore('templates', first));
+  expect(await defaultCoverLetterId(database)).toBe(second);
+  await setDefaultCoverLetter(database, undefined);
+  expect(await defaultCoverLetterId(database)).toBeUndefined();
+});
+
+test('a cover letter and its application are linked in one commit', async () => {
+  const application = {
+    id: 'job',
+    company: 'Acme',
+    role: 'Chemist',
+    status: 'draft',
+    createdAt: '2027-01-01T00:00:00Z',
+  };
+  await database.write(change => change.save('applications', application));
+  const commits = [];
+  database.onCommit(({ topics }) => commits.push(topics));
+  const id = await createLetter(database, {
+    title: '',
+    language: 'en',
+    body: richTextOf('Hi'),
+    applicationId: 'job',
+  });
+  expect(commits).toEqual([['letters', 'applications']]);
+  expect((await findLive(database.sql, 'applications', 'job')).letterId).toBe(id);
+});
