@@ -23,5 +23,5 @@ export const openPdf = (data: Uint8Array) =>
     fontExtraProperties: true,
     // Pictures are skipped without being decoded.
     maxImageSize: 0,
-    isOffscreenCanvasSupported: false,
+    disableWorkerRendering: true,
   });

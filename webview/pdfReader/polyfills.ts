@@ -6,5 +6,7 @@ import 'core-js/actual/array/find-last-index';
 import 'core-js/actual/object/has-own';
 import 'core-js/actual/promise/with-resolvers';
 import 'core-js/actual/string/at';
-import 'core-js/actual/structured-clone';
 import 'core-js/actual/typed-array/at';
+
+// Imported like the others, this would also replace a native version, with one that is ten times slower.
+if (!('structuredClone' in globalThis)) require('core-js/actual/structured-clone');

@@ -12,12 +12,14 @@ type Operators = Record<number, ((...args: never[]) => unknown) | undefined>;
 async function linksOf(source: PDFPageProxy, view: Matrix): Promise<Link[]> {
   const annotations = (await source.getAnnotations()) as {
     url?: string;
-    rect: [number, number, number, number];
+    rect: [number, number, number, number] | null;
   }[];
-  return annotations.flatMap(({ url, rect: [x1, y1, x2, y2] }) => {
+  return annotations.flatMap(({ url, rect }) => {
+    if (!url || !rect) return [];
+    const [x1, y1, x2, y2] = rect;
     const corners = [pointAt(view, x1, y1), pointAt(view, x2, y2)];
     const box = boundsOf(corners.map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })));
-    return url ? [{ ...box, href: url }] : [];
+    return [{ ...box, href: url }];
   });
 }
 
@@ -97,7 +99,8 @@ export async function readPage(
     [OPS.setDash]: (pattern: number[]) => (pen.dashed = pattern.length > 0),
     [OPS.setStrokeRGBColor]: (color: string) => (pen.strokeColor = color),
     [OPS.setFillRGBColor]: (color: string) => (pen.fillColor = color),
-    [OPS.constructPath]: (paint: number, [steps]: [ArrayLike<number> | null]) => {
+    [OPS.constructPath]: (paint: number, path: [ArrayLike<number> | null] | null) => {
+      const steps = path?.[0];
       if (steps && !inAnnotation) tracePath(paint, steps, pen, target());
     },
     [OPS.beginText]: () => startText(IDENTITY),

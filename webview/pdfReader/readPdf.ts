@@ -2,12 +2,9 @@ import type { PdfReaderApp, Reading } from '../../src/bridge/pdfReaderContract';
 import { sheetOf, type Sheet } from '../../src/domain/pdfImport/pageLayout';
 import { rebuild } from '../../src/domain/pdfImport/rebuild';
 import { MAX_PAGES, type Refusal } from '../../src/domain/pdfImport/refusals';
+import { watchForLoss } from './lossWatch';
 import { openPdf } from './openPdf';
 import { readPage } from './readPage';
-
-/** pdf.js carries on past content that it cannot read, and says so only in a warning. */
-const LOST_CONTENT =
-  /Invalid stream|ignoring errors during|Unknown command "(?!NaN)|ignoring XObject: "(Format|XRef)/;
 
 const PDF_ERRORS = ['InvalidPDFException', 'UnknownErrorException'];
 
@@ -15,11 +12,7 @@ async function readSheets(
   data: Uint8Array,
   onPage: (done: Parameters<PdfReaderApp['progress']>[0]) => Promise<void>,
 ): Promise<Sheet[] | Refusal> {
-  const { warn } = console;
-  let damaged = false;
-  console.warn = (message: unknown) => {
-    damaged ||= LOST_CONTENT.test(String(message));
-  };
+  const watch = watchForLoss();
   const task = openPdf(data);
   try {
     const pdf = await task.promise;
@@ -29,20 +22,20 @@ async function readSheets(
     if (pages > MAX_PAGES) return { cause: 'pages', pages };
     const layers = await pdf.getOptionalContentConfig();
     const sheets: Sheet[] = [];
-    for (let page = 1; page <= pages && !damaged; page++) {
+    for (let page = 1; page <= pages && !watch.hasLost(); page++) {
       await onPage({ page, pages });
       const source = await pdf.getPage(page);
       sheets.push(sheetOf(await readPage(source, layer => layers.isVisible(layer) as boolean)));
       source.cleanup();
     }
-    return damaged || pages === 0 ? { cause: 'damaged' } : sheets;
+    return watch.hasLost() || pages === 0 ? { cause: 'damaged' } : sheets;
   } catch (error) {
     const { name, message } = error as Error;
     if (name === 'PasswordException' || /encryption/i.test(message)) return { cause: 'protected' };
     if (PDF_ERRORS.includes(name)) return { cause: 'damaged' };
     throw error;
   } finally {
-    console.warn = warn;
+    watch.stop();
     void task.destroy();
   }
 }

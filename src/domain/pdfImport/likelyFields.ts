@@ -46,7 +46,7 @@ const NOBODY =
 
 const NUMBER_LABEL =
   '(?:invoice|order|customer|reference|ref|account|rechnungs|kunden|bestell|auftrags|factura|facture|fatura|pedido|commande|cliente?|請求書|注文|发票|订单)' +
-  '[ .-]?(?:no\\.?|nr\\.?|n\\.?[º°]|number|nummer|id|#|番号|号码|编号|号)? ?[:：#]? ?';
+  '[ .-]?(?:(?:no\\.?|nr\\.?|n\\.?[º°]|number|nummer|id|#|番号|号码|编号|号) ?[:：#]?|[:：]) ?';
 
 /** In each pattern, group 1 comes before the find and group 2 is the find. The first to claim a stretch keeps it. */
 const PATTERNS: [LikelyKind, RegExp][] = [

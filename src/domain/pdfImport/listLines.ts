@@ -34,7 +34,7 @@ export function markListLines(lines: readonly Line[]): MarkedLine[] {
         );
       });
     const above = lines[index - 1];
-    const tabbed = rest.left - (line.runs[0]?.right ?? 0) > line.size * 0.45;
+    const tabbed = rest.left - (line.runs[0]?.right ?? 0) > line.size * 0.65;
     const midSentence =
       !!above &&
       near(above.left, line.left, 1) &&

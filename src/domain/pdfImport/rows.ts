@@ -15,7 +15,10 @@ export function spaceBetween(before: Run | undefined, run: Run): string {
   if (!before) return '';
   const gap = gapBetween(before, run);
   const spaced =
-    run.order === before.order + 1 ? run.spaced : isWordGap(Math.abs(gap), before.text, run.text);
+    run.order === before.order + 1
+      ? run.spaced
+      : !near(run.baseline, before.baseline, run.size * 0.1) ||
+        isWordGap(Math.abs(gap), before.text, run.text);
   return spaced ? ' ' : '';
 }
 
