@@ -1,5 +1,5 @@
-import { button, expect, openTab, test } from './support/app';
-import { seed } from './support/backup';
+import { button, expect, field, openTab, test } from './support/app';
+import { exportedBackup, seed } from './support/backup';
 import { changeSetting } from './support/settings';
 
 test('the language and date format reach open screens at once, and outlast a restart', async ({
@@ -28,4 +28,13 @@ test.describe('on a Mexican device', () => {
     await expect(button(page, 'Idioma del corrector')).toContainText('Español');
     await expect(button(page, 'Tamaño de papel predeterminado')).toContainText(/Carta|Letter/);
   });
+});
+
+test('a new résumé takes the default paper size', async ({ page }) => {
+  await changeSetting(page, 'Default paper size', 'Letter');
+  await openTab(page, 'Résumés');
+  await button(page, 'New').click();
+  await field(page, 'Title').fill('CV');
+  await button(page, 'Back').click();
+  expect((await exportedBackup(page)).resumes).toMatchObject([{ paperSize: 'letter' }]);
 });

@@ -26,7 +26,10 @@ const found = pattern => unique([...source.matchAll(pattern)].map(([, text]) => 
 
 const literals = new Set(found(/['"`](\w+(?:\.\w+)+)['"`]/g));
 /** Keys such as `status.${status}`. `error.${string}` is a type, and uses nothing. */
-const computed = found(/`(\w+\.[\w.]*(?:\$\{[^{}`]+\}[\w.]*)+)`/g)
+const computed = [
+  ...found(/`(\w+\.[\w.]*(?:\$\{[^{}`]+\}[\w.]*)+)`/g),
+  ...found(/\bt\(`(\$\{[^{}`]+\}\.[\w.]+)`/g),
+]
   .filter(template => !template.includes('${string}'))
   .map(template => ({
     template,

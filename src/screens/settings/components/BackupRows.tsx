@@ -18,7 +18,7 @@ import { parseJsonFile } from '../../../domain/jsonFile';
 import { describeError } from '../../../i18n/describeError';
 import { useSnapshotTime } from '../../../redux/queries/backup';
 import { pickFile, shareFile } from '../../../services/files';
-import { ImportDialog, type ImportMode } from './ImportDialog';
+import { ImportDialog } from './ImportDialog';
 
 type Job = 'export' | 'import' | 'restore';
 type Outcome = { kind: 'success' | 'warning' | 'error'; message: string };
@@ -66,14 +66,18 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
       return undefined;
     });
 
-  const apply = (backup: Backup, mode: ImportMode) =>
-    start('import', async database => ({
-      kind: 'success',
-      message:
-        mode === 'merge'
-          ? t('backup.merged', { ...(await mergeBackup(database, backup)) })
-          : t('backup.replaced', { count: await replaceWithBackup(database, backup) }),
-    }));
+  const replaceAll = (backup: Backup) =>
+    start('import', async database => {
+      const count = await replaceWithBackup(database, backup);
+      return { kind: 'success', message: t('backup.replaced', { count }) };
+    });
+
+  const merge = (backup: Backup) =>
+    start('import', async database => {
+      const { copies, ...counts } = await mergeBackup(database, backup);
+      const note = copies > 0 ? `\n${t('backup.copies', { count: copies })}` : '';
+      return { kind: 'success', message: t('backup.merged', counts) + note };
+    });
 
   const restore = (date: string) =>
     start('restore', async database => {
@@ -133,7 +137,8 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
           {...offer}
           onAnswer={mode => {
             setOffer(undefined);
-            if (mode) apply(offer.backup, mode);
+            if (mode === 'merge') merge(offer.backup);
+            if (mode === 'replace') replaceAll(offer.backup);
           }}
         />
       )}

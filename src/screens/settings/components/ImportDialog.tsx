@@ -8,7 +8,7 @@ import { Text } from '../../../components/Text';
 import type { Backup } from '../../../domain/backup/format';
 import { space } from '../../../theme';
 
-export type ImportMode = 'replace' | 'merge';
+type ImportMode = 'replace' | 'merge';
 
 type Props = {
   backup: Backup;
