@@ -1,6 +1,8 @@
+import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { Pool } from 'pg';
 import { UsageError, type Config } from './config';
 import { logFailure } from './log';
 
@@ -47,8 +49,7 @@ const MIGRATIONS = [
   ],
 ];
 
-async function sqlite(folder: string): Promise<Dialect> {
-  const { default: Sqlite } = await import('better-sqlite3');
+function sqlite(folder: string): Dialect {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(folder, 'sync.sqlite'));
   // FULL, so that an acknowledged commit also survives a power cut.
@@ -56,8 +57,7 @@ async function sqlite(folder: string): Promise<Dialect> {
   return new SqliteDialect({ database });
 }
 
-async function postgres(connectionString: string): Promise<Dialect> {
-  const { Pool } = await import('pg');
+function postgres(connectionString: string): Dialect {
   const pool = new Pool({
     connectionString,
     connectionTimeoutMillis: 15_000,
@@ -86,7 +86,7 @@ async function migrate(db: Db, lock: string) {
 }
 
 export async function openDatabase({ DATABASE_URL, DATA_DIR }: Config): Promise<Db> {
-  const dialect = await (DATABASE_URL ? postgres(DATABASE_URL) : sqlite(DATA_DIR));
+  const dialect = DATABASE_URL ? postgres(DATABASE_URL) : sqlite(DATA_DIR);
   const db = new Kysely<Tables>({ dialect });
   try {
     await migrate(

@@ -1,4 +1,5 @@
 import { addUser, normalEmail, removeUser, resetPassword } from './accounts';
+import { createApp } from './app';
 import { readConfig, UsageError, type Config } from './config';
 import { openDatabase, type Db } from './database';
 import { readPassword } from './readPassword';
@@ -27,7 +28,6 @@ const COMMANDS = new Map<string, (db: Db, email: string) => Promise<string>>([
 ]);
 
 async function serve(db: Db, config: Config) {
-  const { createApp } = await import('./app');
   const app = await createApp(db, config);
   const stopped = new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
   console.log(

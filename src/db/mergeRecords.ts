@@ -29,6 +29,15 @@ async function markClean({ sql, author }: Change, kind: Kind, ids: string[]) {
   }
 }
 
+async function isDirty({ sql }: Change, kind: Kind, id: string) {
+  const row = await anyKind(sql)
+    .selectFrom(tableOf(kind))
+    .select('dirty')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row?.dirty === 1;
+}
+
 async function mergeKind<K extends Kind>(
   change: Change,
   kind: K,
@@ -60,7 +69,10 @@ async function mergeKind<K extends Kind>(
     // Between equal stamps the server's version stays, on every device.
     const merged =
       fromServer && local ? merge(kind, incoming, local) : merge(kind, local, incoming);
-    copies.push(...merged.copies);
+    // The server has dealt with a version that it once held, and knows what became of its prose.
+    const replaced = fromServer && merged.winner === incoming;
+    if (merged.copies.length > 0 && (!replaced || (await isDirty(change, kind, id))))
+      copies.push(...merged.copies);
     if (merged.winner === incoming) {
       taken.set(id, incoming);
       counts[local ? 'updated' : 'added'] += 1;

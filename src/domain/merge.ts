@@ -29,12 +29,14 @@ const PROSE: { [K in Kind]: (record: Records[K]) => Partial<Record<Field, RichTe
   templates: ({ body }) => ({ body }),
 };
 
-/** Depends on the loser alone, so that everyone who meets the conflict makes the same record. */
-function copyStamp({ id, updatedAt, writer }: Stamp, field: Field, text: RichText) {
+/**
+ * Depends on the loser alone, so that everyone who meets the conflict makes the same record, and on its
+ * text, so that versions with the same text share one. It has no writer, since it follows nobody's edit.
+ */
+function copyStamp({ id, updatedAt }: Stamp, field: Field, text: RichText) {
   // JSON escapes half a surrogate pair, which the hash would refuse.
-  const name = JSON.stringify([id, field, updatedAt, writer, plainText(text)]);
-  const conflictOf = { id, field };
-  return { id: v5(name, COPY_NAMESPACE), updatedAt, writer, deleted: false, seen: {}, conflictOf };
+  const copyId = v5(JSON.stringify([id, field, plainText(text)]), COPY_NAMESPACE);
+  return { id: copyId, updatedAt, writer: '', deleted: false, seen: {}, conflictOf: { id, field } };
 }
 
 function asLetter(loser: Stamp, field: Field, body: RichText, title: string): Tagged {

@@ -95,7 +95,9 @@ export async function syncPass(
       continue;
     }
 
-    if (reply.restored && restarted) throw new BackendError('garbled');
+    // An old reply, repeated on the way, could move the cursor past records that never came.
+    if (reply.since !== position.cursor || (reply.restored && restarted))
+      throw new BackendError('garbled');
     const applied = await applyReply(database, reply, page);
     const stalled = reply.more && reply.cursor <= position.cursor;
     ({ position, more } = applied);

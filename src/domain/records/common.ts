@@ -7,9 +7,20 @@ export function openObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObje
 
 export const idSchema = z.string().min(1).max(100);
 
+const SHORT_OFFSET = /(:\d\d(?:\.\d+)?[+-]\d\d)(\d\d)?$/;
+
+/** ISO 8601 as other programs write it: a space for the T, or an offset such as +0100 or +01. */
+const withUsualSigns = (text: string) =>
+  text
+    .replace(' ', 'T')
+    .replace(SHORT_OFFSET, (_all, head: string, minutes: string = '00') => `${head}:${minutes}`);
+
 /** Normalised to UTC with milliseconds, so that text order is time order. */
-export const instantSchema = z.iso
-  .datetime({ offset: true, local: true })
+export const instantSchema = z
+  .string()
+  .max(40)
+  .overwrite(withUsualSigns)
+  .check(z.iso.datetime({ offset: true, local: true }))
   .transform(text => new Date(/(Z|[+-]\d\d:\d\d)$/.test(text) ? text : `${text}Z`).toISOString())
   // An offset, or the next edit, must not carry it beyond four-digit years.
   .refine(instant => /^[0-8]/.test(instant));

@@ -71,3 +71,14 @@ test('any value in any field gives a problem, or a record that reads back the sa
     { numRuns: 3000 },
   );
 });
+
+test.each([
+  '2027-01-01T01:00:00+0100',
+  '2027-01-01T01:00:00.0+01',
+  '2027-01-01 00:00:00',
+  '2026-12-31T19:00:00-05:00',
+])('%s is a time', at => {
+  expect(parseWireRecord('statusEvents', { ...CONTENT.statusEvents('s'), at }).record.at).toBe(
+    TIME,
+  );
+});

@@ -133,7 +133,15 @@ export function exchange(open: OpenLedger, request: SyncRequest, now: number): P
       cursor > before.stamp ||
       (epoch && epoch !== before.epoch && !(await ledger.hasEpoch(epoch)))
     ) {
-      const reply = { restored: true, epoch: '', cursor: 0, more: true, timestamp, refused: [] };
+      const reply = {
+        restored: true,
+        since: cursor,
+        epoch: '',
+        cursor: 0,
+        more: true,
+        timestamp,
+        refused: [],
+      };
       return replyText(reply, new Map());
     }
     const { versions, changed } = await mergePushed(ledger, pushed, pageBytes);
@@ -148,7 +156,15 @@ export function exchange(open: OpenLedger, request: SyncRequest, now: number): P
     const more = page.length < unseen.length;
     const reached = more ? (page[page.length - 1]?.stamp ?? cursor) : head.stamp;
     return replyText(
-      { restored: false, epoch: head.epoch, cursor: reached, more, timestamp, refused },
+      {
+        restored: false,
+        since: cursor,
+        epoch: head.epoch,
+        cursor: reached,
+        more,
+        timestamp,
+        refused,
+      },
       versions,
     );
   });

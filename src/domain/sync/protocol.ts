@@ -45,6 +45,8 @@ export const syncReplySchema = z.object({
   /** The server no longer has the history that the request's epoch names, and did nothing. */
   restored: z.boolean(),
   epoch: z.string(),
+  /** The request's cursor. */
+  since: z.int(),
   cursor: z.int().min(0),
   more: z.boolean(),
   timestamp: z.iso.datetime(),
