@@ -83,7 +83,7 @@ test('a form asks about gaps, and before typing is thrown away', async ({ page }
   await expect(editorText(page).locator('p')).toHaveText(['Dear Ada,', 'Bye']);
 });
 
-test('an application’s cover letter comes from the default template, filled and linked', async ({
+test('an application’s cover letter offers the default template first, and is filled and linked', async ({
   page,
 }) => {
   const { applications } = await seed(page, {
@@ -106,6 +106,8 @@ test('an application’s cover letter comes from the default template, filled an
   await openTab(page, 'Applications');
   await page.getByRole('button', { name: /^Acme/ }).click();
   await button(page, 'Create cover letter').click();
+  await expect(page.getByRole('dialog').getByRole('button').nth(1)).toHaveAccessibleName('Mine');
+  await button(page, 'Mine').click();
   await button(page, 'Create letter').click();
   await expect(editorText(page)).toHaveText('Dr Ito, Acme, Chemist, Anna Schäfer');
   await goBack(page);
@@ -135,7 +137,7 @@ test('templates are searched, filtered, sorted, renamed, duplicated and deleted'
   });
   await openManager(page);
   await expectCards(page, ['Zebra', 'Éclair', 'apple']);
-  await expect(page.getByText('Cover letter · 2 placeholders')).toBeVisible();
+  await expect(button(page, 'Zebra')).toContainText(/Cover letter\s*2 placeholders/);
   await button(page, 'Sort').click();
   await button(page, 'Name').click();
   await expectCards(page, ['apple', 'Éclair', 'Zebra']);
@@ -236,4 +238,30 @@ test('a logo and a signature print, and the signature is shared only when ticked
   await button(page, 'Use').click();
   await button(page, 'Create letter').click();
   expect((await exportLetter(page)).pages[0].images).toBe(2);
+});
+
+test('an application’s cover letter can come from a starter, which is not stored', async ({
+  page,
+}) => {
+  await seed(page, {
+    resumes: [{ personal, language: 'fr' }],
+    applications: [{ company: 'Acme' }],
+  });
+  await openTab(page, 'Applications');
+  await page.getByRole('button', { name: /^Acme/ }).click();
+  await button(page, 'Create cover letter').click();
+  await button(page, 'Cover letter (career starter)').click();
+  await button(page, 'Create letter').click();
+  await button(page, 'Keep as placeholders').click();
+  await expect(editorText(page)).toContainText('C’est chez Acme');
+  await button(page, 'Fill in').click();
+  await fillIn(page, { 'Votre discipline': 'chimie', 'École ou université': 'Lyon 1' });
+  await button(page, 'Done').click();
+  await expect(editorText(page)).toContainText('Ma formation en chimie (Lyon 1)');
+  await goBack(page);
+  await goBack(page);
+  expect(await exportedBackup(page)).toMatchObject({
+    templates: [],
+    letters: [{ language: 'fr' }],
+  });
 });

@@ -1,5 +1,5 @@
 import { fieldsAmongWords, fillFields, listFields, type TemplateField } from '../../domain/fields';
-import { kindOf } from '../../domain/fields/knownFields';
+import { kindOf, meaningOf } from '../../domain/fields/knownFields';
 import type { Language } from '../../domain/language';
 import type { Paper } from '../../domain/paper';
 import type { RichText } from '../../domain/richText';
@@ -12,11 +12,11 @@ export interface Answers {
   paper: Paper;
 }
 
-/** The empty fields that would leave a hole in a sentence. */
-export function missingFields(body: RichText, values: Answers['values']): TemplateField[] {
+/** The fields without which a letter has a hole in a sentence, or no signer. */
+export function neededFields(body: RichText): TemplateField[] {
   const amongWords = fieldsAmongWords(body);
   return listFields(body).filter(
-    ({ name, fallback }) => amongWords.has(name) && !fallback && !values.get(name)?.trim(),
+    field => !field.fallback && (amongWords.has(field.name) || meaningOf(field) === 'sender_name'),
   );
 }
 

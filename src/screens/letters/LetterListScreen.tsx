@@ -13,7 +13,8 @@ import type { LetterSummary } from '../../db/repositories/letters';
 import { newId } from '../../domain/ids';
 import type { ScreenProps } from '../../navigation/types';
 import { useLetterList } from '../../redux/queries/letters';
-import { LetterTools, toolStyle } from './components/LetterTools';
+import { space } from '../../theme';
+import { LetterTools } from './components/LetterTools';
 import { shownName } from './names';
 import { useDeleteWithUndo } from './useDeleteWithUndo';
 
@@ -79,15 +80,15 @@ export default function LetterListScreen({ navigation }: ScreenProps<'LetterList
       title={t('tab.letters')}
       actions={<Button icon="add" label={t('common.new')} onPress={create} />}
       controls={
-        <LetterTools>
+        <View style={styles.tools}>
           <Button
             kind="tinted"
             icon="albums-outline"
             label={t('templates.title')}
             onPress={() => navigation.navigate('TemplateManager')}
-            style={[toolStyle, styles.templates]}
           />
-        </LetterTools>
+          <LetterTools />
+        </View>
       }
       query={letters}
       renderItem={card}
@@ -100,4 +101,4 @@ export default function LetterListScreen({ navigation }: ScreenProps<'LetterList
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, gap: 2 }, templates: { minWidth: 260 } });
+const styles = StyleSheet.create({ texts: { flex: 1, gap: 2 }, tools: { gap: space.sm } });

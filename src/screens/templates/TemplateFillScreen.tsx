@@ -5,14 +5,12 @@ import { Screen } from '../../components/Screen';
 import { createLetter } from '../../db/repositories/letters';
 import type { ScreenProps } from '../../navigation/types';
 import { useSourceTemplate } from '../../redux/queries/letters';
-import { useCoverLetterStart } from '../letters/useCoverLetterStart';
 import { FillForm } from './components/FillForm';
 
 export default function TemplateFillScreen({ navigation, route }: ScreenProps<'TemplateFill'>) {
   const { t } = useTranslation();
   const { source, applicationId } = route.params;
   const { data: template, error, refetch } = useSourceTemplate(source);
-  const startCoverLetter = useCoverLetterStart();
   if (!template) {
     return (
       <Screen title={t('templates.template')}>
@@ -27,21 +25,13 @@ export default function TemplateFillScreen({ navigation, route }: ScreenProps<'T
     <FillForm
       title={name}
       actions={
-        applicationId ? (
+        templateId && !applicationId ? (
           <IconButton
-            icon="swap-horizontal"
-            label={t('letters.changeTemplate')}
-            onPress={() => startCoverLetter(applicationId, { change: true })}
+            icon="create-outline"
+            label={t('common.edit')}
+            onPress={() => navigation.navigate('TemplateEditor', { id: templateId })}
           />
-        ) : (
-          templateId && (
-            <IconButton
-              icon="create-outline"
-              label={t('common.edit')}
-              onPress={() => navigation.navigate('TemplateEditor', { id: templateId })}
-            />
-          )
-        )
+        ) : null
       }
       source={template}
       applicationId={applicationId}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -8,12 +7,11 @@ import { space } from '../../../theme';
 import { ImportPdfButton } from '../../pdfImport/ImportPdfButton';
 
 /** Import PDF and Mail merge, which the letter list and the template manager both offer. */
-export function LetterTools({ children }: { children?: ReactNode }) {
+export function LetterTools() {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   return (
     <View style={styles.tools}>
-      {children}
       <ImportPdfButton style={styles.tool} />
       <Button
         kind="tinted"
@@ -27,8 +25,6 @@ export function LetterTools({ children }: { children?: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tool: { flexGrow: 1, paddingHorizontal: 12 },
+  tools: { flexDirection: 'row', gap: space.sm },
+  tool: { flex: 1, paddingHorizontal: 6 },
 });
-
-export const toolStyle = styles.tool;

@@ -7,19 +7,18 @@ import { choose } from '../../../components/prompts';
 import { Row, RowGroup } from '../../../components/Row';
 import { ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { fieldsAmongWords, type TemplateField } from '../../../domain/fields';
-import type { RichText } from '../../../domain/richText';
+import type { TemplateField } from '../../../domain/fields';
 import { FieldInput } from './FieldInput';
 import { isAboutSender, type useAnswers } from './useAnswers';
 
-type Props = { body: RichText; answers: ReturnType<typeof useAnswers> };
+type Props = { answers: ReturnType<typeof useAnswers> };
 
 /** One input for each field: first what changes with every letter, then the sender. */
-export function FillFields({ body, answers }: Props) {
+export function FillFields({ answers }: Props) {
   const { t } = useTranslation();
-  const { sources, fields, values } = answers;
+  const { sources, fields, values, missing } = answers;
   const inputs = useRef(new Map<string, TextInput | null>());
-  const needed = useMemo(() => fieldsAmongWords(body), [body]);
+  const needed = new Set(missing.map(({ name }) => name));
   const [aboutLetter, aboutSender] = useMemo(
     () => [fields.filter(field => !isAboutSender(field)), fields.filter(isAboutSender)],
     [fields],

@@ -6,7 +6,7 @@ import { choose } from '../../../components/prompts';
 import { Screen } from '../../../components/Screen';
 import { useAction } from '../../../context/useAction';
 import type { Database } from '../../../db/database';
-import { filledBody, missingFields } from '../../../documents/letters/filledLetter';
+import { filledBody } from '../../../documents/letters/filledLetter';
 import { labelOf } from '../../../domain/fields';
 import { meaningOf } from '../../../domain/fields/knownFields';
 import { useSetting } from '../../../redux/settings';
@@ -40,7 +40,8 @@ export function FillForm<Result>({
   submitLabel,
   onSubmit,
   onDone,
-  ...header
+  title,
+  actions,
 }: Props<Result>) {
   const { t } = useTranslation();
   const run = useAction();
@@ -52,8 +53,7 @@ export function FillForm<Result>({
   const answers = useAnswers(writing, applicationId);
   const release = useDiscardGuard(answers.hasTyped);
   const { body, language } = writing;
-  const { values } = answers;
-  const missing = useMemo(() => missingFields(body, values), [body, values]);
+  const { values, missing } = answers;
   const filled = useMemo(
     () => ({ ...writing, body: filledBody(writing.body, { values, language, paper }, missing) }),
     [writing, values, language, paper, missing],
@@ -82,40 +82,49 @@ export function FillForm<Result>({
     onDone(result);
   }
 
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      busy={busy}
+      disabled={!answers.sources.data}
+      onPress={() => {
+        setBusy(true);
+        run(database => submit(database).finally(() => setBusy(false)));
+      }}
+      style={!split && styles.button}
+    />
+  );
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        kind="tinted"
+        icon={previewing ? 'create-outline' : 'eye-outline'}
+        label={previewing ? t('fields.title') : t('common.preview')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setPreviewing(!previewing);
+        }}
+        style={styles.button}
+      />
+      {submitButton}
+    </View>
+  );
+
   return (
     <Screen
       wide
-      {...header}
-      footer={
-        <View style={styles.buttons}>
-          {!split && (
-            <Button
-              kind="tinted"
-              icon={previewing ? 'create-outline' : 'eye-outline'}
-              label={previewing ? t('fields.title') : t('common.preview')}
-              onPress={() => {
-                Keyboard.dismiss();
-                setPreviewing(!previewing);
-              }}
-              style={styles.button}
-            />
-          )}
-          <Button
-            label={submitLabel}
-            busy={busy}
-            disabled={!answers.sources.data}
-            onPress={() => {
-              setBusy(true);
-              run(database => submit(database).finally(() => setBusy(false)));
-            }}
-            style={styles.button}
-          />
-        </View>
+      title={title}
+      actions={
+        <>
+          {actions}
+          {split && submitButton}
+        </>
       }
+      footer={!split && footer}
     >
       <BesidePreview writing={filled}>
         <View style={previewOnly ? styles.hidden : styles.fill}>
-          <FillFields body={body} answers={answers} />
+          <FillFields answers={answers} />
         </View>
         {previewOnly && <LivePreview writing={filled} />}
       </BesidePreview>

@@ -20,11 +20,12 @@ export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const name = shownName(template.name, template.conflictField);
-  const facts = `${categoryLabel(template.category)} · ${t('templates.placeholders', { count: template.placeholderCount })}`;
+  const category = categoryLabel(template.category);
+  const count = t('templates.placeholders', { count: template.placeholderCount });
   return (
     <ListCard
       label={name}
-      hint={template.isDefault ? `${facts} · ${t('templates.default')}` : facts}
+      hint={[category, count, ...(template.isDefault ? [t('templates.default')] : [])].join(', ')}
       onPress={onUse}
       actions={
         <>
@@ -51,8 +52,11 @@ export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
         <Text variant="card" numberOfLines={template.conflictField ? undefined : 2}>
           {name}
         </Text>
+        <Text variant="meta" numberOfLines={1}>
+          {category}
+        </Text>
         <Text variant="meta" tone="quiet">
-          {facts}
+          {count}
         </Text>
         {template.isDefault && (
           <View style={[styles.badge, { backgroundColor: colors.status.sent.fill }]}>
@@ -67,7 +71,7 @@ export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1, gap: space.xs },
+  texts: { flex: 1, gap: 2 },
   badge: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

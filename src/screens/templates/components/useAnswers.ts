@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { neededFields } from '../../../documents/letters/filledLetter';
 import { calendarDay } from '../../../domain/calendarDate';
 import { listFields, type TemplateField } from '../../../domain/fields';
 import { meaningOf } from '../../../domain/fields/knownFields';
@@ -22,7 +23,13 @@ export function useAnswers({ body, language }: Writing, applicationId: string | 
       ...typed,
     ]);
   }, [fields, language, application, resume, typed]);
+  const needed = useMemo(() => neededFields(body), [body]);
+  const missing = useMemo(
+    () => needed.filter(({ name }) => !values.get(name)?.trim()),
+    [needed, values],
+  );
   return {
+    missing,
     sources,
     fields,
     values,
