@@ -113,7 +113,9 @@ test('the list searches, filters and sorts', async ({ page }) => {
   await expectRows(page, ['Müller', 'Société Générale', 'Acme']);
 });
 
-test('scrolling reaches the last of many applications', async ({ page }) => {
+test('scrolling reaches the last of many applications, and a filter starts at the top', async ({
+  page,
+}) => {
   await seed(page, {
     applications: Array.from({ length: 200 }, (_, index) => ({
       updatedAt: new Date(1e12 - index).toISOString(),
@@ -125,6 +127,8 @@ test('scrolling reaches the last of many applications', async ({ page }) => {
     await page.mouse.wheel(0, 3000);
     await expect(button(page, 'Company 200')).toBeVisible({ timeout: 100 });
   }).toPass({ intervals: [50] });
+  await button(page, 'Draft').click();
+  await expect(button(page, 'Company 1')).toBeInViewport();
 });
 
 test('deleting asks first, and keeps the letter', async ({ page }) => {

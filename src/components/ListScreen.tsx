@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { column, space } from '../theme';
 import { QueryState } from './LoadState';
@@ -13,6 +13,8 @@ type Props<Item> = HeaderProps & {
   controls?: ReactNode;
   /** Called as the end of the list comes near, for a query that is read in pages. */
   onEndReached?: () => void;
+  /** The list starts from its top again whenever this changes, as a search or a sort order does. */
+  listKey?: string;
   /** Sheets and other parts that are not in the list. */
   children?: ReactNode;
 };
@@ -23,14 +25,18 @@ export function ListScreen<Item extends { id: string }>({
   empty,
   controls,
   onEndReached,
+  listKey,
   children,
   ...header
 }: Props<Item>) {
   const content = useContentStyle(header.root);
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
     <Screen {...header}>
       {controls ? <View style={[column, styles.controls]}>{controls}</View> : null}
       <FlatList
+        ref={list}
         data={query.error ? [] : query.data}
         keyExtractor={item => item.id}
         renderItem={({ item }) => renderItem(item)}

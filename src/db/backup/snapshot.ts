@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { RecordLists } from '../../domain/backup/format';
 import { KINDS } from '../../domain/records/kinds';
 import type { Change } from '../change';
+import { readMeta, writeMeta } from '../meta';
 import { batches, type Sql } from '../records';
 import type { Tables } from '../tables';
 import { readRecords } from './readRecords';
@@ -11,14 +12,7 @@ export interface Snapshot {
   drafts: Tables['drafts'][];
 }
 
-export async function snapshotTime(db: Sql): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('meta')
-    .select('value')
-    .where('key', '=', 'snapshotAt')
-    .executeTakeFirst();
-  return row?.value;
-}
+export const snapshotTime = (db: Sql) => readMeta(db, 'snapshotAt');
 
 /** Replaces the snapshot with the present records and drafts. */
 export async function takeSnapshot({ sql: db, author, topics }: Change): Promise<void> {
@@ -31,10 +25,7 @@ export async function takeSnapshot({ sql: db, author, topics }: Change): Promise
     SELECT 'drafts', kind || '/' || id,
       json_set(data, '$.asDraft', json_object('kind', kind, 'savedAt', savedAt, 'shown', shown))
     FROM drafts`.execute(db);
-  await db
-    .replaceInto('meta')
-    .values({ key: 'snapshotAt', value: new Date(author.now()).toISOString() })
-    .execute();
+  await writeMeta(db, 'snapshotAt', new Date(author.now()).toISOString());
   topics.add('meta');
 }
 

@@ -83,6 +83,7 @@ export default function ApplicationListScreen() {
       controls={hasAny && controls}
       query={{ ...query, data: matches }}
       onEndReached={showMore}
+      listKey={[filter.search, filter.status, filter.sort].join()}
       renderItem={application => <ApplicationCard {...application} sort={filter.sort} />}
       empty={
         hasAny ? (
