@@ -42,6 +42,48 @@ test('no word of any letter is lost, doubled or below the margin', async ({ page
   );
 });
 
+test('pages that are kept through edits equal pages laid out afresh', async ({
+  page,
+  paginator,
+}) => {
+  const edits = fc.array(fc.tuple(fc.nat(), fc.nat(2), fc.nat(60)), { minLength: 3, maxLength: 3 });
+  const show = async document => {
+    await paginator.show(document);
+    return page.locator('.page').evaluateAll(pages => pages.map(box => box.outerHTML));
+  };
+  await fc.assert(
+    fc.asyncProperty(arbitraryDocument, edits, async ({ document }, changes) => {
+      const [part] = document.parts;
+      part.laterPageArt = '<i data-page-number></i>/<i data-page-count></i>';
+      await show(document);
+      for (const [at, removed, added] of changes) {
+        part.blocks.splice(
+          at % (part.blocks.length + 1),
+          removed,
+          ...(added % 3 ? [lines(added)] : []),
+        );
+        const edited = await show(document);
+        await show(printDocument([]));
+        expect(edited).toEqual(await show(document));
+      }
+    }),
+    { numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true },
+  );
+});
+
+test('an edit lays out only the pages that it changes', async ({ page, paginator }) => {
+  const edited = text => words(200).map(word => `<p>${word === 'w75' ? text : word}</p>`);
+  await layOut({ page, paginator }, edited('before'));
+  await page.locator('.page').evaluateAll(pages => pages.forEach(box => (box.kept = true)));
+  await layOut({ page, paginator }, edited('after'));
+  expect(await page.locator('.page').evaluateAll(pages => pages.map(box => !!box.kept))).toEqual([
+    true,
+    false,
+    true,
+    true,
+  ]);
+});
+
 test('a page is filled to its last line and no further', async ({ page, paginator }) => {
   expect(await layOut({ page, paginator }, [lines(50)])).toEqual([words(50)]);
   expect((await layOut({ page, paginator }, [lines(120)])).map(found => found.length)).toEqual([

@@ -7,6 +7,8 @@ const TIMEOUT_MS = 60_000;
 const POINTS_PER_INCH = 72;
 // Comes before the document's own markup, which can only tighten it.
 const POLICY = `<!doctype html><meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'">`;
+// Spares laying the pages out for the screen first. Inlined fonts and images load at once when printing asks for them.
+const PRINT_ONLY = '<style>@media screen { body { display: none } }</style>';
 
 interface Tab {
   page: Page;
@@ -31,7 +33,7 @@ export class PdfPrinter {
   /** Gives the PDF in base64. A tagged one has a structure for screen readers, and is larger. */
   print(html: string, paper: Paper, tagged: boolean): Promise<string> {
     return this.withTab(async ({ session, frameId }) => {
-      await session.send('Page.setDocumentContent', { frameId, html: POLICY + html });
+      await session.send('Page.setDocumentContent', { frameId, html: POLICY + PRINT_ONLY + html });
       const { data } = await session.send('Page.printToPDF', {
         paperWidth: SHEETS[paper].width / POINTS_PER_INCH,
         paperHeight: SHEETS[paper].height / POINTS_PER_INCH,
@@ -100,6 +102,8 @@ export class PdfPrinter {
   private async openTab(): Promise<Tab> {
     const browser = await (this.browser ??= this.launch());
     const context = await browser.newContext({
+      // Nobody sees the screen, so there is next to none to draw.
+      viewport: { width: 16, height: 16 },
       javaScriptEnabled: false,
       offline: true,
       serviceWorkers: 'block',

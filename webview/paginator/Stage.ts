@@ -2,38 +2,59 @@ import type { Typesetting } from '../../src/bridge/paginatorContract';
 import type { PrintDocument } from '../../src/documents/printDocument';
 import { isLoaded, loadFace } from './fonts/files';
 import { chooseFonts, type CjkLanguage } from './fonts/stacks';
-import { FontUsage, type FontNeeds } from './fonts/usage';
+import { fontNeeds, type FontNeeds } from './fonts/usage';
 import type { Images } from './images';
+import type { Parse } from './layout/Feeder';
 import { pageCss } from './layout/pageCss';
 import { paginate } from './layout/paginate';
+import { afterPaint, nextTask, whenDisplayed } from './waiting';
 
 export interface Typeset {
-  pages: HTMLElement[];
+  pages: Element[];
   css: string;
   fonts: FontNeeds;
   cjk: CjkLanguage;
   images: Map<string, HTMLImageElement>;
 }
 
-/** A frame that is not displayed has no layout, and every measure in it is zero. */
-function whenDisplayed(): Promise<void> {
-  return new Promise(resolve => {
-    const check = () =>
-      document.documentElement.getClientRects().length > 0 ? resolve() : setTimeout(check, 50);
-    check();
-  });
+/** Whoever shows a stage's pages. */
+export interface Audience {
+  /** Runs the measuring with the pages at their true size. */
+  atFullSize<T>(measure: () => T): T;
+  /** How many pages, from the first, it takes to fill the view. */
+  pagesInView(): number;
+}
+
+const NOBODY: Audience = { atFullSize: measure => measure(), pagesInView: () => 0 };
+/** Work beyond the view is done in slices this long, which leaves time for scrolling and typing. */
+const SLICE_MS = 12;
+
+function parser(images: Typeset['images']): Parse {
+  const template = document.createElement('template');
+  return markup => {
+    template.innerHTML = markup;
+    const content = document.createDocumentFragment();
+    content.append(template.content);
+    if (!markup.includes('data-image')) return content;
+    for (const slot of content.querySelectorAll<HTMLImageElement>('img[data-image]')) {
+      const image = images.get(slot.dataset.image ?? '');
+      if (image) slot.src = image.src;
+      else slot.remove();
+    }
+    return content;
+  };
 }
 
 /** A place in the page where one document at a time is laid out. */
 export class Stage {
-  readonly sheets = document.createElement('div');
+  private readonly sheets = document.createElement('div');
   private readonly style = document.createElement('style');
+  private imageNames = '';
 
   constructor(
     parent: ParentNode,
     private readonly images: Images,
-    /** Runs the measuring with the sheets at their true size. */
-    private readonly atFullSize: (measure: () => void) => void = measure => measure(),
+    private readonly audience = NOBODY,
   ) {
     parent.append(this.style, this.sheets);
   }
@@ -44,17 +65,22 @@ export class Stage {
       chooseFonts(request),
       this.images.load(source.images),
     ]);
+    const imageNames = [...images.keys()].sort().join();
+    let stale = imageNames !== this.imageNames || source.language !== this.sheets.lang;
+    this.imageNames = imageNames;
     // Only the pages show which faces their text needs, so they are laid out again if one was missing.
-    for (let settled = false; ; settled = true) {
+    for (let again = false; ; again = stale = true) {
       await whenDisplayed();
-      let pages: HTMLElement[] = [];
-      this.atFullSize(() => (pages = this.layOut(source, variables, images)));
-      const usage = new FontUsage(this.style.sheet);
-      pages.forEach(page => usage.add(page));
-      const loading = settled
+      if (stale) {
+        this.sheets.replaceChildren();
+        this.sheets.lang = source.language;
+      }
+      await this.layOut(source, step => pageCss(source, variables, step), parser(images));
+      const pages = [...this.sheets.children];
+      const loading = again
         ? []
         : [...this.sheets.querySelectorAll('img')].filter(image => !image.complete);
-      const fonts = await usage.needs();
+      const fonts = await fontNeeds(pages, this.style.sheet);
       const missing = [...fonts.faces.keys()].filter(face => !isLoaded(face));
       if (missing.length + loading.length === 0)
         return { pages, css: this.style.textContent, fonts, cjk, images };
@@ -65,33 +91,56 @@ export class Stage {
     }
   }
 
-  private layOut(
-    source: PrintDocument,
-    variables: string,
-    images: Typeset['images'],
-  ): HTMLElement[] {
-    const parse = (markup: string) => {
-      const template = Object.assign(document.createElement('template'), { innerHTML: markup });
-      const content = document.adoptNode(template.content);
-      for (const slot of content.querySelectorAll<HTMLImageElement>('img[data-image]')) {
-        const image = images.get(slot.dataset.image ?? '');
-        if (image) slot.src = image.src;
-        else slot.remove();
+  private async layOut(
+    { parts, onePageSteps = [] }: PrintDocument,
+    cssWith: (step?: string) => string,
+    parse: Parse,
+  ) {
+    const start = (step?: string) => {
+      const css = cssWith(step);
+      if (this.style.textContent !== css) {
+        this.sheets.replaceChildren();
+        this.style.textContent = css;
       }
-      return content;
+      return paginate(parts, this.sheets, parse);
     };
-    const attempt = (step: string, maxPages?: number) => {
-      const css = pageCss(source, variables, step);
-      this.sheets.replaceChildren();
-      if (this.style.textContent !== css) this.style.textContent = css;
-      const parts = source.parts.map(part => paginate(part, this.sheets, parse, maxPages));
-      return parts.every(part => part !== undefined) ? parts.flat() : undefined;
+    const fits = (step?: string) => {
+      for (const count of start(step)) if (count >= parts.length) return false;
+      return true;
     };
-    this.sheets.lang = source.language;
-    for (const step of source.onePageSteps?.length ? ['', ...source.onePageSteps] : []) {
-      const pages = attempt(step, 1);
-      if (pages) return pages;
+    const work = this.audience.atFullSize(() =>
+      start(onePageSteps.length === 0 || fits() ? undefined : firstThat(fits, onePageSteps)),
+    );
+    /** Gives whether pages remain. */
+    const advance = (enough: (count: number) => boolean) =>
+      this.audience.atFullSize(() => {
+        for (let step; !(step = work.next()).done;) if (enough(step.value)) return true;
+        return false;
+      });
+
+    const inView = this.audience.pagesInView();
+    let more = true;
+    if (inView > 0) {
+      more = advance(count => count >= inView);
+      await afterPaint();
     }
-    return attempt('') ?? [];
+    while (more) {
+      await nextTask();
+      await whenDisplayed();
+      const deadline = performance.now() + SLICE_MS;
+      more = advance(() => performance.now() > deadline);
+    }
+    await whenDisplayed();
   }
+}
+
+/** The first of ever tighter steps that fits, by bisection. */
+function firstThat(fits: (step?: string) => boolean, steps: string[]): string | undefined {
+  let [low, high] = [0, steps.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (fits(steps[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return steps[low];
 }

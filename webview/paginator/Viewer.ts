@@ -1,6 +1,7 @@
 import type { Viewpoint } from '../../src/bridge/paginatorContract';
-import type { Size } from '../../src/documents/paperSize';
+import { PAGE_BOXES, type Size } from '../../src/documents/paperSize';
 import { onPinch, type Point } from './pinch';
+import type { Audience } from './Stage';
 import css from './viewer.css';
 
 // As in viewer.css.
@@ -14,10 +15,10 @@ const ZOOM = { least: 0.5, most: 5 };
 const element = (id: string) => Object.assign(document.createElement('div'), { id });
 
 /** Scrolls and zooms the pages, and says which one is in view. */
-export class Viewer {
+export class Viewer implements Audience {
   readonly frame = element('frame');
   private readonly scroller = element('scroller');
-  private box?: Size;
+  private box = PAGE_BOXES.a4;
   private pageCount = 0;
   /** 1 fits a page's width into the view. */
   private zoom = 1;
@@ -32,7 +33,7 @@ export class Viewer {
     this.scroller.addEventListener('scroll', () => this.tell(), { passive: true });
     for (const type of ['click', 'auxclick', 'dragstart'])
       this.frame.addEventListener(type, event => event.preventDefault());
-    window.addEventListener('resize', () => this.rescale({ x: 0, y: 0 }));
+    window.addEventListener('resize', () => this.rescale());
     onPinch(this.scroller, (factor, centre) => this.zoomBy(factor, centre));
   }
 
@@ -40,20 +41,36 @@ export class Viewer {
     return this.frame.lastElementChild as HTMLElement;
   }
 
+  /** From the top of one page to the next, on screen. */
+  private get pitch() {
+    return (this.box.height + GAP) * this.scale;
+  }
+
   /** The frame keeps its size meanwhile, and so the scroll position holds. */
-  atFullSize(measure: () => void): void {
+  atFullSize<T>(measure: () => T): T {
     this.sheets.style.transform = 'scale(1)';
     try {
-      measure();
+      return measure();
     } finally {
       this.sheets.style.transform = `scale(${this.scale})`;
     }
   }
 
-  present(box: Size, pageCount: number): void {
+  pagesInView(): number {
+    const { scrollTop, clientHeight } = this.scroller;
+    return Math.max(1, Math.ceil((scrollTop + clientHeight - GUTTER) / this.pitch));
+  }
+
+  setBox(box: Size): void {
+    if (box === this.box) return;
     this.box = box;
+    this.rescale();
+  }
+
+  setPageCount(pageCount: number): void {
+    if (pageCount === this.pageCount) return;
     this.pageCount = pageCount;
-    this.rescale({ x: 0, y: 0 });
+    this.rescale();
   }
 
   zoomBy(factor: number, centre?: Point): void {
@@ -66,9 +83,9 @@ export class Viewer {
   }
 
   /** Sizes the pages, keeping the spot under `anchor` where it is. */
-  private rescale(anchor: Point) {
+  private rescale(anchor: Point = { x: 0, y: 0 }) {
     const { box, scroller, frame } = this;
-    if (!box || scroller.clientWidth <= 2 * GUTTER) return;
+    if (scroller.clientWidth <= 2 * GUTTER) return;
     const scale =
       this.zoom * Math.min(LARGEST_FIT, (scroller.clientWidth - 2 * GUTTER) / box.width);
     const before = frame.getBoundingClientRect();
@@ -76,7 +93,7 @@ export class Viewer {
     this.scale = scale;
     this.sheets.style.transform = `scale(${scale})`;
     frame.style.width = `${Math.floor(box.width * scale)}px`;
-    frame.style.height = `${this.pageCount * (box.height + GAP) * scale}px`;
+    frame.style.height = `${this.pageCount * this.pitch}px`;
     if (growth !== 1 && before.width > 2 * GUTTER) {
       const after = frame.getBoundingClientRect();
       const shift = (from: number, to: number, at: number) => to + (at - from) * growth - at;
@@ -89,13 +106,10 @@ export class Viewer {
   }
 
   private tell() {
-    if (!this.box) return;
     const { scrollTop, scrollHeight, clientHeight } = this.scroller;
     // The point that counts slides down the view, so that the first and the last page both get their turn.
     const progress = scrollTop / Math.max(1, scrollHeight - clientHeight);
-    const index = Math.floor(
-      (scrollTop + clientHeight * progress) / ((this.box.height + GAP) * this.scale),
-    );
+    const index = Math.floor((scrollTop + clientHeight * progress) / this.pitch);
     const viewpoint = {
       page: Math.max(1, Math.min(this.pageCount, index + 1)),
       canZoomIn: this.zoom < ZOOM.most,

@@ -1,32 +1,62 @@
+import { dequal } from 'dequal';
 import type { Remote } from '../../src/bridge/channel';
-import type { PaginatorApp, PaginatorPage } from '../../src/bridge/paginatorContract';
+import type { PaginatorApp, PaginatorPage, Typesetting } from '../../src/bridge/paginatorContract';
 import { PAGE_BOXES } from '../../src/documents/paperSize';
 import { connect } from '../shared/connect';
 import { Images } from './images';
 import { linesOf } from './layout/lines';
-import { printable } from './output/printable';
-import { Stage } from './Stage';
+import { batchesOf } from './output/batches';
+import { Stage, type Typeset } from './Stage';
 import { Viewer } from './Viewer';
+import { whenDisplayed } from './waiting';
 
 const images = new Images(name => app.image(name));
 const viewer = new Viewer(viewpoint => void app.moved(viewpoint));
-const stage = new Stage(viewer.frame, images, measure => viewer.atFullSize(measure));
+const stage = new Stage(viewer.frame, images, viewer);
+let onShow: { request: Typesetting; typeset: Typeset } | undefined;
+
+/** Lays a document out unseen, in a shadow tree that keeps its styles apart from those on show. */
+async function backstage<T>(
+  request: Typesetting,
+  use: (typeset: Typeset) => Promise<T>,
+): Promise<T> {
+  const host = document.body.appendChild(
+    Object.assign(document.createElement('div'), { className: 'backstage' }),
+  );
+  try {
+    return await use(
+      await new Stage(host.attachShadow({ mode: 'closed' }), images).typeset(request),
+    );
+  } finally {
+    host.remove();
+  }
+}
 
 const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
   async show(request) {
+    const { paper, parts, images: imageNames } = request.document;
+    onShow = undefined;
+    viewer.setBox(PAGE_BOXES[paper]);
     const typeset = await stage.typeset(request);
     const { pages } = typeset;
-    viewer.present(PAGE_BOXES[request.document.paper], pages.length);
+    onShow = { request, typeset };
+    viewer.setPageCount(pages.length);
     return {
       pageCount: pages.length,
       lastPageLines: linesOf(pages[pages.length - 1]?.querySelectorAll('.flow') ?? []).length,
-      fitsOnePage: pages.length <= request.document.parts.length,
+      fitsOnePage: pages.length <= parts.length,
       foreignCharacters: typeset.fonts.foreign,
-      missingImages: new Set(request.document.images).size - typeset.images.size,
+      missingImages: new Set(imageNames).size - typeset.images.size,
     };
   },
   zoomBy: factor => viewer.zoomBy(factor),
-  printable: request => printable(request, images),
+  async printable({ pagesPerBatch, ...request }) {
+    const output = (typeset: Typeset) => batchesOf(request, typeset, pagesPerBatch);
+    await whenDisplayed();
+    return onShow && dequal(onShow.request, request)
+      ? output(onShow.typeset)
+      : backstage(request, output);
+  },
   // The PDF library starts only when it is needed.
   assemble: async request => (await import('./output/assemble')).assemble(request),
 });

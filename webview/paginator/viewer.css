@@ -38,3 +38,12 @@ body {
 #frame a {
   pointer-events: none;
 }
+.backstage {
+  position: fixed;
+  top: 0;
+  left: 0;
+  width: 0;
+  height: 0;
+  overflow: hidden;
+  visibility: hidden;
+}

@@ -1,102 +1,106 @@
 import { faceOf, FAMILIES, type Face } from './catalog';
 import { charactersOf } from './files';
 
-// List markers and page numbers are in no text node, so a style's first face always gets these.
-const ASCII = Array.from({ length: 95 }, (_, index) => String.fromCharCode(32 + index));
 const CLUSTERS = /\P{M}\p{M}+|[^ -~\t\n\r]/gu;
 const UNDRAWN = /[\p{Default_Ignorable_Code_Point}\p{Cc}\p{Zl}\p{Zp}]/u;
 // Spares loading a CJK font's list for a script or an emoji that it cannot have.
 const CJK_BLOCKS =
   /^[\u02c7-\u02d9\u2000-\ua4cf\uf900-\uffef\u{1f100}-\u{1f2ff}\u{20000}-\u{3ffff}]/u;
+/** Page and list numbers are filled in later, and a face that lacks the space sets no line height. */
+const ALWAYS = ' 0123456789.';
+const LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-interface Run {
-  family: string;
-  weight: number;
-  italic: boolean;
-  clusters: Set<string>;
-}
+/** The text drawn in each style, which is a weight, a slant and a font stack with `|` between. */
+type Runs = Map<string, string>;
 
 export interface FontNeeds {
   faces: Map<Face, Set<string>>;
+  /** Characters that no bundled face has. */
   foreign: string[];
 }
 
-function addRun(runs: Map<string, Run>, style: CSSStyleDeclaration, text: string) {
-  const { fontFamily: family, fontWeight, fontStyle } = style;
-  const key = fontWeight + fontStyle + family;
-  let run = runs.get(key);
-  if (!run) {
-    run = {
-      family,
-      weight: Number(fontWeight),
-      italic: fontStyle !== 'normal',
-      clusters: new Set(),
-    };
-    runs.set(key, run);
-  }
+const addText = (runs: Runs, style: string, text: string) =>
+  runs.set(style, (runs.get(style) ?? '') + text);
+
+function addDrawn(runs: Runs, style: CSSStyleDeclaration, text: string) {
   const drawn =
     style.textTransform === 'none' ? text : text + text.toUpperCase() + text.toLowerCase();
-  for (const cluster of drawn.match(CLUSTERS) ?? []) run.clusters.add(cluster);
+  addText(runs, `${style.fontWeight}|${style.fontStyle}|${style.fontFamily}`, drawn);
 }
 
-/** Finds which characters of which bundled faces some pages draw. */
-export class FontUsage {
-  private readonly runs = new Map<string, Run>();
-  private readonly generated: { selector: string; pseudo: string }[] = [];
+/** Where styles may draw text that is in no text node, as selectors and their pseudo-elements. */
+function generatedTextIn(sheet: CSSStyleSheet | null): [string, string][] {
+  const rules = [...(sheet?.cssRules ?? [])].filter(rule => rule instanceof CSSStyleRule);
+  const places = rules.flatMap(({ selectorText, style }): [string, string][] => {
+    if (style.listStyleType.includes('"')) return [['li', '::marker']];
+    if (!/"[^"]+"/.test(style.content)) return [];
+    const selector = selectorText.replace(/(^|[\s>])::\w+/g, '$1*').replace(/::\w+/g, '');
+    return [...new Set(selectorText.match(/::\w+/g))].map(pseudo => [selector, pseudo]);
+  });
+  return [['ol > li', '::marker'], ...places];
+}
 
-  constructor(sheet: CSSStyleSheet | null) {
-    for (const rule of sheet?.cssRules ?? []) {
-      if (!(rule instanceof CSSStyleRule)) continue;
-      if (!/["']/.test(rule.style.content + rule.style.listStyleType)) continue;
-      for (const pseudo of ['::before', '::after', '::marker']) {
-        const selector = rule.selectorText.replace(/::(before|after|marker)/g, '');
-        if (rule.selectorText.includes(pseudo)) this.generated.push({ selector, pseudo });
-      }
-      if (rule.style.listStyleType) this.generated.push({ selector: 'li', pseudo: '::marker' });
+const known = new WeakMap<Element, Runs>();
+
+/** A page's art or flow is replaced rather than changed, so each is read once. */
+function runsOn(layer: Element, generated: [string, string][]): Runs {
+  let runs = known.get(layer);
+  if (runs) return runs;
+  known.set(layer, (runs = new Map<string, string>()));
+  const walker = document.createTreeWalker(layer, NodeFilter.SHOW_TEXT);
+  for (let node; (node = walker.nextNode() as Text | null);) {
+    if (node.parentElement) addDrawn(runs, getComputedStyle(node.parentElement), node.data);
+  }
+  for (const [selector, pseudo] of generated) {
+    for (const element of layer.querySelectorAll(selector)) {
+      const style = getComputedStyle(element, pseudo);
+      const { content, listStyleType } = style;
+      addDrawn(
+        runs,
+        style,
+        content + (/alpha|latin|roman/.test(listStyleType) ? LETTERS : listStyleType),
+      );
     }
   }
+  return runs;
+}
 
-  add(page: Element): void {
-    const walker = document.createTreeWalker(page, NodeFilter.SHOW_TEXT);
-    for (let node; (node = walker.nextNode() as Text | null);) {
-      if (node.parentElement) addRun(this.runs, getComputedStyle(node.parentElement), node.data);
-    }
-    for (const { selector, pseudo } of this.generated) {
-      for (const element of page.querySelectorAll(selector)) {
-        const style = getComputedStyle(element, pseudo);
-        addRun(this.runs, style, style.content + style.listStyleType);
+const familiesIn = (stack: string) =>
+  stack
+    .split(',')
+    .flatMap(name => FAMILIES.filter(family => family.name === name.replace(/["']/g, '').trim()));
+
+/** Which characters of which bundled faces these pages draw. */
+export async function fontNeeds(pages: Element[], sheet: CSSStyleSheet | null): Promise<FontNeeds> {
+  const generated = generatedTextIn(sheet);
+  const runs: Runs = new Map();
+  for (const layer of pages.flatMap(page => [...page.children]))
+    runsOn(layer, generated).forEach((text, style) => addText(runs, style, text));
+
+  const faces = new Map<Face, Set<string>>();
+  const foreign = new Set<string>();
+  const use = (face: Face, characters: string) => {
+    const used = faces.get(face) ?? new Set();
+    for (const character of characters) used.add(character);
+    faces.set(face, used);
+  };
+  for (const [style, text] of runs) {
+    const [weight, slant, stack = ''] = style.split('|');
+    const left = new Set(text.match(CLUSTERS));
+    for (const [index, family] of familiesIn(stack).entries()) {
+      const face = faceOf(family, Number(weight), slant !== 'normal');
+      if (index === 0) use(face, ALWAYS + text.replace(/[^ -~]+/g, ''));
+      const wanted = [...left].filter(cluster => !family.cjk || CJK_BLOCKS.test(cluster));
+      if (wanted.length === 0) continue;
+      const drawn = await charactersOf(face);
+      for (const cluster of wanted) {
+        if (![...cluster].every(character => drawn.has(character) || UNDRAWN.test(character)))
+          continue;
+        use(face, cluster);
+        left.delete(cluster);
       }
     }
+    left.forEach(cluster => foreign.add(cluster));
   }
-
-  async needs(): Promise<FontNeeds> {
-    const faces = new Map<Face, Set<string>>();
-    const foreign = new Set<string>();
-    const use = (face: Face, characters: Iterable<string>) => {
-      const used = faces.get(face) ?? new Set();
-      for (const character of characters) used.add(character);
-      faces.set(face, used);
-    };
-    for (const { family, weight, italic, clusters } of this.runs.values()) {
-      const stack = family
-        .split(',')
-        .flatMap(name => FAMILIES.filter(known => known.name === name.replace(/["']/g, '').trim()));
-      if (stack[0]) use(faceOf(stack[0], weight, italic), ASCII);
-      const left = new Set(clusters);
-      for (const candidate of stack) {
-        const wanted = [...left].filter(cluster => !candidate.cjk || CJK_BLOCKS.test(cluster));
-        if (wanted.length === 0) continue;
-        const face = faceOf(candidate, weight, italic);
-        const known = await charactersOf(face);
-        for (const cluster of wanted) {
-          if (![...cluster].every(character => known.has(character) || UNDRAWN.test(character)))
-            continue;
-          use(face, cluster);
-          left.delete(cluster);
-        }
-      }
-      left.forEach(cluster => foreign.add(cluster));
-    }
-    return { faces, foreign: [...foreign] };
-  }
+  return { faces, foreign: [...foreign] };
 }

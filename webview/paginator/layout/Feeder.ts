@@ -1,4 +1,8 @@
-/** About a page of text. More than a page needs is laid out for nothing. */
+export type Parse = (markup: string) => DocumentFragment;
+
+/** In characters of markup. The first helping shows how much of it a page takes. */
+const FIRST_HELPING = 400;
+/** About a page of text. */
 const PORTION = 3000;
 const NODE_COST = 60;
 const LONG_CONTAINERS = 'ul, ol, tbody, p';
@@ -18,8 +22,8 @@ function takePortion(source: Node): Node[] {
 }
 
 /** The innermost list, table body or paragraph that is several pages long. Cells stand side by side, so are fed whole. */
-function longContainerIn(block: Node): Element | undefined {
-  if (!(block instanceof Element) || block instanceof HTMLTableRowElement) return undefined;
+function longContainerIn(block: Element): Element | undefined {
+  if (block instanceof HTMLTableRowElement) return undefined;
   if (sizeOf(block) < PORTION * 3 && block.getElementsByTagName('*').length < 300) return undefined;
   for (const child of block.children) {
     const inner = longContainerIn(child);
@@ -28,24 +32,49 @@ function longContainerIn(block: Node): Element | undefined {
   return block.matches(LONG_CONTAINERS) ? block : undefined;
 }
 
-/** Hands a part's blocks to its pages a portion at a time, so that the work for a page does not grow with what follows it. */
+/** Hands a part's blocks to its pages a little at a time, so that the work for a page does not grow with what follows it. */
 export class Feeder {
+  /** The first block that no page has taken. */
+  next = 0;
+  private markupPerPixel = 0;
+  /** The nodes of each block that the current page was given. */
+  private given: ChildNode[][] = [];
   /** The end of a long container, held back; the marker travels from page to page in its place. */
   private held?: { marker: Comment; nodes: DocumentFragment };
 
-  constructor(private readonly blocks: DocumentFragment) {}
+  constructor(
+    readonly blocks: string[],
+    readonly parse: Parse,
+  ) {}
+
+  get holding(): boolean {
+    return this.held !== undefined;
+  }
 
   get done(): boolean {
-    return !this.held && !this.blocks.firstChild;
+    return !this.held && this.next === this.blocks.length;
   }
 
   /** Adds to a flow until it reaches below `depth` or nothing is left. */
   fill(flow: Element, depth: number): void {
-    while (!this.done) {
-      const growing = this.held?.marker.parentElement ?? flow;
-      if (flow.firstChild && growing.getBoundingClientRect().bottom > depth) return;
+    this.given = [];
+    const start = flow.getBoundingClientRect().bottom;
+    for (let size = 0; !this.done;) {
+      const { bottom } = (this.held?.marker.parentElement ?? flow).getBoundingClientRect();
+      if (bottom > depth && flow.firstChild) return;
+      if (size > 0 && bottom > start) this.markupPerPixel = size / (bottom - start);
+      const estimate = Math.min(0.85 * this.markupPerPixel * (depth - bottom), 4 * PORTION);
       if (this.held) this.release(this.held);
-      else this.addBlocks(flow);
+      else size += this.addBlocks(flow, estimate > 0 ? estimate : FIRST_HELPING);
+    }
+  }
+
+  /** Takes back the blocks that a page passed on whole, leaving in `rest` only what continues from it. */
+  takeBack(rest: DocumentFragment): void {
+    for (let nodes; (nodes = this.given.pop())?.every(node => node.parentNode === rest);) {
+      nodes?.forEach(node => node.remove());
+      this.next -= 1;
+      this.held = undefined;
     }
   }
 
@@ -56,9 +85,13 @@ export class Feeder {
     this.held = undefined;
   }
 
-  private addBlocks(flow: Element) {
-    for (let size = 0, block; size < PORTION && !this.held && (block = this.blocks.firstChild);) {
-      const long = longContainerIn(block);
+  private addBlocks(flow: Element, amount: number): number {
+    let size = 0;
+    while (size < amount && !this.held && this.next < this.blocks.length) {
+      const markup = this.blocks[this.next++] ?? '';
+      const block = this.parse(markup);
+      const last = markup.length > PORTION ? block.lastElementChild : null;
+      const long = last && longContainerIn(last);
       if (long) {
         this.held = {
           marker: document.createComment(''),
@@ -67,8 +100,10 @@ export class Feeder {
         while (long.firstChild) this.held.nodes.append(long.firstChild);
         long.append(this.held.marker);
       }
-      size += sizeOf(block);
+      size += markup.length;
+      this.given.push([...block.childNodes]);
       flow.append(block);
     }
+    return size;
   }
 }

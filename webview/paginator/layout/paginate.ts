@@ -1,74 +1,114 @@
 import type { PrintPart } from '../../../src/documents/printDocument';
-import { divide } from './divide';
-import { Feeder } from './Feeder';
-import { findCut } from './findCut';
+import { Feeder, type Parse } from './Feeder';
+import { trim } from './trim';
 
 /** How far past the page's end blocks are laid out, to see whether a paragraph would leave a lone line. */
-const LOOKAHEAD = 80;
+const LOOKAHEAD = 70;
 
-export type Parse = (markup: string) => DocumentFragment;
-
-function box(parent: Element, className: string): HTMLElement {
-  return parent.appendChild(Object.assign(document.createElement('div'), { className }));
+/** Where a page starts. */
+interface Opening {
+  first: boolean;
+  /** The first block that starts on the page. */
+  start: number;
+  /** The markup that continues from the page before. */
+  lead: string;
+  /** The same as nodes, where the page before was just laid out. */
+  carried?: DocumentFragment;
 }
 
-/** Removes from a filled flow whatever belongs on the next page. */
-function trim(flow: HTMLElement, limit: number): DocumentFragment {
-  const room = limit - flow.getBoundingClientRect().top;
-  const rest = document.createDocumentFragment();
-  // Dividing can change a height, as when a merged cell loses rows, so the page is measured until it fits.
-  for (;;) {
-    let cut = findCut(flow, limit, { room, forced: false });
-    if (cut === 'moves') cut = findCut(flow, limit, { room, forced: true });
-    if (cut === 'stays') return rest;
-    if (cut === 'moves') {
-      // Taller than a page and not divisible: it gets the page to itself.
-      rest.prepend(...[...flow.children].slice(1));
-      return rest;
-    }
-    const size = flow.getElementsByTagName('*').length + flow.textContent.length;
-    rest.prepend(divide(flow, cut));
-    if (
-      cut.shared.length === 0 ||
-      size === flow.getElementsByTagName('*').length + flow.textContent.length
-    )
-      return rest;
+/** Everything that decided a page's flow, under the same styles and fonts, and what followed from it. */
+interface Recipe {
+  first: boolean;
+  lead: string;
+  /** The blocks that were measured, of which the first `taken` start on the page. */
+  seen: string[];
+  taken: number;
+  sawEnd: boolean;
+  /** The next page's `lead`. */
+  tail: string;
+}
+
+const recipes = new WeakMap<Element, Recipe>();
+const artMarkup = new WeakMap<Element, string | undefined>();
+
+const box = (className: string) => Object.assign(document.createElement('div'), { className });
+
+function stillHolds(recipe: Recipe, { first, start, lead }: Opening, blocks: string[]): boolean {
+  return (
+    recipe.first === first &&
+    recipe.lead === lead &&
+    recipe.seen.every((block, index) => block === blocks[start + index]) &&
+    recipe.sawEnd === (start + recipe.seen.length === blocks.length)
+  );
+}
+
+/** Fills an empty page box, and gives the next page's opening. */
+function fillPage(page: Element, opening: Opening, feeder: Feeder): Opening {
+  const { first, start, lead } = opening;
+  const { blocks, holding } = feeder;
+  page.toggleAttribute('data-first', first);
+  const flow = page.appendChild(box('flow'));
+  flow.append(opening.carried ?? feeder.parse(lead));
+  const limit =
+    page.getBoundingClientRect().bottom - parseFloat(getComputedStyle(page).paddingBottom);
+  feeder.fill(flow, limit + LOOKAHEAD);
+  const seen = blocks.slice(start, feeder.next);
+  const sawEnd = feeder.next === blocks.length;
+  const sawAll = !holding && !feeder.holding;
+
+  const carried = trim(flow, limit);
+  feeder.takeBack(carried);
+  const tail = Array.from(carried.children, element => element.outerHTML).join('');
+  if (sawAll) recipes.set(page, { first, lead, seen, taken: feeder.next - start, sawEnd, tail });
+  return { first: false, start: feeder.next, lead: tail, carried };
+}
+
+function setArt(page: Element, markup: string | undefined, parse: Parse) {
+  if (artMarkup.get(page) === markup) return;
+  artMarkup.set(page, markup);
+  page.querySelector(':scope > .art')?.remove();
+  if (markup) page.insertBefore(box('art'), page.firstChild).append(parse(markup));
+}
+
+function fillSlots(page: Element, selector: string, value: number) {
+  for (const slot of page.querySelectorAll(`:scope > .art ${selector}`)) {
+    if (slot.textContent !== String(value)) slot.textContent = String(value);
   }
 }
 
-/** Lays a part into page boxes at the end of `sheets`. Gives nothing if it takes more than `maxPages`. */
-export function paginate(
-  part: PrintPart,
+/**
+ * Lays parts into page boxes, which replace the children of `sheets` one by one; a box whose flow
+ * would be the same stays. Pauses between pages with the number done.
+ */
+export function* paginate(
+  parts: PrintPart[],
   sheets: Element,
   parse: Parse,
-  maxPages = Infinity,
-): HTMLElement[] | undefined {
-  const feeder = new Feeder(parse(part.blocks.join('')));
-  const pages: HTMLElement[] = [];
-  let carried = document.createDocumentFragment();
-  do {
-    if (pages.length === maxPages) return undefined;
-    const first = pages.length === 0;
-    const page = box(sheets, 'page');
-    page.toggleAttribute('data-first', first);
-    const art = first ? part.firstPageArt : part.laterPageArt;
-    if (art) box(page, 'art').append(parse(art));
-    const flow = box(page, 'flow');
-    flow.append(carried);
-    const limit =
-      page.getBoundingClientRect().bottom - parseFloat(getComputedStyle(page).paddingBottom);
-    feeder.fill(flow, limit + LOOKAHEAD);
-    carried = trim(flow, limit);
-    pages.push(page);
-  } while (carried.firstElementChild || !feeder.done);
-
-  pages.forEach((page, index) => {
-    page
-      .querySelectorAll('[data-page-number]')
-      .forEach(slot => (slot.textContent = String(index + 1)));
-    page
-      .querySelectorAll('[data-page-count]')
-      .forEach(slot => (slot.textContent = String(pages.length)));
-  });
-  return pages;
+): Generator<number, void> {
+  let count = 0;
+  let old = sheets.firstElementChild;
+  for (const { blocks, firstPageArt, laterPageArt } of parts) {
+    const feeder = new Feeder(blocks, parse);
+    const pages: Element[] = [];
+    let opening: Opening = { first: true, start: 0, lead: '' };
+    do {
+      if (count > 0) yield count;
+      const recipe = old && !feeder.holding ? recipes.get(old) : undefined;
+      let page = old;
+      if (page && recipe && stillHolds(recipe, opening, blocks)) {
+        feeder.next += recipe.taken;
+        opening = { first: false, start: feeder.next, lead: recipe.tail };
+      } else {
+        page = sheets.insertBefore(box('page'), old);
+        old?.remove();
+        opening = fillPage(page, opening, feeder);
+      }
+      setArt(page, pages.length === 0 ? firstPageArt : laterPageArt, parse);
+      fillSlots(page, '[data-page-number]', pages.push(page));
+      old = page.nextElementSibling;
+      count += 1;
+    } while (opening.lead || !feeder.done);
+    for (const page of pages) fillSlots(page, '[data-page-count]', pages.length);
+  }
+  while (sheets.children.length > count) sheets.lastElementChild?.remove();
 }
