@@ -10,9 +10,11 @@ type Props = {
   icon?: IconName;
   /** The accessible name, where the label alone does not say what a press does. */
   name?: string;
+  /** Smaller type, and a share of the row's width, so that a few more fit one line of a phone. */
+  compact?: boolean;
 };
 
-export function Chip({ label, onPress, selected, icon, name }: Props) {
+export function Chip({ label, onPress, selected, icon, name, compact }: Props) {
   const colors = useColors();
   const ink = selected ? colors.onBrand : colors.brandText;
   const [fill, pressedFill] = selected
@@ -24,10 +26,14 @@ export function Chip({ label, onPress, selected, icon, name }: Props) {
       aria-label={name ?? label}
       {...chosenState(selected)}
       onPress={onPress}
-      style={({ pressed }) => [styles.chip, { backgroundColor: pressed ? pressedFill : fill }]}
+      style={({ pressed }) => [
+        styles.chip,
+        compact && styles.compact,
+        { backgroundColor: pressed ? pressedFill : fill },
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant="label" style={[styles.label, { color: ink }]}>
+      <Text variant={compact ? 'badge' : 'label'} style={[styles.label, { color: ink }]}>
         {label}
       </Text>
     </Pressable>
@@ -54,5 +60,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
+  compact: { flexGrow: 1, maxWidth: 160, paddingHorizontal: 6 },
   label: { flexShrink: 1 },
 });

@@ -13,12 +13,17 @@ type RowProps = {
   label: string;
   /** One line that scrolls to the screen's edges, in place of wrapping. */
   scroll?: boolean;
+  compact?: boolean;
   children?: ReactNode;
 };
 
-export function ChipRow({ label, scroll, children }: RowProps) {
+export function ChipRow({ label, scroll, compact, children }: RowProps) {
   const chips = (
-    <View role="group" aria-label={label} style={[styles.row, scroll ? styles.inset : styles.wrap]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.row, scroll ? styles.inset : styles.wrap, compact && styles.compact]}
+    >
       {children}
     </View>
   );
@@ -57,6 +62,7 @@ export function ChipGroup<Value>({
         <Chip
           key={String(option.value)}
           label={option.label}
+          compact={row.compact}
           selected={option.value === value}
           onPress={() => (onClear && option.value === value ? onClear() : onChange(option.value))}
         />
@@ -68,6 +74,7 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
+  compact: { gap: space.xs },
   wrap: { flexWrap: 'wrap' },
   inset: { paddingHorizontal: space.md },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },

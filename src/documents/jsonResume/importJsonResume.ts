@@ -48,8 +48,7 @@ function checkKind(file: unknown): asserts file is Record<string, unknown> {
 
 function readAddress(location: Source): Partial<Personal> & { city: string } {
   return {
-    street:
-      clean(location.text('address', 'street')?.replace(/,?[ \t]*[\r\n]\s*/g, ', ')) || undefined,
+    street: clean(location.text('address', 'street'), ', ').replace(/,,/g, ',') || undefined,
     postcode: location.text('postalCode', 'postcode'),
     city: location.text('city') ?? '',
     region: location.text('region', 'state'),
@@ -144,13 +143,14 @@ export function importJsonResume(file: unknown): ImportedResume {
   const { personal, photoUri } = source.object('basics', readBasics);
   const entries = readEntries(source);
   const meta = source.object('meta', readMeta);
+  const stated = source.parsed(['language', 'lang', 'locale'], languageNamed) ?? meta.language;
   const read = leftovers.splice(0);
   source.finish();
   const { image: _image, ...basics } = isObject(file.basics) ? file.basics : {};
   return {
     resume: {
       ...meta,
-      language: meta.language ?? guessLanguage([basics, ...LISTS.map(([key]) => file[key])]),
+      language: stated ?? guessLanguage([basics, ...LISTS.map(([key]) => file[key])]),
       title: truncate(clean(personal.fullName || personal.headline), MAX_TITLE_LENGTH),
       targetPosition: personal.headline,
       personal,

@@ -1,6 +1,6 @@
 import type { RichText } from '../../domain/richText';
 import { html, type Html, type HtmlPart } from '../html';
-import { richTextBlocks } from '../richTextHtml';
+import { richTextBlocks, type RichBlock } from '../richTextHtml';
 import { iconOf } from './icons';
 import type { Outline } from './outline';
 import type { Piece } from './pieces';
@@ -68,8 +68,14 @@ function header(outline: Outline, theme: Theme): Html {
   ]);
 }
 
+/** While one description is typed, the others stay the same objects and need no work. */
+const printedProse = new WeakMap<RichText, RichBlock[]>();
+
 function prose(text: RichText | undefined, place: string, keepLast = false): Html[] {
-  return richTextBlocks(text).map(({ markup }, index, all) =>
+  if (!text) return [];
+  const blocks = printedProse.get(text) ?? richTextBlocks(text);
+  printedProse.set(text, blocks);
+  return blocks.map(({ markup }, index, all) =>
     tag('div', `prose ${place}`, markup, keepLast && index === all.length - 1),
   );
 }

@@ -9,10 +9,21 @@ export interface Piece {
   kind?: 'email' | 'phone' | 'address' | 'link' | 'lead';
 }
 
-export const clean = (text: string | undefined) => text?.replace(/\s*[\r\n]\s*/g, ' ').trim() ?? '';
+/** Text as one line, without the spaces around it. */
+export function clean(text = '', lineBreak = ' '): string {
+  if (!/[\r\n]/.test(text)) return text.trim();
+  return text
+    .split(/[\r\n]/)
+    .map(line => line.trim())
+    .filter(Boolean)
+    .join(lineBreak);
+}
 
 export function joined(texts: readonly (string | undefined)[], separator: string): string {
-  return texts.map(clean).filter(Boolean).join(separator);
+  return texts
+    .map(text => clean(text))
+    .filter(Boolean)
+    .join(separator);
 }
 
 /** A list of one piece, or of none when there is no text. */

@@ -25,7 +25,7 @@ export function ResumeLivePreview({ resume, entries, onThemeChange, onLayout }: 
   return (
     <View style={styles.fill}>
       <View style={styles.chips}>
-        <ThemeChips scroll theme={resume.theme} onChange={onThemeChange} />
+        <ThemeChips theme={resume.theme} onChange={onThemeChange} />
       </View>
       <ResumePages {...shown} onLayout={onLayout} />
     </View>
