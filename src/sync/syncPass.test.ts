@@ -76,6 +76,33 @@ test('each device is told of a conflict copy once', async () => {
   expect(await bodies(a)).toEqual(['From a', 'From b']);
 });
 
+test('a third device makes no copy of a version that its author had replaced', async () => {
+  const c = await signedInDevice(server, { writer: 'c' });
+  await a.save('letters', 'l', 'Draft');
+  await syncAll(a, c);
+  await a.save('letters', 'l', 'From a');
+  await b.save('letters', 'l', 'From b');
+  await syncAll(a, b, c);
+  expect(await bodies(c)).toEqual(['From a', 'From b']);
+});
+
+test('versions that lose with the same text share one copy', async () => {
+  await a.save('letters', 'l', 'From a');
+  await a.sync();
+  await a.database.write(change => change.update('letters', 'l', { title: 'Renamed' }));
+  await b.save('letters', 'l', 'From b');
+  await syncAll(b, a);
+  expect(await bodies(a)).toEqual(['From a', 'From b']);
+});
+
+test('a reply to an earlier request is not applied', async () => {
+  await a.save('letters', 'l', 'Text');
+  await a.sync();
+  await expect(b.sync(() => b.send({ cursor: 1 }))).rejects.toMatchObject({ failure: 'garbled' });
+  await b.sync();
+  expect(await bodies(b)).toEqual(['Text']);
+});
+
 test.each(['deletion', 'edit'])(
   'a description typed while its résumé is deleted becomes a letter (%s first)',
   async first => {
