@@ -109,6 +109,25 @@ test('merely opening a letter leaves its record as it was', async ({ page }) => 
   expect(await storedLetter(page)).toMatchObject({ body, updatedAt: '2024-03-18T09:00:00.000Z' });
 });
 
+test('going to the background saves the last key, even if no timer runs again', async ({
+  page,
+}) => {
+  const text = await openLetter(page, doc(''));
+  await text.click();
+  await page.evaluate(() => {
+    window.setTimeout = () => 0;
+    addEventListener('message', ({ data }) => {
+      if (!data.includes('last key')) return;
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+  });
+  await page.keyboard.insertText('last key');
+  await page.waitForTimeout(3000);
+  await page.reload();
+  expect(outline((await exportedBackup(page)).letters[0].body)).toBe('p(last key)');
+});
+
 test('a reloaded editor page comes back with what was typed', async ({ page }) => {
   const text = await openLetter(page, doc(''));
   await text.click();

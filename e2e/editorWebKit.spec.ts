@@ -10,7 +10,11 @@ test('in WebKit the editor types, makes fields, pastes and underlines', async ()
   const text = new EditedText(doc(''));
   let value;
   const view = await openInWebKit(EDITOR_URL, {
-    edited: edit => !!(value = text.take(edit)),
+    edited(edit) {
+      const seen = text.take(edit);
+      value = text.release();
+      return seen;
+    },
     statusChanged() {},
     checkSpelling: texts =>
       texts.map(line => (line.startsWith('Dera') ? [{ start: 0, length: 4 }] : [])),

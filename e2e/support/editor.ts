@@ -53,10 +53,10 @@ export async function openEditor(page, doc?, { kind = 'letter', handlers = {} } 
   const app = { value: doc, edits: [], status: undefined, size: undefined, faults: [] };
   const all = {
     edited(edit) {
-      const value = text.take(edit);
+      const seen = text.take(edit);
       app.edits.push(edit);
-      app.value = value ?? app.value;
-      return !!value;
+      app.value = text.release() ?? app.value;
+      return seen;
     },
     statusChanged: status => void (app.status = status),
     measured: size => void (app.size = size),

@@ -5,9 +5,13 @@ function opened(value) {
   const text = new EditedText(value);
   const { revision } = text.start();
   let count = 0;
-  const edit = block =>
+  const type = block =>
     text.take({ revision, count: ++count, patch: { path: [], from: 0, content: [block] } });
-  return { text, edit };
+  const edit = block => {
+    type(block);
+    return text.release();
+  };
+  return { text, type, edit };
 }
 
 test('a late echo, or a copy of one, is not sent back', () => {
@@ -32,8 +36,16 @@ test('a screen that stores nothing for a blank text does not remove an empty bul
   expect(text.offer(undefined)).toBeUndefined();
 });
 
-test('a page that starts again gets the last edit, even before its echo', () => {
-  const { text, edit } = opened(doc('a'));
-  edit(p('ab'));
+test('a page that starts again gets the last edit, even before the screen has', () => {
+  const { text, type } = opened(doc('a'));
+  type(p('ab'));
   expect(text.start()).toMatchObject({ doc: doc('ab'), seen: 0 });
+});
+
+test('an outside change builds on what the screen was given, not on keys that are waiting', () => {
+  const { text, type, edit } = opened(doc('a'));
+  text.offer(edit(p('ab')));
+  expect(type(p('abc'))).toBe(1);
+  expect(text.offer(doc('new', 'ab'))).toMatchObject({ doc: doc('new', 'ab'), seen: 1 });
+  expect(text.release()).toBeUndefined();
 });

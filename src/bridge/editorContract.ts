@@ -61,7 +61,7 @@ export interface EditorStatus {
   canRedo: boolean;
 }
 
-/** A text from the app. `revision` counts such texts; `seen` is the last edit that the app had taken. */
+/** A text from the app. `revision` counts such texts; `seen` is the last edit that it builds on. */
 export interface OutsideText {
   doc: RichText | undefined;
   revision: number;
@@ -84,8 +84,8 @@ export interface EditorPage {
 }
 
 export interface EditorApp {
-  /** Answers whether the edit was taken. One that crossed a newer outside text is not, and is sent again. */
-  edited(edit: EditorEdit): boolean;
+  /** Answers with the app's `seen`. An edit that crossed a newer outside text is dropped, and the page sends it again. */
+  edited(edit: EditorEdit): number;
   statusChanged(status: EditorStatus): void;
   /** A description's height, and the bottom of its caret while it has the focus. */
   measured(size: { height: number; caret?: number }): void;

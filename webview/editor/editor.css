@@ -159,7 +159,12 @@ hr {
   background: #fff;
   overflow-x: auto;
 }
-.rt-table {
+table {
+  width: 100%;
+  table-layout: fixed;
+  border-spacing: 0;
+  border-top: var(--line);
+  border-left: var(--line);
   --text: #111827;
   --brand: #1d4ed8;
   --tinted: #eff6ff;
@@ -169,14 +174,18 @@ hr {
   color: var(--text);
   caret-color: var(--brand);
 }
-.rt-table.borderless > tbody > tr > * {
-  outline: 1px dotted #9ca3af;
-  outline-offset: -1px;
+td,
+th {
+  padding: 6px 8px;
+  border-right: var(--line);
+  border-bottom: var(--line);
+  text-align: left;
+  vertical-align: top;
 }
 td > :last-child,
 th > :last-child {
   margin-bottom: 0;
 }
-.rt-table > tbody > tr > .selectedCell {
+.selectedCell {
   background-color: #dbeafe;
 }

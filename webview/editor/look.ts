@@ -1,10 +1,9 @@
 import type { EditorKind, EditorLook } from '../../src/bridge/editorContract';
-import { TABLE_CSS } from '../../src/documents/tableBorders';
 import editorCss from './editor.css';
 
 const fixed = document.head.appendChild(document.createElement('style'));
 const changing = document.head.appendChild(document.createElement('style'));
-fixed.textContent = TABLE_CSS + editorCss;
+fixed.textContent = editorCss;
 
 // Otherwise iOS zooms in on small text as soon as it has the focus.
 document

@@ -2,7 +2,6 @@ import type { Attribute } from '@tiptap/core';
 import { Table, TableCell, TableHeader, TableRow } from '@tiptap/extension-table';
 import type { Node } from '@tiptap/pm/model';
 import type { NodeView } from '@tiptap/pm/view';
-import { borderStyleOf } from '../../src/documents/tableBorders';
 import {
   borderOf,
   columnShares,
@@ -11,6 +10,9 @@ import {
 } from '../../src/domain/richTable';
 
 const NARROWEST_COLUMN_EM = 4.5;
+
+/** Shows the cells of a table that prints no borders. */
+const GUIDE_LINE = '1px dotted #c4c9d1';
 
 const sharesOf = (table: Node) =>
   columnShares(
@@ -27,7 +29,6 @@ function tableView(node: Node): NodeView {
   const columns = table.appendChild(document.createElement('colgroup'));
   const contentDOM = table.appendChild(document.createElement('tbody'));
   dom.className = 'table-frame';
-  table.className = 'rt-table';
   let drawn = '';
   const update = (next: Node) => {
     if (next.type !== node.type) return false;
@@ -35,8 +36,9 @@ function tableView(node: Node): NodeView {
     const shape = JSON.stringify([border, shares]);
     if (shape === drawn) return true;
     drawn = shape;
-    table.style.cssText = `${borderStyleOf(border)};min-width:${shares.length * NARROWEST_COLUMN_EM}em`;
-    table.classList.toggle('borderless', border.borderWidth === 0);
+    const { borderWidth, borderStyle, borderColor } = border;
+    const line = borderWidth ? `${borderWidth}pt ${borderStyle} ${borderColor}` : GUIDE_LINE;
+    table.style.cssText = `--line:${line};min-width:${shares.length * NARROWEST_COLUMN_EM}em`;
     columns.replaceChildren();
     for (const share of shares)
       columns.appendChild(document.createElement('col')).style.width = `${share}%`;

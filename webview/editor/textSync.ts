@@ -9,13 +9,13 @@ export class TextSync {
   private count = 0;
   /** The app's tree may be shaped differently from the tidied one here, so the first edit sends everything. */
   private whole = true;
-  /** The document after each edit that the app may still name as the last it took. */
+  /** The document after each edit that the app may still name as `seen`. */
   private readonly sent = new Map<number, Node>();
 
   constructor(
     private known: Node,
     private revision: number,
-    private readonly send: (edit: EditorEdit) => Promise<boolean>,
+    private readonly send: (edit: EditorEdit) => Promise<number>,
   ) {
     this.sent.set(0, known);
   }
@@ -29,9 +29,8 @@ export class TextSync {
     this.known = doc;
     this.whole = false;
     this.sent.set(count, doc);
-    void this.send({ revision: this.revision, count, patch }).then(taken => {
-      if (taken)
-        for (const earlier of this.sent.keys()) if (earlier < count) this.sent.delete(earlier);
+    void this.send({ revision: this.revision, count, patch }).then(seen => {
+      for (const earlier of this.sent.keys()) if (earlier < seen) this.sent.delete(earlier);
     });
   }
 

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { PageLostError, type Handlers, type Remote } from '../../../bridge/channel';
-import { EditedText } from '../../../bridge/editedText';
 import {
   takesFocus,
   type EditorApp,
@@ -12,12 +11,13 @@ import {
 } from '../../../bridge/editorContract';
 import { showError } from '../../../components/notices';
 import type { RichText } from '../../../domain/richText';
+import { useEditedText } from './useEditedText';
 import { useEditorLook, type LookProps } from './useEditorLook';
 import { useSpelling } from './useSpelling';
 
 export type EditorProps = LookProps & {
   value: RichText | undefined;
-  /** Called with every edit, so there is nothing to flush. Opening a text never calls it. */
+  /** Called shortly after each edit, and at once on leaving. Opening a text never calls it. */
   onChange: (value: RichText) => void;
 };
 
@@ -47,7 +47,7 @@ export function useEditor(
   { value, onChange, ...appearance }: EditorProps,
   measured: EditorApp['measured'] = () => undefined,
 ) {
-  const [text] = useState(() => new EditedText(value));
+  const { text, release, releaseSoon } = useEditedText(value, onChange);
   const [page, setPage] = useState<{ remote: Remote<EditorPage>; focus: () => void }>();
   const live = useRef(page);
   const [status, setStatus] = useState(IDLE);
@@ -75,14 +75,18 @@ export function useEditor(
   const handlers: Handlers<EditorApp> = {
     ...spellingHandlers,
     measured,
-    statusChanged: setStatus,
+    statusChanged(next) {
+      if (!next.focused) release();
+      setStatus(next);
+    },
     edited(edit) {
-      const edited = text.take(edit);
-      if (edited) onChange(edited);
-      return !!edited;
+      const seen = text.take(edit);
+      releaseSoon();
+      return seen;
     },
   };
   const onReady = (started: typeof page) => {
+    release();
     started?.remote.open({ kind, text: text.start(), look }).catch(report);
     setStatus(IDLE);
     setPage(started);

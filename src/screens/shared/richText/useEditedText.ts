@@ -1,0 +1,32 @@
+import throttle from 'lodash.throttle';
+import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { EditedText } from '../../../bridge/editedText';
+import type { RichText } from '../../../domain/richText';
+
+const BURST_MS = 250;
+
+/**
+ * Holds every key at once, but gives the screen a burst of them together, so that it is not drawn
+ * again for each. What is waiting goes out when the screen closes or the app leaves the foreground.
+ */
+export function useEditedText(first: RichText | undefined, onChange: (value: RichText) => void) {
+  const latest = useRef(onChange);
+  latest.current = onChange;
+  const [held] = useState(() => {
+    const text = new EditedText(first);
+    const release = () => {
+      const value = text.release();
+      if (value) latest.current(value);
+    };
+    return { text, release, releaseSoon: throttle(release, BURST_MS, { leading: false }) };
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', held.release);
+    return () => {
+      subscription.remove();
+      held.release();
+    };
+  }, [held]);
+  return held;
+}
