@@ -41,6 +41,9 @@ export async function resumeEntries(sql: Sql, resumeId: string): Promise<EntryCo
   return rows.map(row => contentOf<'entries'>(parseRecord('entries', row))).sort(byOrder);
 }
 
+export const draftsOfEntries = (resumeId: string) =>
+  raw<boolean>`kind = 'entries' AND data ->> 'resumeId' = ${resumeId}`;
+
 export async function editedEntries(sql: Sql, resumeId: string): Promise<EditedEntry[]> {
   const entries = new Map<string, EditedEntry>();
   for (const saved of await resumeEntries(sql, resumeId))
@@ -48,8 +51,7 @@ export async function editedEntries(sql: Sql, resumeId: string): Promise<EditedE
   const drafts = await sql
     .selectFrom('drafts')
     .select('id')
-    .where('kind', '=', 'entries')
-    .where(raw<string>`data ->> 'resumeId'`, '=', resumeId)
+    .where(draftsOfEntries(resumeId))
     .execute();
   for (const { id } of drafts) {
     const edit = await loadEdit(sql, 'entries', id);
@@ -161,6 +163,18 @@ export async function discardIfEmpty(change: Change, id: string): Promise<void> 
 /** The order that puts a new entry last in its section. */
 export async function nextOrder(sql: Sql, resumeId: string, section: Section): Promise<number> {
   return orderAfter(await sectionEntries(sql, resumeId, section));
+}
+
+export async function skillGroupNames(sql: Sql, resumeId: string): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('entries')
+    .select(raw<string | null>`trim(data ->> 'group')`.as('name'))
+    .distinct()
+    .where('resumeId', '=', resumeId)
+    .where('deleted', '=', 0)
+    .orderBy('name')
+    .execute();
+  return rows.flatMap(({ name }) => name || []);
 }
 
 /** Adds the skills that the group does not have yet to the end of the section. */

@@ -6,7 +6,7 @@ import { truncate } from '../../domain/text';
 import type { Change } from '../change';
 import { loadEdit, saveEdit } from '../drafts';
 import { findLive, type Sql } from '../records';
-import { copyEntries, editedEntries } from './entries';
+import { copyEntries, draftsOfEntries, editedEntries } from './entries';
 
 export interface ResumeSummary {
   id: string;
@@ -90,4 +90,10 @@ export async function duplicateResume(
   }
   await copyEntries(change, await editedEntries(change.sql, id), copyId);
   return copyId;
+}
+
+/** Marks the résumé alone, whose entries are purged with it; only their unfinished edits go now. */
+export async function deleteResume(change: Change, id: string): Promise<void> {
+  await change.remove('resumes', id);
+  await change.sql.deleteFrom('drafts').where(draftsOfEntries(id)).execute();
 }

@@ -22,6 +22,14 @@ export type Advice =
 
 const SHORT_PAGE_LINES = 3;
 
+const URGENCY: Partial<Record<Advice['kind'], number>> = {
+  unfinished: 3,
+  name: 2,
+  contact: 2,
+  lastPage: 1,
+};
+const urgency = ({ kind }: Advice) => URGENCY[kind] ?? 0;
+
 function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
   const { section, title, organisation, startDate, endDate, description } = entry;
   const advice: Advice[] = [];
@@ -67,11 +75,10 @@ export function review(
     unfinished ? [{ kind: 'unfinished', entry: value }] : entryAdvice(value, today),
   );
   if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
-    flaws.unshift({ kind: 'lastPage' });
+    flaws.push({ kind: 'lastPage' });
 
   // All flaws together cost no more than one missing essential.
   const earned = essentials.length - missing.length;
   const done = Math.max(0, earned - Math.min(flaws.length / 4, 1)) / essentials.length;
-  const urgent = missing.filter(({ kind }) => kind === 'name' || kind === 'contact');
-  return { done, advice: [...urgent, ...flaws, ...missing.slice(urgent.length)] };
+  return { done, advice: [...flaws, ...missing].sort((a, b) => urgency(b) - urgency(a)) };
 }

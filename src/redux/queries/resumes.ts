@@ -1,4 +1,4 @@
-import { editedEntries, resumeEntries } from '../../db/repositories/entries';
+import { editedEntries, resumeEntries, skillGroupNames } from '../../db/repositories/entries';
 import { listResumes } from '../../db/repositories/resumes';
 import { defineQuery } from './defineQuery';
 
@@ -14,4 +14,8 @@ export const useEditedEntries = defineQuery(
   'editedEntries',
   ['entries', 'drafts'],
   ({ sql }, id: string) => editedEntries(sql, id),
+);
+
+export const useSkillGroups = defineQuery('skillGroups', ['entries'], ({ sql }, id: string) =>
+  skillGroupNames(sql, id),
 );

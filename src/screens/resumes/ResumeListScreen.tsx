@@ -6,7 +6,12 @@ import { ListScreen } from '../../components/ListScreen';
 import { showNotice } from '../../components/notices';
 import { confirm, showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
-import { createResume, duplicateResume, type ResumeSummary } from '../../db/repositories/resumes';
+import {
+  createResume,
+  deleteResume,
+  duplicateResume,
+  type ResumeSummary,
+} from '../../db/repositories/resumes';
 import type { ScreenProps } from '../../navigation/types';
 import { useResumeList } from '../../redux/queries/resumes';
 import { useSetting } from '../../redux/settings';
@@ -52,7 +57,7 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
         confirmLabel: t('common.delete'),
         danger: true,
       });
-      if (confirmed) await database.write(change => change.remove('resumes', id));
+      if (confirmed) await database.write(change => deleteResume(change, id));
     });
 
   const openMenu = (resume: ResumeSummary) =>

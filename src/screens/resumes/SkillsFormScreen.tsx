@@ -1,30 +1,31 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipGroup, ChipRow } from '../../components/ChipGroup';
-import { Field } from '../../components/Field';
 import { showError } from '../../components/notices';
 import { TextField } from '../../components/TextField';
 import { useDatabase } from '../../context/useDatabase';
 import { addSkills } from '../../db/repositories/entries';
+import { skillGroups } from '../../documents/resume/sectionOutline';
 import { splitList } from '../../domain/resume/typedList';
 import { useResumeEntries } from '../../redux/queries/resumes';
 import { useEditor, useOpenForm } from './editor/editorContext';
-import { useEntryActions } from './editor/useEntryActions';
 import { KEYBOARDS } from './form/fieldSpec';
 import { FormFrame } from './form/FormFrame';
-import { LineField, nextKey } from './form/textFields';
+import { GroupField } from './form/GroupField';
+import { SkillGroup } from './form/SkillGroup';
+import { nextKey } from './form/textFields';
 
 /** Adds many skills at once. What is still in the box on leaving is added too. */
 export default function SkillsFormScreen() {
   const { t } = useTranslation();
   const database = useDatabase();
-  const actions = useEntryActions();
   const { resumeId } = useEditor();
-  const skills =
-    useResumeEntries(resumeId).data?.filter(({ section }) => section === 'skill') ?? [];
+  const entries = useResumeEntries(resumeId).data;
+  const groups = useMemo(
+    () => skillGroups(entries?.filter(({ section }) => section === 'skill') ?? []),
+    [entries],
+  );
   const [group, setGroup] = useState('');
   const [text, setText] = useState('');
   const box = useRef<TextInput>(null);
@@ -54,28 +55,16 @@ export default function SkillsFormScreen() {
     };
   }, []);
 
-  const groups = [...new Set(skills.map(skill => skill.group ?? ''))];
-  const named = groups.filter(Boolean).map(name => ({ value: name, label: name }));
   const count = splitList(text).length;
   return (
     <FormFrame title={t('section.skill')}>
-      <LineField
+      <GroupField
         {...nextKey(() => box.current?.focus())}
         label={t('entry.group')}
         hint={t('entry.groupHint')}
         value={group}
         onChange={setGroup}
       />
-      {named.length > 0 && (
-        <ChipGroup
-          scroll
-          label={t('skills.groups')}
-          options={named}
-          value={group.trim()}
-          onChange={setGroup}
-          onClear={() => setGroup('')}
-        />
-      )}
       <TextField
         {...KEYBOARDS.name}
         ref={box}
@@ -96,22 +85,8 @@ export default function SkillsFormScreen() {
         disabled={count === 0}
         onPress={() => add(text)}
       />
-      {groups.map(name => (
-        <Field key={name} label={name || t('skills.ungrouped')}>
-          <ChipRow label={name || t('skills.ungrouped')}>
-            {skills
-              .filter(skill => (skill.group ?? '') === name)
-              .map(skill => (
-                <Chip
-                  key={skill.id}
-                  icon="close"
-                  label={skill.title}
-                  name={t('skills.remove', { name: skill.title })}
-                  onPress={() => actions.remove(skill)}
-                />
-              ))}
-          </ChipRow>
-        </Field>
+      {groups.map(([name, skills]) => (
+        <SkillGroup key={name} name={name} skills={skills} />
       ))}
     </FormFrame>
   );

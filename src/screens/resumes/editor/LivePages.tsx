@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
 import { DraftState, QueryState } from '../../../components/LoadState';
 import { useDraft } from '../../../context/useDraft';
 import type { PageFill } from '../../../domain/resume/advice';
@@ -13,16 +14,22 @@ type Props = {
   onLayout: (fill: PageFill) => void;
 };
 
+function useUnchanged<T>(value: T): T {
+  const last = useRef(value);
+  if (!shallowEqual(last.current, value)) last.current = value;
+  return last.current;
+}
+
 export function LivePages({ resumeId, entryId = '', onLayout }: Props) {
   const draft = useDraft('resumes', resumeId);
   const edited = useDraft('entries', entryId).value;
   const query = useResumeEntries(resumeId);
-  const saved = query.data;
-  const entries = useMemo(() => {
-    if (!saved || !edited) return saved;
-    const others = saved.filter(({ id }) => id !== edited.id);
-    return isEmptyEntry(edited) ? others : [...others, edited];
-  }, [saved, edited]);
+  // The autosave of the open entry changes none of the others, and so lays nothing out again.
+  const others = useUnchanged(query.data?.filter(({ id }) => id !== edited?.id));
+  const entries = useMemo(
+    () => (others && edited && !isEmptyEntry(edited) ? [...others, edited] : others),
+    [others, edited],
+  );
 
   if (!draft.value) return <DraftState draft={draft} />;
   if (!entries) return <QueryState query={query} />;

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../../context/useDates';
+import { isOpenEnded } from '../../../documents/resume/dates';
 import type { Content } from '../../../domain/records/kinds';
 import { ENTRY_FIELDS, hasDates } from '../form/entryFields';
 
@@ -25,7 +26,7 @@ export function useEntryText() {
         const label = field.kind === 'choice' && field.choices.find(c => c.value === value)?.label;
         return label ? t(label) : String(value).trim();
       });
-      const end = entry.current ? t('entry.present') : dates.calendar(entry.endDate ?? '');
+      const end = isOpenEnded(entry) ? t('entry.present') : dates.calendar(entry.endDate ?? '');
       const period = [dates.calendar(entry.startDate ?? ''), end].filter(Boolean).join(' – ');
       const facts = [entry.hidden && t('resume.hidden'), ...listed]
         .filter(text => text && text !== name(entry))

@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useRef, type Ref } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -11,6 +11,7 @@ import { radius, space, useColors } from '../../../theme';
 import { DateField } from '../../shared/DateField';
 import { RichTextField } from '../../shared/richText/RichTextField';
 import type { FieldSpec } from './fieldSpec';
+import { GroupField } from './GroupField';
 import { LinksField } from './LinksField';
 import { LineField, ListField, nextKey } from './textFields';
 
@@ -19,7 +20,8 @@ export interface Focusable {
 }
 
 type Props<Values> = {
-  ref: Ref<Focusable>;
+  /** The form's inputs by name; this one adds itself. */
+  inputs: Map<string, Focusable | null>;
   field: FieldSpec<Values>;
   /** Of the type that goes with the field's kind. */
   value: unknown;
@@ -28,23 +30,24 @@ type Props<Values> = {
   note?: string;
   language: Language;
   autoFocus: boolean;
-  onChange: (value: unknown) => void;
-  onNext?: () => void;
+  /** The field that the return key leads to. */
+  next?: string;
+  onChange: (name: keyof Values, value: unknown) => void;
 };
 
-export function FieldControl<Values>({ ref, field, value, onChange, ...props }: Props<Values>) {
-  const { error, note, language, autoFocus, onNext } = props;
+function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>) {
+  const { error, note, language, autoFocus } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const input = useRef<Focusable | null>(null);
-  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
+  const onChange = (changed: unknown) => props.onChange(field.name, changed);
+  const onNext = next === undefined ? undefined : () => inputs.get(next)?.focus();
   // A rich-text field hands over its control again once its page has started, and can take the cursor only then.
   const keep = useCallback(
     (control: Focusable | null) => {
-      input.current = control;
+      inputs.set(field.name, control);
       if (autoFocus && field.kind === 'rich') control?.focus();
     },
-    [autoFocus, field.kind],
+    [autoFocus, field, inputs],
   );
 
   const label = t(field.label);
@@ -60,6 +63,8 @@ export function FieldControl<Values>({ ref, field, value, onChange, ...props }: 
           autoComplete={field.autofill ?? 'off'}
         />
       );
+    case 'group':
+      return <GroupField {...line} value={value as string | undefined} />;
     case 'list':
       return <ListField {...line} value={value as string[] | undefined} />;
     case 'date':
@@ -103,6 +108,8 @@ export function FieldControl<Values>({ ref, field, value, onChange, ...props }: 
       );
   }
 }
+
+export const FieldControl = memo(Control) as typeof Control;
 
 const styles = StyleSheet.create({
   toggle: { borderRadius: radius.card, borderWidth: 1, marginTop: -space.xs },

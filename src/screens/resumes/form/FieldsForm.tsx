@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -23,7 +23,7 @@ type Props<Values> = {
   onChange: (patch: Partial<Values>) => void;
 };
 
-const TYPED = new Set(['text', 'date', 'list', 'rich']);
+const TYPED = new Set(['text', 'group', 'date', 'list', 'rich']);
 
 /** Draws a table of fields: the common ones, then the rest behind "More". */
 export function FieldsForm<Values>(props: Props<Values>) {
@@ -35,23 +35,28 @@ export function FieldsForm<Values>(props: Props<Values>) {
     fields.some(field => isRare(field) && (field.name === focus || isFilled(values[field.name]))),
   );
 
-  // Two boxes that rule each other out can both arrive ticked, and must then both stay in reach.
-  const applies = ({ kind, name, unless }: FieldSpec<Values>) =>
-    !unless || !values[unless] || !!errors[name] || (kind === 'toggle' && !!values[name]);
+  const applies = ({ name, unless }: FieldSpec<Values>) => !unless?.(values) || !!errors[name];
   const common = fields.filter(field => applies(field) && !isRare(field));
   const rare = fields.filter(field => applies(field) && isRare(field));
   const typed = [...common, ...(expanded ? rare : [])].filter(({ kind }) => TYPED.has(kind));
 
-  function change(name: keyof Values, value: unknown) {
-    const patch: Partial<Record<keyof Values, unknown>> = {};
-    patch[name] = value;
-    // Half a date must not keep the record invalid from a field that is going out of sight.
-    for (const other of fields) {
-      if (value && other.unless === name && other.kind === 'date')
-        patch[other.name] = dateParts(String(values[other.name])) && values[other.name];
-    }
-    onChange(patch as Partial<Values>);
-  }
+  // The same functions on every render, so that a keystroke redraws its own field only.
+  const latest = useRef({ values, onChange });
+  latest.current = { values, onChange };
+  const change = useCallback(
+    (name: keyof Values, value: unknown) => {
+      const patch: Partial<Values> = {};
+      patch[name] = value as Values[keyof Values];
+      const next = { ...latest.current.values, ...patch };
+      // Half a date must not keep the record invalid from a field that is going out of sight.
+      for (const other of fields) {
+        if (other.kind === 'date' && other.unless?.(next) && !dateParts(String(next[other.name])))
+          patch[other.name] = undefined;
+      }
+      latest.current.onChange(patch);
+    },
+    [fields],
+  );
 
   function draw(field: FieldSpec<Values>) {
     const { name } = field;
@@ -59,15 +64,15 @@ export function FieldsForm<Values>(props: Props<Values>) {
     return (
       <View key={name} style={field.half ? styles.half : styles.whole}>
         <FieldControl
-          ref={input => void inputs.set(name, input)}
+          inputs={inputs}
           field={field}
           value={values[name]}
           error={describeInvalid(errors[name])}
           note={hiddenFields?.includes(name) ? t('resume.hiddenNote') : undefined}
           language={language}
           autoFocus={name === focus}
-          onChange={value => change(name, value)}
-          onNext={next && (() => inputs.get(next.name)?.focus())}
+          onChange={change}
+          next={next?.name}
         />
       </View>
     );

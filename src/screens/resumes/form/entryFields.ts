@@ -1,3 +1,4 @@
+import { isOpenEnded } from '../../../documents/resume/dates';
 import {
   CEFR_LEVELS,
   EMPLOYMENT_TYPES,
@@ -20,8 +21,10 @@ const valuesOnly = (values: readonly (string | number)[]) => values.map(value =>
 
 const PERIOD: Field[] = [
   { name: 'startDate', kind: 'date', label: 'entry.startDate', half: true },
-  { name: 'endDate', kind: 'date', label: 'entry.endDate', half: true, unless: 'current' },
+  { name: 'endDate', kind: 'date', label: 'entry.endDate', half: true, unless: isOpenEnded },
 ];
+
+const NOTES: Field = { name: 'description', kind: 'rich', label: 'entry.description', more: true };
 
 /** The table behind each section's block, form and messages. A new field is a row here and in the schema. */
 // prettier-ignore
@@ -41,17 +44,18 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'fieldOfStudy', kind: 'text', label: 'entry.fieldOfStudy' },
     { name: 'organisation', kind: 'text', label: 'entry.school', keyboard: 'name', listed: true },
     ...PERIOD,
-    { name: 'endExpected', kind: 'toggle', label: 'entry.endExpected', unless: 'current' },
-    { name: 'current', kind: 'toggle', label: 'entry.currentStudy', unless: 'endExpected' },
+    { name: 'endExpected', kind: 'toggle', label: 'entry.endExpected', unless: ({ current, endExpected }) => current && !endExpected },
+    { name: 'current', kind: 'toggle', label: 'entry.currentStudy', unless: ({ current, endExpected }) => !current && !!endExpected },
     { name: 'grade', kind: 'text', label: 'entry.grade', keyboard: 'name' },
     { name: 'location', kind: 'text', label: 'entry.location', keyboard: 'name', more: true },
     { name: 'url', kind: 'text', label: 'entry.link', keyboard: 'url', more: true },
-    { name: 'description', kind: 'rich', label: 'entry.description', more: true },
+    NOTES,
   ],
   skill: [
     { name: 'title', kind: 'text', label: 'entry.skill', keyboard: 'name' },
-    { name: 'group', kind: 'text', label: 'entry.group', hint: 'entry.groupHint', listed: true },
+    { name: 'group', kind: 'group', label: 'entry.group', hint: 'entry.groupHint', listed: true },
     { name: 'level', kind: 'choice', label: 'entry.level', hint: 'entry.skillLevelHint', choices: valuesOnly(SKILL_LEVELS), listed: true },
+    NOTES,
   ],
   language: [
     { name: 'title', kind: 'text', label: 'entry.language' },
@@ -59,6 +63,7 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'cefr', kind: 'choice', label: 'entry.cefr', choices: valuesOnly(CEFR_LEVELS), listed: true },
     { name: 'test', kind: 'text', label: 'entry.test', hint: 'entry.testHint', keyboard: 'code', half: true, more: true, commonIn: ['ja', 'zh'], listed: true },
     { name: 'score', kind: 'text', label: 'entry.score', keyboard: 'code', half: true, more: true, commonIn: ['ja', 'zh'] },
+    NOTES,
   ],
   project: [
     { name: 'title', kind: 'text', label: 'entry.project', keyboard: 'name' },
@@ -77,7 +82,7 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'endDate', kind: 'date', label: 'entry.expires', half: true },
     { name: 'credentialId', kind: 'text', label: 'entry.credentialId', keyboard: 'code', more: true },
     { name: 'url', kind: 'text', label: 'entry.link', keyboard: 'url', more: true },
-    { name: 'description', kind: 'rich', label: 'entry.description', more: true },
+    NOTES,
   ],
 };
 

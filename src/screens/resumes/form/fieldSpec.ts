@@ -14,7 +14,7 @@ type Control =
   | { kind: 'text'; keyboard?: keyof typeof KEYBOARDS; autofill?: TextInputProps['autoComplete'] }
   | { kind: 'date'; precision?: Precision }
   | { kind: 'choice'; choices: readonly Choice[] }
-  | { kind: 'toggle' | 'list' | 'rich' | 'links' };
+  | { kind: 'toggle' | 'group' | 'list' | 'rich' | 'links' };
 
 /** One row of a section's table. */
 export type FieldSpec<Values> = Control & {
@@ -28,8 +28,8 @@ export type FieldSpec<Values> = Control & {
   half?: boolean;
   /** Appears under the title in the section's block. */
   listed?: boolean;
-  /** The field has no meaning while this one is set. */
-  unless?: keyof Values & string;
+  /** Whether the other fields leave this one without meaning. */
+  unless?: (values: Values) => boolean;
 };
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;

@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { splitList } from '../../../domain/resume/typedList';
 import { doubtAbout, KEYBOARDS } from './fieldSpec';
 
-type Props<Value> = Omit<TextFieldProps, 'value' | 'onChange'> & {
+export type LineProps<Value> = Omit<TextFieldProps, 'value' | 'onChange'> & {
   value: Value | undefined;
   onChange: (value: Value) => void;
 };
@@ -26,7 +26,7 @@ export function LineField({
   keyboard = 'sentence',
   error,
   ...input
-}: Props<string> & { keyboard?: keyof typeof KEYBOARDS }) {
+}: LineProps<string> & { keyboard?: keyof typeof KEYBOARDS }) {
   const { t } = useTranslation();
   const [typing, setTyping] = useState(false);
   const doubt = typing ? undefined : doubtAbout(value, keyboard);
@@ -46,7 +46,7 @@ export function LineField({
 }
 
 /** Items on one line. The text is never rewritten while it is typed, which would break an input method. */
-export function ListField({ value = [], onChange, ...input }: Props<string[]>) {
+export function ListField({ value = [], onChange, ...input }: LineProps<string[]>) {
   const [typed, setTyped] = useState('');
   return (
     <TextField

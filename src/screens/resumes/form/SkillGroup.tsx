@@ -1,0 +1,79 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipGroup';
+import { Field } from '../../../components/Field';
+import { IconButton } from '../../../components/IconButton';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { useAction } from '../../../context/useAction';
+import { updateEntry } from '../../../db/repositories/entries';
+import type { Content } from '../../../domain/records/kinds';
+import { useColors } from '../../../theme';
+import { useEntryActions } from '../editor/useEntryActions';
+
+function Group({ name, skills }: { name: string; skills: Content<'entries'>[] }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const run = useAction();
+  const actions = useEntryActions();
+  const [typed, setTyped] = useState<string>();
+  const label = name || t('skills.ungrouped');
+
+  function rename() {
+    const group = typed?.trim() || undefined;
+    setTyped(undefined);
+    run(database =>
+      database.write(async change => {
+        for (const { id } of skills) await updateEntry(change, id, { group });
+      }),
+    );
+  }
+
+  return (
+    <Field
+      label={label}
+      accessory={
+        <IconButton
+          icon="create-outline"
+          label={t('skills.rename', { name: label })}
+          color={colors.brandText}
+          onPress={() => setTyped(name)}
+        />
+      }
+    >
+      <ChipRow label={label}>
+        {skills.map(skill => (
+          <Chip
+            key={skill.id}
+            icon="close"
+            label={skill.title}
+            name={t('skills.remove', { name: skill.title })}
+            onPress={() => actions.remove(skill)}
+          />
+        ))}
+      </ChipRow>
+      {typed !== undefined && (
+        <Sheet
+          visible
+          title={t('skills.rename', { name: label })}
+          onClose={rename}
+          footer={<Button label={t('common.done')} onPress={rename} />}
+        >
+          <TextField
+            autoFocus
+            label={t('entry.group')}
+            value={typed}
+            onChangeText={setTyped}
+            enterKeyHint="done"
+            onSubmitEditing={rename}
+          />
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+/** The skills of one group as removable chips, under a name that can be changed for all of them. */
+export const SkillGroup = memo(Group);
