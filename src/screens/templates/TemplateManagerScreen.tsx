@@ -18,7 +18,7 @@ import { TemplateCard } from './components/TemplateCard';
 import { useTemplateActions } from './useTemplateActions';
 
 /** About a screenful. The list doubles as its end comes near. */
-const FIRST_CARDS = 10;
+const FIRST_CARDS = 7;
 const EVERYTHING = { search: '', category: undefined, favourites: false };
 
 export default function TemplateManagerScreen() {
@@ -105,14 +105,7 @@ export default function TemplateManagerScreen() {
       onEndReached={() =>
         cards.data?.length === filter.limit && setFilter({ ...filter, limit: filter.limit * 2 })
       }
-      renderItem={template => (
-        <TemplateCard
-          template={template}
-          onUse={() => actions.use(template.id)}
-          onFavourite={() => actions.toggleFavourite(template)}
-          onMenu={() => actions.menu(template)}
-        />
-      )}
+      renderItem={template => <TemplateCard template={template} onCommand={actions.onCommand} />}
       empty={
         categories?.any ? (
           <EmptyState icon="search-outline" title={t('templates.noMatch')}>

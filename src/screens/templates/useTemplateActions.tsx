@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
@@ -24,6 +24,7 @@ import { useDeleteWithUndo } from '../letters/useDeleteWithUndo';
 import { NameSheet } from './components/NameSheet';
 import { ShareSheet } from './components/ShareSheet';
 import { StarterSheet } from './components/StarterSheet';
+import type { CardCommand } from './components/TemplateCard';
 import { openTemplateFile, shareTemplate } from './templateFiles';
 
 /** What the manager can do with templates. Render `sheet`. */
@@ -36,7 +37,7 @@ export function useTemplateActions() {
   const close = () => setSheet(undefined);
 
   const edit = (id: string | undefined) => id && navigation.navigate('TemplateEditor', { id });
-  const use = (templateId: string) =>
+  const fill = ({ id: templateId }: TemplateCardData) =>
     navigation.navigate('TemplateFill', { source: { templateId } });
   const update = (id: string, fields: Partial<Content<'templates'>>) =>
     run(database => database.write(change => change.update('templates', id, fields)));
@@ -69,7 +70,7 @@ export function useTemplateActions() {
       />
     );
     showMenu(name, [
-      { label: t('templates.use'), icon: 'play-outline', onPress: () => use(id) },
+      { label: t('templates.use'), icon: 'play-outline', onPress: () => fill(template) },
       { label: t('common.edit'), icon: 'create-outline', onPress: () => edit(id) },
       { label: t('templates.rename'), icon: 'pricetag-outline', onPress: () => setSheet(rename) },
       {
@@ -96,13 +97,19 @@ export function useTemplateActions() {
     ]);
   }
 
+  const toggleFavourite = ({ id, favourite }: TemplateCardData) =>
+    update(id, { favourite: !favourite || undefined });
+  const latest = useRef({ fill, menu, toggleFavourite });
+  latest.current = { fill, menu, toggleFavourite };
+
   return {
     sheet,
-    use,
-    menu,
+    /** The same function on every render, so that typing a search does not draw the cards again. */
+    onCommand: useCallback(
+      (command: CardCommand, template: TemplateCardData) => latest.current[command](template),
+      [],
+    ),
     create: () => setSheet(<StarterSheet onChoose={createFrom} onClose={close} />),
     openFile: () => run(async database => edit(await openTemplateFile(database))),
-    toggleFavourite: ({ id, favourite }: TemplateCardData) =>
-      update(id, { favourite: !favourite || undefined }),
   };
 }

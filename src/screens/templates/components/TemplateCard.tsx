@@ -1,3 +1,5 @@
+import { dequal } from 'dequal';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../../components/Card';
@@ -9,14 +11,14 @@ import { shownName } from '../../letters/names';
 import { categoryLabel } from '../categoryLabel';
 import { Thumbnail } from './Thumbnail';
 
+export type CardCommand = 'fill' | 'toggleFavourite' | 'menu';
+
 type Props = {
   template: TemplateCardData;
-  onUse: () => void;
-  onFavourite: () => void;
-  onMenu: () => void;
+  onCommand: (command: CardCommand, template: TemplateCardData) => void;
 };
 
-export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
+function Card({ template, onCommand }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const name = shownName(template.name, template.conflictField);
@@ -26,7 +28,7 @@ export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
     <ListCard
       label={name}
       hint={[category, count, ...(template.isDefault ? [t('templates.default')] : [])].join(', ')}
-      onPress={onUse}
+      onPress={() => onCommand('fill', template)}
       actions={
         <>
           <IconButton
@@ -37,12 +39,12 @@ export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
                 ? t('templates.removeFavourite', { name })
                 : t('templates.addFavourite', { name })
             }
-            onPress={onFavourite}
+            onPress={() => onCommand('toggleFavourite', template)}
           />
           <IconButton
             icon="ellipsis-vertical"
             label={t('common.actionsFor', { name })}
-            onPress={onMenu}
+            onPress={() => onCommand('menu', template)}
           />
         </>
       }
@@ -69,6 +71,9 @@ export function TemplateCard({ template, onUse, onFavourite, onMenu }: Props) {
     </ListCard>
   );
 }
+
+/** Each answer of the database is new objects, so a card that stays is compared by value. */
+export const TemplateCard = memo(Card, dequal);
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },

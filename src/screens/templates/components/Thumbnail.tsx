@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SketchLine } from '../../../domain/templateSketch';
 import { light, useColors } from '../../../theme';
@@ -7,12 +8,14 @@ const TEXT_WIDTH = 44;
 /** A first page as bars. Paper is white in both colour schemes, so its inks are the light ones. */
 export function Thumbnail({ sketch }: { sketch: SketchLine[] }) {
   const colors = useColors();
+  // The bars are most of a card's views, so they follow once its name is on screen.
+  const lines = useDeferredValue(sketch, []);
   return (
     <View
       aria-hidden
       style={[styles.page, { backgroundColor: colors.paper, borderColor: colors.hairline }]}
     >
-      {sketch.map(({ kind, left, width, spaced }, index) => (
+      {lines.map(({ kind, left, width, spaced }, index) => (
         <View
           key={index}
           style={[
