@@ -22,21 +22,21 @@ export function readFormatted(
 
 export const readUrl = (source: Source) => readFormatted(source, asUri, 'url', 'website', 'link');
 
-/** Nothing for a date such as 01/02/2020, where the file does not say which number is the month. */
-function dateOf(text: string): CalendarDate | undefined {
-  const day = text.replace(/^(\d{4}-\d\d-\d\d)[T ]\d\d:.*$/, '$1');
-  if (/^\d{4}(-\d\d){0,2}$/.test(day)) return dateParts(day) && day;
-  const dayFirst = parseTypedDate(day, 'dd.MM.yyyy');
-  return day.includes('.') || dayFirst === parseTypedDate(day, 'MM/dd/yyyy') ? dayFirst : undefined;
-}
-
+/** A date such as 01/02/2020 does not say which number is the month, so only its year is sure. */
 export function readDate(
   source: Source,
   key: string,
   ...olderKeys: string[]
 ): CalendarDate | undefined {
   const text = readFormatted(source, asDate, key, ...olderKeys);
-  return text && (dateOf(text) ?? source.leave(key, text, 'unreadable'));
+  if (!text) return undefined;
+  const day = text.replace(/^(\d{4}-\d\d-\d\d)[T ]\d\d:.*$/, '$1');
+  if (dateParts(day)) return day;
+  const dayFirst = parseTypedDate(day, 'dd.MM.yyyy');
+  if (!dayFirst) return source.leave(key, text, 'unreadable');
+  if (day.includes('.') || dayFirst === parseTypedDate(day, 'MM/dd/yyyy')) return dayFirst;
+  source.leave(key, text, 'ambiguous');
+  return dayFirst.slice(0, 4);
 }
 
 /** An end date, unless it lies before the start. */

@@ -4,7 +4,7 @@ import { truncate } from '../../domain/text';
 export interface Leftover {
   /** Keys, and positions counted from 1. */
   path: (string | number)[];
-  reason: 'noPlace' | 'unreadable' | 'beforeStart' | 'notFetched';
+  reason: 'noPlace' | 'unreadable' | 'ambiguous' | 'beforeStart' | 'notFetched';
   /** The start of what it says. */
   text: string;
 }
@@ -43,8 +43,12 @@ function excerptOf(value: unknown): string {
   return start === whole ? whole : `${start}…`;
 }
 
-const textOf = (value: unknown) =>
-  typeof value === 'string' || typeof value === 'number' ? String(value).trim() : undefined;
+const CONTROL_CHARACTERS = /(?![\t\r\n])\p{Cc}/gu;
+
+function textOf(value: unknown): string | undefined {
+  if (typeof value !== 'string' && typeof value !== 'number') return undefined;
+  return String(value).replace(CONTROL_CHARACTERS, ' ').trim();
+}
 
 /** One object of the file. It remembers which keys were read, so that no other is lost unnoticed. */
 export class Source {

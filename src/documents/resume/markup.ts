@@ -14,6 +14,9 @@ import { bracketed, WORDING, type Wording } from './wording';
  */
 const RULE = html`<svg class="rule" viewBox="0 0 16 10" preserveAspectRatio="none" aria-hidden="true"><text y="10">—</text></svg>`;
 
+/** From this many characters a name is set smaller, so that it does not push the rest down the page. */
+const LONG_NAME = 24;
+
 /** An element, or nothing when it would be empty. */
 function tag(name: string, className: string, content: HtmlPart, keep = false): Html {
   const inner = html`${content}`;
@@ -57,7 +60,7 @@ function header(outline: Outline, theme: Theme): Html {
   const { photo, nameReading, name, headline, contacts, facts } = outline;
   const texts = tag('div', 'who', [
     tag('p', 'reading', nameReading),
-    tag('h1', 'name', name),
+    tag('h1', 'name', name.length > LONG_NAME ? span('long', name) : name),
     tag('p', 'headline', headline),
     theme.contactIcons ? contactColumns(contacts) : tag('p', 'contacts', pieces(contacts)),
     tag('p', 'facts', pieces(facts)),

@@ -43,7 +43,7 @@ export default function ResumeTextScreen({ route }: ScreenProps<'ResumeText'>) {
       {text ? (
         <>
           <Text tone="quiet">{t('resumeText.hint')}</Text>
-          <Card>
+          <Card tabIndex={0}>
             <Text selectable accessibilityLanguage={visible.language}>
               {text}
             </Text>

@@ -20,6 +20,7 @@ export const BASE_CSS = `
 .top { display: flex; align-items: center; gap: 2em; }
 .who { flex: 1; min-width: 0; }
 .name { line-height: 1.15; }
+.long { display: block; font-size: 0.76em; }
 .reading { font-size: 0.85em; color: var(--quiet); margin-bottom: 0.2em; }
 .headline { line-height: 1.3; margin-top: 0.25em; }
 .contacts, .facts { font-size: 0.92em; line-height: calc(var(--leading) + 0.2); }
@@ -28,7 +29,7 @@ export const BASE_CSS = `
 .column, .text { min-width: 0; }
 .contact { display: flex; margin: 0; }
 .top .item, .context .item { display: inline-block; max-width: 100%; vertical-align: top; }
-.photo { flex: none; display: block; width: 7.8em; height: 10.4em; object-fit: cover; object-position: 50% 30%; }
+.photo { flex: none; display: block; width: 7.8em; height: 10.4em; background: #fff; object-fit: cover; object-position: 50% 30%; }
 .icon {
   flex: none; width: 1.05em; height: calc((var(--leading) + 0.2) * 1em); margin-right: 0.55em;
   fill: none; stroke: var(--accent); stroke-width: 1.3; stroke-linecap: round; stroke-linejoin: round;

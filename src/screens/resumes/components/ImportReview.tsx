@@ -14,7 +14,7 @@ import { truncate } from '../../../domain/text';
 import { useSetting } from '../../../redux/settings';
 import { radius, sectionColors, space, useColors } from '../../../theme';
 
-const REASONS = ['unreadable', 'beforeStart', 'notFetched', 'noPlace'] as const;
+const REASONS = ['unreadable', 'ambiguous', 'beforeStart', 'notFetched', 'noPlace'] as const;
 const NAMED_PARTS = ['basics', ...OTHER_SECTIONS] as const;
 const BATCH = 30;
 const MAX_PATH_LENGTH = 100;
