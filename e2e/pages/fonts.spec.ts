@@ -100,6 +100,15 @@ test('capitals and text that styles make are in the bundled fonts too', async ({
   expect(pdf.fonts).toEqual(['NotoSans-Regular', 'NotoSansJP-Regular']);
 });
 
+test('a first line that only a style makes bold has its own letters', async ({ pdfOf }) => {
+  const css = 'p::first-line { font-weight: 700; }';
+  const pdf = await pdfOf(printDocument(['<p>Zoë Quix<br>Street</p>'], { css }));
+  expect(pdf.pages[0].items).toMatchObject([
+    { text: 'Zoë Quix', font: 'NotoSans-Bold' },
+    { text: 'Street', font: 'NotoSans-Regular' },
+  ]);
+});
+
 test('characters that no bundled font has are named', async ({ paginator }) => {
   const shown = await paginator.show(printDocument(['<p>Kim 김 ع 🙂 क 長\u200b\u00adé</p>']));
   expect(shown.foreignCharacters).toEqual(['김', 'ع', '🙂', 'क']);

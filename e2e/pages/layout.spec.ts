@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import fc from 'fast-check';
-import '../../src/testing/seed';
 import {
   arbitraryDocument,
+  expectEveryWordOnce,
   MEASURE_PAGES,
   miscounted,
   words,
@@ -26,20 +26,10 @@ async function layOut({ page, paginator }, blocks, more = {}) {
 }
 
 test('no word of any letter is lost, doubled or below the margin', async ({ page, paginator }) => {
-  await fc.assert(
-    fc.asyncProperty(arbitraryDocument, async ({ document, typed }) => {
-      await paginator.show(document);
-      const pages = await page.evaluate(MEASURE_PAGES);
-      expect(
-        miscounted(
-          typed,
-          pages.flatMap(({ text }) => wordsIn(text)),
-        ),
-      ).toEqual([]);
-      expect(Math.max(...pages.map(({ overflow }) => overflow))).toBeLessThan(1);
-    }),
-    { numRuns: Number(process.env.RUNS ?? 40), endOnFailure: true },
-  );
+  await expectEveryWordOnce(async document => {
+    await paginator.show(document);
+    return page.evaluate(MEASURE_PAGES);
+  }, 40);
 });
 
 test('pages that are kept through edits equal pages laid out afresh', async ({

@@ -1,14 +1,5 @@
 import { expect, test } from '@playwright/test';
-import fc from 'fast-check';
-import '../../src/testing/seed';
-import {
-  arbitraryDocument,
-  LOGO,
-  MEASURE_PAGES,
-  miscounted,
-  words,
-  wordsIn,
-} from '../support/pageChecks';
+import { expectEveryWordOnce, LOGO, MEASURE_PAGES, words, wordsIn } from '../support/pageChecks';
 import { PAGINATOR_URL, printDocument } from '../support/paginator';
 import { readPdf } from '../support/pdf';
 import { hasWebKit, openInWebKit } from '../support/webkit';
@@ -22,20 +13,10 @@ test.beforeAll(
 test.afterAll(() => webkit?.close());
 
 test('in WebKit no word is lost, doubled or below the margin', async () => {
-  await fc.assert(
-    fc.asyncProperty(arbitraryDocument, async ({ document, typed }) => {
-      await webkit.remote.show({ document, interfaceLanguage: 'en' });
-      const pages = await webkit.evaluate(MEASURE_PAGES);
-      expect(
-        miscounted(
-          typed,
-          pages.flatMap(({ text }) => wordsIn(text)),
-        ),
-      ).toEqual([]);
-      expect(Math.max(...pages.map(({ overflow }) => overflow))).toBeLessThan(1);
-    }),
-    { numRuns: Number(process.env.RUNS ?? 15), endOnFailure: true },
-  );
+  await expectEveryWordOnce(async document => {
+    await webkit.remote.show({ document, interfaceLanguage: 'en' });
+    return webkit.evaluate(MEASURE_PAGES);
+  }, 15);
 });
 
 for (const paper of ['a4', 'letter']) {

@@ -1,5 +1,7 @@
+import { expect } from '@playwright/test';
 import fc from 'fast-check';
 import { RICH_TEXT_CSS, richTextBlocks } from '../../src/documents/richTextHtml';
+import '../../src/testing/seed';
 import { printDocument } from './paginator';
 
 /** A half-transparent PNG of four pixels. */
@@ -87,4 +89,21 @@ export function miscounted(typed, found) {
   const counts = new Map(typed.map(word => [word, 0]));
   for (const word of found) counts.set(word, (counts.get(word) ?? 1) + 1);
   return [...counts].filter(([, count]) => count !== 1).slice(0, 10);
+}
+
+/** Checks generated letters against the pages that `layOut` measures for them. */
+export function expectEveryWordOnce(layOut, numRuns) {
+  return fc.assert(
+    fc.asyncProperty(arbitraryDocument, async ({ document, typed }) => {
+      const pages = await layOut(document);
+      expect(
+        miscounted(
+          typed,
+          pages.flatMap(({ text }) => wordsIn(text)),
+        ),
+      ).toEqual([]);
+      expect(Math.max(...pages.map(({ overflow }) => overflow))).toBeLessThan(1);
+    }),
+    { numRuns: Number(process.env.RUNS ?? numRuns), endOnFailure: true },
+  );
 }

@@ -1,9 +1,12 @@
+import { pathToFileURL } from 'node:url';
+
 // pdf.js needs these two, which Node 20 lacks.
 Promise.withResolvers ??= () => {
   const parts = {};
   parts.promise = new Promise((resolve, reject) => Object.assign(parts, { resolve, reject }));
   return parts;
 };
+// eslint-disable-next-line no-extend-native
 ArrayBuffer.prototype.transferToFixedLength ??= function (length = this.byteLength) {
   const copy = new Uint8Array(length);
   copy.set(new Uint8Array(this, 0, Math.min(length, this.byteLength)));
@@ -13,7 +16,8 @@ ArrayBuffer.prototype.transferToFixedLength ??= function (length = this.byteLeng
 export const MM = 72 / 25.4;
 
 export async function loadPdfJs() {
-  return import('pdfjs-dist/legacy/build/pdf.mjs');
+  // By address, because tsx cannot resolve a package from here when a benchmark imports this file.
+  return import(pathToFileURL('node_modules/pdfjs-dist/legacy/build/pdf.mjs').href);
 }
 
 async function readPage(page, OPS) {

@@ -22,8 +22,8 @@ export const openPrintDialog: typeof Phone.openPrintDialog = async ({ title, pap
   });
   await Promise.all(Array.from(next.contentDocument?.fonts ?? [], font => font.load()));
   // Browsers name a saved file after the top page.
-  const appTitle = document.title;
+  const ownTitle = document.title;
   document.title = title;
   next.contentWindow?.print();
-  document.title = appTitle;
+  document.title = ownTitle;
 };

@@ -18,13 +18,13 @@ let onShow: { request: Typesetting; typeset: Typeset } | undefined;
 /** Lays a document out unseen, in a shadow tree that keeps its styles apart from those on show. */
 async function backstage<T>(
   request: Typesetting,
-  use: (typeset: Typeset) => Promise<T>,
+  output: (typeset: Typeset) => Promise<T>,
 ): Promise<T> {
   const host = document.body.appendChild(
     Object.assign(document.createElement('div'), { className: 'backstage' }),
   );
   try {
-    return await use(
+    return await output(
       await new Stage(host.attachShadow({ mode: 'closed' }), images).typeset(request),
     );
   } finally {

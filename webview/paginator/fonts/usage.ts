@@ -28,12 +28,12 @@ function addDrawn(runs: Runs, style: CSSStyleDeclaration, text: string) {
   addText(runs, `${style.fontWeight}|${style.fontStyle}|${style.fontFamily}`, drawn);
 }
 
-/** Where styles may draw text that is in no text node, as selectors and their pseudo-elements. */
+/** Where styles add text, or set it in a font that is no element's, as selectors and their pseudo-elements. */
 function generatedTextIn(sheet: CSSStyleSheet | null): [string, string][] {
   const rules = [...(sheet?.cssRules ?? [])].filter(rule => rule instanceof CSSStyleRule);
   const places = rules.flatMap(({ selectorText, style }): [string, string][] => {
     if (style.listStyleType.includes('"')) return [['li', '::marker']];
-    if (!/"[^"]+"/.test(style.content)) return [];
+    if (!/"[^"]+"/.test(style.content) && !/::(first-|marker)/.test(selectorText)) return [];
     const selector = selectorText.replace(/(^|[\s>])::\w+/g, '$1*').replace(/::\w+/g, '');
     return [...new Set(selectorText.match(/::\w+/g))].map(pseudo => [selector, pseudo]);
   });
@@ -55,6 +55,7 @@ function runsOn(layer: Element, generated: [string, string][]): Runs {
     for (const element of layer.querySelectorAll(selector)) {
       const style = getComputedStyle(element, pseudo);
       const { content, listStyleType } = style;
+      if (pseudo.startsWith('::first-')) addDrawn(runs, style, element.textContent);
       addDrawn(
         runs,
         style,
@@ -79,7 +80,7 @@ export async function fontNeeds(pages: Element[], sheet: CSSStyleSheet | null): 
 
   const faces = new Map<Face, Set<string>>();
   const foreign = new Set<string>();
-  const use = (face: Face, characters: string) => {
+  const include = (face: Face, characters: string) => {
     const used = faces.get(face) ?? new Set();
     for (const character of characters) used.add(character);
     faces.set(face, used);
@@ -89,14 +90,14 @@ export async function fontNeeds(pages: Element[], sheet: CSSStyleSheet | null): 
     const left = new Set(text.match(CLUSTERS));
     for (const [index, family] of familiesIn(stack).entries()) {
       const face = faceOf(family, Number(weight), slant !== 'normal');
-      if (index === 0) use(face, ALWAYS + text.replace(/[^ -~]+/g, ''));
+      if (index === 0) include(face, ALWAYS + text.replace(/[^ -~]+/g, ''));
       const wanted = [...left].filter(cluster => !family.cjk || CJK_BLOCKS.test(cluster));
       if (wanted.length === 0) continue;
       const drawn = await charactersOf(face);
       for (const cluster of wanted) {
         if (![...cluster].every(character => drawn.has(character) || UNDRAWN.test(character)))
           continue;
-        use(face, cluster);
+        include(face, cluster);
         left.delete(cluster);
       }
     }
