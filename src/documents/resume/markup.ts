@@ -35,8 +35,8 @@ function separated(items: Html[], separator: string): Html[] {
   );
 }
 
-function pieceMarkup({ text, label, href, kind = 'plain' }: Piece): Html {
-  return html`${span('label', label)}${span(kind, href ? html`<a href="${href}">${text}</a>` : text)}`;
+function pieceMarkup({ text, label, href, kind }: Piece): Html {
+  return html`${span('label', label)}${span(kind ?? 'plain', href ? html`<a href="${href}">${text}</a>` : text)}`;
 }
 
 const pieces = (list: Piece[]) => separated(list.map(pieceMarkup), ' · ');
