@@ -6,11 +6,14 @@ import { outline } from '../src/domain/pdfImport/testing/outline';
 import { PROSE } from '../src/domain/pdfImport/testing/pages';
 import { test } from './support/paginator';
 import { drawPdf, printPdf, READER_HOST } from './support/pdfImport';
+import { hasWebKit, openInWebKit } from './support/webkit';
+
+const READER_URL = pathToFileURL(resolve('build/assets/webview/pdfReader.html')).href;
 
 // The reader page by itself, loaded from file:// as a phone loads it.
 async function reading(page, bytes, before = '') {
   await page.addInitScript(before + READER_HOST);
-  await page.goto(pathToFileURL(resolve('build/assets/webview/pdfReader.html')).href);
+  await page.goto(READER_URL);
   return page.evaluate(base64 => readPdf(base64), bytes.toString('base64'));
 }
 
@@ -57,32 +60,38 @@ test('reads a page that is stored on its side', async ({ page }) => {
   expect(await read(page, bytes)).toEqual(['Upper line ⏎ Lower line']);
 });
 
-for (const [direction, content] of [
-  ['H', '1 0 0 1 60 700 Tm <93FA967B8CEA> Tj 0 -14 Td <836583588367> Tj'],
-  ['V', '1 0 0 1 500 760 Tm <93FA967B8CEA> Tj -14 0 Td <836583588367> Tj'],
-]) {
-  test(`reads Japanese through the bundled cMap 90ms-RKSJ-${direction}`, async ({ page }) => {
-    const bytes = await drawPdf((_, sheet, { context }) => {
-      const name = { Type: 'Font', BaseFont: 'MS-Mincho' };
-      const letters = context.obj({
-        ...name,
-        Subtype: 'CIDFontType2',
-        CIDSystemInfo: {
-          Registry: PDFString.of('Adobe'),
-          Ordering: PDFString.of('Japan1'),
-          Supplement: 2,
-        },
-        FontDescriptor: { Type: 'FontDescriptor', FontName: 'MS-Mincho', Flags: 6 },
-      });
-      const font = {
-        ...name,
-        Subtype: 'Type0',
-        Encoding: `90ms-RKSJ-${direction}`,
-        DescendantFonts: [letters],
-      };
-      sheet.node.setFontDictionary(PDFName.of('J'), context.register(context.obj(font)));
-      raw(sheet, `BT /J 12 Tf ${content} ET`);
+const SHIFT_JIS = {
+  H: '1 0 0 1 60 700 Tm <93FA967B8CEA> Tj 0 -14 Td <836583588367> Tj',
+  V: '1 0 0 1 500 760 Tm <93FA967B8CEA> Tj -14 0 Td <836583588367> Tj',
+};
+
+/** Its font is not embedded, so only a cMap gives the text. */
+const japanesePdf = direction =>
+  drawPdf((_, sheet, { context }) => {
+    const name = { Type: 'Font', BaseFont: 'MS-Mincho' };
+    const letters = context.obj({
+      ...name,
+      Subtype: 'CIDFontType2',
+      CIDSystemInfo: {
+        Registry: PDFString.of('Adobe'),
+        Ordering: PDFString.of('Japan1'),
+        Supplement: 2,
+      },
+      FontDescriptor: { Type: 'FontDescriptor', FontName: 'MS-Mincho', Flags: 6 },
     });
+    const font = {
+      ...name,
+      Subtype: 'Type0',
+      Encoding: `90ms-RKSJ-${direction}`,
+      DescendantFonts: [letters],
+    };
+    sheet.node.setFontDictionary(PDFName.of('J'), context.register(context.obj(font)));
+    raw(sheet, `BT /J 12 Tf ${SHIFT_JIS[direction]} ET`);
+  });
+
+for (const direction of ['H', 'V']) {
+  test(`reads Japanese through the bundled cMap 90ms-RKSJ-${direction}`, async ({ page }) => {
+    const bytes = await japanesePdf(direction);
     const { draft } = await reading(page, bytes);
     expect(outline(draft.body)).toEqual(['日本語 ⏎ テスト']);
     expect(draft).toMatchObject({ language: 'ja', typeface: 'serif' });
@@ -141,4 +150,20 @@ test('works without what Chrome 90 and Safari 15 lack', async ({ page }) => {
   ];
   const bytes = await drawPdf(write => write(PROSE, 60, 100));
   expect(await read(page, bytes, newer.map(name => `delete ${name};`).join(''))).toEqual([PROSE]);
+});
+
+test('reads in WebKit, cMaps included', async () => {
+  test.skip(!hasWebKit(), 'WebKitGTK is not installed');
+  const view = await openInWebKit(READER_URL, { progress() {} });
+  try {
+    for (const [bytes, expected] of [
+      [await drawPdf(write => write(PROSE, 60, 100)), PROSE],
+      [await japanesePdf('H'), '日本語 ⏎ テスト'],
+    ]) {
+      const { draft } = await view.remote.read({ base64: bytes.toString('base64') });
+      expect(outline(draft.body)).toEqual([expected]);
+    }
+  } finally {
+    await view.close();
+  }
 });

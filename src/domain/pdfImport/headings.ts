@@ -46,7 +46,7 @@ export function findHeadings(blocks: readonly Block[], bodySize: number): Map<Bl
     group.forEach(block => levels.set(block, Math.min(3, highest + rank))),
   );
   blocks.forEach((block, index) => {
-    if (levels.has(block) || !isShort(block) || block.size < bodySize * 0.95) return;
+    if (levels.has(block) || !isShort(block) || block.size < bodySize * 0.85) return;
     if (headsSection(block, blocks[index + 1])) levels.set(block, 3);
   });
   return levels;

@@ -2,9 +2,9 @@ import { endsCjk, SOFT_HYPHEN, startsCjk } from './characters';
 
 /** First and second halves that are written with a hyphen wherever the line ends. */
 const FIRST_HALVES =
-  /^(self|well|full|half|non|long|short|high|cross|follow|decision|problem|third|peut|rendez|\p{L})$/u;
+  /^(self|well|full|half|non|long|short|high|cross|follow|decision|problem|third|hands|customer|client|user|award|detail|results|peut|rendez|\p{L})$/u;
 const SECOND_HALVES =
-  /^(based|related|oriented|driven|focused|friendly|known|facing|specific|minded|vous|nous|même|joint|lhe|feira)$/;
+  /^(based|related|oriented|driven|focused|friendly|known|facing|effective|solving|paced|functional|specific|minded|vous|nous|même|joint|lhe|feira)$/;
 const CONJUNCTIONS = /^(und|oder|bzw|sowie|and|or)$/;
 
 const WORD = /\p{L}+(?:-\p{L}+)*/gu;

@@ -29,6 +29,18 @@ describe('side by side', () => {
     expect(read(rows([60, 380, 440], 100, cells))).toEqual(intact);
   });
 
+  it('takes two plain columns for blocks in a letterhead, and for a table further down', () => {
+    const cells = [
+      ['Ann Lee', 'Chair'],
+      ['Bob Ray', 'Treasurer'],
+      ['Cy Po', 'Guest'],
+    ];
+    expect(read(rows([60, 380], 100, cells))).toEqual([
+      '| Ann Lee ⏎ Bob Ray ⏎ Cy Po | Chair ⏎ Treasurer ⏎ Guest |',
+    ]);
+    expect(read(rows([60, 380], 400, cells))).toEqual(cells.map(row => `| ${row.join(' | ')} |`));
+  });
+
   it('puts three blocks in one row', () => {
     const block = ADDRESS.join(' ⏎ ');
     expect(read([60, 220, 380].map(x => lines(x, 100, ADDRESS)))).toEqual([
@@ -78,6 +90,40 @@ describe('tables', () => {
       '| Oak shelves with brass brackets | 2 | 80.00 |',
       '| Delivery |  | 15.00 |',
     ]);
+  });
+
+  it.each([
+    [
+      [
+        ['Fruit', 'Colour'],
+        ['apples', 'red'],
+        ['limes', 'green'],
+      ],
+    ],
+    [
+      [
+        ['No.', 'Item', 'Price'],
+        ['1.', 'Oak', '3.00'],
+        ['2.', 'Ash', '4.00'],
+      ],
+    ],
+  ])('keeps the rows and cells of %j', cells => {
+    expect(read(rows([60, 100, 350], 400, cells))).toEqual(
+      cells.map(row => `| ${row.join(' | ')} |`),
+    );
+  });
+
+  it('keeps a table whole whose header stands far above its items', () => {
+    const cells = [
+      ['Item', 'Count', 'Price'],
+      ['Oak', '2', '80.00'],
+      ['Ash', '1', '15.00'],
+    ];
+    const { body } = draftOf([
+      rows([60, 250, 350], 400, cells.slice(0, 1)),
+      rows([60, 250, 350], 440, cells.slice(1)),
+    ]);
+    expect(body.content.map(table => table.content.length)).toEqual([3]);
   });
 
   it('reads a ruled table with merged cells, an empty cell and a list', () => {

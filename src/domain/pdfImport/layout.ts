@@ -4,7 +4,7 @@ import { carryOver } from './continuation';
 import { boundsOf, holds } from './geometry';
 import { findGutter } from './gutters';
 import { openTableOf, spreadGrid } from './openTables';
-import type { Rule } from './page';
+import type { Box, Rule } from './page';
 import { paragraphsOf } from './paragraphs';
 import { rowsOf } from './rows';
 import { gatherRuledTables } from './ruledTables';
@@ -18,6 +18,7 @@ interface Surroundings {
   /** The page's main direction of writing, in which the rules are seen. */
   angle: number;
   depth: number;
+  letterhead?: Box;
 }
 
 function tableOf(grid: Grid, around: Surroundings): Table {
@@ -29,7 +30,7 @@ function tableOf(grid: Grid, around: Surroundings): Table {
     cells.map(cell => {
       const { left, right } = cell.content.frame;
       const own = rules.filter(rule => rule.left >= left - 1 && rule.right <= right + 1);
-      const inside = { ...around, rules: own, depth: around.depth + 1 };
+      const inside = { rules: own, angle: around.angle, depth: around.depth + 1 };
       return { ...cell, content: layOut(cell.content, inside) };
     }),
   );
@@ -90,7 +91,7 @@ function withNeighboursInOneRow(table: Table): Table {
 function arrangeRows(rows: Row[], frame: Frame, around: Surroundings): Block[] {
   const gutter = around.depth < MAX_DEPTH ? findGutter(rows) : undefined;
   if (!gutter) return readDown(rows, frame, around);
-  const arrangement = arrange(gutter);
+  const arrangement = arrange(gutter, around.letterhead);
   const from = rows.findIndex(row => row === arrangement.entries[0]?.row);
   return [
     ...arrangeRows(rows.slice(0, from), frame, around),

@@ -3,7 +3,7 @@ import { PLACEHOLDER } from '../fields/placeholders';
 import type { FieldKind } from '../fields/field';
 import { LANGUAGES, type Language } from '../language';
 
-export type LikelyKind = 'marked' | 'date' | 'amount' | 'name' | 'number';
+export type LikelyKind = 'marked' | 'date' | 'amount' | 'name' | 'number' | 'address';
 
 /** A stretch of one line that probably changes from letter to letter. */
 export interface Find {
@@ -104,6 +104,7 @@ export function findsIn(line: string): Find[] {
 
 /** In the order of `LANGUAGES`. */
 const LABELS = {
+  address: 'Address|Anschrift|Dirección|Adresse|住所|Endereço|地址',
   amount: 'Amount|Betrag|Importe|Montant|金額|Valor|金额',
   name: 'Name|Name|Nombre|Nom|氏名|Nome|姓名',
 };
@@ -111,8 +112,12 @@ const LABELS = {
 /** What a find is called, in the document's language, when its text gives no label. */
 export function defaultLabel(kind: LikelyKind, language: Language): string {
   if (kind === 'date') return knownField('date', language).label ?? kind;
-  return LABELS[kind === 'amount' ? kind : 'name'].split('|')[LANGUAGES.indexOf(language)] ?? kind;
+  return (
+    LABELS[kind === 'amount' || kind === 'address' ? kind : 'name'].split('|')[
+      LANGUAGES.indexOf(language)
+    ] ?? kind
+  );
 }
 
 export const fieldKindOf = (kind: LikelyKind): FieldKind | undefined =>
-  kind === 'date' ? kind : undefined;
+  kind === 'date' ? kind : kind === 'address' ? 'lines' : undefined;

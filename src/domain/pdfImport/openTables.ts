@@ -1,8 +1,9 @@
 import type { Align, Cell, Frame, Grid, Line, Region, Row, Run } from './blocks';
 import { lastOf, shareOf, sortedBy, splitWhere } from './collections';
 import { boundsOf, centreOf, near, overlap, widthOf, type Span } from './geometry';
+import { isLoneMarker } from './markers';
 import type { Rule } from './page';
-import { rowsOf, runsIn, spaceBelow } from './rows';
+import { lineOf, rowsOf, runsIn, spaceBelow } from './rows';
 import { isHorizontal } from './rules';
 import { isFigure, isLabel, startsLower } from './wording';
 
@@ -24,6 +25,14 @@ function columnsOf(rows: Row[]): Span[] {
     (column, before) =>
       columns.length === 2 || rows.some(row => uses(row, column) && uses(row, before)),
   ).map(group => ({ left: group[0].left, right: Math.max(...group.map(({ right }) => right)) }));
+}
+
+/** "1." under the heading "No." is a cell, not the marker of a list. */
+function withMarkerApart(piece: Line, columns: Span[]): Line[] {
+  const [first, second] = piece.runs;
+  if (!first || !second || !isLoneMarker(first.text)) return [piece];
+  const own = columns.find(column => overlap(column, first) > 0);
+  return own && own.right < second.left ? [lineOf([first]), lineOf(piece.runs.slice(1))] : [piece];
 }
 
 function alignOf(lines: Line[], table: Frame, isFirst: boolean): Align {
@@ -103,7 +112,7 @@ export function openTableOf(rows: Row[], rules: readonly Rule[], frame: Frame): 
   );
   const lines = rows.map((row, index) => {
     const cells = columns.map((): Line[] => []);
-    for (const piece of row.pieces) {
+    for (const piece of row.pieces.flatMap(whole => withMarkerApart(whole, columns))) {
       const shared = columns.map(column => overlap(column, piece));
       cells[shared.indexOf(Math.max(...shared))]?.push(piece);
     }
@@ -115,20 +124,27 @@ export function openTableOf(rows: Row[], rules: readonly Rule[], frame: Frame): 
       rule: dividers.find(({ top }) => above && top > above.baseline && top < row.baseline),
     };
   });
-  const widest = Math.max(...lines.map(line => line.space));
+  const airy = lines.some(line => line.space > 0.6);
   const groups = splitWhere(lines, ({ texts, space, rule }, _, group) => {
     if (rule) return true;
-    const above = (column: number) => group.find(line => line.texts[column])?.texts[column] ?? '';
+    const above = (column: number) =>
+      group.findLast(line => line.texts[column])?.texts[column] ?? '';
     if (space < 0 || texts.every((text, column) => !text || !above(column))) return space > 0.6;
     const repeatsFigure = texts.some((text, column) => isFigure(text) && isFigure(above(column)));
     const [first = '', ...others] = texts;
-    if (!first) return repeatsFigure && (columns.length > 2 || space > 0.6);
+    if (!first) {
+      const isItem = others.filter(Boolean).length > 1 && others.some(isFigure);
+      return isItem || (repeatsFigure && (columns.length > 2 || space > 0.6));
+    }
     if (!others.some(Boolean)) return space > 0.6;
     const wraps = texts.every(
-      (text, column) => !text || (startsLower(text) && !startsLower(above(column))),
+      (text, column) =>
+        !text || (startsLower(text) && !startsLower(above(column)) && above(column).includes(' ')),
     );
-    const tighter = space < 0.45 && shareOf(lines, line => line.space > space + 0.3) > 0.25;
-    return repeatsFigure || isLabel(above(0)) || !(wraps || (tighter && widest > 0.6));
+    const tighter = airy && space < 0.45 && shareOf(lines, line => line.space > space + 0.3) > 0.25;
+    const figuresAbove = texts.filter((text, column) => !text && isFigure(above(column))).length;
+    const describes = space < 0.45 && figuresAbove > 1 && !texts.some(isFigure);
+    return repeatsFigure || isLabel(above(0)) || !(wraps || tighter || describes);
   });
   const cells = groups.map(group =>
     columns.map((_, column) => runsIn(group.flatMap(line => line.cells[column] ?? []))),

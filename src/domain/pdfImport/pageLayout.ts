@@ -80,8 +80,18 @@ export function blocksOf(sheet: Sheet, all: readonly Sheet[]) {
   );
   const apart = new Set([...head, ...foot]);
   const frame = frameOf(sheet);
+  const { paper } = sheet;
+  const letterhead = {
+    ...paper,
+    left: frame.left + widthOf(frame) * 0.55,
+    bottom: paper.top + (paper.bottom - paper.top) * 0.3,
+  };
   const read = (runs: Run[], rules: Rule[]) =>
-    withDividers(layOut({ runs, frame }, { rules, angle: sheet.angle, depth: 0 }), rules, frame);
+    withDividers(
+      layOut({ runs, frame }, { rules, angle: sheet.angle, depth: 0, letterhead }),
+      rules,
+      frame,
+    );
   const inHead = new Set(head);
   return {
     head: read(head, []),

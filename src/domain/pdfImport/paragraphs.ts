@@ -66,7 +66,12 @@ export function paragraphsOf(rows: readonly Line[], frame: Frame): Paragraph[] {
       const indented =
         align === 'left' && stretch.length > 1 && line.left > above.left + line.size * 0.8;
       if (indented && endsSentence(above.text)) return true;
-      return !wraps(above, line, wrapEdge(above, lines, frame), frame, align);
+      // Once lines have wrapped, they show their own edge, which may be short of the column's.
+      const edge =
+        stretch.length > 1 && !endsSentence(above.text)
+          ? boundsOf(stretch).right
+          : wrapEdge(above, lines, frame);
+      return !wraps(above, line, edge, frame, align);
     });
     const paragraphs = splitWhere(stretches, (stretch, above, [first]) => {
       if (first[0].marker) return stretch[0].left < first[0].left - stretch[0].size * 0.5;

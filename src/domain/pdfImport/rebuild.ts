@@ -11,6 +11,8 @@ import { blocksOf, type Sheet } from './pageLayout';
 import { withBracesAsText } from './suggestions';
 import { blockNodes } from './tree';
 
+const SMALLEST_BODY = 9;
+
 /** The document that the pages show, as the editor's tree. */
 export function rebuild(sheets: readonly Sheet[]): ImportedDraft {
   // Stretches of pages with text; a number is a page without.
@@ -31,7 +33,11 @@ export function rebuild(sheets: readonly Sheet[]): ImportedDraft {
   });
 
   const runs = sheets.flatMap(sheet => sheet.runs);
-  const bodySize = prevailing(runs, run => Math.round(run.size * 2) / 2) ?? 0;
+  // Small print can outweigh the body, and would turn all the rest into headings.
+  const bodySize = Math.max(
+    SMALLEST_BODY,
+    prevailing(runs, run => Math.round(run.size * 2) / 2) ?? 0,
+  );
   const style = {
     bodySize,
     vocabulary: vocabularyOf(runs.map(run => run.text).join(' ')),

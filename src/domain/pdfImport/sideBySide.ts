@@ -1,12 +1,14 @@
 import type { Line, Row } from './blocks';
 import { hasCjk } from './characters';
 import { median, shareOf, sortedBy, splitWhere } from './collections';
-import { boundsOf, widthOf } from './geometry';
+import { boundsOf, holds, overlap, widthOf } from './geometry';
 import type { Divided } from './gutters';
 import { markerIn } from './markers';
-import { rowsOf, runsIn, spaceBelow } from './rows';
+import type { Box } from './page';
+import { isBold, rowsOf, runsIn, spaceBelow } from './rows';
 import {
   endsSentence,
+  hasPostcode,
   isAddress,
   isFigure,
   isLabel,
@@ -65,18 +67,24 @@ export const areLabelled = (entries: Divided[]) =>
       right.length < 2 && left.length < 2 && left.every(piece => isLabel(piece.text)),
   );
 
-function areBlocks(entries: Divided[]): boolean {
+function areBlocks(entries: Divided[], letterhead: Box | undefined): boolean {
   const [left, right] = [rowsOf(sideOf(entries, 'left')), rowsOf(sideOf(entries, 'right'))];
   if ([...left, ...right].some(row => row.runs[0]?.grid)) return true;
   const texts = (lines: Line[]) => lines.map(line => line.text);
   const labelled = shareOf(left, row => isLabel(row.text)) > 0.6;
   const priced = shareOf(right, row => isFigure(row.text)) > 0.6 && alignedShare(entries) > 0.7;
-  if (labelled || (priced && right.length > 1)) return false;
+  if (labelled || (priced && right.length > 1 && !texts(left).some(hasPostcode))) return false;
   const isPlainAddress = (rows: Row[]) =>
     isAddress(texts(rows)) && rows.every(row => row.pieces.length === 1);
   if (isPlainAddress(left)) return true;
   if (left.length < 2 || right.length < 2) return false;
   if (shareOf(right, row => startsWithLabel(row.text)) > 0.6) return true;
+  const { left: x, top } = boundsOf(right);
+  const isPlain = (rows: Row[]) =>
+    rows.length > 2 && rows.length < 9 && rows.every(row => row.pieces.length === 1);
+  const hasHeader = [left[0], right[0]].every(row => row && isBold(row));
+  if (letterhead && holds(letterhead, x, top) && isPlain(left) && isPlain(right) && !hasHeader)
+    return true;
   return timesCrossed(entries) <= (alignedShare(entries) < 0.3 ? 2 : 1);
 }
 
@@ -91,6 +99,13 @@ function trimmed(entries: Divided[], reach: (entry: Divided, below: boolean) => 
   return entries.slice(from, to + 1);
 }
 
+/** A row of figures under the same three columns or more goes on with their table, however airy it is. */
+const isNextItem = (above: Row, row: Row) =>
+  row.pieces.length > 2 &&
+  row.pieces.length === above.pieces.length &&
+  row.pieces.some(piece => isFigure(piece.text)) &&
+  row.pieces.every((piece, index) => overlap(piece, above.pieces[index] ?? piece) > 0);
+
 /** The first stretch of paired rows that no blank band interrupts. */
 function firstBand(entries: Divided[]): Divided[] {
   let bottom = -Infinity;
@@ -100,7 +115,10 @@ function firstBand(entries: Divided[]): Divided[] {
     return space;
   });
   const limit = Math.min(3, Math.max(1.25, median(spaces.slice(1)) * 1.8));
-  const bands = splitWhere(entries, (_, __, ___, index) => (spaces[index] ?? 0) > limit);
+  const bands = splitWhere(entries, ({ row }, _, band, index) => {
+    const space = spaces[index] ?? 0;
+    return space > limit && !(space < 5 && band.some(above => isNextItem(above.row, row)));
+  });
   return bands.find(band => band.some(entry => entry.paired)) ?? entries;
 }
 
@@ -120,14 +138,15 @@ function tableRows(band: Divided[]): Divided[] {
   return end < 0 ? entries : entries.slice(0, end);
 }
 
-export function arrange(gutter: Divided[]): Arrangement {
+/** `letterhead` is where a letter's reference block would start. */
+export function arrange(gutter: Divided[], letterhead: Box | undefined): Arrangement {
   const em = median(gutter.map(({ row }) => row.size));
   // A title above the columns belongs to neither.
   const columns = trimmed(gutter, ({ row }, below) => (below ? 5 : row.size > em * 1.3 ? 0 : 2));
   if (areColumns(columns)) return { kind: 'columns', entries: columns };
   const band = firstBand(trimmed(gutter, () => 1.25));
   const entries = trimmed(band, ({ left }, below) => (below && left.length === 0 ? 1.25 : 0.8));
-  return areBlocks(entries)
+  return areBlocks(entries, letterhead)
     ? { kind: 'blocks', entries }
     : { kind: 'table', entries: tableRows(band) };
 }

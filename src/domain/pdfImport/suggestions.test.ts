@@ -55,6 +55,16 @@ it('labels a suggestion by the words or the cell before it, else by its kind in 
   ]);
 });
 
+it('offers a postal address as one field of several lines, under its caption', () => {
+  const { body } = draftOf([
+    lines(60, 100, ['Bill to:', 'Acme Inc.', '1 Main St', 'Dayton, OH 45402']),
+  ]);
+  const [address] = suggestFields(body, 'en');
+  const accepted = acceptSuggestion(body, address, address.label);
+  expect(outline(accepted)).toEqual(['Bill to: ⏎ <bill_to>']);
+  expect(listFields(accepted)).toEqual([{ name: 'bill_to', label: 'Bill to', kind: 'lines' }]);
+});
+
 it('makes no field until it is confirmed, and then keeps the format', () => {
   const { body } = draftOf([
     text(60, 100, 'To {{name}} on '),

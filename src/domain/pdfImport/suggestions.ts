@@ -1,9 +1,10 @@
 import { fieldForLabel, fieldNode, labelKey, labelOf } from '../fields/field';
 import { hasBrace, listFields, PLACEHOLDER } from '../fields/placeholders';
-import { linesOf, LITERAL_MARK, mapInline } from '../fields/tree';
+import { holdsInline, LITERAL_MARK, mapInline } from '../fields/tree';
 import type { Language } from '../language';
 import { plainText, type RichNode, type RichText } from '../richText';
 import { defaultLabel, fieldKindOf, findsIn, type Find, type LikelyKind } from './likelyFields';
+import { isAddress, isLabel } from './wording';
 
 /** A text that is offered as a field, at every place where it has the same label. */
 export interface Suggestion {
@@ -20,9 +21,27 @@ export interface Suggestion {
 const CONTEXT = 32;
 
 /** One character stands for each field or line break, so that offsets match the nodes. */
-const textOf = (nodes: RichNode[]) => nodes.map(node => node.text ?? '\uFFFC').join('');
+const textOf = (nodes: RichNode[]) =>
+  nodes.map(node => node.text ?? (node.type === 'hardBreak' ? '\n' : '…')).join('');
 
-type Visit = (nodes: RichNode[], finds: (Find & { key: string })[]) => RichNode[];
+function findsInBlock(text: string): Find[] {
+  const lines = text.split('\n');
+  let offset = 0;
+  const finds = lines.flatMap(line => {
+    const from = offset;
+    offset += line.length + 1;
+    return findsIn(line).map(find => ({ ...find, start: from + find.start, end: from + find.end }));
+  });
+  if (finds.length > 0 || text.includes('…') || !isAddress(lines)) return finds;
+  const [first = ''] = lines;
+  const label = isLabel(first) ? first.slice(0, -1).trim() : undefined;
+  return [{ kind: 'address', start: label ? first.length + 1 : 0, end: text.length, label }];
+}
+
+// Confirming a suggestion leaves the other paragraphs the same objects, so they are searched once.
+const searched = new WeakMap<RichNode[], Find[]>();
+
+type Visit = (nodes: RichNode[], finds: (Find & { key: string })[], text: string) => RichNode[];
 
 /** In a table row such as "Total | $610.00", the cell before gives the label. */
 function cellLabel(cell: RichNode | undefined): string | undefined {
@@ -30,23 +49,36 @@ function cellLabel(cell: RichNode | undefined): string | undefined {
   return /^\p{L}[^\n{]{0,30}$/u.test(text) && findsIn(text).length === 0 ? text : undefined;
 }
 
-function visitLines<Node extends RichNode>(node: Node, visit: Visit, given?: string): Node {
-  if (node.type === 'paragraph' || node.type === 'heading') {
-    return mapInline(node, content =>
-      linesOf(content).flatMap((nodes, index) => {
-        const text = textOf(nodes);
-        const finds = findsIn(text).map(find => {
-          const label = find.label ?? (find.end - find.start === text.length ? given : undefined);
-          return { ...find, label, key: `${label ?? ''}\n${text.slice(find.start, find.end)}` };
-        });
-        return [...(index > 0 ? [{ type: 'hardBreak' }] : []), ...visit(nodes, finds)];
-      }),
+/** Rewrites the inline content of each paragraph that has finds. */
+function visitFinds<Node extends RichNode>(node: Node, visit: Visit, cellBefore?: RichNode): Node {
+  if (!holdsInline(node)) {
+    const content = node.content?.map((child, index, cells) =>
+      visitFinds(child, visit, node.type === 'tableRow' ? cells[index - 1] : cellBefore),
     );
+    return content ? { ...node, content } : node;
   }
-  const content = node.content?.map((child, index, cells) =>
-    visitLines(child, visit, node.type === 'tableRow' ? cellLabel(cells[index - 1]) : given),
-  );
-  return content ? { ...node, content } : node;
+  return mapInline(node, nodes => {
+    const text = textOf(nodes);
+    const finds = searched.get(nodes) ?? findsInBlock(text);
+    searched.set(nodes, finds);
+    const labelled = finds.map(find => {
+      const alone = find.end - find.start === text.length;
+      const label = find.label ?? (alone ? cellLabel(cellBefore) : undefined);
+      return { ...find, label, key: `${label ?? ''}\n${text.slice(find.start, find.end)}` };
+    });
+    return finds.length > 0 ? visit(nodes, labelled, text) : nodes;
+  });
+}
+
+function excerptOf(text: string, { start, end }: Find) {
+  const before = text.slice(0, start).split('\n').pop() ?? '';
+  const [after = ''] = text.slice(end).split('\n');
+  return {
+    text: text.slice(start, end),
+    before:
+      before.length > CONTEXT ? `…${before.slice(-CONTEXT).replace(/^\S{0,12} /, '')}` : before,
+    after: after.length > CONTEXT ? `${after.slice(0, CONTEXT).replace(/ \S{0,12}$/, '')}…` : after,
+  };
 }
 
 /** The likely fields of a body in reading order. Different texts get different labels. */
@@ -64,28 +96,15 @@ export function suggestFields(body: RichText, language: Language): Suggestion[] 
     return label();
   };
   const suggestions = new Map<string, Suggestion>();
-  visitLines(body, (nodes, finds) => {
-    const line = textOf(nodes).replace(/\uFFFC/g, '…');
-    for (const { key, kind, label, start, end } of finds) {
+  visitFinds(body, (nodes, finds, text) => {
+    for (const find of finds) {
+      const { key, kind } = find;
       const known = suggestions.get(key);
       if (known) known.places++;
       else {
-        const stem = label ?? defaultLabel(kind, language);
-        suggestions.set(key, {
-          key,
-          kind,
-          text: line.slice(start, end),
-          label: kind === 'marked' ? stem : freeLabel(stem),
-          before:
-            start > CONTEXT
-              ? `…${line.slice(start - CONTEXT, start).replace(/^\S{0,12} /, '')}`
-              : line.slice(0, start),
-          after:
-            line.length > end + CONTEXT
-              ? `${line.slice(end, end + CONTEXT).replace(/ \S{0,12}$/, '')}…`
-              : line.slice(end),
-          places: 1,
-        });
+        const stem = find.label ?? defaultLabel(kind, language);
+        const label = kind === 'marked' ? stem : freeLabel(stem);
+        suggestions.set(key, { key, kind, label, places: 1, ...excerptOf(text, find) });
       }
     }
     return nodes;
@@ -127,7 +146,7 @@ export function acceptSuggestion(
   const found = fieldForLabel(label, existing);
   const fieldKind = existing.includes(found) ? undefined : fieldKindOf(kind);
   const field = fieldKind ? { ...found, kind: fieldKind } : found;
-  return visitLines(body, (nodes, finds) =>
+  return visitFinds(body, (nodes, finds) =>
     replaceStretches(
       nodes,
       finds.filter(find => find.key === key),

@@ -76,7 +76,7 @@ describe('paragraphs', () => {
     ['well-', 'known', 'well-known'],
     ['Ein-', 'und Ausgang', 'Ein- und Ausgang'],
     ['2020-', '2024', '2020-2024'],
-    ['hands-', 'on and hands-on', 'hands-on and hands-on'],
+    ['walk-', 'in and walk-in', 'walk-in and walk-in'],
   ])('joins %s and %s', (end, start, joined) => {
     expect(read(lines(60, 100, [fullLine(end), start]))).toEqual([
       expect.stringMatching(` ${joined}$`),

@@ -13,6 +13,9 @@ import {
 /** A line of this many ems is running text rather than part of an address. */
 const LONG = 16;
 
+/** Ends in a word such as "the" or "und". */
+const DANGLING = / (\p{Ll}{2,3}|[aàey&])$/u;
+
 const isLong = (line: Line) => widthOf(line) > line.size * LONG;
 
 function firstWordWidth({ runs, text, size, left }: Line): number {
@@ -43,6 +46,7 @@ export function wraps(line: Line, next: Line, edge: number, frame: Frame, align:
     // A German letter goes on in lower case after the comma of its salutation.
     return !line.text.endsWith(',') || spare < widthOf(line) * 0.25;
   }
+  if (isLong(line) && !ended && DANGLING.test(line.text)) return true;
   const flush = isLong(line) && room < 1;
   if (startsWithLabel(next.text) && startsWithLabel(line.text)) return false;
   if (!isLong(line) && (isContact(next.text) || hasPostcode(next.text))) return false;
@@ -53,7 +57,5 @@ export function wraps(line: Line, next: Line, edge: number, frame: Frame, align:
     return spare < slack;
   }
   if (spare >= 0) return false;
-  return (
-    frame.walled || lower || (flush && hasCjk(line.text)) || / (\p{Ll}{1,3}|&)$/u.test(line.text)
-  );
+  return frame.walled || lower || (flush && hasCjk(line.text)) || DANGLING.test(line.text);
 }

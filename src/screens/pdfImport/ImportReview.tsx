@@ -26,34 +26,31 @@ export function ImportReview({ body, language, onChange }: Props) {
   const found = useMemo(() => suggestFields(searched, labelLanguage), [searched, labelLanguage]);
   const suggestions = found.filter(({ key }) => !declined.includes(key));
   const scanned = pagesWithoutText(body);
-  const offered = !hidden && suggestions.length > 0;
 
   return (
     <>
-      {(scanned.length > 0 || offered) && (
+      {!hidden && scanned.length + suggestions.length > 0 && (
         <View style={styles.strip}>
-          {scanned.length > 0 && (
-            <Notice
-              kind="warning"
-              message={t('pdfImport.scanned', { count: scanned.length, pages: scanned.join(', ') })}
-            />
-          )}
-          {offered && (
-            <View style={styles.offer}>
+          <View style={styles.notes}>
+            {scanned.length > 0 && (
+              <Notice
+                kind="warning"
+                message={t('pdfImport.scanned', {
+                  count: scanned.length,
+                  pages: scanned.join(', '),
+                })}
+              />
+            )}
+            {suggestions.length > 0 && (
               <Button
                 kind="tinted"
                 icon="sparkles-outline"
                 label={t('pdfImport.review', { count: suggestions.length })}
                 onPress={() => setReviewing(true)}
-                style={styles.review}
               />
-              <IconButton
-                icon="close"
-                label={t('pdfImport.hide')}
-                onPress={() => setHidden(true)}
-              />
-            </View>
-          )}
+            )}
+          </View>
+          <IconButton icon="close" label={t('pdfImport.hide')} onPress={() => setHidden(true)} />
         </View>
       )}
       <SuggestionSheet
@@ -69,7 +66,6 @@ export function ImportReview({ body, language, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { gap: space.sm },
-  offer: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  review: { flex: 1 },
+  strip: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  notes: { flex: 1, gap: space.sm },
 });

@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageLostError, type Remote } from '../../bridge/channel';
 import { PageView } from '../../bridge/PageView';
@@ -26,8 +26,13 @@ type Outcome = { draft?: ImportedDraft; error?: unknown };
 export function ReadingDialog({ file, onEnd }: Props) {
   const { t } = useTranslation();
   const [progress, setProgress] = useState<{ page: number; pages: number }>();
-  const [outcome, setOutcome] = useState<Outcome>();
-  const end = (next: Outcome) => setOutcome(first => first ?? next);
+  const ended = useRef(false);
+  const end = ({ draft, error }: Outcome) => {
+    if (ended.current) return;
+    ended.current = true;
+    if (error) showError(error);
+    onEnd(draft);
+  };
   const lost = () => end({ error: new UserError('error.pdfReaderStopped') });
 
   const read = async (reader: Remote<PdfReaderPage>) => {
@@ -42,25 +47,19 @@ export function ReadingDialog({ file, onEnd }: Props) {
 
   return (
     <>
-      {!outcome && (
-        <PageView<PdfReaderPage, PdfReaderApp>
-          hidden
-          page="pdfReader"
-          label={t('pdfImport.reading')}
-          handlers={{ progress: setProgress }}
-          onReady={page => (page ? void read(page.remote) : lost())}
-        />
-      )}
+      <PageView<PdfReaderPage, PdfReaderApp>
+        hidden
+        page="pdfReader"
+        label={t('pdfImport.reading')}
+        handlers={{ progress: setProgress }}
+        onReady={page => (page ? void read(page.remote) : lost())}
+      />
       <Dialog
-        visible={!outcome}
+        visible
         icon="document-text-outline"
         title={t('pdfImport.reading')}
         message={file.name}
         onClose={() => end({})}
-        onGone={() => {
-          if (outcome?.error) showError(outcome.error);
-          onEnd(outcome?.draft);
-        }}
       >
         <ProgressBar
           label={t('pdfImport.reading')}
