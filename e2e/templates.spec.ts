@@ -69,7 +69,9 @@ test('a German starter becomes a finished cover letter', async ({ page }) => {
   expect(text).not.toContain('{');
 });
 
-test('a form asks about gaps, and before typing is thrown away', async ({ page }) => {
+test('a form asks about gaps and unsaved typing, and its letter outlives the template', async ({
+  page,
+}) => {
   await seed(page, {
     templates: [{ name: 'Note', body: paragraphs('Dear {{title}} {{name}},', '{{line2}}', 'Bye') }],
   });
@@ -80,6 +82,14 @@ test('a form asks about gaps, and before typing is thrown away', async ({ page }
   await button(page, 'Cancel').click();
   await button(page, 'Create letter').click();
   await button(page, 'Leave them out').click();
+  await expect(editorText(page).locator('p')).toHaveText(['Dear Ada,', 'Bye']);
+
+  await goBack(page);
+  await cardCommand(page, 'Note', 'Delete');
+  await button(page, 'Delete').click();
+  await expectCards(page, []);
+  await goBack(page);
+  await button(page, 'Note').click();
   await expect(editorText(page).locator('p')).toHaveText(['Dear Ada,', 'Bye']);
 });
 

@@ -1,7 +1,3 @@
-import { filledBody } from '../../src/documents/letters/filledLetter';
-import { letterDocument } from '../../src/documents/letters/letterDocument';
-import { listFields } from '../../src/domain/fields';
-import { kindOf } from '../../src/domain/fields/knownFields';
 import { button, download, expect, field, openTab } from './app';
 import { readPdf } from './pdf';
 
@@ -26,15 +22,4 @@ export async function exportLetter(page, [exportPdf, savePdf] = ['Export PDF', '
   await button(page, exportPdf).click();
   const { name, bytes } = await download(page, button(page, savePdf));
   return { ...(await readPdf(bytes)), name, bytes };
-}
-
-/** A template with every field filled, by `values` or else with its own label, as it prints. */
-export function filledDocument(template, paper, values = {}) {
-  const answers = listFields(template.body).map(one => [
-    one.name,
-    values[one.name] ?? (kindOf(one) === 'date' ? '2027-03-18' : (one.fallback ?? one.label)),
-  ]);
-  const { language } = template;
-  const body = filledBody(template.body, { values: new Map(answers), language, paper }, []);
-  return letterDocument({ ...template, title: template.name, paper, bodies: [body] });
 }

@@ -23,6 +23,7 @@ const labels = {
   quantity: 'Menge',
   amount: 'Betrag',
   subtotal: 'Nettobetrag',
+  tax_rate: 'Steuersatz',
   tax: 'Umsatzsteuer',
   total: 'Rechnungsbetrag',
   due_date: 'Zahlbar bis',

@@ -23,6 +23,7 @@ const labels = {
   quantity: 'Quantity',
   amount: 'Amount',
   subtotal: 'Subtotal',
+  tax_rate: 'Tax rate',
   tax: 'Tax',
   total: 'Total due',
   due_date: 'Due date',

@@ -23,6 +23,7 @@ const labels = {
   quantity: 'Cantidad',
   amount: 'Importe',
   subtotal: 'Base imponible',
+  tax_rate: 'Tipo de IVA',
   tax: 'IVA',
   total: 'Total',
   due_date: 'Fecha de vencimiento',

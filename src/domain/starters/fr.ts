@@ -23,6 +23,7 @@ const labels = {
   quantity: 'Quantité',
   amount: 'Montant',
   subtotal: 'Total HT',
+  tax_rate: 'Taux de TVA',
   tax: 'TVA',
   total: 'Total TTC',
   due_date: 'Date d’échéance',

@@ -23,6 +23,7 @@ const labels = {
   quantity: '数量',
   amount: '金額',
   subtotal: '小計',
+  tax_rate: '税率',
   tax: '消費税',
   total: '合計',
   due_date: 'お支払期限',

@@ -23,6 +23,7 @@ const labels = {
   quantity: 'Quantidade',
   amount: 'Valor',
   subtotal: 'Subtotal',
+  tax_rate: 'Alíquota',
   tax: 'Impostos',
   total: 'Total a pagar',
   due_date: 'Data de vencimento',

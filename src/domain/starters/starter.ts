@@ -35,6 +35,7 @@ export type StarterField =
   | 'quantity'
   | 'amount'
   | 'subtotal'
+  | 'tax_rate'
   | 'tax'
   | 'total'
   | 'due_date'
@@ -53,7 +54,7 @@ export function invoiceTable(labels: StarterSet['labels']): string {
     `| **${labels.item}** | **${labels.quantity}** | **${labels.amount}**`,
     ...[1, 2, 3, 4].map(row => `| {{item_${row}}} | {{quantity_${row}}} | {{amount_${row}}}`),
     `| ${labels.subtotal} | {{subtotal}}`,
-    `| ${labels.tax} | {{tax}}`,
+    `| ${labels.tax} {{tax_rate}} | {{tax}}`,
     `| **${labels.total}** | **{{total}}**`,
   ].join('\n');
 }

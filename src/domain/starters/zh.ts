@@ -23,6 +23,7 @@ const labels = {
   quantity: '数量',
   amount: '金额',
   subtotal: '小计',
+  tax_rate: '税率',
   tax: '税额',
   total: '应付合计',
   due_date: '付款截止日',

@@ -29,7 +29,7 @@ export default function TemplateManagerScreen() {
     limit: FIRST_CARDS,
   });
   const cards = useTemplateCards(filter);
-  const categories = useTemplateCategories().data;
+  const { data: categories, ...categoryState } = useTemplateCategories();
   const narrow = (patch: TemplateFilter) => setFilter({ ...filter, ...patch, limit: FIRST_CARDS });
 
   async function chooseSort() {
@@ -101,7 +101,7 @@ export default function TemplateManagerScreen() {
           )}
         </>
       }
-      query={categories ? cards : { ...cards, data: undefined }}
+      query={categories ? cards : categoryState}
       onEndReached={() =>
         cards.data?.length === filter.limit && setFilter({ ...filter, limit: filter.limit * 2 })
       }

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipGroup';
@@ -46,7 +46,11 @@ export function WritingEditor({ value, onChange, name, chips, onKeepCopy, childr
   const suggestedFields = useMemo(() => knownFields(value.language), [value.language]);
   return (
     <BesidePreview writing={value}>
-      <View style={[styles.details, writing && styles.hidden]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={[styles.above, writing && styles.hidden]}
+        contentContainerStyle={styles.details}
+      >
         <TextField {...name} onFocus={() => setNaming(true)} onBlur={() => setNaming(false)} />
         <ChipRow scroll label={t('common.actionsFor', { name: name.value })}>
           <Chip
@@ -62,7 +66,7 @@ export function WritingEditor({ value, onChange, name, chips, onKeepCopy, childr
           </Notice>
         )}
         {children}
-      </View>
+      </ScrollView>
       <LetterBodyEditor
         value={value.body}
         onChange={body => onChange({ body })}
@@ -77,6 +81,7 @@ export function WritingEditor({ value, onChange, name, chips, onKeepCopy, childr
 }
 
 const styles = StyleSheet.create({
+  above: { flexGrow: 0, maxHeight: '55%' },
   details: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
   // A phone's keyboard leaves room for the text only.
   hidden: { display: 'none' },
