@@ -58,6 +58,7 @@ async function main() {
       `${OUT}/fonts/Poppins-${weight.slice(3)}.ttf`,
     );
   }
+  cpSync('FONT-LICENSES.txt', `${OUT}/fonts/FONT-LICENSES.txt`);
   await buildDocumentFonts(`${OUT}/webview`);
   await Promise.all(
     readdirSync('webview')

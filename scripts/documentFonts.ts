@@ -35,7 +35,7 @@ async function writeFonts(files: FontFile[], folder: string) {
   const subset = await createSubsetter(
     readFileSync('node_modules/harfbuzzjs/dist/harfbuzz-subset.wasm'),
   );
-  for (const { name, source, encoding } of files) {
+  for (const { name, source, encoding, unchanged } of files) {
     const font = readFileSync(`node_modules/${source}`);
     const common = encoding ? repertoire(encoding) : undefined;
     const kept = [...new harfbuzz.Face(new harfbuzz.Blob(font)).collectUnicodes()].filter(code => {
@@ -43,7 +43,7 @@ async function writeFonts(files: FontFile[], folder: string) {
       if (SHAPED.test(character)) return SHARED.test(character);
       return !common || !IDEOGRAPH.test(character) || common.has(character);
     });
-    writeFileSync(`${folder}/${name}.ttf`, subset(font, kept));
+    writeFileSync(`${folder}/${name}.ttf`, unchanged ? font : subset(font, kept));
     writeFileSync(`${folder}/${name}.txt`, kept.map(code => String.fromCodePoint(code)).join(''));
   }
 }

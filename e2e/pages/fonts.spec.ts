@@ -42,6 +42,24 @@ for (const variable of Object.keys(TYPEFACES)) {
   });
 }
 
+test('every typeface is as wide in the preview as in the PDF', async ({
+  page,
+  paginator,
+  pdfOf,
+}) => {
+  const blocks = Object.keys(TYPEFACES).map(
+    name => `<p><span style="font-family:var(--${name})">${'AVAffifjordTo'.repeat(4)}</span></p>`,
+  );
+  await paginator.show(printDocument(blocks));
+  const shown = await page
+    .locator('.flow span')
+    .evaluateAll(spans => spans.map(span => span.offsetWidth));
+  const { pages } = await pdfOf(printDocument(blocks));
+  expect(pages[0].items.map(item => item.width / 0.75)).toEqual(
+    shown.map(width => expect.closeTo(width, -0.4)),
+  );
+});
+
 test('glyph shapes follow the document, then its text, then the interface', async ({ pdfOf }) => {
   for (const [text, language, interfaceLanguage, font] of [
     ['直观 骨', 'zh', 'ja', 'NotoSansSC-Regular'],

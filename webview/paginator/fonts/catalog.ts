@@ -13,6 +13,8 @@ export interface FontFile {
   source: string;
   /** Keeps only the ideographs of this national character set. */
   encoding?: string;
+  /** Its licence reserves its name for the unchanged file, which therefore ships as it is. */
+  unchanged: boolean;
 }
 
 export interface Family {
@@ -22,6 +24,7 @@ export interface Family {
   cjk: boolean;
 }
 
+const RESERVED_NAMES = ['Lora', 'Source Sans 3'];
 const CUTS = { 400: 'Regular', 600: 'SemiBold', 700: 'Bold' } as const;
 type Weight = keyof typeof CUTS;
 
@@ -29,7 +32,11 @@ function fileOf(typeface: string, weight: Weight, italic = false): FontFile {
   const cut = `${weight}${CUTS[weight]}${italic ? '_Italic' : ''}`;
   const name = `${typeface.replace(/ /g, '')}_${cut}`;
   const folder = typeface.toLowerCase().replace(/ /g, '-');
-  return { name, source: `@expo-google-fonts/${folder}/${cut}/${name}.ttf` };
+  return {
+    name,
+    source: `@expo-google-fonts/${folder}/${cut}/${name}.ttf`,
+    unchanged: RESERVED_NAMES.includes(typeface),
+  };
 }
 
 function latin(typeface: string): Family {

@@ -7,6 +7,17 @@ import { createSubsetter } from './subset';
 const fontBytes = remember((name: string) => readAsset(`fonts/${name}.ttf`));
 const subsetter = remember(async (path: string) => createSubsetter(await readAsset(path)));
 
+async function subsetOf({ file }: Face, characters: Set<string>) {
+  const [subset, font] = await Promise.all([
+    subsetter('harfbuzz-subset.wasm'),
+    fontBytes(file.name),
+  ]);
+  return subset(
+    font,
+    Array.from(characters, character => character.codePointAt(0) ?? 0),
+  );
+}
+
 export const charactersOf = remember(
   async ({ file }: Face) =>
     new Set(new TextDecoder().decode(await readAsset(`fonts/${file.name}.txt`))),
@@ -19,7 +30,11 @@ export const isLoaded = (face: Face) => loaded.has(face);
 
 /** Makes a whole face available to the page, so that typing never waits for a new subset. */
 export const loadFace = remember(async (face: Face) => {
-  const font = new FontFace(face.family, await fontBytes(face.file.name), {
+  // An unchanged file still has its ligatures, and would break lines elsewhere than the PDF does.
+  const bytes = await (face.file.unchanged
+    ? subsetOf(face, await charactersOf(face))
+    : fontBytes(face.file.name));
+  const font = new FontFace(face.family, bytes, {
     weight: String(face.weight),
     style: styleOf(face),
   });
@@ -34,14 +49,7 @@ export async function inlinedFace(face: Face, used: Set<string>): Promise<string
   const characters = [...used].sort().join('');
   const last = lastRules.get(face);
   if (last?.characters === characters) return last.rule;
-  const [subset, font] = await Promise.all([
-    subsetter('harfbuzz-subset.wasm'),
-    fontBytes(face.file.name),
-  ]);
-  const bytes = subset(
-    font,
-    Array.from(characters, character => character.codePointAt(0) ?? 0),
-  );
+  const bytes = await subsetOf(face, used);
   const rule =
     `@font-face{font-family:"${face.family}";font-weight:${face.weight};font-style:${styleOf(face)};` +
     `src:url(data:font/ttf;base64,${toBase64(bytes)})}`;

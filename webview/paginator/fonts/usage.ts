@@ -34,8 +34,8 @@ function generatedTextIn(sheet: CSSStyleSheet | null): [string, string][] {
   const places = rules.flatMap(({ selectorText, style }): [string, string][] => {
     if (style.listStyleType.includes('"')) return [['li', '::marker']];
     if (!/"[^"]+"/.test(style.content) && !/::(first-|marker)/.test(selectorText)) return [];
-    const selector = selectorText.replace(/(^|[\s>])::\w+/g, '$1*').replace(/::\w+/g, '');
-    return [...new Set(selectorText.match(/::\w+/g))].map(pseudo => [selector, pseudo]);
+    const selector = selectorText.replace(/(^|[\s>])::[\w-]+/g, '$1*').replace(/::[\w-]+/g, '');
+    return [...new Set(selectorText.match(/::[\w-]+/g))].map(pseudo => [selector, pseudo]);
   });
   return [['ol > li', '::marker'], ...places];
 }
