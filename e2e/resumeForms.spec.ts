@@ -193,6 +193,52 @@ test('Enter moves to the next field, but not while an input method composes', as
   await expect(field(page, 'Employer')).toBeFocused();
 });
 
+test('a Japanese résumé asks for the address from the largest part, and narrows wide digits', async ({
+  page,
+}) => {
+  await openResume(page, { language: 'ja' });
+  await button(page, 'Edit personal details').click();
+  await field(page, 'Email').focus();
+  for (const text of [
+    'ｎａｏ＠example.jp',
+    '０９０ー１２３４',
+    '１０７−００６２',
+    '東京都',
+    '港区',
+    '南青山３',
+  ]) {
+    await page.keyboard.insertText(text);
+    await page.keyboard.press('Enter');
+  }
+  await button(page, 'More').click();
+  await expect(field(page, 'Nationality')).toBeInViewport();
+  await button(page, 'Done').click();
+  expect((await savedData(page)).resumes[0].personal).toMatchObject({
+    email: 'nao@example.jp',
+    phone: '090-1234',
+    postcode: '107-0062',
+    region: '東京都',
+    city: '港区',
+    street: '南青山３',
+  });
+});
+
+test('a group of skills is renamed at once, and offered to a single skill', async ({ page }) => {
+  const skill = (title, group) => ({ section: 'skill', title, group });
+  await openResume(page, {}, [skill('Go', 'Code'), skill('SQL', 'Code'), skill('Git')]);
+  await button(page, 'Add skills').click();
+  await button(page, 'Rename “Code”').click();
+  await field(page.getByRole('dialog'), 'Group').fill('Tools');
+  await page.keyboard.press('Enter');
+  await button(page, 'Rename “Tools”').waitFor();
+  await button(page, 'Done').click();
+  await button(page, 'Git').click();
+  await button(page, 'Tools').click();
+  await button(page, 'Done').click();
+  const { entries } = await savedData(page);
+  expect(entries.map(({ group }) => group)).toEqual(['Tools', 'Tools', 'Tools']);
+});
+
 test('skills are added several at a time, by Enter, by pasting and on leaving', async ({
   page,
 }) => {

@@ -51,6 +51,10 @@ test('hidden parts neither count nor draw advice', () => {
   expect(kinds({ resume: { hiddenSections: ['skill'] }, entries: [job, others[0]] })).toEqual([]);
 });
 
+test('an email address that cannot be written to is pointed out', () => {
+  expect(kinds({ resume: { personal: { ...personal, email: 'ada@example' } } })).toEqual(['email']);
+});
+
 test('only a later page can be too short', () => {
   expect(kinds({ pages: { pageCount: 2, lastPageLines: 2 } })).toEqual(['lastPage']);
   expect(kinds({ pages: { pageCount: 2, lastPageLines: 12 } })).toEqual([]);

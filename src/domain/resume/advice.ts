@@ -1,4 +1,5 @@
 import { isBefore, type CalendarDate } from '../calendarDate';
+import { safeHref } from '../links';
 import type { Section } from '../records/entry';
 import type { Content } from '../records/kinds';
 import type { PersonalField } from '../records/resume';
@@ -14,7 +15,7 @@ export interface PageFill {
 
 /** Something that would improve the résumé, with the place where it is done. */
 export type Advice =
-  | { kind: 'name' | 'contact' | 'summary'; personal: PersonalField }
+  | { kind: 'name' | 'contact' | 'email' | 'summary'; personal: PersonalField }
   | { kind: 'experience' | 'education' | 'skill'; section: Section }
   | { kind: 'title' | 'dates' | 'description' | 'expired'; entry: Entry; field: keyof Entry }
   | { kind: 'unfinished'; entry: Entry; field?: undefined }
@@ -26,9 +27,12 @@ const URGENCY: Partial<Record<Advice['kind'], number>> = {
   unfinished: 3,
   name: 2,
   contact: 2,
+  email: 2,
   lastPage: 1,
 };
 const urgency = ({ kind }: Advice) => URGENCY[kind] ?? 0;
+
+export const isEmail = (text: string) => !!safeHref(text)?.startsWith('mailto:');
 
 function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
   const { section, title, organisation, startDate, endDate, description } = entry;
@@ -74,6 +78,7 @@ export function review(
   const flaws = printed.flatMap(({ value, unfinished }): Advice[] =>
     unfinished ? [{ kind: 'unfinished', entry: value }] : entryAdvice(value, today),
   );
+  if (prints('email') && !isEmail(personal.email)) flaws.push({ kind: 'email', personal: 'email' });
   if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
     flaws.push({ kind: 'lastPage' });
 

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftState } from '../../components/LoadState';
 import type { FieldErrors } from '../../domain/records/kinds';
@@ -6,20 +7,21 @@ import { useOpenForm } from './editor/editorContext';
 import { useResumeDraft } from './editor/useResumeDraft';
 import { FieldsForm } from './form/FieldsForm';
 import { FormFrame } from './form/FormFrame';
-import { PERSONAL_FIELDS } from './form/personalFields';
+import { personalFields } from './form/personalFields';
 
 export default function PersonalFormScreen({ route }: ScreenProps<'PersonalForm'>) {
   const { t } = useTranslation();
   const { draft, language } = useResumeDraft();
+  const fields = useMemo(() => personalFields(language), [language]);
   useOpenForm();
   const errors: FieldErrors = Object.fromEntries(
-    PERSONAL_FIELDS.map(({ name }) => [name, draft.errors[`personal.${name}`]]),
+    fields.map(({ name }) => [name, draft.errors[`personal.${name}`]]),
   );
   return (
     <FormFrame title={t('section.personal')}>
       {draft.value ? (
         <FieldsForm
-          fields={PERSONAL_FIELDS}
+          fields={fields}
           values={draft.value.personal}
           errors={errors}
           language={language}

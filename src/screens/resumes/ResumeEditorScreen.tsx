@@ -37,8 +37,13 @@ export default function ResumeEditorScreen({ id, isNew, children }: Props) {
       Keyboard.dismiss();
       setToggled(true);
     }
-    return { resumeId: id, isNew, setOpenForm, showPages: wide ? undefined : showPages };
-  }, [id, isNew, wide]);
+    return {
+      resumeId: id,
+      isNew,
+      setOpenForm,
+      showPages: wide || covering ? undefined : showPages,
+    };
+  }, [id, isNew, wide, covering]);
 
   const onLayout = useCallback(({ pageCount, lastPageLines }: PageFill) => {
     const next = { pageCount, lastPageLines };

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -30,10 +31,16 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
   const resumes = useHeld(query.data, focused);
   const open = (id: string) => navigation.navigate('ResumeEditor', { id });
 
+  const creating = useRef(false);
   const create = () =>
     run(async database => {
+      // The second half of a double tap must not make a second résumé.
+      if (creating.current || !navigation.isFocused()) return;
+      creating.current = true;
       const resume = { title: t('resume.defaultTitle'), language, paperSize };
-      const id = await database.write(change => createResume(change, resume));
+      const id = await database
+        .write(change => createResume(change, resume))
+        .finally(() => (creating.current = false));
       navigation.navigate('ResumeEditor', { id, isNew: true });
     });
 

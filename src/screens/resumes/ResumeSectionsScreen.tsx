@@ -74,7 +74,7 @@ function Sections({ draft, language, entries }: Props) {
               hiddenSections={hiddenSections}
               entries={entries}
             />
-            <PersonalSection draft={draft} />
+            <PersonalSection draft={draft} language={language} />
             {blocks.map(block => (
               <EntrySection
                 key={block.section}

@@ -74,6 +74,7 @@ export function DateField({
         hint={
           spelledOut || (hint ?? t('date.example', { date: dates.calendar(EXAMPLES[precision]) }))
         }
+        keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         autoCapitalize="none"
         style={styles.input}

@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     marginHorizontal: -space.sm,
     paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    paddingVertical: 6,
     borderRadius: radius.button,
   },
 });

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { choose } from '../../../components/prompts';
@@ -19,6 +20,8 @@ export function DetailsSection({ draft, language }: { draft: ReadyResume; langua
   const { title, targetPosition } = draft.value;
   const error = describeInvalid(draft.errors.title);
   const [expanded, setExpanded] = useState(!!isNew || !!error);
+  // Once the user has moved on to a form, the sections matter more than these fields.
+  useFocusEffect(useCallback(() => () => setExpanded(false), []));
   const position = useRef<TextInput>(null);
 
   async function chooseLanguage() {

@@ -5,26 +5,27 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useDates } from '../../../context/useDates';
+import type { Language } from '../../../domain/language';
 import type { PersonalField } from '../../../domain/records/resume';
 import { isFilled, toggled } from '../../../domain/resume/content';
 import { plainText } from '../../../domain/richText';
 import { describeInvalid } from '../../../i18n/describeError';
 import type { Navigation } from '../../../navigation/types';
 import { sectionColors, space } from '../../../theme';
-import { PERSONAL_FIELDS } from '../form/personalFields';
+import { personalFields } from '../form/personalFields';
 import { BlockRow, VisibilityButton } from './BlockRow';
 import { HeadingSheet } from './HeadingSheet';
 import { SectionCard } from './SectionCard';
 import type { ReadyResume } from './useResumeDraft';
 
-export function PersonalSection({ draft }: { draft: ReadyResume }) {
+export function PersonalSection({ draft, language }: { draft: ReadyResume; language: Language }) {
   const { t } = useTranslation();
   const dates = useDates();
   const navigation = useNavigation<Navigation>();
   const [expanded, setExpanded] = useState(false);
   const [renaming, setRenaming] = useState(false);
   const { personal, hiddenFields } = draft.value;
-  const filled = PERSONAL_FIELDS.filter(({ name }) => isFilled(personal[name]));
+  const filled = personalFields(language).filter(({ name }) => isFilled(personal[name]));
   const errorOf = (name: PersonalField) => describeInvalid(draft.errors[`personal.${name}`]);
   const flawed = filled.find(({ name }) => errorOf(name));
   const open = (focus?: string) => navigation.navigate('PersonalForm', { focus });

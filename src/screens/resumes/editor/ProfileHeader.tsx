@@ -6,7 +6,6 @@ import { showNotice } from '../../../components/notices';
 import { showMenu } from '../../../components/prompts';
 import type { RowProps } from '../../../components/Row';
 import { Text } from '../../../components/Text';
-import { useAction } from '../../../context/useAction';
 import { useImagePicker } from '../../../context/useImagePicker';
 import type { Navigation } from '../../../navigation/types';
 import { useStoredImage } from '../../../redux/queries/images';
@@ -19,8 +18,7 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
   const colors = useColors();
   const navigation = useNavigation<Navigation>();
   const { pickPhoto, overlay } = useImagePicker();
-  const run = useAction();
-  const { id, photoUri, photoHidden, personal } = draft.value;
+  const { photoUri, photoHidden, personal } = draft.value;
   const photo = useStoredImage(photoUri);
   const name = personal.fullName.trim() || t('personal.yourName');
 
@@ -31,10 +29,7 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
 
   function remove() {
     draft.update({ photoUri: undefined, photoHidden: undefined });
-    const restore = () =>
-      run(database =>
-        database.write(change => change.update('resumes', id, { photoUri, photoHidden })),
-      );
+    const restore = () => draft.update({ photoUri, photoHidden });
     showNotice(t('resume.photo.removed'), { label: t('common.undo'), onPress: restore });
   }
 
@@ -99,7 +94,7 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
           onPress={() => navigation.navigate('PersonalForm', { focus: 'fullName' })}
           style={({ pressed }) => [styles.texts, pressed && styles.pressed]}
         >
-          <Text variant="title" tone="onBrand" numberOfLines={2}>
+          <Text variant="title" tone="onBrand" numberOfLines={3}>
             {name}
           </Text>
           {personal.headline.trim() ? (

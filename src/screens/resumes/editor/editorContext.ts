@@ -9,7 +9,7 @@ export interface OpenForm {
 export interface Editor {
   resumeId: string;
   isNew?: boolean;
-  /** Absent where the pages are beside the editor anyway. */
+  /** Absent while the pages are on screen. */
   showPages?: () => void;
   setOpenForm: (update: (form: OpenForm | undefined) => OpenForm | undefined) => void;
 }

@@ -10,7 +10,7 @@ import type { RichText } from '../../../domain/richText';
 import { radius, space, useColors } from '../../../theme';
 import { DateField } from '../../shared/DateField';
 import { RichTextField } from '../../shared/richText/RichTextField';
-import type { FieldSpec } from './fieldSpec';
+import { autofillProps, type FieldSpec } from './fieldSpec';
 import { GroupField } from './GroupField';
 import { LinksField } from './LinksField';
 import { LineField, ListField, nextKey } from './textFields';
@@ -60,7 +60,7 @@ function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>
           {...line}
           value={value as string | undefined}
           keyboard={field.keyboard}
-          autoComplete={field.autofill ?? 'off'}
+          {...autofillProps(field.autofill)}
         />
       );
     case 'group':

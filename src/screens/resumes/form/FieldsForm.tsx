@@ -1,6 +1,7 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { dateParts } from '../../../domain/calendarDate';
 import type { Language } from '../../../domain/language';
@@ -10,6 +11,7 @@ import { describeInvalid } from '../../../i18n/describeError';
 import { space } from '../../../theme';
 import { FieldControl, type Focusable } from './FieldControl';
 import type { FieldSpec } from './fieldSpec';
+import { FormScrollContext } from './FormFrame';
 
 type Props<Values> = {
   fields: readonly FieldSpec<Values>[];
@@ -24,6 +26,9 @@ type Props<Values> = {
 };
 
 const TYPED = new Set(['text', 'group', 'date', 'list', 'rich']);
+
+/** How much stays in view above the fields that "More" reveals. */
+const ABOVE_MORE = 160;
 
 /** Draws a table of fields: the common ones, then the rest behind "More". */
 export function FieldsForm<Values>(props: Props<Values>) {
@@ -58,11 +63,23 @@ export function FieldsForm<Values>(props: Props<Values>) {
     [fields],
   );
 
+  const scroll = useContext(FormScrollContext);
+  const still = useReducedMotion();
+  const revealing = useRef(false);
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (revealing.current) scroll.current?.scrollTo({ y: layout.y - ABOVE_MORE, animated: !still });
+    revealing.current = false;
+  }
+
   function draw(field: FieldSpec<Values>) {
     const { name } = field;
     const next = typed[typed.indexOf(field) + 1];
     return (
-      <View key={name} style={field.half ? styles.half : styles.whole}>
+      <View
+        key={name}
+        style={field.half ? styles.half : styles.whole}
+        onLayout={field === rare[0] ? reveal : undefined}
+      >
         <FieldControl
           inputs={inputs}
           field={field}
@@ -87,7 +104,10 @@ export function FieldsForm<Values>(props: Props<Values>) {
             kind="plain"
             icon={expanded ? 'chevron-up' : 'chevron-down'}
             label={expanded ? t('resume.fewer') : t('resume.more')}
-            onPress={() => setExpanded(!expanded)}
+            onPress={() => {
+              revealing.current = !expanded;
+              setExpanded(!expanded);
+            }}
           />
         </View>
       )}

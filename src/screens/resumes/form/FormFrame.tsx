@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormScreen } from '../../../components/Screen';
 import { space } from '../../../theme';
@@ -14,12 +14,16 @@ type Props = {
   children: ReactNode;
 };
 
+export const FormScrollContext = createContext<RefObject<ScrollView | null>>({ current: null });
+
 /** The one frame of the résumé's forms. Everything is saved as it is typed; Done only goes back. */
 export function FormFrame({ title, actions, onAddAnother, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const scroll = useRef<ScrollView>(null);
   return (
     <FormScreen
+      scrollRef={scroll}
       title={title}
       actions={
         <>
@@ -45,7 +49,7 @@ export function FormFrame({ title, actions, onAddAnother, children }: Props) {
         </View>
       }
     >
-      {children}
+      <FormScrollContext value={scroll}>{children}</FormScrollContext>
     </FormScreen>
   );
 }

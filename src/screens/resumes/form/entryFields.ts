@@ -24,6 +24,15 @@ const PERIOD: Field[] = [
   { name: 'endDate', kind: 'date', label: 'entry.endDate', half: true, unless: isOpenEnded },
 ];
 
+const LOCATION: Field = {
+  name: 'location',
+  kind: 'text',
+  label: 'entry.location',
+  keyboard: 'name',
+  more: true,
+  commonIn: ['en', 'de', 'fr'],
+};
+
 const NOTES: Field = { name: 'description', kind: 'rich', label: 'entry.description', more: true };
 
 /** The table behind each section's block, form and messages. A new field is a row here and in the schema. */
@@ -32,22 +41,22 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
   experience: [
     { name: 'title', kind: 'text', label: 'entry.position', autofill: 'organization-title' },
     { name: 'organisation', kind: 'text', label: 'entry.employer', keyboard: 'name', autofill: 'organization', listed: true },
+    LOCATION,
     ...PERIOD,
     { name: 'current', kind: 'toggle', label: 'entry.currentJob' },
     { name: 'description', kind: 'rich', label: 'entry.description', hint: 'entry.descriptionHint' },
-    { name: 'location', kind: 'text', label: 'entry.location', keyboard: 'name', more: true },
     { name: 'employmentType', kind: 'choice', label: 'entry.employmentType', choices: employmentTypes, more: true },
     { name: 'url', kind: 'text', label: 'entry.link', keyboard: 'url', more: true },
   ],
   education: [
     { name: 'title', kind: 'text', label: 'entry.degree' },
-    { name: 'fieldOfStudy', kind: 'text', label: 'entry.fieldOfStudy' },
+    { name: 'fieldOfStudy', kind: 'text', label: 'entry.fieldOfStudy', listed: true },
     { name: 'organisation', kind: 'text', label: 'entry.school', keyboard: 'name', listed: true },
+    LOCATION,
     ...PERIOD,
     { name: 'endExpected', kind: 'toggle', label: 'entry.endExpected', unless: ({ current, endExpected }) => current && !endExpected },
     { name: 'current', kind: 'toggle', label: 'entry.currentStudy', unless: ({ current, endExpected }) => !current && !!endExpected },
     { name: 'grade', kind: 'text', label: 'entry.grade', keyboard: 'name' },
-    { name: 'location', kind: 'text', label: 'entry.location', keyboard: 'name', more: true },
     { name: 'url', kind: 'text', label: 'entry.link', keyboard: 'url', more: true },
     NOTES,
   ],

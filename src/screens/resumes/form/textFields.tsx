@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { splitList } from '../../../domain/resume/typedList';
-import { doubtAbout, KEYBOARDS } from './fieldSpec';
+import { doubtAbout, KEYBOARDS, narrowed } from './fieldSpec';
 
 export type LineProps<Value> = Omit<TextFieldProps, 'value' | 'onChange'> & {
   value: Value | undefined;
@@ -40,7 +40,11 @@ export function LineField({
         setTyping(true);
         onChange(text);
       }}
-      onBlur={() => setTyping(false)}
+      onBlur={() => {
+        setTyping(false);
+        const tidy = narrowed(value, keyboard);
+        if (typing && tidy !== value) onChange(tidy);
+      }}
     />
   );
 }
