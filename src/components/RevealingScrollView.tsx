@@ -8,6 +8,9 @@ export interface Stretch {
   bottom: number;
 }
 
+/** Phones and browsers both have this method; the type declarations leave it out. */
+type WithContent = ScrollView & { getInnerViewRef(): View | null };
+
 /** Keeps a stretch in sight until it is called with another, or with nothing. */
 export const RevealContext = createContext<(stretch?: Stretch) => void>(() => undefined);
 
@@ -18,21 +21,22 @@ export function RevealingScrollView({
   ...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const scroller = useRef<ScrollView>(null);
-  const offset = useRef(0);
+  const frame = useRef({ offset: 0, height: 0 });
   const wanted = useRef<Stretch>(undefined);
   useImperativeHandle(ref, () => scroller.current as ScrollView, []);
   const reveal = useCallback((stretch?: Stretch) => {
     wanted.current = stretch;
-    if (!stretch) return;
-    scroller.current?.getNativeScrollRef()?.measureInWindow((_x, frameTop, _width, height) =>
-      stretch.view.measureInWindow((_left, viewTop) => {
-        const below = viewTop + stretch.bottom - frameTop - height;
-        const above = viewTop + stretch.top - frameTop;
-        const shift = Math.min(above, Math.max(0, below));
-        if (Math.abs(shift) >= 1)
-          scroller.current?.scrollTo({ y: offset.current + shift, animated: false });
-      }),
-    );
+    const content = (scroller.current as WithContent | null)?.getInnerViewRef();
+    if (!stretch || !content) return;
+    stretch.view.measureLayout(content, (_left, viewTop) => {
+      const { offset, height } = frame.current;
+      const y = Math.min(
+        viewTop + stretch.top,
+        Math.max(offset, viewTop + stretch.bottom - height),
+      );
+      if (stretch === wanted.current && y !== offset)
+        scroller.current?.scrollTo({ y, animated: false });
+    });
   }, []);
   const again = () => reveal(wanted.current);
   return (
@@ -40,8 +44,11 @@ export function RevealingScrollView({
       {...props}
       ref={scroller}
       scrollEventThrottle={16}
-      onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
-      onLayout={again}
+      onScroll={event => (frame.current.offset = event.nativeEvent.contentOffset.y)}
+      onLayout={event => {
+        frame.current.height = event.nativeEvent.layout.height;
+        again();
+      }}
       onContentSizeChange={again}
     >
       <RevealContext value={reveal}>{children}</RevealContext>
