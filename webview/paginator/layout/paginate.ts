@@ -4,6 +4,8 @@ import { trim } from './trim';
 
 /** How far past the page's end blocks are laid out, to see whether a paragraph would leave a lone line. */
 const LOOKAHEAD = 70;
+/** In characters of markup. */
+const SHORT_PART = 12_000;
 
 /** Where a page starts. */
 interface Opening {
@@ -33,6 +35,32 @@ const artMarkup = new WeakMap<Element, string | undefined>();
 
 const box = (className: string) => Object.assign(document.createElement('div'), { className });
 
+const limitOf = (page: Element) =>
+  page.getBoundingClientRect().bottom - parseFloat(getComputedStyle(page).paddingBottom);
+
+/** Gives each short part a page and measures them all at once, which for a mail merge is most of the work. */
+function tryOnePageEach(parts: PrintPart[], sheets: Element, parse: Parse) {
+  const trials = parts.map(({ blocks }) => {
+    const page = sheets.appendChild(box('page'));
+    page.toggleAttribute('data-first', true);
+    const markup = blocks.join('');
+    if (markup.length <= SHORT_PART) page.appendChild(box('flow')).append(parse(markup));
+    return { page, blocks };
+  });
+  for (const { page, blocks } of trials) {
+    const flow = page.firstElementChild;
+    if (!flow || flow.getBoundingClientRect().bottom > limitOf(page)) continue;
+    recipes.set(page, {
+      first: true,
+      lead: '',
+      seen: blocks,
+      taken: blocks.length,
+      sawEnd: true,
+      tail: '',
+    });
+  }
+}
+
 function stillHolds(recipe: Recipe, { first, start, lead }: Opening, blocks: string[]): boolean {
   return (
     recipe.first === first &&
@@ -49,8 +77,7 @@ function fillPage(page: Element, opening: Opening, feeder: Feeder): Opening {
   page.toggleAttribute('data-first', first);
   const flow = page.appendChild(box('flow'));
   flow.append(opening.carried ?? feeder.parse(lead));
-  const limit =
-    page.getBoundingClientRect().bottom - parseFloat(getComputedStyle(page).paddingBottom);
+  const limit = limitOf(page);
   feeder.fill(flow, limit + LOOKAHEAD);
   const seen = blocks.slice(start, feeder.next);
   const sawEnd = feeder.next === blocks.length;
@@ -85,6 +112,7 @@ export function* paginate(
   sheets: Element,
   parse: Parse,
 ): Generator<number, void> {
+  if (parts.length > 1 && !sheets.firstChild) tryOnePageEach(parts, sheets, parse);
   let count = 0;
   let old = sheets.firstElementChild;
   for (const { blocks, firstPageArt, laterPageArt } of parts) {
@@ -100,7 +128,8 @@ export function* paginate(
         opening = { first: false, start: feeder.next, lead: recipe.tail };
       } else {
         page = sheets.insertBefore(box('page'), old);
-        old?.remove();
+        // The next part's page is left for it.
+        if (opening.first || !old?.hasAttribute('data-first')) old?.remove();
         opening = fillPage(page, opening, feeder);
       }
       setArt(page, pages.length === 0 ? firstPageArt : laterPageArt, parse);
