@@ -1,10 +1,13 @@
+import { PASSWORD } from '../server/testing/serverProcess';
 import { PIXELS } from '../src/sync/testing/images';
 import { openAccount, signIn, syncNow, test } from './support/account';
 import { button, expect, field, openTab } from './support/app';
 import { exportedBackup, paragraphs, seed } from './support/backup';
+import { exportLetter } from './support/letters';
 
 const [ADA, BOB] = ['ada@example.org', 'bob@example.org'];
 const OFFLINE = 'Offline — changes saved on this device';
+const OFFLINE_IN_JAPANESE = 'オフライン — 変更はこの端末に保存されています';
 const back = page => button(page, 'Back').click();
 
 async function join(page, server, email = ADA) {
@@ -177,7 +180,39 @@ test.describe('in Japanese', () => {
     await context.setOffline(true);
     await openTab(page, '設定');
     await button(page, 'アカウント').click();
-    await expect(page.getByText('オフライン — 変更はこの端末に保存されています')).toBeVisible();
+    await expect(page.getByText(OFFLINE_IN_JAPANESE)).toBeVisible();
     await expect(button(page, '今すぐ同期')).toBeDisabled();
+  });
+
+  test('signed in and in flight mode, a letter exports and the sync button shows the notice', async ({
+    page,
+    server,
+  }) => {
+    await server.command('add-user', ADA);
+    await openTab(page, '設定');
+    await button(page, 'アカウント').click();
+    await field(page, 'サーバーアドレス').fill(server.url);
+    await field(page, 'メールアドレス').fill(ADA);
+    await page.getByLabel('パスワード').fill(PASSWORD);
+    await page.keyboard.press('Enter');
+    await button(page, 'アップロードして同期').click();
+    await page.getByText('最終同期').waitFor();
+    await page.evaluate(() => {
+      Object.defineProperty(navigator, 'onLine', { value: false });
+      dispatchEvent(new Event('offline'));
+    });
+    await expect(page.getByText(OFFLINE_IN_JAPANESE)).toBeVisible();
+    await expect(button(page, '今すぐ同期')).toBeDisabled();
+
+    const syncs = [];
+    page.on('request', request => request.url().startsWith(server.url) && syncs.push(request));
+    await button(page, '戻る').click();
+    await openTab(page, '手紙');
+    await button(page, '最初の手紙を作成').click();
+    await page.frameLocator('iframe').getByRole('textbox').fill('よろしくお願いします。');
+    expect((await exportLetter(page, ['PDFを書き出す', 'PDFを保存'])).text).toContain(
+      'よろしくお願いします。',
+    );
+    expect(syncs).toEqual([]);
   });
 });

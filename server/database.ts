@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, sql, SqliteDialect, type Dialect } from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { Pool } from 'pg';
 import { UsageError, type Config } from './config';
 import { logFailure } from './log';
@@ -49,11 +50,23 @@ const MIGRATIONS = [
   ],
 ];
 
-function sqlite(folder: string): Dialect {
+/** SQLite does not wait for this lock, so of two processes that create the file together, one tries again. */
+async function enableWal(database: Sqlite.Database, attempts = 20): Promise<void> {
+  try {
+    database.pragma('journal_mode = WAL');
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY' || attempts === 1) throw error;
+    await setTimeout(50);
+    await enableWal(database, attempts - 1);
+  }
+}
+
+async function sqlite(folder: string): Promise<Dialect> {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(folder, 'sync.sqlite'));
+  await enableWal(database);
   // FULL, so that an acknowledged commit also survives a power cut.
-  database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  database.exec('PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
   return new SqliteDialect({ database });
 }
 
@@ -86,7 +99,7 @@ async function migrate(db: Db, lock: string) {
 }
 
 export async function openDatabase({ DATABASE_URL, DATA_DIR }: Config): Promise<Db> {
-  const dialect = DATABASE_URL ? postgres(DATABASE_URL) : sqlite(DATA_DIR);
+  const dialect = DATABASE_URL ? postgres(DATABASE_URL) : await sqlite(DATA_DIR);
   const db = new Kysely<Tables>({ dialect });
   try {
     await migrate(

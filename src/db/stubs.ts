@@ -1,13 +1,15 @@
+import { PARENTS } from '../domain/backup/format';
 import type { Kind } from '../domain/records/kinds';
 import type { Version } from '../domain/stamp';
 import { writeMeta } from './meta';
 import { batches, type Sql } from './records';
 
 /** The kinds whose children are purged with them. */
-export const FAMILIES = [
-  { parent: 'resumes', child: 'entries', link: 'resumeId' },
-  { parent: 'applications', child: 'statusEvents', link: 'applicationId' },
-] as const;
+export const FAMILIES = Object.entries(PARENTS).map(([child, { kind, field }]) => ({
+  parent: kind,
+  child,
+  link: field,
+}));
 
 /** The deletions that these ids had when they were purged. */
 export async function findStubs(

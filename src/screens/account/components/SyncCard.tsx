@@ -43,7 +43,11 @@ export function SyncCard(props: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.who}>
-        <IconTile round size={52} icon={canSync ? 'cloud-done-outline' : 'cloud-offline-outline'} />
+        <IconTile
+          round
+          size={52}
+          icon={canSync && !status.error ? 'cloud-done-outline' : 'cloud-offline-outline'}
+        />
         <View style={styles.texts}>
           <Text variant="card">{account?.email ?? t('account.notSignedIn')}</Text>
           <Text variant="meta" tone="quiet">
