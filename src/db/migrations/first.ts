@@ -45,6 +45,7 @@ export const first = [
   'CREATE INDEX applications_list ON applications (deleted, updatedAt, id, status, appliedAt, resumeId, company, role, search)',
   'CREATE INDEX statusEvents_application ON statusEvents (applicationId, deleted, toStatus, fromStatus)',
   'CREATE INDEX letters_list ON letters (deleted, updatedAt)',
+  'CREATE INDEX templates_list ON templates (deleted, updatedAt, id, category, favourite, defaultSince, name, placeholderCount, conflictField, search)',
   'CREATE TABLE drafts (kind TEXT NOT NULL, id TEXT NOT NULL, savedAt TEXT NOT NULL, shown TEXT, data TEXT NOT NULL, PRIMARY KEY (kind, id))',
   'CREATE TABLE snapshot (kind TEXT NOT NULL, id TEXT NOT NULL, data TEXT NOT NULL, PRIMARY KEY (kind, id))',
   'CREATE TABLE purged (kind TEXT NOT NULL, id TEXT NOT NULL, version TEXT NOT NULL, PRIMARY KEY (kind, id))',
