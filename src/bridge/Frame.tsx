@@ -17,6 +17,8 @@ export type FrameProps = {
   label: string;
   /** Keeps the keyboard's focus out, which on a phone the hidden parent view does. */
   hidden?: boolean;
+  /** The view is as tall as its page, so a drag scrolls the screen round it. */
+  grows?: boolean;
   onMessage: (text: string) => void;
   /** The page's process has died; it starts again by itself. */
   onLost: () => void;
@@ -28,7 +30,7 @@ const FOLDER =
     : encodeURI(`file://${MainBundlePath}/webview/`);
 
 /** The WebView that runs one bundled page. It may navigate nowhere else. */
-export function Frame({ ref, page, label, onMessage, onLost }: FrameProps) {
+export function Frame({ ref, page, label, grows, onMessage, onLost }: FrameProps) {
   const webView = useRef<WebView>(null);
   const [life, setLife] = useState(0);
   useImperativeHandle(
@@ -58,7 +60,8 @@ export function Frame({ ref, page, label, onMessage, onLost }: FrameProps) {
       allowFileAccessFromFileURLs
       allowingReadAccessToURL={FOLDER}
       textZoom={100}
-      nestedScrollEnabled
+      nestedScrollEnabled={!grows}
+      scrollEnabled={!grows}
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
       onMessage={event => onMessage(event.nativeEvent.data)}

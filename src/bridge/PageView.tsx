@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Channel, READY, type Handlers, type Methods, type Remote } from './channel';
-import { Frame, type FrameHandle, type PageName } from './Frame';
+import { Frame, type FrameHandle, type FrameProps, type PageName } from './Frame';
 
 type Props<Page extends Methods<Page>, App extends Methods<App>> = {
   page: PageName;
@@ -12,6 +12,7 @@ type Props<Page extends Methods<Page>, App extends Methods<App>> = {
   onReady: (page: { remote: Remote<Page>; focus: () => void } | undefined) => void;
   /** For a page that only computes. */
   hidden?: boolean;
+  grows?: FrameProps['grows'];
   style?: StyleProp<ViewStyle>;
 };
 
@@ -48,6 +49,7 @@ export function PageView<Page extends Methods<Page>, App extends Methods<App>>(
         page={props.page}
         label={props.label}
         hidden={props.hidden}
+        grows={props.grows}
         onMessage={onMessage}
         onLost={onLost}
       />

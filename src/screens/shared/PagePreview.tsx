@@ -18,7 +18,7 @@ import { PageControls } from './PageControls';
 import { usePaginator } from './usePaginator';
 
 export interface PagePreviewHandle {
-  /** Shares the PDF of the document on show, or of another. False means that `signal` cancelled it. */
+  /** Shares the PDF of the document on show, or of another. False means that it was cancelled. */
   savePdf(options?: ExportOptions & { document?: PrintDocument }): Promise<boolean>;
   print(): Promise<void>;
 }
@@ -57,7 +57,9 @@ export function PagePreview({ document, onLayout, hidden, ref, style }: Props) {
 
   useImperativeHandle(ref, () => ({
     savePdf: ({ document: other = document, ...options } = {}) =>
-      withPage(page => savePdf(page, { document: other, interfaceLanguage }, options)),
+      withPage(page => savePdf(page, { document: other, interfaceLanguage }, options)).then(
+        Boolean,
+      ),
     print: () => withPage(page => printPages(page, request)),
   }));
 

@@ -16,6 +16,14 @@ export function usePaginator(request: Typesetting) {
   const current = useRef<Page>(undefined);
   const waiting = useRef<((page: Page) => void)[]>([]);
 
+  const left = useRef(false);
+  useEffect(() => {
+    left.current = false;
+    return () => {
+      left.current = true;
+    };
+  }, []);
+
   const onReady = useCallback((next: Page | undefined) => {
     current.current = next;
     setPage(next);
@@ -48,13 +56,17 @@ export function usePaginator(request: Typesetting) {
       });
     });
 
-  /** Runs work on the page once it has started, and once more if its process dies meanwhile. */
-  async function withPage<T>(work: (remote: Page['remote']) => Promise<T>): Promise<T> {
+  /** Runs work on the page once it has started, and once more if its process dies. Leaving the screen ends it quietly. */
+  async function withPage<T>(
+    work: (remote: Page['remote']) => Promise<T>,
+    retries = 1,
+  ): Promise<T | undefined> {
     try {
       return await work((await started()).remote);
     } catch (error) {
-      if (!(error instanceof PageLostError)) throw error;
-      return work((await started()).remote);
+      if (left.current) return undefined;
+      if (error instanceof PageLostError && retries > 0) return withPage(work, retries - 1);
+      throw error;
     }
   }
 
