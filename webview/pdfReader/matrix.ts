@@ -10,7 +10,8 @@ export function compose(outer: Matrix, inner: Matrix): Matrix {
     b * inner[0] + d * inner[1],
     a * inner[2] + c * inner[3],
     b * inner[2] + d * inner[3],
-    ...pointAt(outer, inner[4], inner[5]),
+    a * inner[4] + c * inner[5] + outer[4],
+    b * inner[4] + d * inner[5] + outer[5],
   ];
 }
 

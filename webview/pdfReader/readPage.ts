@@ -43,8 +43,8 @@ export async function readPage(
   const view = transform as unknown as Matrix;
   const { fnArray, argsArray } = await source.getOperatorList();
   const argsOf = (index: number) => (argsArray[index] ?? []) as never[];
-  const used = fnArray.flatMap((code, index) => (code === OPS.dependency ? argsOf(index) : []));
-  const fonts = await fontsOf(source, new Set(used.filter((id: string) => /^g_d\d+_f/.test(id))));
+  const used = argsArray.filter((_, index) => fnArray[index] === OPS.dependency).flat() as string[];
+  const fonts = await fontsOf(source, new Set(used.filter(id => /^g_d\d+_f/.test(id))));
   const page: PageContent = {
     width,
     height,

@@ -27,11 +27,8 @@ export function traceText(shown: readonly Shown[], pen: Pen, page: PageContent):
   const angle = font.vertical ? directionOf(-c, -d) : directionOf(a * forward, b * forward);
   const slanted = Math.abs(a * c + b * d) > scale * Math.hypot(c, d) * 0.15;
   const outlined = pen.renderingMode === FILL_AND_STROKE;
-  const face = {
-    ...font.face,
-    bold: font.face.bold || outlined,
-    italic: font.face.italic || slanted,
-  };
+  const { bold, italic, serif } = font.face;
+  const face = { bold: bold || outlined, italic: italic || slanted, serif };
 
   for (const glyph of shown) {
     if (typeof glyph === 'number') {

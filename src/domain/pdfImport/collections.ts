@@ -40,6 +40,9 @@ export function prevailing<T extends { text: string }, Value>(
   items: readonly T[],
   valueOf: (item: T) => Value,
 ): Value | undefined {
+  const [first] = items;
+  const usual = first && valueOf(first);
+  if (items.every(item => valueOf(item) === usual)) return usual;
   const counts = new Map<Value, number>();
   let best: Value | undefined;
   let most = -1;

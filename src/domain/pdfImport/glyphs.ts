@@ -81,11 +81,11 @@ function turnStacks(glyphs: Glyph[]): void {
   }
 }
 
-/** Each glyph once, with the text that a reader sees in it. */
+/** Each glyph once, with the text that a reader sees in it. Changes the glyphs in place, since a page has thousands. */
 export function cleanGlyphs(drawn: readonly Glyph[]): Glyph[] {
   const japanese = drawn.some(({ text }) => text >= 'ぁ' && text <= 'ヺ');
-  const mended = drawn.map(glyph => ({ ...glyph, text: mendGlyph(glyph.text, japanese) }));
-  const glyphs = withAccentsAttached(withoutDoubles(mended.filter(glyph => glyph.text)));
+  for (const glyph of drawn) glyph.text = mendGlyph(glyph.text, japanese);
+  const glyphs = withAccentsAttached(withoutDoubles(drawn.filter(glyph => glyph.text)));
   if (glyphs.some(({ text }) => text >= '\u3000')) turnStacks(glyphs);
   return glyphs;
 }

@@ -1,5 +1,6 @@
 /// <reference lib="es2023.array" />
-import { plainText, type RichNode, type RichText } from '../richText';
+import { hasBrace } from '../fields/placeholders';
+import type { RichNode, RichText } from '../richText';
 import type { Block } from './blocks';
 import { prevailing } from './collections';
 import { carryOver } from './continuation';
@@ -38,9 +39,10 @@ export function rebuild(sheets: readonly Sheet[]): ImportedDraft {
     SMALLEST_BODY,
     prevailing(runs, run => Math.round(run.size * 2) / 2) ?? 0,
   );
+  const text = runs.map(run => run.text).join(' ');
   const style = {
     bodySize,
-    vocabulary: vocabularyOf(runs.map(run => run.text).join(' ')),
+    vocabulary: vocabularyOf(text),
     headings: findHeadings(parts.filter(part => Array.isArray(part)).flat(), bodySize),
   };
   const content = parts.flatMap((part): RichNode[] =>
@@ -50,8 +52,8 @@ export function rebuild(sheets: readonly Sheet[]): ImportedDraft {
   );
   const body: RichText = { type: 'doc', content };
   return {
-    body: withBracesAsText(body),
-    language: detectLanguage(plainText(body)),
+    body: hasBrace(text) ? withBracesAsText(body) : body,
+    language: detectLanguage(text),
     typeface: prevailing(runs, run => run.serif) ? 'serif' : 'sans',
   };
 }

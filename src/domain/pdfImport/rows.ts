@@ -24,8 +24,12 @@ export function spaceBetween(before: Run | undefined, run: Run): string {
 
 export function lineOf(runs: Run[]): Line {
   const size = prevailing(runs, run => run.size) ?? 0;
+  const { left, right, top, bottom } = boundsOf(runs);
   return {
-    ...boundsOf(runs),
+    left,
+    right,
+    top,
+    bottom,
     runs,
     text: runs.map((run, index) => spaceBetween(runs[index - 1], run) + run.text).join(''),
     baseline: runs.find(run => run.size === size)?.baseline ?? 0,

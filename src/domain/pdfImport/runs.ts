@@ -12,19 +12,25 @@ interface Letter extends Glyph {
   href: string | undefined;
 }
 
+function linkOver({ x, y, width, size, angle }: Glyph, links: Link[]): string | undefined {
+  const [right, down] = turnPoint(width / 2, -size * 0.3, -angle);
+  return links.find(link => holds(link, x + right, y + down))?.href;
+}
+
 function lettersOf({ glyphs, links }: PageContent): Letter[] {
   const safeLinks = links.filter(link => safeHref(link.href) === link.href);
   const letters: Letter[] = [];
   let afterSpace = false;
-  for (const { text, x, y, width, size, angle, face } of cleanGlyphs(glyphs)) {
+  for (const glyph of cleanGlyphs(glyphs)) {
+    const { text, x, y, width, size, angle, face } = glyph;
     if (text.trim() === '') {
       afterSpace = true;
       continue;
     }
-    const [right, down] = turnPoint(width / 2, -size * 0.3, -angle);
-    const href = safeLinks.find((link: Link) => holds(link, x + right, y + down))?.href;
-    const [along, across] = turnPoint(x, y, angle);
-    letters.push({ text, x: along, y: across, width, size, angle, face, afterSpace, href });
+    const href = safeLinks.length > 0 ? linkOver(glyph, safeLinks) : undefined;
+    const letter = { text, x, y, width, size, angle, face, afterSpace, href };
+    if (angle !== 0) [letter.x, letter.y] = turnPoint(x, y, angle);
+    letters.push(letter);
     afterSpace = false;
   }
   return letters;
@@ -36,9 +42,10 @@ const gapBetween = (before: Letter, after: Letter) =>
 
 /** The even spacing of a letter-spaced phrase, which parts no words. */
 function trackingOf(phrase: Letter[]): number {
-  const gaps = phrase.flatMap((letter, index) => {
+  const gaps: number[] = [];
+  phrase.forEach((letter, index) => {
     const before = phrase[index - 1];
-    return before && !letter.afterSpace ? [gapBetween(before, letter)] : [];
+    if (before && !letter.afterSpace) gaps.push(gapBetween(before, letter));
   });
   if (gaps.length < 3 || shareOf(gaps, gap => gap > 0.04) < 0.7) return 0;
   return shareOf(phrase, letter => /\p{L}/u.test(letter.text)) > 0.6 ? median(gaps) : 0;
@@ -93,7 +100,9 @@ export function runsOf(page: PageContent): Run[] {
         order: runs.length,
         spaced,
         href,
-        ...face,
+        bold: face.bold,
+        italic: face.italic,
+        serif: face.serif,
       });
     });
   }

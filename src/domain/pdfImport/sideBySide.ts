@@ -48,10 +48,17 @@ export function proseShare(rows: Row[]): number {
   });
 }
 
+/** Many rows of many cells, drawn row by row. */
+const isPlainlyTable = (entries: Divided[]) =>
+  entries.length > 12 &&
+  shareOf(entries, ({ row }) => row.pieces.length > 3) > 0.8 &&
+  timesCrossed(entries) > entries.length;
+
 const alignedShare = (entries: Divided[]) =>
   shareOf(entries, ({ left, right }) => left.length > 0 && right.length > 0);
 
 function areColumns(entries: Divided[]): boolean {
+  if (isPlainlyTable(entries)) return false;
   const [left, right] = [rowsOf(sideOf(entries, 'left')), rowsOf(sideOf(entries, 'right'))];
   const fewer = Math.min(left.length, right.length);
   const prose = Math.min(proseShare(left), proseShare(right));
@@ -68,6 +75,7 @@ export const areLabelled = (entries: Divided[]) =>
   );
 
 function areBlocks(entries: Divided[], letterhead: Box | undefined): boolean {
+  if (isPlainlyTable(entries)) return false;
   const [left, right] = [rowsOf(sideOf(entries, 'left')), rowsOf(sideOf(entries, 'right'))];
   if ([...left, ...right].some(row => row.runs[0]?.grid)) return true;
   const texts = (lines: Line[]) => lines.map(line => line.text);
