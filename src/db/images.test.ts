@@ -4,7 +4,7 @@ import { richTextOf } from '../domain/richText';
 import { UserError } from '../domain/userError';
 import { memoryImages, testDatabase } from '../testing/testDatabase';
 import { saveEdit } from './drafts';
-import { inlineImages, removeUnusedImages, storeImage } from './images';
+import { inlineImages, removeUnusedImages, storeImage, storeInlinedImages } from './images';
 
 const bytes = text => Buffer.from(text, 'latin1');
 const uri = (...parts) => `data:image/jpeg;base64,${bytes(parts.join('')).toString('base64')}`;
@@ -54,7 +54,7 @@ test('images leave and come back under the same name, and a missing file is left
   const photoUri = await storeImage(database, jpeg('a'));
   const inlined = await inlineImages(database, 'resumes', { photoUri });
   expect(inlined).toEqual({ photoUri: jpeg('a') });
-  expect(await storeImage(await testDatabase(), inlined.photoUri)).toBe(photoUri);
+  expect(await storeInlinedImages(await testDatabase(), 'resumes', inlined)).toEqual({ photoUri });
   expect(await inlineImages(await testDatabase(), 'resumes', { photoUri })).toEqual({});
 });
 

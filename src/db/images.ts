@@ -26,30 +26,42 @@ export async function imageDataUri(database: Database, name: string): Promise<st
   return dataUriOf({ name, base64: await database.images.read(name) });
 }
 
-async function inlined(database: Database, name: string): Promise<string | undefined> {
-  try {
-    return await imageDataUri(database, name);
-  } catch (error) {
-    if ((await database.images.list()).includes(name)) throw error;
-    return undefined;
+async function mapImages<T extends object>(
+  kind: Kind,
+  record: T,
+  convert: (value: string) => Promise<string | undefined>,
+): Promise<T> {
+  const mapped = { ...record } as Record<string, unknown>;
+  for (const field of IMAGE_FIELDS[kind]) {
+    const value = mapped[field];
+    const converted = typeof value === 'string' && value !== '' ? await convert(value) : undefined;
+    if (converted === undefined) delete mapped[field];
+    else mapped[field] = converted;
   }
+  return mapped as T;
 }
 
 /** The record as it leaves the device, with `data:` URIs for its images. One whose file is gone is left out. */
-export async function inlineImages<T extends object>(
+export function inlineImages<T extends object>(
   database: Database,
   kind: Kind,
   record: T,
 ): Promise<T> {
-  const leaving = { ...record } as Record<string, unknown>;
-  for (const field of IMAGE_FIELDS[kind]) {
-    const name = leaving[field];
-    const dataUri =
-      typeof name === 'string' && name !== '' ? await inlined(database, name) : undefined;
-    if (dataUri) leaving[field] = dataUri;
-    else delete leaving[field];
-  }
-  return leaving as T;
+  return mapImages(kind, record, name =>
+    imageDataUri(database, name).catch(async (error: unknown) => {
+      if ((await database.images.list()).includes(name)) throw error;
+      return undefined;
+    }),
+  );
+}
+
+/** The reverse of `inlineImages`. Refuses a value that is not a whole JPEG or PNG. */
+export function storeInlinedImages<T extends object>(
+  database: Database,
+  kind: Kind,
+  record: T,
+): Promise<T> {
+  return mapImages(kind, record, dataUri => storeImage(database, dataUri));
 }
 
 async function usedImages(database: Database): Promise<Set<string | null>> {
