@@ -172,8 +172,7 @@ Vielen Dank für Ihren Auftrag. Bitte überweisen Sie den Rechnungsbetrag bis zu
 
 {{payment}}
 
-Mit freundlichen Grüßen
-{{sender_name}}`,
+${FOOT}`,
     },
   },
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipGroup';
@@ -23,6 +23,7 @@ const EVERYTHING = { search: '', category: undefined, favourites: false };
 
 export default function TemplateManagerScreen() {
   const { t } = useTranslation();
+  const roomy = useWindowDimensions().width >= 360;
   const actions = useTemplateActions();
   const [filter, setFilter] = useState<TemplateFilter & { limit: number }>({
     sort: 'date',
@@ -54,7 +55,11 @@ export default function TemplateManagerScreen() {
             label={t('templates.openFile')}
             onPress={actions.openFile}
           />
-          <Button icon="add" label={t('common.new')} onPress={actions.create} />
+          <Button
+            icon={roomy ? 'add' : undefined}
+            label={t('common.new')}
+            onPress={actions.create}
+          />
         </>
       }
       controls={
