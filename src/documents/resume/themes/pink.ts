@@ -22,9 +22,9 @@ export const pink: Theme = {
 .lead { color: var(--ink); }
 .of-role { padding-left: 1em; border-left: 2px solid var(--blush); }
 .group { margin: 0; font-weight: 600; }
-.items .item { display: inline-block; max-width: 100%; margin-top: 0.25em; vertical-align: top; }
-.tag { display: inline-block; max-width: 100%; padding: 0.12em 0.65em; border-radius: 0.9em; background: var(--blush); font-size: 0.96em; }
-.items .item > .separator { display: inline-block; width: 0.55em; margin: 0; color: var(--blush); font-size: 0.8em; white-space: nowrap; }
+.items .item { display: inline-flex; align-items: baseline; max-width: 100%; margin-top: 0.25em; vertical-align: top; }
+.tag { min-width: 0; padding: 0.12em 0.65em; border-radius: 0.9em; background: var(--blush); font-size: 0.96em; }
+.items .item > .separator { flex: none; width: 0.55em; margin: 0; color: var(--blush); font-size: 0.8em; white-space: nowrap; }
 .listing + .listing { padding-top: calc(var(--gap) * 0.45); }
 .in-language .what, .prose strong { font-weight: 600; }
 .prose ul.rt { padding-left: 1.35em; }
