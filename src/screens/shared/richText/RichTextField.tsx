@@ -48,7 +48,7 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   return (
     <Field label={props.label} hint={hint} error={error} accessory={accessory}>
       <View ref={frame} style={[box, styles.box]}>
-        <PageView<EditorPage, EditorApp> {...view} style={{ height }} />
+        <PageView<EditorPage, EditorApp> {...view} grows style={{ height }} />
         <Toolbar rows={[tools]} />
       </View>
       {linking && (
