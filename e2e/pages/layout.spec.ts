@@ -107,6 +107,15 @@ test('a chain of kept blocks moves with the start of what follows', async ({ pag
   expect((await layOut({ page, paginator }, endless)).flat()).toEqual(words(130));
 });
 
+test('a block that no longer fits once it is divided moves whole, and once', async ({
+  page,
+  paginator,
+}) => {
+  const css = `${RULED.css} [data-continues] { padding-bottom: 100px; }`;
+  const pages = await layOut({ page, paginator }, [space(47), lines(8), '<p>end1</p>'], { css });
+  expect(pages).toEqual([[], [...words(8), 'end1']]);
+});
+
 test('a numbered list counts on, and a divided item has one number', async ({ pdfOf }) => {
   const items = words(40, 'item').map(name => `<li>${words(7, `${name}x`).join('<br>')}</li>`);
   const pdf = await pdfOf(printDocument([`<ol start="5">${items.join('')}</ol>`], RULED));

@@ -27,6 +27,16 @@ test('the page number follows scrolling, and an update keeps the place', async (
   await expect.poll(() => paginator.viewpoints.at(-1).page).toBe(5);
 });
 
+test('an interrupted layout gives way to the next one', async ({ page, paginator }) => {
+  const huge = printDocument(words(40_000).map(word => `<p>${word}</p>`));
+  const interrupted = paginator.show(huge);
+  await page.getByText('w0', { exact: true }).waitFor();
+  await paginator.remote.interrupt();
+  expect(await interrupted).toBeUndefined();
+  expect(await paginator.show(long())).toMatchObject({ pageCount: 5 });
+  await expect(page.locator('.page')).toHaveCount(5);
+});
+
 test('zooming changes the size but not the pages', async ({ page, paginator }) => {
   await paginator.show(long());
   const [fitted, texts] = [await widthOf(page), await page.locator('.page').allTextContents()];

@@ -35,7 +35,10 @@ export interface PdfAssembly {
 }
 
 export interface PaginatorPage {
-  show(request: Typesetting): Shown;
+  /** Gives nothing if it was interrupted. */
+  show(request: Typesetting): Shown | undefined;
+  /** Says that a newer document is waiting, so `show` stops after the pages in view. */
+  interrupt(): void;
   /** Multiplies the zoom. */
   zoomBy(factor: number): void;
   /** Lays a document out apart from the one on show. */

@@ -1,6 +1,6 @@
 import type { Typesetting } from '../../src/bridge/paginatorContract';
 import type { PrintDocument } from '../../src/documents/printDocument';
-import { isLoaded, loadFace } from './fonts/files';
+import { isLoaded, loadedFaceCount, loadFace } from './fonts/files';
 import { chooseFonts, type CjkLanguage } from './fonts/stacks';
 import { fontNeeds, type FontNeeds } from './fonts/usage';
 import type { Images } from './images';
@@ -49,7 +49,8 @@ function parser(images: Typeset['images']): Parse {
 export class Stage {
   private readonly sheets = document.createElement('div');
   private readonly style = document.createElement('style');
-  private imageNames = '';
+  /** What, beside the styles, the pages on the stage were measured with. */
+  private conditions = '';
 
   constructor(
     parent: ParentNode,
@@ -59,23 +60,23 @@ export class Stage {
     parent.append(this.style, this.sheets);
   }
 
-  async typeset(request: Typesetting): Promise<Typeset> {
+  /** Rejects if `signal` is aborted while there are pages left beyond the view. */
+  async typeset(request: Typesetting, signal?: AbortSignal): Promise<Typeset> {
     const { document: source } = request;
     const [{ variables, cjk }, images] = await Promise.all([
       chooseFonts(request),
       this.images.load(source.images),
     ]);
-    const imageNames = [...images.keys()].sort().join();
-    let stale = imageNames !== this.imageNames || source.language !== this.sheets.lang;
-    this.imageNames = imageNames;
     // Only the pages show which faces their text needs, so they are laid out again if one was missing.
-    for (let again = false; ; again = stale = true) {
+    for (let again = false; ; again = true) {
       await whenDisplayed();
-      if (stale) {
+      const conditions = [source.language, loadedFaceCount(), ...[...images.keys()].sort()].join();
+      if (again || conditions !== this.conditions) {
+        this.conditions = conditions;
         this.sheets.replaceChildren();
         this.sheets.lang = source.language;
       }
-      await this.layOut(source, step => pageCss(source, variables, step), parser(images));
+      await this.layOut(source, step => pageCss(source, variables, step), parser(images), signal);
       const pages = [...this.sheets.children];
       const loading = again
         ? []
@@ -95,6 +96,7 @@ export class Stage {
     { parts, onePageSteps = [] }: PrintDocument,
     cssWith: (step?: string) => string,
     parse: Parse,
+    signal?: AbortSignal,
   ) {
     const start = (step?: string) => {
       const css = cssWith(step);
@@ -126,6 +128,7 @@ export class Stage {
     }
     while (more) {
       await nextTask();
+      if (signal?.aborted) throw new Error('Interrupted');
       await whenDisplayed();
       const deadline = performance.now() + SLICE_MS;
       more = advance(() => performance.now() > deadline);

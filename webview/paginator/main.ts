@@ -13,6 +13,7 @@ import { whenDisplayed } from './waiting';
 const images = new Images(name => app.image(name));
 const viewer = new Viewer(viewpoint => void app.moved(viewpoint));
 const stage = new Stage(viewer.frame, images, viewer);
+let showing: AbortController | undefined;
 let onShow: { request: Typesetting; typeset: Typeset } | undefined;
 
 /** Lays a document out unseen, in a shadow tree that keeps its styles apart from those on show. */
@@ -37,7 +38,11 @@ const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
     const { paper, parts, images: imageNames } = request.document;
     onShow = undefined;
     viewer.setBox(PAGE_BOXES[paper]);
-    const typeset = await stage.typeset(request);
+    const { signal } = (showing = new AbortController());
+    const typeset = await stage.typeset(request, signal).catch((error: unknown) => {
+      if (!signal.aborted) throw error;
+    });
+    if (!typeset) return undefined;
     const { pages } = typeset;
     onShow = { request, typeset };
     viewer.setPageCount(pages.length);
@@ -49,6 +54,7 @@ const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
       missingImages: new Set(imageNames).size - typeset.images.size,
     };
   },
+  interrupt: () => showing?.abort(),
   zoomBy: factor => viewer.zoomBy(factor),
   async printable({ pagesPerBatch, ...request }) {
     const output = (typeset: Typeset) => batchesOf(request, typeset, pagesPerBatch);

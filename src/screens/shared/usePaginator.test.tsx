@@ -44,10 +44,12 @@ test('of the changes made while the page is busy, only the last is laid out', as
   const show = jest
     .fn(request => request)
     .mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
-  await startPage({ show });
+  const interrupt = jest.fn();
+  await startPage({ show, interrupt });
   for (const request of ['second', 'third', 'last'])
     await settled(() => screen.update(<Preview request={request} />));
-  await settled(() => finish('first'));
+  expect(interrupt).toHaveBeenCalledTimes(1);
+  await settled(() => finish());
   expect(show.mock.calls).toEqual([['first'], ['last']]);
   expect(paginator.shown).toBe('last');
 });

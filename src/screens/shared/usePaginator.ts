@@ -33,16 +33,23 @@ export function usePaginator(request: Typesetting) {
   useEffect(() => {
     if (!page) return;
     let replaced = false;
+    let showing = false;
     const show = async () => {
+      if (replaced) return;
       try {
-        if (!replaced) setState({ shown: await page.remote.show(request) });
+        showing = true;
+        const shown = await page.remote.show(request);
+        if (shown) setState({ shown });
       } catch (error) {
         if (!(error instanceof PageLostError)) setState({ error });
+      } finally {
+        showing = false;
       }
     };
     busy.current = busy.current ? busy.current.then(show) : show();
     return () => {
       replaced = true;
+      if (showing) page.remote.interrupt().catch(() => undefined);
     };
   }, [page, request, attempt]);
 

@@ -26,6 +26,7 @@ export const charactersOf = remember(
 const styleOf = (face: Face) => (face.italic ? 'italic' : 'normal');
 const loaded = new Set<Face>();
 
+export const loadedFaceCount = () => loaded.size;
 export const isLoaded = (face: Face) => loaded.has(face);
 
 /** Makes a whole face available to the page, so that typing never waits for a new subset. */

@@ -27,7 +27,7 @@ const LICENCE_NAME_IDS = [13, 14];
 // A substituted glyph, such as a ligature, has no character of its own for software to read back.
 const GSUB = 0x47535542;
 
-export type Subsetter = (font: Uint8Array, codePoints: Iterable<number>) => Uint8Array;
+export type Subsetter = (font: Uint8Array, codePoints: Iterable<number>) => Uint8Array<ArrayBuffer>;
 
 /** Cuts fonts down to given characters with HarfBuzz, in the page and in the build. */
 export async function createSubsetter(wasm: BufferSource): Promise<Subsetter> {

@@ -71,8 +71,10 @@ export class Feeder {
 
   /** Takes back the blocks that a page passed on whole, leaving in `rest` only what continues from it. */
   takeBack(rest: DocumentFragment): void {
-    for (let nodes; (nodes = this.given.pop())?.every(node => node.parentNode === rest);) {
-      nodes?.forEach(node => node.remove());
+    for (const [first] of this.given.reverse()) {
+      if (first && first.parentNode !== rest) break;
+      // A block that was divided and then moved whole has its own continuation behind it.
+      while (first?.parentNode) rest.lastChild?.remove();
       this.next -= 1;
       this.held = undefined;
     }
