@@ -86,6 +86,14 @@ test('a page is filled to its last line and no further', async ({ page, paginato
   expect(await paginator.show(printDocument([]))).toMatchObject({ pageCount: 1, lastPageLines: 0 });
 });
 
+test('empty blocks add no page, and bare text is divided like a paragraph', async ({
+  page,
+  paginator,
+}) => {
+  expect(await layOut({ page, paginator }, ['', lines(50), '', ' '])).toEqual([words(50)]);
+  expect((await layOut({ page, paginator }, [words(3000).join(' ')])).flat()).toEqual(words(3000));
+});
+
 test('a paragraph leaves no lone line on either page', async ({ page, paginator }) => {
   const counts = async blocks =>
     (await layOut({ page, paginator }, blocks)).map(found => found.length);

@@ -37,8 +37,8 @@ export class Feeder {
   /** The first block that no page has taken. */
   next = 0;
   private markupPerPixel = 0;
-  /** The nodes of each block that the current page was given. */
-  private given: ChildNode[][] = [];
+  /** The first node of each block that the current page was given. */
+  private given: (ChildNode | null)[] = [];
   /** The end of a long container, held back; the marker travels from page to page in its place. */
   private held?: { marker: Comment; nodes: DocumentFragment };
 
@@ -71,13 +71,13 @@ export class Feeder {
 
   /** Takes back the blocks that a page passed on whole, leaving in `rest` only what continues from it. */
   takeBack(rest: DocumentFragment): void {
-    for (const [first] of this.given.reverse()) {
-      if (first && first.parentNode !== rest) break;
-      // A block that was divided and then moved whole has its own continuation behind it.
-      while (first?.parentNode) rest.lastChild?.remove();
-      this.next -= 1;
-      this.held = undefined;
-    }
+    const index = this.given.findIndex(node => node?.parentNode === rest);
+    const first = this.given[index];
+    if (!first) return;
+    // Everything behind it goes too: a block that was divided and then moved is followed by its own continuation.
+    while (first.parentNode) rest.lastChild?.remove();
+    this.next -= this.given.length - index;
+    this.held = undefined;
   }
 
   private release({ marker, nodes }: NonNullable<Feeder['held']>) {
@@ -103,7 +103,7 @@ export class Feeder {
         long.append(this.held.marker);
       }
       size += markup.length;
-      this.given.push([...block.childNodes]);
+      this.given.push(block.firstChild);
       flow.append(block);
     }
     return size;

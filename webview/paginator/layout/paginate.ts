@@ -61,6 +61,12 @@ function tryOnePageEach(parts: PrintPart[], sheets: Element, parse: Parse) {
   }
 }
 
+function markupOf(nodes: DocumentFragment): string {
+  const holder = box('');
+  holder.append(nodes.cloneNode(true));
+  return holder.innerHTML.trim() && holder.innerHTML;
+}
+
 function stillHolds(recipe: Recipe, { first, start, lead }: Opening, blocks: string[]): boolean {
   return (
     recipe.first === first &&
@@ -85,7 +91,7 @@ function fillPage(page: Element, opening: Opening, feeder: Feeder): Opening {
 
   const carried = trim(flow, limit);
   feeder.takeBack(carried);
-  const tail = Array.from(carried.children, element => element.outerHTML).join('');
+  const tail = markupOf(carried);
   if (sawAll) recipes.set(page, { first, lead, seen, taken: feeder.next - start, sawEnd, tail });
   return { first: false, start: feeder.next, lead: tail, carried };
 }
