@@ -106,7 +106,7 @@ export default function TemplateManagerScreen() {
           )}
         </>
       }
-      query={categories ? cards : categoryState}
+      query={categories ? cards : { ...categoryState, data: undefined }}
       onEndReached={() =>
         cards.data?.length === filter.limit && setFilter({ ...filter, limit: filter.limit * 2 })
       }
