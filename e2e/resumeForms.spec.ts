@@ -319,7 +319,7 @@ test('on a wide window the pages follow the typing, without loading again', asyn
   await printedPages(page).evaluate(body => (body.dataset.loaded = 'once'));
   await button(page, 'Add experience').click();
   await fill(page, { Position: 'Analyst', 'Start date': '2023' });
-  await page.getByRole('checkbox', { name: 'I currently work here' }).click();
+  await page.getByRole('checkbox', { name: 'I currently work here' }).press('Space');
   await richText(page, 'Description').pressSequentially('Wrote the first program');
   await expect(printedPages(page)).toContainText(/Analyst.*2023\s–\sPresent.*first program/s);
   await expect(printedPages(page)).toHaveAttribute('data-loaded', 'once');

@@ -22,6 +22,15 @@ export type RowProps = {
   chevron?: boolean;
 };
 
+/** In a browser, Space presses buttons only; a checkbox needs it too. */
+const onSpace = (press: () => void) => ({
+  onKeyDown(event: { key?: string; preventDefault: () => void }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    press();
+  },
+});
+
 export function Row({
   label,
   onPress,
@@ -41,6 +50,7 @@ export function Row({
       aria-checked={checked}
       accessibilityHint={detail}
       {...chosenState(selected)}
+      {...(checked !== undefined && !disabled && onSpace(onPress))}
       disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.recessed }]}

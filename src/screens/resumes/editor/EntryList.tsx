@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -14,9 +14,14 @@ import { BlockRow, VisibilityButton } from './BlockRow';
 import { useEntryActions } from './useEntryActions';
 import { useEntryText } from './useEntryText';
 
-type RowProps = { entry: EditedEntry; index: number; count: number; onMove: (to: number) => void };
+type RowProps = {
+  entry: EditedEntry;
+  index: number;
+  count: number;
+  onMove: (from: number, to: number) => void;
+};
 
-function EntryRow({ entry: { value, unfinished }, index, count, onMove }: RowProps) {
+function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: RowProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const drag = useReorderableDrag();
@@ -31,13 +36,13 @@ function EntryRow({ entry: { value, unfinished }, index, count, onMove }: RowPro
         label: t('resume.moveUp'),
         icon: 'arrow-up',
         disabled: index === 0,
-        onPress: () => onMove(index - 1),
+        onPress: () => onMove(index, index - 1),
       },
       {
         label: t('resume.moveDown'),
         icon: 'arrow-down',
         disabled: index === count - 1,
-        onPress: () => onMove(index + 1),
+        onPress: () => onMove(index, index + 1),
       },
       {
         label: t('common.duplicate'),
@@ -87,6 +92,8 @@ function EntryRow({ entry: { value, unfinished }, index, count, onMove }: RowPro
   );
 }
 
+const EntryRow = memo(DraggableRow);
+
 /** One section's entries, which are reordered by their handles. */
 export function EntryList({ entries }: { entries: EditedEntry[] }) {
   const { t } = useTranslation();
@@ -114,6 +121,11 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
     );
   }
 
+  // The same function on every render, so that a change to one entry redraws one row.
+  const latestMove = useRef(move);
+  latestMove.current = move;
+  const onMove = useCallback((from: number, to: number) => latestMove.current(from, to), []);
+
   return (
     <NestedReorderableList
       // A browser reports no layout for a row that only shifts, so the list measures afresh.
@@ -121,7 +133,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
       data={list}
       keyExtractor={({ value }) => value.id}
       renderItem={({ item, index }) => (
-        <EntryRow entry={item} index={index} count={list.length} onMove={to => move(index, to)} />
+        <EntryRow entry={item} index={index} count={list.length} onMove={onMove} />
       )}
       onReorder={({ from, to }) => move(from, to)}
       panGesture={pan}
