@@ -29,7 +29,7 @@ test('no word of any letter is lost, doubled or below the margin', async ({ page
   await expectEveryWordOnce(async document => {
     await paginator.show(document);
     return page.evaluate(MEASURE_PAGES);
-  }, 40);
+  }, 100);
 });
 
 test('pages that are kept through edits equal pages laid out afresh', async ({
@@ -172,6 +172,14 @@ test('rows that share a merged cell stay together, unless they are more than a p
   ]);
   const left = async word => (await page.getByText(word, { exact: true }).boundingBox()).x;
   expect(await left('w69')).toBeCloseTo(await left('w0'), 0);
+});
+
+test('a merged cell with more than a page of text runs on', async ({ page, paginator }) => {
+  const table = `<table><tr><td>a1<td rowspan="2">${lines(120)}<td>b1<tr><td>${lines(20, 'c')}<td>d1</table>`;
+  const found = (await layOut({ page, paginator }, [space(10), table])).flat();
+  expect(miscounted([...words(120), ...words(20, 'c'), 'a1', 'b1', 'd1'], found)).toEqual([]);
+  const left = async word => (await page.getByText(word, { exact: true }).boundingBox()).x;
+  expect(await left('d1')).toBeCloseTo(await left('b1'), 0);
 });
 
 test('text beside a label is divided and keeps its column', async ({ page, paginator }) => {

@@ -16,7 +16,7 @@ test('in WebKit no word is lost, doubled or below the margin', async () => {
   await expectEveryWordOnce(async document => {
     await webkit.remote.show({ document, interfaceLanguage: 'en' });
     return webkit.evaluate(MEASURE_PAGES);
-  }, 15);
+  }, 50);
 });
 
 for (const paper of ['a4', 'letter']) {

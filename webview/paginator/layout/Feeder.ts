@@ -21,10 +21,11 @@ function takePortion(source: Node): Node[] {
   return nodes;
 }
 
-/** The innermost list, table body or paragraph that is several pages long. Cells stand side by side, so are fed whole. */
+/** The innermost list, table body or paragraph that is several pages long. Cells, and rows that share one, are fed whole. */
 function longContainerIn(block: Element): Element | undefined {
   if (block instanceof HTMLTableRowElement) return undefined;
   if (sizeOf(block) < PORTION * 3 && block.getElementsByTagName('*').length < 300) return undefined;
+  if (block.querySelector('[rowspan]')) return undefined;
   for (const child of block.children) {
     const inner = longContainerIn(child);
     if (inner) return inner;

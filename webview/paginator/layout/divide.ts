@@ -14,38 +14,6 @@ function holdWidths({ shared }: Cut) {
   });
 }
 
-/** Gives the rows that move on an empty cell for each cell that reaches down into them from this page. */
-function carrySpans(
-  head: HTMLTableSectionElement,
-  rest: HTMLTableSectionElement,
-  rowDivided: boolean,
-) {
-  const whole = [...head.rows].slice(0, rowDivided ? -1 : undefined);
-  const reach: number[] = [];
-  const carried = new Map<number, HTMLTableCellElement>();
-  whole.forEach((row, top) => {
-    let column = 0;
-    for (const cell of row.cells) {
-      while ((reach[column] ?? 0) > top) column += 1;
-      const left = top + cell.rowSpan - whole.length;
-      if (left > 0) {
-        const filler = cell.cloneNode() as HTMLTableCellElement;
-        filler.rowSpan = left;
-        carried.set(column, filler);
-      }
-      for (let span = 0; span < cell.colSpan; span++) reach[column++] = top + cell.rowSpan;
-    }
-  });
-  const row = rest.rows[0];
-  let next = row?.cells[0] ?? null;
-  for (let column = 0; row && column < reach.length;) {
-    const filler = carried.get(column);
-    column += (filler ?? next)?.colSpan ?? 1;
-    if (filler) row.insertBefore(filler, next);
-    else next = (next?.nextElementSibling ?? null) as HTMLTableCellElement | null;
-  }
-}
-
 function moveRest(element: Element, { shared, start, withinText }: Cut): DocumentFragment {
   range.setStart(start.node, start.offset);
   range.setEnd(element, element.childNodes.length);
@@ -78,11 +46,6 @@ function continuation(element: HTMLElement, cut: Cut): HTMLElement {
     );
   } else if (element instanceof HTMLOListElement && rest instanceof HTMLOListElement) {
     rest.start = element.start + element.children.length - cut.shared.length;
-  } else if (
-    element instanceof HTMLTableSectionElement &&
-    rest instanceof HTMLTableSectionElement
-  ) {
-    carrySpans(element, rest, cut.shared.length > 0);
   }
   return rest;
 }

@@ -71,13 +71,16 @@ function wrapped(text: Text): HTMLElement {
   return span;
 }
 
-/** Whether a cell of this row or an earlier one reaches into the next row. */
-function spansOn(row: HTMLTableRowElement): boolean {
-  const { top, bottom } = rectOf(row);
+/** The cells that span several rows, this one among them. */
+function mergedCellsIn(row: HTMLTableRowElement): DOMRect[] {
+  const { top } = rectOf(row);
   return [...(row.parentElement?.querySelectorAll(':scope > tr > [rowspan]') ?? [])]
     .map(rectOf)
-    .some(cell => cell.top <= top + TOLERANCE && cell.bottom > bottom + 1);
+    .filter(cell => cell.top <= top + TOLERANCE && cell.bottom > top + TOLERANCE);
 }
+
+const spansOn = (row: HTMLTableRowElement) =>
+  mergedCellsIn(row).some(cell => cell.bottom > rectOf(row).bottom + 1);
 
 const keepsWithNext = ({ blocks }: Band) =>
   blocks.some(
@@ -107,7 +110,11 @@ function cutBlock(block: HTMLElement, limit: number, rules: Rules): Verdict {
   if (!rules.forced) {
     const whole = style.breakInside.startsWith('avoid') || block.hasAttribute('data-keep');
     if (whole && height <= rules.room) return 'moves';
-    if (style.display === 'table-row' && height <= rules.room * WHOLE_ROW) return 'moves';
+    if (
+      block instanceof HTMLTableRowElement &&
+      (height <= rules.room * WHOLE_ROW || mergedCellsIn(block).length > 0)
+    )
+      return 'moves';
   }
   const edge = parseFloat(style.paddingBottom) + parseFloat(style.borderBottomWidth);
   return findCut(block, limit - edge, rules);

@@ -1,13 +1,15 @@
 import { divide } from './divide';
 import { findCut } from './findCut';
+import { unmergeRows } from './unmerge';
 
 /** Removes from a filled flow whatever belongs on the next page. */
 export function trim(flow: HTMLElement, limit: number): DocumentFragment {
   const room = limit - flow.getBoundingClientRect().top;
   const rest = document.createDocumentFragment();
-  // Dividing can change a height, as when a merged cell loses rows, so the page is measured until it fits.
+  // Dividing can change a height, so the page is measured until it fits.
   for (;;) {
     let cut = findCut(flow, limit, { room, forced: false });
+    if (cut === 'moves' && unmergeRows(flow, limit)) continue;
     if (cut === 'moves') cut = findCut(flow, limit, { room, forced: true });
     if (cut === 'stays') return rest;
     if (cut === 'moves') {
