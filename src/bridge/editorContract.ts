@@ -14,7 +14,7 @@ export interface EditorLook {
   placeholder: string;
   language: Language;
   fontScale: number;
-  colors: Record<'text' | 'quiet' | 'brand' | 'tinted' | 'hairline' | 'error', string>;
+  colors: Record<'card' | 'text' | 'quiet' | 'brand' | 'tinted' | 'hairline' | 'error', string>;
   roleLabels: Record<string, string>;
   /** The scanned-page notice, with `{page}` for its number. */
   notice: string;

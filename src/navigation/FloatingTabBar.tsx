@@ -1,13 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../components/Text';
 import { fonts, radius, shadows, size, space, useColors } from '../theme';
 
 const ICON_SIZE = 20;
+const NARROW = 360;
 
 /** Shows on each tab's first screen only. */
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  const narrow = useWindowDimensions().width < NARROW;
   if (state.routes[state.index]?.state?.index) return null;
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.sm) }]}>
@@ -33,7 +35,12 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
-                style={[styles.label, focused && styles.focused, { color }]}
+                style={[
+                  styles.label,
+                  narrow && styles.narrow,
+                  focused && styles.focused,
+                  { color },
+                ]}
               >
                 {title}
               </Text>
@@ -74,5 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   label: { fontSize: 11, lineHeight: 16, maxWidth: '100%' },
+  narrow: { fontSize: 10, letterSpacing: -0.1 },
   focused: { fontFamily: fonts.semibold },
 });

@@ -11,6 +11,7 @@
 }
 
 html {
+  background: var(--card);
   color: var(--text);
   caret-color: var(--brand);
   font:

@@ -19,7 +19,7 @@ function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
   const { t } = useTranslation();
   return (
     <>
-      <Card style={styles.card}>
+      <Card tabIndex={0} style={styles.card}>
         <Text role="heading" aria-level={2} variant="card">
           {t('dashboard.total', { count: total })}
         </Text>
@@ -37,7 +37,7 @@ function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
           explanation={t('dashboard.responseShare', { ...responses })}
         />
       </View>
-      <Card style={styles.card}>
+      <Card tabIndex={0} style={styles.card}>
         <View>
           <Text role="heading" aria-level={2} variant="card">
             {t('dashboard.weekly')}

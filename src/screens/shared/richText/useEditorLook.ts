@@ -16,31 +16,18 @@ export type LookProps = {
 
 export function useEditorLook({ label, placeholder = '', language }: LookProps): EditorLook {
   const { t, i18n } = useTranslation();
-  const { text, quiet, brandText, tinted, hairline, error } = useColors();
+  const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const { card, text, quiet, brandText, tinted, hairline, error } = colors;
+    return {
       label,
       placeholder,
       language: languageOf(language ?? i18n.language),
       fontScale,
-      colors: { text, quiet, brand: brandText, tinted, hairline, error },
+      colors: { card, text, quiet, brand: brandText, tinted, hairline, error },
       roleLabels: Object.fromEntries(LETTER_ROLES.map(role => [role, t(`editor.role.${role}`)])),
       notice: t('editor.scannedPage', { page: '{page}' }),
-    }),
-    [
-      label,
-      placeholder,
-      language,
-      fontScale,
-      text,
-      quiet,
-      brandText,
-      tinted,
-      hairline,
-      error,
-      t,
-      i18n,
-    ],
-  );
+    };
+  }, [label, placeholder, language, fontScale, colors, t, i18n]);
 }
