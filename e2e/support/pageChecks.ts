@@ -65,6 +65,9 @@ const block = fc.oneof(
   node('table', some(node('tableRow', some(cell, 3)), 4)),
 );
 
+// In a very narrow cell a word would wrap, and a page break there would make it read as another.
+const WHOLE_WORDS = '.rt { overflow-wrap: normal; }';
+
 /** Letters of paragraphs, nested lists and tables with merged cells, in which every word is different. */
 export const arbitraryDocument = fc
   .tuple(some(block, 6), fc.constantFrom('a4', 'letter'))
@@ -81,7 +84,7 @@ export const arbitraryDocument = fc
     const blocks = richTextBlocks({ type: 'doc', content: shapes.map(fill) }).map(
       ({ markup }) => markup.markup,
     );
-    return { document: printDocument(blocks, { css: RICH_TEXT_CSS, paper }), typed };
+    return { document: printDocument(blocks, { css: RICH_TEXT_CSS + WHOLE_WORDS, paper }), typed };
   });
 
 /** The words that are not there exactly once. */
