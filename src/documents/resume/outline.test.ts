@@ -223,6 +223,15 @@ test('the file is named after the person, not after the private title', () => {
   );
 });
 
+test.each([
+  ['Eva Röth', 'Eva Röth'],
+  ['Eva Röth', 'CV_ROTH_2027'],
+  ['山田 太郎', '山田の履歴書'],
+])('the hidden name %s does not leave in the title %s', (fullName, title) => {
+  const resume = { title, personal: { fullName }, hiddenFields: ['fullName'] };
+  expect(resumeDocument(...records(resume), 'de').title).toBe('Lebenslauf');
+});
+
 test('the text view has each visible word once and no hidden word', () => {
   fc.assert(
     fc.property(arbitraryResume, ({ resume, entries, visible }) => {

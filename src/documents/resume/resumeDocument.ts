@@ -1,6 +1,7 @@
 import type { Language } from '../../domain/language';
 import type { Content } from '../../domain/records/kinds';
 import type { ResumeTheme } from '../../domain/records/resume';
+import { fold } from '../../domain/text';
 import type { PrintDocument } from '../printDocument';
 import { RICH_TEXT_CSS } from '../richTextHtml';
 import { DENSITY, densityCss, onePageSteps } from './density';
@@ -14,20 +15,25 @@ import { modern } from './themes/modern';
 import { pink } from './themes/pink';
 import { skin } from './themes/skin';
 import type { Theme } from './themes/theme';
-import { visibleResume, type VisibleResume } from './visible';
+import { visibleResume } from './visible';
 import { WORDING } from './wording';
 
 const THEMES: Record<ResumeTheme, Theme> = { classic, modern, minimalist, skin, pink };
 
 /**
  * What an employer sees as the file's name. The résumé's title is the user's own note, such as
- * "Copy of Acme", so it serves only when there is no name to print.
+ * "Copy of Acme", so it serves only when there is no name to print, and gives no hidden name away.
  */
-export function documentTitle({ personal, language }: VisibleResume, title: string): string {
-  const { documentName } = WORDING[language];
-  return personal.fullName?.trim()
-    ? joined([personal.fullName, documentName], ' - ')
-    : title.trim() || documentName;
+export function documentTitle(
+  { title, personal, hiddenFields, language }: Content<'resumes'>,
+  fallbackLanguage: Language,
+): string {
+  const { documentName } = WORDING[language ?? fallbackLanguage];
+  const name = personal.fullName.trim();
+  if (name && !hiddenFields?.includes('fullName')) return joined([name, documentName], ' - ');
+  const parts = fold(name).match(/[\p{L}\p{M}]{2,}/gu) ?? [];
+  const givesNameAway = parts.some(part => fold(title).includes(part));
+  return (!givesNameAway && title.trim()) || documentName;
 }
 
 export function resumeDocument(
@@ -35,8 +41,7 @@ export function resumeDocument(
   entries: readonly Content<'entries'>[],
   fallbackLanguage: Language,
 ): PrintDocument {
-  const visible = visibleResume(resume, entries, fallbackLanguage);
-  const outline = outlineOf(visible);
+  const outline = outlineOf(visibleResume(resume, entries, fallbackLanguage));
   const { language, photo } = outline;
   const theme = THEMES[resume.theme];
   const density = resume.density ?? 'normal';
@@ -49,7 +54,7 @@ export function resumeDocument(
     left: scaled('left'),
   };
   return {
-    title: documentTitle(visible, resume.title),
+    title: documentTitle(resume, fallbackLanguage),
     language,
     paper: resume.paperSize,
     margins,

@@ -11,7 +11,6 @@ import { Screen } from '../../components/Screen';
 import { useAction } from '../../context/useAction';
 import { inlineImages } from '../../db/images';
 import { documentTitle } from '../../documents/resume/resumeDocument';
-import { visibleResume } from '../../documents/resume/visible';
 import { fileName } from '../../domain/fileName';
 import type { ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
@@ -46,7 +45,7 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
     run(async database => {
       const { exportJsonResume } = await import('../../documents/jsonResume/exportJsonResume');
       await shareFile({
-        name: fileName(documentTitle(visibleResume(resume, [], language), resume.title), 'json'),
+        name: fileName(documentTitle(resume, language), 'json'),
         type: 'application/json',
         text: exportJsonResume(await inlineImages(database, 'resumes', resume), entries, language),
       });

@@ -32,7 +32,7 @@ export default function ResumeTextScreen({ route }: ScreenProps<'ResumeText'>) {
 
   const visible = visibleResume(printed.resume, printed.entries, language);
   const text = resumeText(outlineOf(visible));
-  const name = fileName(documentTitle(visible, printed.resume.title), 'txt');
+  const name = fileName(documentTitle(printed.resume, language), 'txt');
   const share = () => run(() => shareFile({ name, type: 'text/plain', text: `${text}\n` }));
   return (
     <FormScreen
