@@ -3,13 +3,11 @@ import { calendarDay, type CalendarDate } from '../../domain/calendarDate';
 import { newId } from '../../domain/ids';
 import type { Status, StatusEvent } from '../../domain/records/application';
 import type { Content } from '../../domain/records/kinds';
+import { searchWords } from '../../domain/records/searchText';
 import { fold } from '../../domain/text';
 import type { Change } from '../change';
 import { unsavedDrafts } from '../drafts';
 import { findLive, parseRecord, type Sql } from '../records';
-
-/** Far from the depth at which SQLite refuses a condition, should a whole text be pasted in. */
-const MAX_WORDS = 50;
 
 export interface ApplicationFilter {
   search: string;
@@ -60,7 +58,7 @@ export async function listApplications(
   db: Sql,
   { search, status, sort, limit }: ApplicationFilter,
 ): Promise<ApplicationSummary[]> {
-  const words = fold(search).split(/\s+/).filter(Boolean);
+  const words = searchWords(search);
   const order = [...(sort === 'applied' ? ['appliedAt' as const] : []), 'updatedAt', 'id'] as const;
   const newestFirst = sql.join(order.map(column => sql`${sql.ref(column)} DESC`));
   let matches = db
@@ -68,8 +66,7 @@ export async function listApplications(
     .select(['id', 'company', 'role', 'status', 'updatedAt', 'appliedAt', 'resumeId'])
     .where('deleted', '=', 0);
   if (status) matches = matches.where('status', '=', status);
-  for (const word of words.slice(0, MAX_WORDS))
-    matches = matches.where(sql<boolean>`instr(search, ${word})`);
+  for (const word of words) matches = matches.where(sql<boolean>`instr(search, ${word})`);
   // Titles and drafts are looked up after the limit, for the shown rows only.
   const rows = await db
     .selectFrom(matches.orderBy(newestFirst).limit(limit).as('shown'))

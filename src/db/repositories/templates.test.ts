@@ -39,6 +39,13 @@ test('search covers names, text and labels, and takes no character as a wildcard
   expect(await names({ search: '氏名' })).toEqual(['Note']);
 });
 
+test('a whole text pasted into the search finds its template', async () => {
+  const text = Array.from({ length: 1200 }, (_, index) => `word${index}`).join(' ');
+  await add('Long', text);
+  await add('Other', 'word1');
+  expect(await names({ search: text })).toEqual(['Long']);
+});
+
 test('spellings of one category share a chip', async () => {
   for (const category of ['coverLetter', 'Cover Letter', '', 'Club', 'club'])
     await add(`in ${category}`, '', { category });

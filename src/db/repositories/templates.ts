@@ -3,10 +3,10 @@ import { withFieldNodes } from '../../domain/fields';
 import { newId } from '../../domain/ids';
 import { contentOf, type Content } from '../../domain/records/kinds';
 import type { LetterLayout } from '../../domain/records/letter';
+import { searchWords } from '../../domain/records/searchText';
 import type { RichNode } from '../../domain/richText';
 import { categoryChoices, sameCategory } from '../../domain/templateCategory';
 import { SKETCH_BLOCKS, sketchOf } from '../../domain/templateSketch';
-import { fold } from '../../domain/text';
 import type { Database } from '../database';
 import { batches, findLive, type Sql } from '../records';
 
@@ -78,7 +78,7 @@ export async function listTemplates({ sql }: Database, filter: TemplateFilter | 
       'updatedAt',
     ])
     .where('deleted', '=', 0);
-  for (const word of fold(search).split(/\s+/).filter(Boolean))
+  for (const word of searchWords(search))
     query = query.where(raw<boolean>`instr(search, ${word}) > 0`);
   if (category !== undefined) {
     const spellings = (await storedCategories(sql)).filter(text => sameCategory(text, category));
