@@ -117,3 +117,30 @@ export async function saveEdit<K extends Kind>(
   if (dropped.numDeletedRows > 0) change.topics.add('drafts');
   return true;
 }
+
+/** Changes some fields of a record, and of its draft alike. */
+export async function updateWithDraft<K extends Kind>(
+  change: Change,
+  kind: K,
+  id: string,
+  fields: Partial<Content<K>>,
+): Promise<void> {
+  const edit = await loadEdit(change.sql, kind, id);
+  if (!edit) return;
+  await change.update(kind, id, fields);
+  if (edit.shown === edit.value) return;
+  await saveEdit(change, kind, {
+    shown: edit.shown && { ...edit.shown, ...fields },
+    value: { ...edit.value, ...fields },
+  });
+}
+
+/** Deletes a record. Gives what brings it back, with its draft. */
+export async function removeWithUndo(change: Change, kind: Kind, id: string) {
+  const edit = await loadEdit(change.sql, kind, id);
+  await change.remove(kind, id);
+  return async (later: Change) => {
+    await later.restore(kind, id);
+    if (edit) await saveEdit(later, kind, edit);
+  };
+}

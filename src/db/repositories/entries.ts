@@ -16,7 +16,7 @@ import {
 } from '../../domain/resume/order';
 import { newItems } from '../../domain/resume/typedList';
 import type { Change } from '../change';
-import { loadEdit, saveEdit } from '../drafts';
+import { loadEdit, saveEdit, updateWithDraft } from '../drafts';
 import { parseRecord, type Sql } from '../records';
 
 type EntryContent = Content<'entries'>;
@@ -68,24 +68,8 @@ async function sectionEntries(sql: Sql, resumeId: string, section: Section) {
   return entries.map(({ value }) => value).filter(entry => entry.section === section);
 }
 
-/** Changes some fields of an entry, and of its unfinished edits alike. */
-export async function updateEntry(
-  change: Change,
-  id: string,
-  fields: Partial<EntryContent>,
-): Promise<void> {
-  const edit = await loadEdit(change.sql, 'entries', id);
-  if (!edit) return;
-  await change.update('entries', id, fields);
-  if (edit.shown === edit.value) return;
-  await saveEdit(change, 'entries', {
-    shown: edit.shown && { ...edit.shown, ...fields },
-    value: { ...edit.value, ...fields },
-  });
-}
-
 async function saveOrders(change: Change, orders: readonly Placed[]) {
-  for (const { id, order } of orders) await updateEntry(change, id, { order });
+  for (const { id, order } of orders) await updateWithDraft(change, 'entries', id, { order });
 }
 
 /** Moves an entry to position `to` of its section. */
@@ -142,16 +126,6 @@ export async function duplicateEntry(
   if (!original) return;
   const [copyId = ''] = await copyEntries(change, [original], resumeId);
   await moveEntry(change, { ...original.value, id: copyId }, index + 1);
-}
-
-/** Deletes an entry. Gives what brings it back, with any unfinished edits. */
-export async function deleteEntry(change: Change, id: string) {
-  const edit = await loadEdit(change.sql, 'entries', id);
-  await change.remove('entries', id);
-  return async (later: Change) => {
-    await later.restore('entries', id);
-    if (edit) await saveEdit(later, 'entries', edit);
-  };
 }
 
 /** An entry whose form is left with nothing in it goes without a question. */

@@ -1,16 +1,14 @@
 import { testDatabase } from '../../testing/testDatabase';
-import { loadEdit, saveEdit } from '../drafts';
+import { loadEdit, removeWithUndo, saveEdit, updateWithDraft } from '../drafts';
 import { findRecord } from '../records';
 import {
   addSkills,
-  deleteEntry,
   discardIfEmpty,
   duplicateEntry,
   editedEntries,
   moveEntry,
   resumeEntries,
   skillGroupNames,
-  updateEntry,
 } from './entries';
 import { createResume, deleteResume, duplicateResume, listResumes } from './resumes';
 
@@ -42,7 +40,7 @@ beforeEach(async () => {
 
 test('a duplicate has every entry under a new id, the photo, the tailoring and a new createdAt', async () => {
   const { id: hiddenId } = await entry('B');
-  await write(change => updateEntry(change, hiddenId, { hidden: true }));
+  await write(change => updateWithDraft(change, 'entries', hiddenId, { hidden: true }));
   const copyId = await copy();
   expect(await findRecord(sql, 'resumes', copyId)).toMatchObject({
     title: 'Copy of Backend',
@@ -82,7 +80,7 @@ test('editing an entry leaves its résumé unstamped, but dates and lifts its ca
   const before = await findRecord(sql, 'resumes', id);
   await copy();
   const { id: entryId } = await entry('A');
-  await write(change => updateEntry(change, entryId, { title: 'Z' }));
+  await write(change => updateWithDraft(change, 'entries', entryId, { title: 'Z' }));
   expect(await findRecord(sql, 'resumes', id)).toEqual(before);
   expect((await listResumes(sql))[0]).toMatchObject({
     id,
@@ -106,7 +104,7 @@ test('an unfinished entry can be moved, hidden, duplicated, deleted and brought 
   await spoil('C');
   const spoilt = await entry('C');
   await write(change => moveEntry(change, spoilt, 0));
-  await write(change => updateEntry(change, spoilt.id, { hidden: true }));
+  await write(change => updateWithDraft(change, 'entries', spoilt.id, { hidden: true }));
   await write(change => duplicateEntry(change, spoilt));
   const before = await editedEntries(sql, id);
   expect(await titles()).toEqual(['C', 'C', 'A', 'B']);
@@ -116,7 +114,7 @@ test('an unfinished entry can be moved, hidden, duplicated, deleted and brought 
     saved: { hidden: true },
   });
 
-  const undo = await write(change => deleteEntry(change, spoilt.id));
+  const undo = await write(change => removeWithUndo(change, 'entries', spoilt.id));
   expect(await titles()).toEqual(['C', 'A', 'B']);
   await write(undo);
   expect(await editedEntries(sql, id)).toEqual(before);
@@ -125,8 +123,8 @@ test('an unfinished entry can be moved, hidden, duplicated, deleted and brought 
 test('only an entry with nothing in it is discarded', async () => {
   const [a, b] = await resumeEntries(sql, id);
   await write(async change => {
-    await updateEntry(change, a.id, { title: ' ', current: true });
-    await updateEntry(change, b.id, { title: '', startDate: '2020' });
+    await updateWithDraft(change, 'entries', a.id, { title: ' ', current: true });
+    await updateWithDraft(change, 'entries', b.id, { title: '', startDate: '2020' });
     for (const each of [a, b]) await discardIfEmpty(change, each.id);
   });
   expect(await titles()).toEqual(['', 'C']);

@@ -1,5 +1,6 @@
 import { richTextOf } from '../../domain/richText';
 import { testDatabase } from '../../testing/testDatabase';
+import { loadEdit, removeWithUndo, saveEdit, updateWithDraft } from '../drafts';
 import { findLive } from '../records';
 import { createLetter } from './letters';
 import {
@@ -71,6 +72,34 @@ test('there is one default cover letter, which neither a copy nor an undo takes 
   expect(await defaultCoverLetterId(database)).toBe(second);
   await setDefaultCoverLetter(database, undefined);
   expect(await defaultCoverLetterId(database)).toBeUndefined();
+});
+
+describe('text typed while the name is empty', () => {
+  const body = richTextOf('Typed without a name');
+  let id;
+
+  beforeEach(async () => {
+    id = await add('A', 'Old');
+    const { shown } = await loadEdit(database.sql, 'templates', id);
+    await database.write(change =>
+      saveEdit(change, 'templates', { shown, value: { ...shown, name: '', body } }),
+    );
+  });
+
+  test('is in a duplicate', async () => {
+    const copy = await duplicateTemplate(database, id, 'Copy');
+    expect(await findLive(database.sql, 'templates', copy)).toMatchObject({ name: 'Copy', body });
+  });
+
+  test('is saved by a renaming from the list', async () => {
+    await database.write(change => updateWithDraft(change, 'templates', id, { name: 'B' }));
+    expect(await findLive(database.sql, 'templates', id)).toMatchObject({ name: 'B', body });
+  });
+
+  test('comes back with Undo', async () => {
+    await database.write(await database.write(change => removeWithUndo(change, 'templates', id)));
+    expect((await loadEdit(database.sql, 'templates', id)).value).toMatchObject({ name: '', body });
+  });
 });
 
 test('a cover letter and its application are linked in one commit', async () => {

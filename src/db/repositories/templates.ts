@@ -1,14 +1,15 @@
 import { sql as raw } from 'kysely';
 import { withFieldNodes } from '../../domain/fields';
 import { newId } from '../../domain/ids';
-import { contentOf, type Content } from '../../domain/records/kinds';
+import { type Content } from '../../domain/records/kinds';
 import type { LetterLayout } from '../../domain/records/letter';
 import { searchWords } from '../../domain/records/searchText';
 import type { RichNode } from '../../domain/richText';
 import { categoryChoices, sameCategory } from '../../domain/templateCategory';
 import { SKETCH_BLOCKS, sketchOf } from '../../domain/templateSketch';
 import type { Database } from '../database';
-import { batches, findLive, type Sql } from '../records';
+import { loadEdit } from '../drafts';
+import { batches, type Sql } from '../records';
 
 export type NewTemplate = Omit<Content<'templates'>, 'id' | 'placeholders' | 'category'> & {
   category?: string;
@@ -31,9 +32,9 @@ export async function createTemplate(database: Database, template: NewTemplate):
 }
 
 export async function duplicateTemplate(database: Database, id: string, name: string) {
-  const original = await findLive(database.sql, 'templates', id);
+  const original = await loadEdit(database.sql, 'templates', id);
   if (!original) return undefined;
-  const { favourite, defaultSince, conflictOf, ...content } = contentOf<'templates'>(original);
+  const { favourite, defaultSince, conflictOf, ...content } = original.value;
   return createTemplate(database, { ...content, name });
 }
 

@@ -1,25 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { showNotice } from '../../components/notices';
-import { confirm } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
+import { useUndoable } from '../../context/useUndoable';
+import { removeWithUndo } from '../../db/drafts';
+import { confirmDeletion } from '../shared/confirmDeletion';
 
 /** Deletes a letter or template after asking, and offers to bring it back. */
 export function useDeleteWithUndo(kind: 'letters' | 'templates') {
   const { t } = useTranslation();
   const run = useAction();
+  const undoable = useUndoable();
   return (id: string, name: string) =>
-    run(async database => {
-      const accepted = await confirm({
-        title: t('common.deleteQuestion', { name }),
-        message: t(`${kind}.deleteHint`),
-        confirmLabel: t('common.delete'),
-        danger: true,
-      });
-      if (!accepted) return;
-      await database.write(change => change.remove(kind, id));
-      showNotice(t('letters.deleted', { name }), {
-        label: t('common.undo'),
-        onPress: () => run(() => database.write(change => change.restore(kind, id))),
-      });
+    run(async () => {
+      if (await confirmDeletion(kind, name))
+        undoable(t('letters.deleted', { name }), change => removeWithUndo(change, kind, id));
     });
 }

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/ListScreen';
 import { showNotice } from '../../components/notices';
-import { confirm, showMenu } from '../../components/prompts';
+import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
 import {
   createResume,
@@ -16,6 +16,7 @@ import {
 import type { ScreenProps } from '../../navigation/types';
 import { useResumeList } from '../../redux/queries/resumes';
 import { useSetting } from '../../redux/settings';
+import { confirmDeletion } from '../shared/confirmDeletion';
 import { ImportJsonResume } from './components/ImportJsonResume';
 import { ResumeCard } from './components/ResumeCard';
 import { useHeld } from './editor/editorContext';
@@ -58,13 +59,8 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
 
   const remove = ({ id, title }: ResumeSummary) =>
     run(async database => {
-      const confirmed = await confirm({
-        title: t('common.deleteQuestion', { name: title }),
-        message: t('resumes.deleteHint'),
-        confirmLabel: t('common.delete'),
-        danger: true,
-      });
-      if (confirmed) await database.write(change => deleteResume(change, id));
+      if (await confirmDeletion('resumes', title))
+        await database.write(change => deleteResume(change, id));
     });
 
   const openMenu = (resume: ResumeSummary) =>

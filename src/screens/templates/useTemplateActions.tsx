@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
 import type { Database } from '../../db/database';
+import { updateWithDraft } from '../../db/drafts';
 import { findLive } from '../../db/records';
 import {
   createTemplate,
@@ -40,7 +41,7 @@ export function useTemplateActions() {
   const fill = ({ id: templateId }: TemplateCardData) =>
     navigation.navigate('TemplateFill', { source: { templateId } });
   const update = (id: string, fields: Partial<Content<'templates'>>) =>
-    run(database => database.write(change => change.update('templates', id, fields)));
+    run(database => database.write(change => updateWithDraft(change, 'templates', id, fields)));
 
   const createFrom = (starter: Starter | undefined, language: Language) =>
     run(async database => {

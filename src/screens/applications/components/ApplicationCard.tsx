@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { confirm } from '../../../components/prompts';
 import { Text } from '../../../components/Text';
 import { useAction } from '../../../context/useAction';
 import { useDates } from '../../../context/useDates';
 import type { ApplicationFilter, ApplicationSummary } from '../../../db/repositories/applications';
 import type { Navigation } from '../../../navigation/types';
 import { space, useColors } from '../../../theme';
+import { confirmDeletion } from '../../shared/confirmDeletion';
 import { StatusBadge } from './StatusBadge';
 
 type Props = ApplicationSummary & Pick<ApplicationFilter, 'sort'>;
@@ -35,13 +35,8 @@ export const ApplicationCard = memo(function Card(application: Props) {
 
   const remove = () =>
     run(async database => {
-      const confirmed = await confirm({
-        title: t('common.deleteQuestion', { name }),
-        message: t('applications.deleteHint'),
-        confirmLabel: t('common.delete'),
-        danger: true,
-      });
-      if (confirmed) await database.write(change => change.remove('applications', id));
+      if (await confirmDeletion('applications', name))
+        await database.write(change => change.remove('applications', id));
     });
 
   return (

@@ -1,17 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showNotice } from '../../../components/notices';
 import { useAction } from '../../../context/useAction';
-import type { Change } from '../../../db/change';
+import { useUndoable, type Write } from '../../../context/useUndoable';
 import type { Database } from '../../../db/database';
-import {
-  deleteEntry,
-  duplicateEntry,
-  nextOrder,
-  sortEntriesByDate,
-  updateEntry,
-} from '../../../db/repositories/entries';
+import { updateWithDraft, removeWithUndo } from '../../../db/drafts';
+import { duplicateEntry, nextOrder, sortEntriesByDate } from '../../../db/repositories/entries';
 import { newId } from '../../../domain/ids';
 import type { Section } from '../../../domain/records/entry';
 import { fieldErrors, type Content } from '../../../domain/records/kinds';
@@ -19,7 +13,6 @@ import type { Navigation } from '../../../navigation/types';
 import { useEditor } from './editorContext';
 
 type Entry = Content<'entries'>;
-type Write<Result = unknown> = (change: Change) => Promise<Result>;
 
 export async function newEntryRoute({ sql }: Database, resumeId: string, section: Section) {
   return { section, id: newId(), order: await nextOrder(sql, resumeId, section), focus: 'title' };
@@ -28,15 +21,11 @@ export async function newEntryRoute({ sql }: Database, resumeId: string, section
 export function useEntryActions() {
   const { t } = useTranslation();
   const run = useAction();
+  const undoable = useUndoable();
   const navigation = useNavigation<Navigation>();
   const { resumeId } = useEditor();
   return useMemo(() => {
     const write = (work: Write) => run(database => database.write(work));
-    const undoable = (message: string, work: Write<Write>) =>
-      run(async database => {
-        const undo = await database.write(work);
-        showNotice(message, { label: t('common.undo'), onPress: () => write(undo) });
-      });
     return {
       add: (section: Section) =>
         section === 'skill'
@@ -49,10 +38,13 @@ export function useEntryActions() {
         navigation.navigate('EntryForm', { section: entry.section, id: entry.id, focus }),
       duplicate: (entry: Entry) => write(change => duplicateEntry(change, entry)),
       toggleHidden: ({ id, hidden }: Entry) =>
-        write(change => updateEntry(change, id, { hidden: hidden ? undefined : true })),
-      remove: ({ id }: Entry) => undoable(t('entry.deleted'), change => deleteEntry(change, id)),
+        write(change =>
+          updateWithDraft(change, 'entries', id, { hidden: hidden ? undefined : true }),
+        ),
+      remove: ({ id }: Entry) =>
+        undoable(t('entry.deleted'), change => removeWithUndo(change, 'entries', id)),
       sortByDate: (section: Section) =>
         undoable(t('resume.sorted'), change => sortEntriesByDate(change, resumeId, section)),
     };
-  }, [navigation, resumeId, run, t]);
+  }, [navigation, resumeId, run, t, undoable]);
 }

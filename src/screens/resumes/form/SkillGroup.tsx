@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { useAction } from '../../../context/useAction';
-import { updateEntry } from '../../../db/repositories/entries';
+import { updateWithDraft } from '../../../db/drafts';
 import type { Content } from '../../../domain/records/kinds';
 import { useColors } from '../../../theme';
 import { useEntryActions } from '../editor/useEntryActions';
@@ -26,7 +26,7 @@ function Group({ name, skills }: { name: string; skills: Content<'entries'>[] })
     setTyped(undefined);
     run(database =>
       database.write(async change => {
-        for (const { id } of skills) await updateEntry(change, id, { group });
+        for (const { id } of skills) await updateWithDraft(change, 'entries', id, { group });
       }),
     );
   }
