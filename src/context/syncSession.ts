@@ -4,6 +4,7 @@ import { httpBackend } from '../api/httpBackend';
 import { showError, showNotice } from '../components/notices';
 import { linkedAccount } from '../db/account';
 import type { Database } from '../db/database';
+import { recordName } from '../domain/records/kinds';
 import type { Tokens } from '../domain/sync/protocol';
 import { UserError } from '../domain/userError';
 import { settingsChanged } from '../redux/settings';
@@ -41,11 +42,8 @@ function announce({ copies, refused, unreadable, timestamp }: Report, finished: 
   if (unreadable > 0) showError(new UserError('error.syncUnreadable'));
   const [first] = refused;
   if (first) {
-    const { title, name, company } = first.record as Partial<
-      Record<'title' | 'name' | 'company', string>
-    >;
     const values = {
-      name: title || name || company || t('common.untitled'),
+      name: recordName(first.record) || t('common.untitled'),
       field: first.field ?? '',
     };
     showError(

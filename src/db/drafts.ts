@@ -10,20 +10,7 @@ import {
 } from '../domain/records/kinds';
 import { asStored, type Change } from './change';
 import { keepCopies } from './mergeRecords';
-import { findLive, findRecord, type Sql } from './records';
-
-export interface Edit<K extends Kind> {
-  /** What the editor showed before these edits; absent for a record never saved. */
-  shown?: Content<K>;
-  value: Content<K>;
-}
-
-function parseDraft<K extends Kind>(row: { shown: string | null; data: string }): Edit<K> {
-  return {
-    shown: row.shown === null ? undefined : (JSON.parse(row.shown) as Content<K>),
-    value: JSON.parse(row.data) as Content<K>,
-  };
-}
+import { findLive, findRecord, parseDraft, type Edit, type Sql } from './records';
 
 /** The record with any edits that were not valid yet on top. */
 export async function loadEdit<K extends Kind>(

@@ -1,9 +1,10 @@
 import { dequal } from 'dequal';
-import { merge, orphanCopies } from '../domain/merge';
+import { merge } from '../domain/merge';
 import { KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
 import { isSameVersion } from '../domain/stamp';
 import type { Change } from './change';
-import { anyKind, batches, findRecords, parseRecord, tableOf } from './records';
+import { orphanedProse, takeOrphanedDrafts } from './orphans';
+import { anyKind, batches, findRecords, tableOf } from './records';
 import { findStubs } from './stubs';
 
 export interface MergeCounts {
@@ -104,30 +105,6 @@ async function mergeAll(
   return copies.flat();
 }
 
-async function orphanedProse({ sql }: Change, records: readonly Tagged[]): Promise<Tagged[]> {
-  const resumeIds = new Set<string>();
-  for (const { kind, record } of records) {
-    if (kind === 'entries') resumeIds.add(record.resumeId);
-    else if (kind === 'resumes' && record.deleted) resumeIds.add(record.id);
-  }
-  const copies: Tagged[] = [];
-  for (const batch of batches([...resumeIds])) {
-    const rows = await sql
-      .selectFrom('resumes')
-      .crossJoin('entries')
-      .select(['resumes.data as resume', 'entries.data'])
-      .whereRef('entries.resumeId', '=', 'resumes.id')
-      .where('resumes.id', 'in', batch)
-      .where('resumes.deleted', '=', 1)
-      .execute();
-    for (const row of rows)
-      copies.push(
-        ...orphanCopies(parseRecord('resumes', { data: row.resume }), parseRecord('entries', row)),
-      );
-  }
-  return copies;
-}
-
 const noCounts = (): MergeCounts => ({ added: 0, updated: 0, kept: 0, copies: 0 });
 
 /** Stores conflict copies, except those that are here already or were deleted. Gives how many are new. */
@@ -150,6 +127,7 @@ export async function mergeIn(
   const copies = await mergeAll(change, records, !dirty, counts);
   const made =
     (await keepCopies(change, copies)) +
-    (await keepCopies(change, await orphanedProse(change, records)));
+    (await keepCopies(change, await orphanedProse(change, records))) +
+    (await keepCopies(change, await takeOrphanedDrafts(change)));
   return { ...counts, copies: counts.copies + made };
 }

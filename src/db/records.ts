@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { Kind, Records } from '../domain/records/kinds';
+import { type Content, type Kind, type Records } from '../domain/records/kinds';
 import type { RecordRow, Tables } from './tables';
 
 export type Sql = Kysely<Tables>;
@@ -13,6 +13,19 @@ export const tableOf = (kind: Kind) => kind as 'records';
 
 export function parseRecord<K extends Kind>(_kind: K, row: { data: string }): Records[K] {
   return JSON.parse(row.data) as Records[K];
+}
+
+export interface Edit<K extends Kind> {
+  /** What the editor showed before these edits; absent for a record never saved. */
+  shown?: Content<K>;
+  value: Content<K>;
+}
+
+export function parseDraft<K extends Kind>(row: { shown: string | null; data: string }): Edit<K> {
+  return {
+    shown: row.shown === null ? undefined : (JSON.parse(row.shown) as Content<K>),
+    value: JSON.parse(row.data) as Content<K>,
+  };
 }
 
 const BATCH = 500;

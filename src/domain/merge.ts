@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { v5 } from 'uuid';
 import type { Conflict, Stamp } from './records/common';
 import type { Entry } from './records/entry';
-import type { Kind, Records, Tagged } from './records/kinds';
+import { contentOf, type Content, type Kind, type Records, type Tagged } from './records/kinds';
 import type { Resume } from './records/resume';
 import { isBlank, plainText, richTextOf, type RichText } from './richText';
 import { hasSeen, isSameVersion, rankOf } from './stamp';
@@ -10,6 +10,7 @@ import { hasSeen, isSameVersion, rankOf } from './stamp';
 const COPY_NAMESPACE = '7c0f6f0e-3d55-4b0a-9d0b-6a1f1f3c52e4';
 
 type Field = Conflict['field'];
+type Loser = Pick<Stamp, 'id' | 'updatedAt'>;
 
 export interface Merged<K extends Kind> {
   winner: Records[K];
@@ -17,7 +18,7 @@ export interface Merged<K extends Kind> {
   copies: Tagged[];
 }
 
-const PROSE: { [K in Kind]: (record: Records[K]) => Partial<Record<Field, RichText>> } = {
+const PROSE: { [K in Kind]: (content: Content<K>) => Partial<Record<Field, RichText>> } = {
   resumes: ({ personal }) => ({ summary: personal.summary }),
   entries: ({ description }) => ({ description }),
   applications: ({ jobDescription, notes }) => ({
@@ -33,13 +34,13 @@ const PROSE: { [K in Kind]: (record: Records[K]) => Partial<Record<Field, RichTe
  * Depends on the loser alone, so that everyone who meets the conflict makes the same record, and on its
  * text, so that versions with the same text share one. It has no writer, since it follows nobody's edit.
  */
-function copyStamp({ id, updatedAt }: Stamp, field: Field, text: RichText) {
+function copyStamp({ id, updatedAt }: Loser, field: Field, text: RichText) {
   // JSON escapes half a surrogate pair, which the hash would refuse.
   const copyId = v5(JSON.stringify([id, field, plainText(text)]), COPY_NAMESPACE);
   return { id: copyId, updatedAt, writer: '', deleted: false, seen: {}, conflictOf: { id, field } };
 }
 
-function asLetter(loser: Stamp, field: Field, body: RichText, title: string): Tagged {
+function asLetter(loser: Loser, field: Field, body: RichText, title: string): Tagged {
   return {
     kind: 'letters',
     record: { ...copyStamp(loser, field, body), title, body, language: 'en' },
@@ -64,6 +65,13 @@ const COPY: { [K in Kind]?: (loser: Records[K], field: Field, text: RichText) =>
   }),
 };
 
+function proseMissingFrom<K extends Kind>(kind: K, content: Content<K>, other?: Content<K>) {
+  const kept = other ? PROSE[kind](other) : {};
+  return (Object.entries(PROSE[kind](content)) as [Field, RichText][]).filter(
+    ([field, text]) => !dequal(text, kept[field]) && !isBlank(text),
+  );
+}
+
 /** The loser's prose that the winner lacks. Whoever deleted a version gave up its prose. */
 export function conflictCopies<K extends Kind>(
   kind: K,
@@ -71,10 +79,10 @@ export function conflictCopies<K extends Kind>(
   winner: Records[K],
 ): Tagged[] {
   if (loser.deleted) return [];
-  const kept = winner.deleted ? {} : PROSE[kind](winner);
-  return (Object.entries(PROSE[kind](loser)) as [Field, RichText][])
-    .filter(([field, text]) => !dequal(text, kept[field]) && !isBlank(text))
-    .flatMap(([field, text]) => COPY[kind]?.(loser, field, text) ?? []);
+  const kept = winner.deleted ? undefined : contentOf<K>(winner);
+  return proseMissingFrom(kind, contentOf<K>(loser), kept).flatMap(
+    ([field, text]) => COPY[kind]?.(loser, field, text) ?? [],
+  );
 }
 
 /**
@@ -108,4 +116,15 @@ export function orphanCopies(
   return [
     asLetter(entry, 'description', description, [title, entry.title].filter(Boolean).join(' – ')),
   ];
+}
+
+/** What was typed into a draft after `shown`, as letters, for when its record is deleted elsewhere. */
+export function draftCopies<K extends Kind>(
+  kind: K,
+  { shown, value, savedAt }: { shown?: Content<K>; value: Content<K>; savedAt: string },
+  title: string,
+): Tagged[] {
+  return proseMissingFrom(kind, value, shown).map(([field, text]) =>
+    asLetter({ id: value.id, updatedAt: savedAt }, field, text, title),
+  );
 }

@@ -1,5 +1,6 @@
 import { BackendError } from '../api/backend';
 import { StandIn } from '../api/standIn';
+import { loadEdit, saveEdit } from '../db/drafts';
 import { imageDataUri, storeImage } from '../db/images';
 import { purge } from '../db/purge';
 import { plainText } from '../domain/richText';
@@ -7,7 +8,7 @@ import { memoryImages } from '../testing/testDatabase';
 import { retrySkipped } from './inbox';
 import { listDirty } from './outbox';
 import { freshMemory } from './syncPass';
-import { TIME } from './testing/contents';
+import { CONTENT, TIME } from './testing/contents';
 import { signedInDevice } from './testing/device';
 import { PIXELS } from './testing/images';
 
@@ -115,6 +116,47 @@ test.each(['deletion', 'edit'])(
     for (const device of [a, b]) expect(await bodies(device)).toEqual(['Typed elsewhere']);
   },
 );
+
+describe('a draft that is not valid yet', () => {
+  const backwards = { startDate: '2024', endDate: '2020' };
+  async function draft(kind, id, text, invalid) {
+    const edit = await loadEdit(b.database.sql, kind, id);
+    const value = { ...edit?.value, ...CONTENT[kind](id, text), ...invalid };
+    await b.database.write(change => saveEdit(change, kind, { shown: edit?.shown, value }));
+  }
+
+  test.each([
+    ['applications', { role: '' }],
+    ['templates', { name: '' }],
+    ['resumes', { title: '' }],
+  ])(
+    'in %s leaves what was typed as a letter when another device deletes',
+    async (kind, invalid) => {
+      for (const id of ['typed', 'untouched']) await a.save(kind, id, 'Deleted on purpose');
+      await syncAll(a, b);
+      await draft(kind, 'typed', 'Only in the draft', invalid);
+      await draft(kind, 'untouched', 'Deleted on purpose', invalid);
+      await a.remove(kind, ['typed', 'untouched']);
+      await syncAll(a, b, a);
+      for (const device of [a, b]) expect(await bodies(device)).toEqual(['Only in the draft']);
+      expect(await rowCount(b, 'drafts')).toBe(0);
+    },
+  );
+
+  test('of an entry stays for as long as its résumé does', async () => {
+    await a.save('resumes', 'r');
+    await a.save('entries', 'e', 'Old');
+    await syncAll(a, b);
+    await draft('entries', 'e', 'Changed', backwards);
+    await draft('entries', 'new', 'Never saved', backwards);
+    await a.remove('entries', 'e');
+    await syncAll(a, b);
+    expect([await rowCount(b, 'drafts'), await bodies(b)]).toEqual([2, []]);
+    await a.remove('resumes', 'r');
+    await syncAll(a, b);
+    expect([await rowCount(b, 'drafts'), await bodies(b)]).toEqual([0, ['Changed', 'Never saved']]);
+  });
+});
 
 test('a refused or oversized record stays here, is reported once, and blocks no other', async () => {
   await a.save('letters', 'bad\n', 'Refused');

@@ -1,6 +1,5 @@
-import { placeholderNames } from '../fields';
 import { imageOf, type StoredImage } from '../image';
-import { IMAGE_FIELDS, KINDS, type Kind, type Records } from '../records/kinds';
+import { IMAGE_FIELDS, KINDS, recordName, type Kind, type Records } from '../records/kinds';
 import { parseWireRecord } from '../records/wire';
 import { truncate } from '../text';
 import { UserError, type ErrorKey } from '../userError';
@@ -32,9 +31,9 @@ function checkForm(file: Fields) {
 }
 
 /** Where a record is in the file, and what the user calls it: `applications[3] (Acme)`. */
-function describeRecord(kind: Kind, index: number, { title, company, name }: Fields): string {
-  const label = [company, name, title].find(text => typeof text === 'string' && text.trim());
-  return `${kind}[${index}]${typeof label === 'string' ? ` (${truncate(label, NAME_LENGTH)})` : ''}`;
+function describeRecord(kind: Kind, index: number, fields: Fields): string {
+  const name = truncate(recordName(fields), NAME_LENGTH);
+  return `${kind}[${index}]${name && ` (${name})`}`;
 }
 
 function withSharedImages(kind: Kind, fields: Fields, shared: Fields): Fields {
@@ -89,8 +88,6 @@ function readKind<K extends Kind>(
     if (records.has(record.id)) throw refusal('error.backupDuplicate', { id: record.id });
     const field = takeImages(kind, record, images);
     if (field) throw refusal('error.backupImage', { field });
-    if ('placeholders' in record && !fields.placeholders && kind === 'templates')
-      record.placeholders = placeholderNames(record.body);
     records.set(record.id, record);
   });
   return records;

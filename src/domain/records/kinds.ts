@@ -65,6 +65,13 @@ export function contentOf<K extends Kind>(record: Records[K] | Content<K>): Cont
   return content as Content<K>;
 }
 
+/** What the user calls a record of any kind, valid or not; empty when it has no name. */
+export function recordName(record: object): string {
+  const { company, name, title } = record as Record<string, unknown>;
+  const names = [company, name, title].filter(text => typeof text === 'string');
+  return names.find(text => text.trim()) ?? '';
+}
+
 /** Each invalid field, by its dotted path, with the locale key of its message. */
 export type FieldErrors = Partial<Record<string, `validation.${string}`>>;
 
