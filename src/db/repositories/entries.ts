@@ -3,7 +3,7 @@ import { newId } from '../../domain/ids';
 import { rebase } from '../../domain/rebase';
 import type { Section } from '../../domain/records/entry';
 import { contentOf, type Content } from '../../domain/records/kinds';
-import { isEmptyEntry } from '../../domain/resume/content';
+import { groupKey, isEmptyEntry } from '../../domain/resume/content';
 import {
   byOrder,
   moved,
@@ -159,7 +159,7 @@ export async function addSkills(
   group?: string,
 ): Promise<void> {
   const skills = await sectionEntries(change.sql, resumeId, 'skill');
-  const known = skills.filter(skill => (skill.group || undefined) === group);
+  const known = skills.filter(skill => groupKey(skill.group) === groupKey(group));
   const first = orderAfter(skills);
   await change.save(
     'entries',

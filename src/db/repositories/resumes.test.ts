@@ -151,3 +151,10 @@ test('a skill is added once to each group', async () => {
   expect(skills.map(({ title }) => title)).toEqual(['Go', 'SQL', 'Rust', 'SQL']);
   expect(await skillGroupNames(sql, id)).toEqual(['Data']);
 });
+
+test('a group that is spelled another way does not get a skill twice', async () => {
+  await write(change => addSkills(change, id, ['SQL'], 'Data '));
+  await write(change => addSkills(change, id, ['SQL', 'dbt'], 'data'));
+  const skills = (await resumeEntries(sql, id)).filter(({ section }) => section === 'skill');
+  expect(skills.map(({ title }) => title)).toEqual(['SQL', 'dbt']);
+});

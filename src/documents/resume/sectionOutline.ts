@@ -1,6 +1,7 @@
 import type { Language } from '../../domain/language';
 import { safeHref } from '../../domain/links';
 import type { Content } from '../../domain/records/kinds';
+import { groupKey } from '../../domain/resume/content';
 import { isBlank, type RichText } from '../../domain/richText';
 import { fold } from '../../domain/text';
 import { namesDays, printedDate, printedPeriod } from './dates';
@@ -72,7 +73,7 @@ export function runsOf<T>(items: readonly T[], together: (a: T, b: T) => boolean
 export function skillGroups(entries: readonly Entry[]): [string, Entry[]][] {
   const groups = new Map<string, [string, Entry[]]>();
   for (const entry of entries) {
-    const key = fold(clean(entry.group));
+    const key = groupKey(entry.group);
     const group = groups.get(key) ?? [clean(entry.group), []];
     group[1].push(entry);
     groups.set(key, group);

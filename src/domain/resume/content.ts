@@ -1,5 +1,6 @@
 import type { Content } from '../records/kinds';
 import { isBlank, type RichText } from '../richText';
+import { fold } from '../text';
 
 /** Whether a field of a résumé or an entry holds anything that the user entered. */
 export function isFilled(value: unknown): boolean {
@@ -16,3 +17,6 @@ export function isEmptyEntry(entry: Content<'entries'>): boolean {
 export function toggled<T>(list: readonly T[] | undefined, item: T): T[] {
   return list?.includes(item) ? list.filter(other => other !== item) : [...(list ?? []), item];
 }
+
+/** Skills whose groups have the same key print as one group. */
+export const groupKey = (group = '') => fold(group).trim().replace(/\s+/g, ' ');
