@@ -1,8 +1,10 @@
-import { isBlank, type RichNode } from './richText';
+import { bulletPattern } from './bullets';
+import { isBlank, linesOf, type RichNode } from './richText';
 
-/** Group 1 is the indent and group 2 a number. Word's Symbol bullets arrive as private-use characters. */
-const MARKER =
-  /^(\s*)(?:[•◦▪▫■□●○‣∙·・･➢➤✓✔\uf0a7\uf0b7\uf0d8\uf0fc](?![・･·•])\s*|[-–—*－](?:\s+|$)|o\t\s*|(\d{1,3})[.)）．]\s+)/;
+/** Group 1 is the indent and group 2 a number. */
+const MARKER = new RegExp(
+  `^(\\s*)(?:${bulletPattern('■□○·')}\\s*|[-–—*－](?:\\s+|$)|o\\t\\s*|(\\d{1,3})[.)）．]\\s+)`,
+);
 
 interface Item {
   line: RichNode;
@@ -41,12 +43,7 @@ function itemOf(block: RichNode | undefined): Item | undefined {
 /** A paragraph whose lines are bullets, as one paragraph for each line. */
 function splitLines(block: RichNode): RichNode[] {
   if (block.type !== 'paragraph') return [block];
-  const lines: RichNode[][] = [[]];
-  for (const node of block.content ?? []) {
-    if (node.type === 'hardBreak') lines.push([]);
-    else lines[lines.length - 1]?.push(node);
-  }
-  const paragraphs = lines.map(content => ({ ...block, content }));
+  const paragraphs = linesOf(block.content ?? []).map(content => ({ ...block, content }));
   const bulleted = paragraphs.some(line => itemOf(line) && itemOf(line)?.number === undefined);
   return bulleted ? paragraphs.filter(line => !isBlank(line)) : [block];
 }

@@ -77,3 +77,13 @@ export function plainText(node: RichNode | undefined): string {
 export function isBlank(node: RichNode | undefined): boolean {
   return plainText(node).trim() === '';
 }
+
+/** Inline content cut at its line breaks. */
+export function linesOf(content: RichNode[]): RichNode[][] {
+  const lines: RichNode[][] = [[]];
+  for (const node of content) {
+    if (node.type === 'hardBreak') lines.push([]);
+    else lines[lines.length - 1]?.push(node);
+  }
+  return lines;
+}

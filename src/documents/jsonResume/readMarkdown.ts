@@ -1,4 +1,5 @@
 import MarkdownIt, { type Token } from 'markdown-it';
+import { bulletPattern } from '../../domain/bullets';
 import { safeHref } from '../../domain/links';
 import type { RichMark, RichNode } from '../../domain/richText';
 import { tidyRichText } from '../../domain/tidyRichText';
@@ -62,13 +63,16 @@ function inlines(tokens: readonly Token[], bold: boolean): RichNode[] {
   return nodes;
 }
 
+const BULLETED_LINES = new RegExp(`^([ \\t]*)(?:${bulletPattern()}[ \\t]*|·[ \\t]+)`, 'gm');
+const ITEM_BULLET = new RegExp(`^(?:[-*]\\s+|${bulletPattern()}\\s*)`);
+
 /** Typed bullets and HTML's blocks, as Markdown writes them. */
 function asMarkdown(text: string): string {
   return text
     .replace(/<li\b[^<>]{0,200}>\s*(<p>)?/gi, '\n- ')
     .replace(/(<\/p>)?<\/li>/gi, '')
     .replace(/<\/?(p|div|ul|ol)(\s[^<>]{0,200})?>/gi, '\n\n')
-    .replace(/^([ \t]*)(?:[•●▪◦‣・][ \t]*|·[ \t]+)/gm, '$1- ');
+    .replace(BULLETED_LINES, '$1- ');
 }
 
 /** Joins neighbouring runs that look the same. */
@@ -108,7 +112,7 @@ export function readMarkdown(text: string): RichNode[] {
 export function readListItem(text: string): RichNode {
   const line = text
     .trim()
-    .replace(/^(?:[-*]\s+|[•●▪◦‣・]\s*)/, '')
+    .replace(ITEM_BULLET, '')
     .replace(/^(\d*)([.)#+])(?=\s)/, '$1\\$2');
   return { type: 'listItem', content: readMarkdown(line) };
 }

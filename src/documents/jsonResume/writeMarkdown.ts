@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { bulletPattern } from '../../domain/bullets';
 import { isBlank, type RichMark, type RichNode } from '../../domain/richText';
 import { tidyRichText } from '../../domain/tidyRichText';
 import { html } from '../html';
@@ -6,13 +7,15 @@ import { mergedRuns, readMarkdown } from './readMarkdown';
 
 type Spelling = (node: RichNode) => string;
 
+const LEADING_BULLET = new RegExp(`^\\s*${bulletPattern('·')}`);
+
 function escaped(text: string): string {
   return text
     .replace(/[\\`*_[\]&]/g, '\\$&')
     .replace(/</g, '&lt;')
     .replace(/^(\s*)([-+#]|\d+[.)])/, marker => `${marker.slice(0, -1)}\\${marker.slice(-1)}`)
     .replace(
-      /^\s*[•●▪◦‣・·]/,
+      LEADING_BULLET,
       bullet => `${bullet.slice(0, -1)}&#${bullet.charCodeAt(bullet.length - 1)};`,
     );
 }

@@ -1,7 +1,7 @@
-import type { RichNode, RichText } from '../richText';
+import { linesOf, type RichNode, type RichText } from '../richText';
 import { fieldOf } from './field';
 import { hasBrace, listFields, PLACEHOLDER, withFieldNodes } from './placeholders';
-import { holdsInline, isLiteral, linesOf, LITERAL_MARK, nodesOfType, textRuns } from './tree';
+import { holdsInline, isLiteral, LITERAL_MARK, nodesOfType, textRuns } from './tree';
 
 type Values = ReadonlyMap<string, string>;
 

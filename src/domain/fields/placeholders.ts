@@ -1,6 +1,6 @@
-import type { RichNode, RichText } from '../richText';
+import { linesOf, type RichNode, type RichText } from '../richText';
 import { FIELD_NAME, fieldNode, fieldOf, FieldSet, labelOf, type TemplateField } from './field';
-import { linesOf, LITERAL_MARK, mapInline, nodesOfType, textRuns } from './tree';
+import { LITERAL_MARK, mapInline, nodesOfType, textRuns } from './tree';
 
 /** `{{name}}` or `{{Any label}}`, also in the full-width braces of a Japanese or Chinese keyboard. Group 1 is the label. */
 export const PLACEHOLDER =

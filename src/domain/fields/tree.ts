@@ -43,13 +43,3 @@ export function textRuns(content: RichNode[]): { nodes: RichNode[]; text: string
   }
   return runs;
 }
-
-/** Inline content cut at its line breaks. */
-export function linesOf(content: RichNode[]): RichNode[][] {
-  const lines: RichNode[][] = [[]];
-  for (const node of content) {
-    if (node.type === 'hardBreak') lines.push([]);
-    else lines[lines.length - 1]?.push(node);
-  }
-  return lines;
-}

@@ -1,6 +1,7 @@
+import { bulletPattern } from '../bullets';
 import type { Marker } from './blocks';
 
-const BULLET = /^[•◦▪▫■●○‣⁃∙·・･◆◇❖➢➤►▶▸✓✔★→]/;
+const BULLET = new RegExp(`^${bulletPattern('■○·◆◇★→')}`);
 const DASH = /^[-–—−*o]$/;
 const NUMBER =
   /^[(（]?(\d{1,3}|[a-z]|[A-Z]|[ivx]{2,5}|[IVX]{2,5})(?:[.)]$|[）．、]|\.(?=[\u3040-\u9FFF]))/;

@@ -1,9 +1,11 @@
+import { bulletPattern } from '../bullets';
+
 const comparable = (item: string) => item.normalize('NFKC').toLowerCase();
 
 const SEPARATORS = /[,;、，；､\t]/;
 const OPENING = /[([（【]/;
 const CLOSING = /[)\]）】]/;
-const BULLET = /^(?:[•·・●▪◦]\s*|[-–*]\s+)/;
+const BULLET = new RegExp(`^(?:${bulletPattern('·')}\\s*|[-–*]\\s+)`);
 
 function splitLine(line: string): string[] {
   const items: string[] = [];
