@@ -1,3 +1,4 @@
+import { detectLanguage } from '../../domain/detectLanguage';
 import { imageOf } from '../../domain/image';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
 import { PAPERS } from '../../domain/paper';
@@ -13,11 +14,10 @@ import { fold, truncate } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { clean } from '../resume/pieces';
 import { asEmail, SETTINGS_KEY } from './formats';
-import { guessLanguage } from './guessLanguage';
 import { OTHER_SECTIONS } from './parts';
 import { LISTS, readEntries, type ImportedEntry } from './readEntries';
 import { readDate, readFormatted, readProse, readUrl } from './readFields';
-import { isObject, Source, type Leftover } from './source';
+import { isObject, Source, textsIn, type Leftover } from './source';
 
 export const MAX_ENTRIES = 5000;
 
@@ -125,6 +125,13 @@ function languageNamed(tag: string): Language | undefined {
   );
 }
 
+const SAMPLE_LENGTH = 20_000;
+
+function languageOfTexts(content: unknown): Language | undefined {
+  const texts = textsIn(content, SAMPLE_LENGTH);
+  return detectLanguage(texts.filter(text => !/^(https?:|data:)|^\S+@\S+$/.test(text)).join(' '));
+}
+
 function readMeta(meta: Source): Partial<Content<'resumes'>> {
   // These describe the file, not the person.
   for (const key of ['canonical', 'version', 'lastModified']) meta.take(key);
@@ -150,7 +157,7 @@ export function importJsonResume(file: unknown): ImportedResume {
   return {
     resume: {
       ...meta,
-      language: stated ?? guessLanguage([basics, ...LISTS.map(([key]) => file[key])]),
+      language: stated ?? languageOfTexts([basics, ...LISTS.map(([key]) => file[key])]),
       title: truncate(clean(personal.fullName || personal.headline), MAX_TITLE_LENGTH),
       targetPosition: personal.headline,
       personal,

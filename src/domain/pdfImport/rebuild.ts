@@ -1,10 +1,10 @@
 /// <reference lib="es2023.array" />
+import { detectLanguage } from '../detectLanguage';
 import { hasBrace } from '../fields/placeholders';
 import type { RichNode, RichText } from '../richText';
 import type { Block } from './blocks';
 import { prevailing } from './collections';
 import { carryOver } from './continuation';
-import { detectLanguage } from './detectLanguage';
 import type { ImportedDraft } from './draft';
 import { findHeadings } from './headings';
 import { vocabularyOf } from './hyphens';
