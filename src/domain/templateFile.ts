@@ -1,15 +1,17 @@
 import { z } from 'zod';
+import { BACKUP_FORMAT } from './backup/format';
 import { imageOf } from './image';
 import { parseJsonFile } from './jsonFile';
 import { pageOf, type Template } from './records/letter';
 import { parseWireRecord } from './records/wire';
+import { sizeLimit } from './sizeLimit';
 import { tidyRichText } from './tidyRichText';
 import { UserError } from './userError';
 
 const FORMAT = 'letter-template';
 const VERSION = 1;
 
-export const MAX_TEMPLATE_FILE_MB = 20;
+export const TEMPLATE_LIMIT = sizeLimit(20, 'error.templateTooLarge');
 
 const fileSchema = z
   .object({ format: z.string(), version: z.unknown(), template: z.unknown() })
@@ -39,7 +41,7 @@ export function templateFileText(
 /** The template in a file, checked whole, images included. */
 export function parseTemplateFile(bytes: Uint8Array): SharedTemplate {
   const { format, version, template } = fileSchema.safeParse(parseJsonFile(bytes)).data ?? {};
-  if (format === 'app-backup') throw new UserError('error.templateIsBackup');
+  if (format === BACKUP_FORMAT) throw new UserError('error.templateIsBackup');
   if (format !== FORMAT) throw new UserError('error.templateNotTemplate');
   if (typeof version === 'number' && version > VERSION) throw new UserError('error.templateNewer');
   if (version !== VERSION) throw new UserError('error.templateField', { field: 'version' });

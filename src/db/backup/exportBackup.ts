@@ -3,7 +3,6 @@ import {
   BACKUP_FORMAT,
   BACKUP_LIMIT,
   BACKUP_VERSION,
-  MAX_BACKUP_MB,
   SHARED_IMAGE,
   type RecordLists,
 } from '../../domain/backup/format';
@@ -34,7 +33,8 @@ function imageUses(records: RecordLists): Map<string, ImageUse[]> {
   return uses;
 }
 
-const tooLarge = () => new UserError('error.backupWouldBeTooLarge', { limit: MAX_BACKUP_MB });
+const tooLarge = () =>
+  new UserError('error.backupWouldBeTooLarge', { limit: BACKUP_LIMIT.megabytes });
 
 /**
  * Puts each image into the records that use it, and leaves out one whose file is gone. A logo repeated

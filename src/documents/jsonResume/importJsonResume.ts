@@ -1,3 +1,4 @@
+import { BACKUP_FORMAT } from '../../domain/backup/format';
 import { detectLanguage } from '../../domain/detectLanguage';
 import { imageOf } from '../../domain/image';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
@@ -31,7 +32,7 @@ export interface ImportedResume {
 
 function checkKind(file: unknown): asserts file is Record<string, unknown> {
   if (!isObject(file)) throw new UserError('error.notJsonResume');
-  if (file.format === 'app-backup') throw new UserError('error.jsonResumeIsBackup');
+  if (file.format === BACKUP_FORMAT) throw new UserError('error.jsonResumeIsBackup');
   const keys = ['basics', ...LISTS.map(([key]) => key), ...OTHER_SECTIONS];
   // Many other kinds of file have a `meta`.
   const onlyMeta =

@@ -1,18 +1,11 @@
 import type { StoredImage } from '../image';
 import type { Kind, Records } from '../records/kinds';
-import { UserError } from '../userError';
+import { sizeLimit } from '../sizeLimit';
 
 export const BACKUP_FORMAT = 'app-backup';
 export const BACKUP_VERSION = 1;
 
-const MB = 1024 * 1024;
-export const MAX_BACKUP_MB = 100;
-
-export const BACKUP_LIMIT = {
-  maxBytes: MAX_BACKUP_MB * MB,
-  tooLarge: (size: number) =>
-    new UserError('error.backupTooLarge', { size: Math.ceil(size / MB), limit: MAX_BACKUP_MB }),
-};
+export const BACKUP_LIMIT = sizeLimit(100, 'error.backupTooLarge');
 
 /** Followed by an index, stands for a logo or signature that several letters or templates use. */
 export const SHARED_IMAGE = '#/sharedImages/';

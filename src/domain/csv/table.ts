@@ -1,9 +1,10 @@
+import { sizeLimit } from '../sizeLimit';
 import { UserError } from '../userError';
 import { findHeader, type IsField } from './header';
 import { readRecords } from './records';
 
 export const MAX_CSV_ROWS = 500;
-export const MAX_CSV_BYTES = 2 * 1024 * 1024;
+export const CSV_LIMIT = sizeLimit(2, 'error.csvTooLarge');
 
 export interface CsvTable {
   headers: string[];

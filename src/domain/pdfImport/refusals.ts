@@ -1,9 +1,8 @@
+import { sizeLimit } from '../sizeLimit';
 import { UserError } from '../userError';
 
 export const MAX_PAGES = 20;
-const MAX_MEGABYTES = 10;
-const MEGABYTE = 1024 * 1024;
-export const MAX_BYTES = MAX_MEGABYTES * MEGABYTE;
+export const PDF_LIMIT = sizeLimit(10, 'error.pdfTooLarge');
 
 export type Refusal = { cause: 'protected' | 'damaged' } | { cause: 'pages'; pages: number };
 
@@ -13,12 +12,6 @@ export function refusalError(refusal: Refusal): UserError {
   }
   return new UserError(refusal.cause === 'protected' ? 'error.pdfProtected' : 'error.pdfDamaged');
 }
-
-export const tooLargeError = (bytes: number) =>
-  new UserError('error.pdfTooLarge', {
-    size: Math.ceil((bytes / MEGABYTE) * 10) / 10,
-    limit: MAX_MEGABYTES,
-  });
 
 const ascii = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 

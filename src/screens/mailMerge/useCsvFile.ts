@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { decodeCsv, WrongEncoding, type Encoding } from '../../domain/csv/decode';
-import { MAX_CSV_BYTES, readCsv, type CsvTable } from '../../domain/csv/table';
+import { CSV_LIMIT, readCsv, type CsvTable } from '../../domain/csv/table';
 import type { TemplateField } from '../../domain/fields';
 import { matchColumns, namesAField, type Mapping } from '../../domain/mailMerge';
-import { UserError } from '../../domain/userError';
 import { pickFile, type PickedFile } from '../../services/files';
 
 interface Reading {
@@ -15,10 +14,6 @@ interface Reading {
 }
 
 const NOTHING: Reading = { mapping: new Map() };
-
-const megabytes = (bytes: number) => Math.ceil((bytes / 2 ** 20) * 10) / 10;
-const tooLarge = (size: number) =>
-  new UserError('error.csvTooLarge', { size: megabytes(size), limit: megabytes(MAX_CSV_BYTES) });
 
 function read(file: PickedFile, fields: TemplateField[], encoding?: Encoding): Reading {
   try {
@@ -36,7 +31,7 @@ export function useCsvFile(fields: TemplateField[]) {
     ...reading,
     needsEncoding: reading.encoding !== undefined || reading.error instanceof WrongEncoding,
     choose() {
-      pickFile({ maxBytes: MAX_CSV_BYTES, tooLarge }).then(
+      pickFile(CSV_LIMIT).then(
         file => file && setReading(read(file, fields)),
         (error: unknown) => setReading({ ...NOTHING, error }),
       );

@@ -5,15 +5,15 @@ import { Button } from '../../components/Button';
 import { useAction } from '../../context/useAction';
 import { createTemplate } from '../../db/repositories/templates';
 import type { ImportedDraft } from '../../domain/pdfImport/draft';
-import { checkEnds, MAX_BYTES, tooLargeError } from '../../domain/pdfImport/refusals';
+import { checkEnds, PDF_LIMIT } from '../../domain/pdfImport/refusals';
 import type { Navigation } from '../../navigation/types';
 import { pickFile, type PickedFile } from '../../services/files';
 import { ReadingDialog } from './ReadingDialog';
 
-type Props = Pick<ComponentProps<typeof Button>, 'kind' | 'style'>;
+type Props = Pick<ComponentProps<typeof Button>, 'style'>;
 
 /** Turns a PDF into a template and opens it in the editor. */
-export function ImportPdfButton({ kind = 'tinted', style }: Props) {
+export function ImportPdfButton({ style }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const run = useAction();
@@ -21,7 +21,7 @@ export function ImportPdfButton({ kind = 'tinted', style }: Props) {
 
   const choose = () =>
     run(async () => {
-      const picked = await pickFile({ maxBytes: MAX_BYTES, tooLarge: tooLargeError });
+      const picked = await pickFile(PDF_LIMIT);
       if (picked) checkEnds(picked.bytes);
       setFile(picked);
     });
@@ -36,7 +36,7 @@ export function ImportPdfButton({ kind = 'tinted', style }: Props) {
   return (
     <>
       <Button
-        kind={kind}
+        kind="tinted"
         style={style}
         icon="document-attach-outline"
         label={t('pdfImport.button')}

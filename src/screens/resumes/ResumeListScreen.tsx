@@ -80,7 +80,7 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
       root
       title={t('tab.resumes')}
       actions={<Button icon="add" label={t('common.new')} onPress={create} />}
-      controls={<ImportJsonResume kind="tinted" onImported={open} />}
+      controls={<ImportJsonResume onImported={open} />}
       query={{ ...query, data: resumes }}
       renderItem={resume => (
         <ResumeCard

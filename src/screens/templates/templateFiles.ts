@@ -4,16 +4,8 @@ import { inlineImages, storeInlinedImages } from '../../db/images';
 import { createTemplate } from '../../db/repositories/templates';
 import { fileName } from '../../domain/fileName';
 import type { Template } from '../../domain/records/letter';
-import {
-  MAX_TEMPLATE_FILE_MB,
-  parseTemplateFile,
-  templateFileText,
-} from '../../domain/templateFile';
-import { UserError } from '../../domain/userError';
+import { parseTemplateFile, TEMPLATE_LIMIT, templateFileText } from '../../domain/templateFile';
 import { pickFile, shareFile } from '../../services/files';
-
-const maxBytes = MAX_TEMPLATE_FILE_MB * 1024 * 1024;
-const tooLarge = () => new UserError('error.templateTooLarge', { limit: MAX_TEMPLATE_FILE_MB });
 
 export async function shareTemplate(
   database: Database,
@@ -23,7 +15,8 @@ export async function shareTemplate(
   const text = templateFileText(await inlineImages(database, 'templates', template), {
     withSignature,
   });
-  if (utf8fromString(text).length > maxBytes) throw tooLarge();
+  const size = utf8fromString(text).length;
+  if (size > TEMPLATE_LIMIT.maxBytes) throw TEMPLATE_LIMIT.tooLarge(size);
   await shareFile({
     name: fileName(template.name, 'template.json'),
     type: 'application/json',
@@ -33,7 +26,7 @@ export async function shareTemplate(
 
 /** Adds the template in a file that the user picks, and gives its id. */
 export async function openTemplateFile(database: Database): Promise<string | undefined> {
-  const file = await pickFile({ maxBytes, tooLarge });
+  const file = await pickFile(TEMPLATE_LIMIT);
   return (
     file &&
     createTemplate(

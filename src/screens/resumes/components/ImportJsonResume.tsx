@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentProps } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
@@ -7,19 +7,17 @@ import { storeInlinedImages } from '../../../db/images';
 import { createResume } from '../../../db/repositories/resumes';
 import type { ImportedResume } from '../../../documents/jsonResume/importJsonResume';
 import { parseJsonFile } from '../../../domain/jsonFile';
-import { UserError } from '../../../domain/userError';
+import { sizeLimit } from '../../../domain/sizeLimit';
 import { useSetting } from '../../../redux/settings';
 import { pickFile } from '../../../services/files';
 import { ImportReview } from './ImportReview';
 
-type Props = Pick<ComponentProps<typeof Button>, 'kind' | 'style'> & {
-  onImported: (id: string) => void;
-};
+type Props = { onImported: (id: string) => void };
 
-const MAX_MEGABYTES = 10;
+const FILE_LIMIT = sizeLimit(10, 'error.jsonResumeTooLarge');
 
 /** The button that reads a JSON Resume file, and the review that comes before anything is stored. */
-export function ImportJsonResume({ onImported, kind = 'tinted', style }: Props) {
+export function ImportJsonResume({ onImported }: Props) {
   const { t } = useTranslation();
   const run = useAction();
   const uiLanguage = useSetting('uiLanguage');
@@ -30,10 +28,7 @@ export function ImportJsonResume({ onImported, kind = 'tinted', style }: Props) 
 
   const choose = () =>
     run(async () => {
-      const file = await pickFile({
-        maxBytes: MAX_MEGABYTES * 1024 * 1024,
-        tooLarge: () => new UserError('error.jsonResumeTooLarge', { limit: MAX_MEGABYTES }),
-      });
+      const file = await pickFile(FILE_LIMIT);
       if (!file) return;
       const { importJsonResume } = await import('../../../documents/jsonResume/importJsonResume');
       const { resume, ...rest } = importJsonResume(parseJsonFile(file.bytes));
@@ -71,8 +66,7 @@ export function ImportJsonResume({ onImported, kind = 'tinted', style }: Props) 
   return (
     <>
       <Button
-        kind={kind}
-        style={style}
+        kind="tinted"
         icon="download-outline"
         label={t('jsonResume.import')}
         onPress={choose}

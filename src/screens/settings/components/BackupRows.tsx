@@ -10,7 +10,7 @@ import { linkedAccount } from '../../../db/account';
 import { exportBackup } from '../../../db/backup/exportBackup';
 import { mergeBackup, replaceWithBackup, restoreSnapshot } from '../../../db/backup/importBackup';
 import type { Database } from '../../../db/database';
-import { BACKUP_LIMIT, MAX_BACKUP_MB, type Backup } from '../../../domain/backup/format';
+import { BACKUP_LIMIT, type Backup } from '../../../domain/backup/format';
 import { readBackup } from '../../../domain/backup/readBackup';
 import { calendarDay } from '../../../domain/calendarDate';
 import { fileName } from '../../../domain/fileName';
@@ -110,7 +110,7 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
         <Row
           label={t('backup.import')}
           icon="download-outline"
-          {...state('import', t('backup.importHint', { limit: MAX_BACKUP_MB }))}
+          {...state('import', t('backup.importHint', { limit: BACKUP_LIMIT.megabytes }))}
           onPress={chooseFile}
         />
         {snapshotDate ? (
