@@ -2,11 +2,40 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ApplicationRoutes } from './routes/applications';
-import type { LetterRoutes } from './routes/letters';
-import type { ResumeRoutes } from './routes/resumes';
+import type { LetterSource } from '../db/repositories/letters';
+import type { Section } from '../domain/records/entry';
 
-export type Routes = ResumeRoutes & LetterRoutes & ApplicationRoutes;
+export type Routes = {
+  ResumeList: undefined;
+  ResumeEditor: { id: string; isNew?: boolean };
+  ResumePreview: { id: string };
+  ResumeText: { id: string };
+
+  // Inside the résumé editor, beside its live preview.
+  ResumeSections: undefined;
+  PersonalForm: { focus?: string };
+  /** `order` is given for an entry that does not exist yet. */
+  EntryForm: { section: Section; id: string; order?: number; focus?: string };
+  SkillsForm: undefined;
+
+  ApplicationList: undefined;
+  ApplicationDetail: { id: string; isNew?: boolean };
+
+  LetterList: undefined;
+  /** With `fresh`, nothing is stored until the first change. */
+  LetterEditor: { id: string; fresh?: boolean };
+  LetterPreview: { id: string };
+  LetterFill: { id: string };
+  TemplateManager: undefined;
+  TemplateEditor: { id: string; imported?: boolean };
+  TemplateFill: { source: LetterSource; applicationId?: string };
+  MailMerge: { templateId?: string } | undefined;
+
+  Dashboard: undefined;
+
+  Settings: undefined;
+  Account: undefined;
+};
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 export type Navigation = NativeStackNavigationProp<Routes>;
