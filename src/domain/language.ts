@@ -16,3 +16,5 @@ export function languageOf(tag: string | undefined): Language {
   const code = tag?.toLowerCase().split(/[-_]/)[0];
   return LANGUAGES.find(language => language === code) ?? 'en';
 }
+
+export const LANGUAGE_CHOICES = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));

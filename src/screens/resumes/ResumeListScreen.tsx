@@ -7,6 +7,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { showNotice } from '../../components/notices';
 import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
+import { useHeld } from '../../context/useHeld';
 import {
   createResume,
   deleteResume,
@@ -19,7 +20,6 @@ import { useSetting } from '../../redux/settings';
 import { confirmDeletion } from '../shared/confirmDeletion';
 import { ImportJsonResume } from './components/ImportJsonResume';
 import { ResumeCard } from './components/ResumeCard';
-import { useHeld } from './editor/editorContext';
 
 export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList'>) {
   const { t } = useTranslation();

@@ -5,15 +5,13 @@ import type { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Row, RowGroup } from '../../components/Row';
 import { FormScreen } from '../../components/Screen';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../domain/language';
+import { LANGUAGE_CHOICES } from '../../domain/language';
 import { PAPERS } from '../../domain/paper';
 import { DATE_FORMATS, type Settings } from '../../domain/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { settingsChanged, useSetting } from '../../redux/settings';
 import { BackupRows } from './components/BackupRows';
 import { ChoiceRow } from './components/ChoiceRow';
-
-const languages = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
         <ChoiceRow
           label={t('settings.uiLanguage')}
           icon="language-outline"
-          choices={languages}
+          choices={LANGUAGE_CHOICES}
           value={useSetting('uiLanguage')}
           onChange={uiLanguage => change({ uiLanguage })}
         />
@@ -52,7 +50,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
         <ChoiceRow
           label={t('settings.spellLanguage')}
           icon="text-outline"
-          choices={languages}
+          choices={LANGUAGE_CHOICES}
           value={useSetting('spellLanguage')}
           onChange={spellLanguage => change({ spellLanguage })}
         />
@@ -60,7 +58,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
       <BackupRows onOutcomeShown={() => scroller.current?.scrollToEnd({ animated: false })} />
       <RowGroup title={t('settings.sync')}>
         <Row
-          label={t('settings.account')}
+          label={t('account.title')}
           detail={t('settings.accountHint')}
           icon="person-circle-outline"
           chevron

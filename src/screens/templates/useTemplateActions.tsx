@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
+import { useLatestCallback } from '../../context/useLatestCallback';
 import type { Database } from '../../db/database';
 import { updateWithDraft } from '../../db/drafts';
 import { findLive } from '../../db/records';
@@ -100,15 +101,12 @@ export function useTemplateActions() {
 
   const toggleFavourite = ({ id, favourite }: TemplateCardData) =>
     update(id, { favourite: !favourite || undefined });
-  const latest = useRef({ fill, menu, toggleFavourite });
-  latest.current = { fill, menu, toggleFavourite };
+  const commands = { fill, menu, toggleFavourite };
 
   return {
     sheet,
-    /** The same function on every render, so that typing a search does not draw the cards again. */
-    onCommand: useCallback(
-      (command: CardCommand, template: TemplateCardData) => latest.current[command](template),
-      [],
+    onCommand: useLatestCallback((command: CardCommand, template: TemplateCardData) =>
+      commands[command](template),
     ),
     create: () => setSheet(<StarterSheet onChoose={createFrom} onClose={close} />),
     openFile: () => run(async database => edit(await openTemplateFile(database))),

@@ -16,7 +16,7 @@ export function LetterTools() {
       <Button
         kind="tinted"
         icon="people-outline"
-        label={t('letters.mailMerge')}
+        label={t('merge.title')}
         onPress={() => navigation.navigate('MailMerge')}
         style={styles.tool}
       />

@@ -5,6 +5,7 @@ import { Row, RowGroup } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
 import type { CsvTable } from '../../../domain/csv/table';
 import { labelOf, type TemplateField } from '../../../domain/fields';
+import { kindOf } from '../../../domain/fields/knownFields';
 import type { Mapping, Source } from '../../../domain/mailMerge';
 import { truncate } from '../../../domain/text';
 import { space } from '../../../theme';
@@ -70,7 +71,7 @@ export function MappingList({ fields, table, mapping, onChange }: Props) {
               <View style={styles.text}>
                 <TextField
                   label={t('merge.textFor', { name: labelOf(field) })}
-                  multiline={field.kind === 'lines'}
+                  multiline={kindOf(field) === 'lines'}
                   value={source.text}
                   onChangeText={text => setSource(field, { text })}
                 />

@@ -7,6 +7,7 @@ import { Row, RowGroup } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { useTemplateList } from '../../../redux/queries/templates';
+import { shownName } from '../../letters/names';
 
 type Props = { onChoose: (id: string) => void; onManage: () => void };
 
@@ -32,8 +33,8 @@ export function TemplateChoice({ onChoose, onManage }: Props) {
           <Row
             chevron
             icon="document-text-outline"
-            label={conflictField ? t('common.conflictCopy', { name }) : name}
-            detail={t('merge.placeholders', { count: placeholderCount })}
+            label={shownName(name, conflictField)}
+            detail={t('templates.placeholders', { count: placeholderCount })}
             onPress={() => onChoose(id)}
           />
         </RowGroup>

@@ -5,7 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { choose } from '../../../components/prompts';
 import { Row } from '../../../components/Row';
 import { TextField } from '../../../components/TextField';
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../../domain/language';
+import { LANGUAGE_CHOICES, LANGUAGE_NAMES, type Language } from '../../../domain/language';
 import { describeInvalid } from '../../../i18n/describeError';
 import { space } from '../../../theme';
 import { nextKey } from '../form/textFields';
@@ -27,11 +27,7 @@ export function DetailsSection({ draft, language }: { draft: ReadyResume; langua
   async function chooseLanguage() {
     const chosen = await choose(
       t('resume.language'),
-      LANGUAGES.map(value => ({
-        value,
-        label: LANGUAGE_NAMES[value],
-        selected: value === language,
-      })),
+      LANGUAGE_CHOICES.map(choice => ({ ...choice, selected: choice.value === language })),
     );
     if (chosen) draft.update({ language: chosen });
   }

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -7,6 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { showMenu } from '../../../components/prompts';
 import { useAction } from '../../../context/useAction';
+import { useLatestCallback } from '../../../context/useLatestCallback';
 import { moveEntry, type EditedEntry } from '../../../db/repositories/entries';
 import { moved } from '../../../domain/resume/order';
 import { size, useColors } from '../../../theme';
@@ -121,10 +122,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
     );
   }
 
-  // The same function on every render, so that a change to one entry redraws one row.
-  const latestMove = useRef(move);
-  latestMove.current = move;
-  const onMove = useCallback((from: number, to: number) => latestMove.current(from, to), []);
+  const onMove = useLatestCallback(move);
 
   return (
     <NestedReorderableList

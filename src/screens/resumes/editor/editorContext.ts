@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, useCallback, useContext, useRef } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 import type { PageFill } from '../../../domain/resume/advice';
 
 export interface OpenForm {
@@ -33,11 +33,4 @@ export function useOpenForm(entryId?: string): void {
       return () => setOpenForm(open => (open === form ? undefined : open));
     }, [entryId, setOpenForm]),
   );
-}
-
-/** The last value given while `live`. It keeps what is out of sight from rendering on each keystroke. */
-export function useHeld<T>(value: T, live: boolean): T {
-  const held = useRef(value);
-  if (value !== undefined && (live || held.current === undefined)) held.current = value;
-  return held.current;
 }

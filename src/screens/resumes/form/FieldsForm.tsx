@@ -1,8 +1,9 @@
-import { useCallback, useContext, useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
+import { useLatestCallback } from '../../../context/useLatestCallback';
 import { dateParts } from '../../../domain/calendarDate';
 import type { Language } from '../../../domain/language';
 import type { FieldErrors } from '../../../domain/records/kinds';
@@ -45,23 +46,17 @@ export function FieldsForm<Values>(props: Props<Values>) {
   const rare = fields.filter(field => applies(field) && isRare(field));
   const typed = [...common, ...(expanded ? rare : [])].filter(({ kind }) => TYPED.has(kind));
 
-  // The same functions on every render, so that a keystroke redraws its own field only.
-  const latest = useRef({ values, onChange });
-  latest.current = { values, onChange };
-  const change = useCallback(
-    (name: keyof Values, value: unknown) => {
-      const patch: Partial<Values> = {};
-      patch[name] = value as Values[keyof Values];
-      const next = { ...latest.current.values, ...patch };
-      // Half a date must not keep the record invalid from a field that is going out of sight.
-      for (const other of fields) {
-        if (other.kind === 'date' && other.unless?.(next) && !dateParts(String(next[other.name])))
-          patch[other.name] = undefined;
-      }
-      latest.current.onChange(patch);
-    },
-    [fields],
-  );
+  const change = useLatestCallback((name: keyof Values, value: unknown) => {
+    const patch: Partial<Values> = {};
+    patch[name] = value as Values[keyof Values];
+    const next = { ...values, ...patch };
+    // Half a date must not keep the record invalid from a field that is going out of sight.
+    for (const other of fields) {
+      if (other.kind === 'date' && other.unless?.(next) && !dateParts(String(next[other.name])))
+        patch[other.name] = undefined;
+    }
+    onChange(patch);
+  });
 
   const scroll = useContext(FormScrollContext);
   const still = useReducedMotion();

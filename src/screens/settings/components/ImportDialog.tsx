@@ -21,7 +21,7 @@ const COUNTED = [
   ['resumes', 'tab.resumes'],
   ['applications', 'tab.applications'],
   ['letters', 'tab.letters'],
-  ['templates', 'backup.templates'],
+  ['templates', 'templates.title'],
 ] as const;
 
 export function ImportDialog({ backup, linked, onAnswer }: Props) {

@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useState, type Ref } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EditorApp, EditorCommand, EditorPage } from '../../../bridge/editorContract';
@@ -13,20 +13,14 @@ import { LinkSheet } from './LinkSheet';
 import { TableSheet } from './TableSheet';
 import { useEditor, type EditorProps } from './useEditor';
 
-export interface LetterBodyHandle {
-  focus(): void;
-  insertField(field: TemplateField): void;
-}
-
 type Props = Pick<EditorProps, 'onChange' | 'language'> & {
   value: RichText;
   /** Offered in the field picker beside those that the text has. */
   suggestedFields?: readonly TemplateField[];
-  ref?: Ref<LetterBodyHandle>;
 };
 
 /** The text of a letter or template. It fills its parent and scrolls, with its toolbar at the foot. */
-export function LetterBodyEditor({ suggestedFields = [], ref, ...props }: Props) {
+export function LetterBodyEditor({ suggestedFields = [], ...props }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
@@ -35,14 +29,6 @@ export function LetterBodyEditor({ suggestedFields = [], ref, ...props }: Props)
     label: t('editor.letterText'),
     placeholder: t('editor.letterPlaceholder'),
   });
-  useImperativeHandle(
-    ref,
-    () => ({
-      focus: () => control.run({ name: 'focus' }),
-      insertField: field => control.run({ name: 'field', field }),
-    }),
-    [control],
-  );
   const onOpen = useCallback(
     (name: LetterSheet) =>
       void control.selectedText().then(selected => setSheet({ name, selected })),

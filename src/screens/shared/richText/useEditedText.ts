@@ -1,7 +1,8 @@
 import throttle from 'lodash.throttle';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { EditedText } from '../../../bridge/editedText';
+import { useLatestCallback } from '../../../context/useLatestCallback';
 import type { RichText } from '../../../domain/richText';
 
 const BURST_MS = 250;
@@ -11,13 +12,12 @@ const BURST_MS = 250;
  * again for each. What is waiting goes out when the screen closes or the app leaves the foreground.
  */
 export function useEditedText(first: RichText | undefined, onChange: (value: RichText) => void) {
-  const latest = useRef(onChange);
-  latest.current = onChange;
+  const give = useLatestCallback(onChange);
   const [held] = useState(() => {
     const text = new EditedText(first);
     const release = () => {
       const value = text.release();
-      if (value) latest.current(value);
+      if (value) give(value);
     };
     return { text, release, releaseSoon: throttle(release, BURST_MS, { leading: false }) };
   });
