@@ -1,8 +1,7 @@
 import official from '@jsonresume/schema/sample.resume.json';
-import { button, chooseFile, download, expect, test } from './support/app';
+import { button, chooseFile, download, expect, pickFromMenu, test } from './support/app';
 import { exportedBackup } from './support/backup';
 import { readPdf } from './support/pdf';
-import { command } from './support/resumes';
 
 const PIXEL =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -20,7 +19,7 @@ async function importAndExport(page) {
   await page.getByText(/^Page 1 of/).waitFor();
   const pdf = await readPdf((await download(page, button(page, 'Save PDF'))).bytes);
   const file = await download(page, {
-    click: () => command(page, 'Other formats', 'Export JSON Resume'),
+    click: () => pickFromMenu(page, 'Other formats', 'Export JSON Resume'),
   });
   await button(page, 'Back').click();
   await button(page, 'Back').click();

@@ -1,8 +1,8 @@
-import { button, expect, field, openTab, test } from './support/app';
+import { button, expect, field, fillIn, openTab, test } from './support/app';
 import { goBack, shownText } from './support/applications';
 import { exportedBackup, paragraphs, seed } from './support/backup';
 import { editorText } from './support/editor';
-import { cardCommand, exportLetter, fillIn } from './support/letters';
+import { cardCommand, exportLetter } from './support/letters';
 import { changeSetting } from './support/settings';
 import { strokesOf } from './support/strokes';
 

@@ -1,7 +1,7 @@
-import { button, chooseFile, download, expect, openTab, test } from './support/app';
+import { button, chooseFile, download, expect, openTab, pickFromMenu, test } from './support/app';
 import { exportedBackup } from './support/backup';
 import { readPdf } from './support/pdf';
-import { command, openResume } from './support/resumes';
+import { openResume } from './support/resumes';
 
 /** A picture whose left half is red; the right half is blue, or transparent in a PNG. */
 async function picture(page, width, height, type) {
@@ -114,14 +114,14 @@ test('a denied camera is explained; an allowed one takes a photo that can be rem
 }) => {
   await openResume(page);
   await context.grantPermissions([]);
-  await command(page, 'Add photo', 'Take a photo');
+  await pickFromMenu(page, 'Add photo', 'Take a photo');
   await expect(page.getByText('No access to the camera')).toBeVisible();
   await button(page, 'Cancel').click();
 
   await context.grantPermissions(['camera']);
-  await command(page, 'Add photo', 'Take a photo');
+  await pickFromMenu(page, 'Add photo', 'Take a photo');
   await button(page, 'Take the picture').click();
   await acceptCrop(page);
-  await command(page, 'Change photo', 'Remove photo');
+  await pickFromMenu(page, 'Change photo', 'Remove photo');
   await expect(button(page, 'Add photo')).toBeVisible();
 });

@@ -1,6 +1,7 @@
-import { button, expect, field, openTab, test } from './support/app';
+import { button, expect, field, fillIn, openTab, pickFromMenu, test } from './support/app';
 import { exportedBackup } from './support/backup';
-import { command, entryNames, fill, openResume, printedPages, richText } from './support/resumes';
+import { editorText } from './support/editor';
+import { entryNames, openResume, printedPages } from './support/resumes';
 
 async function savedData(page) {
   await button(page, 'Preview').waitFor();
@@ -81,16 +82,16 @@ test('every field of every section is saved under its name', async ({ page }) =>
   for (const [add, values, chips, boxes] of forms) {
     await button(page, add).click();
     await button(page, 'More').click();
-    await fill(page, values);
+    await fillIn(page, values);
     for (const chip of chips) await button(page, chip).click();
     for (const name of boxes) await page.getByRole('checkbox', { name }).click();
     await button(page, 'Done').click();
   }
   await button(page, 'Edit personal details').click();
   await button(page, 'More').click();
-  await fill(page, { 'Full name': 'Ada Byron', Postcode: '01067', 'Date of birth': '3.11.1990' });
+  await fillIn(page, { 'Full name': 'Ada Byron', Postcode: '01067', 'Date of birth': '3.11.1990' });
   await button(page, 'Add link').click();
-  await fill(page, { 'Name of link 1': 'Code', 'Address of link 1': 'code.example/ada' });
+  await fillIn(page, { 'Name of link 1': 'Code', 'Address of link 1': 'code.example/ada' });
   await button(page, 'Add link').click();
   await button(page, 'Done').click();
 
@@ -140,7 +141,7 @@ test('an invalid entry is marked, survives a restart and reopens with its error'
 }) => {
   await openResume(page);
   await button(page, 'Add experience').click();
-  await fill(page, { 'Start date': '2021', 'End date': '2019', Position: 'Engineer' });
+  await fillIn(page, { 'Start date': '2021', 'End date': '2019', Position: 'Engineer' });
   await expect(page.getByText('The end cannot be before the start.')).toBeVisible();
   await button(page, 'Done').click();
   await restart(page);
@@ -149,7 +150,7 @@ test('an invalid entry is marked, survives a restart and reopens with its error'
   await button(page, '“Engineer” needs correcting').click();
   await expect(field(page, 'End date')).toBeFocused();
   await expect(page.getByText('The end cannot be before the start.')).toBeVisible();
-  await fill(page, { 'End date': 'soon', Employer: 'Acme' });
+  await fillIn(page, { 'End date': 'soon', Employer: 'Acme' });
   await expect(page.getByText(/^Enter a real date/)).toBeVisible();
   await page.getByRole('checkbox', { name: 'I currently work here' }).click();
   await button(page, 'Done').click();
@@ -160,12 +161,12 @@ test('an invalid entry is marked, survives a restart and reopens with its error'
 test('a title needs 1 to 80 characters, and other edits wait for it', async ({ page }) => {
   await openResume(page);
   await button(page, 'Title and language').click();
-  await fill(page, { Title: 'x'.repeat(81) });
+  await fillIn(page, { Title: 'x'.repeat(81) });
   await expect(page.getByText('Use at most 80 characters.')).toBeVisible();
-  await fill(page, { Title: ' ', 'Target position': 'Editor' });
+  await fillIn(page, { Title: ' ', 'Target position': 'Editor' });
   await restart(page);
   await expect(page.getByText('This is required.')).toBeVisible();
-  await fill(page, { Title: 'x'.repeat(80) });
+  await fillIn(page, { Title: 'x'.repeat(80) });
   const { resumes } = await savedData(page);
   expect(resumes).toMatchObject([{ title: 'x'.repeat(80), targetPosition: 'Editor' }]);
 });
@@ -175,8 +176,8 @@ test('a new entry that is untouched, or emptied again, leaves nothing behind', a
   await button(page, 'Add project').click();
   await button(page, 'Done').click();
   await button(page, 'Add experience').click();
-  await fill(page, { Position: 'Oops' });
-  await fill(page, { Position: '' });
+  await fillIn(page, { Position: 'Oops' });
+  await fillIn(page, { Position: '' });
   await button(page, 'Done').click();
   await expect(button(page, 'Experience')).toContainText('Nothing yet');
   expect((await savedData(page)).entries).toEqual([]);
@@ -249,7 +250,7 @@ test('skills are added several at a time, by Enter, by pasting and on leaving', 
   await page.keyboard.insertText('• sql\n• Rust');
   await expect(button(page, 'Remove Rust')).toBeVisible();
 
-  await fill(page, { Group: '業務' });
+  await fillIn(page, { Group: '業務' });
   await field(page, 'New skills').focus();
   await compose(page, 'せっけい、ぼき', '設計、簿記');
   await expect(button(page, 'Add 2 skills')).toBeVisible();
@@ -265,7 +266,7 @@ test('skills are added several at a time, by Enter, by pasting and on leaving', 
 test('an ambiguous date follows the date format and is spelled out', async ({ page }) => {
   await openResume(page);
   await button(page, 'Add experience').click();
-  await fill(page, { 'Start date': '03/04/2021' });
+  await fillIn(page, { 'Start date': '03/04/2021' });
   await expect(page.getByText(/^(April 3(rd)?,|3 April) 2021$/)).toBeVisible();
   await button(page, 'Done').click();
   await button(page, 'Back').click();
@@ -279,7 +280,7 @@ test('an ambiguous date follows the date format and is spelled out', async ({ pa
   await openTab(page, 'Résumés');
   await button(page, 'Seeded').click();
   await button(page, 'Add education').click();
-  await fill(page, { 'Start date': '03/04/2021' });
+  await fillIn(page, { 'Start date': '03/04/2021' });
   await expect(page.getByText(/^(March 4(th)?,|4 March) 2021$/)).toBeVisible();
 });
 
@@ -289,7 +290,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     test('the calendar gives a year, a month or a day', async ({ page }) => {
       await openResume(page);
       await button(page, 'Add certification').click();
-      await fill(page, { Certificate: 'CKA' });
+      await fillIn(page, { Certificate: 'CKA' });
       const pick = async (name, ...steps) => {
         await button(page, `Calendar for ${name}`).click();
         for (const step of steps)
@@ -318,9 +319,9 @@ test('on a wide window the pages follow the typing, without loading again', asyn
   await expect(printedPages(page)).toContainText('Ada Byron');
   await printedPages(page).evaluate(body => (body.dataset.loaded = 'once'));
   await button(page, 'Add experience').click();
-  await fill(page, { Position: 'Analyst', 'Start date': '2023' });
+  await fillIn(page, { Position: 'Analyst', 'Start date': '2023' });
   await page.getByRole('checkbox', { name: 'I currently work here' }).press('Space');
-  await richText(page, 'Description').pressSequentially('Wrote the first program');
+  await editorText(page, 'Description').pressSequentially('Wrote the first program');
   await expect(printedPages(page)).toContainText(/Analyst.*2023\s–\sPresent.*first program/s);
   await expect(printedPages(page)).toHaveAttribute('data-loaded', 'once');
 });
@@ -328,7 +329,7 @@ test('on a wide window the pages follow the typing, without loading again', asyn
 test('on a phone the pages are a toggle away from any form', async ({ page }) => {
   await openResume(page);
   await button(page, 'Add project').click();
-  await fill(page, { 'Project name': 'Atlas' });
+  await fillIn(page, { 'Project name': 'Atlas' });
   await button(page, 'Show pages').click();
   await expect(printedPages(page)).toContainText('Atlas');
   await button(page, 'Continue editing').click();
@@ -338,13 +339,13 @@ test('on a phone the pages are a toggle away from any form', async ({ page }) =>
 test('a deleted entry comes back with Undo', async ({ page }) => {
   await openResume(page, {}, [{ title: 'A' }, { title: 'B' }, { title: 'C' }]);
   await button(page, 'Experience').click();
-  await command(page, 'Actions for B', 'Delete');
+  await pickFromMenu(page, 'Actions for B', 'Delete');
   await expect.poll(() => entryNames(page)).toEqual(['A', 'C']);
   await button(page, 'Undo').click();
   await expect.poll(() => entryNames(page)).toEqual(['A', 'B', 'C']);
 
   await button(page, 'A').click();
-  await fill(page, { Position: 'A, edited' });
+  await fillIn(page, { Position: 'A, edited' });
   await button(page, 'Delete').click();
   await expect.poll(() => entryNames(page)).toEqual(['B', 'C']);
   await button(page, 'Undo').click();

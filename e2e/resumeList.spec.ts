@@ -1,12 +1,12 @@
-import { button, expect, field, openTab, test } from './support/app';
+import { button, expect, field, fillIn, openTab, pickFromMenu, test } from './support/app';
 import { exportedBackup, seed } from './support/backup';
-import { addEntry, command, entryNames, fill, openResume } from './support/resumes';
+import { addEntry, entryNames, openResume } from './support/resumes';
 
 test('a fresh install has no résumé, and offers to create or import one', async ({ page }) => {
   await expect(page.getByText('No résumés yet')).toBeVisible();
   await expect(button(page, 'Import JSON Resume')).toBeVisible();
   await button(page, 'Create your first résumé').dblclick();
-  await fill(page, { Title: 'For Berlin', 'Target position': 'Product manager' });
+  await fillIn(page, { Title: 'For Berlin', 'Target position': 'Product manager' });
   await button(page, 'Back').click();
   await expect(button(page, 'For Berlin')).toContainText(/Product manager.*Classic · Updated /);
   await expect(page.getByRole('button', { name: /^Actions for / })).toHaveCount(1);
@@ -14,12 +14,12 @@ test('a fresh install has no résumé, and offers to create or import one', asyn
 
 test('a duplicate has both entries, and editing it leaves the original alone', async ({ page }) => {
   await button(page, 'New').click();
-  await fill(page, { Title: 'Backend' });
+  await fillIn(page, { Title: 'Backend' });
   await addEntry(page, 'Add experience', { Position: 'Engineer', Employer: 'Acme' });
   await addEntry(page, 'Add experience', { Position: 'Intern', Employer: 'Globex' });
   await button(page, 'Back').click();
 
-  await command(page, 'Actions for Backend', 'Duplicate');
+  await pickFromMenu(page, 'Actions for Backend', 'Duplicate');
   await button(page, 'Copy of Backend').click();
   await button(page, 'Experience').click();
   await expect.poll(() => entryNames(page)).toEqual(['Engineer', 'Intern']);
@@ -37,9 +37,9 @@ test('a duplicate has both entries, and editing it leaves the original alone', a
 test('deleting asks first', async ({ page }) => {
   await seed(page, { resumes: [{ title: 'Old' }, { title: 'Kept' }] });
   await openTab(page, 'Résumés');
-  await command(page, 'Actions for Old', 'Delete');
+  await pickFromMenu(page, 'Actions for Old', 'Delete');
   await button(page, 'Cancel').click();
-  await command(page, 'Actions for Old', 'Delete');
+  await pickFromMenu(page, 'Actions for Old', 'Delete');
   await button(page.getByRole('dialog', { name: 'Delete “Old”?' }), 'Delete').click();
   await expect(button(page, 'Old')).toBeHidden();
   expect((await exportedBackup(page)).resumes.map(({ title }) => title)).toEqual(['Kept']);

@@ -1,5 +1,5 @@
-import { button, expect, test } from './support/app';
-import { command, entryNames, openResume } from './support/resumes';
+import { button, expect, pickFromMenu, test } from './support/app';
+import { entryNames, openResume } from './support/resumes';
 
 const jobs = (...titles) => titles.map(title => ({ title, organisation: 'Acme' }));
 const numbered = count => Array.from({ length: count }, (_, index) => `Job ${index + 1}`);
@@ -47,7 +47,7 @@ test('a mouse drags entries, and the order survives a restart', async ({ page })
   await drag(page, mouse(page), await handle(page, 0), (await handle(page, 2)).y);
   await expectOrder(page, ['B', 'C', 'A', 'D']);
 
-  await command(page, 'Actions for C', 'Duplicate');
+  await pickFromMenu(page, 'Actions for C', 'Duplicate');
   await expectOrder(page, ['B', 'C', 'C', 'A', 'D']);
   await drag(page, mouse(page), await handle(page, 4), (await handle(page, 0)).y);
   await expectOrder(page, ['D', 'B', 'C', 'C', 'A']);
@@ -93,9 +93,9 @@ test.describe('with a finger', () => {
 
 test('the menu moves an entry without dragging', async ({ page }) => {
   await openJobs(page, jobs('A', 'B', 'C'));
-  await command(page, 'Actions for A', 'Move down');
+  await pickFromMenu(page, 'Actions for A', 'Move down');
   await expectOrder(page, ['B', 'A', 'C']);
-  await command(page, 'Actions for C', 'Move up');
+  await pickFromMenu(page, 'Actions for C', 'Move up');
   await expectOrder(page, ['B', 'C', 'A']);
   await button(page, 'Actions for B').click();
   await expect(button(page, 'Move up')).toBeDisabled();
@@ -110,7 +110,7 @@ test('sorting by date puts the current entry first and the undated last, and can
     { title: 'undated' },
     { title: '2018', startDate: '2018', endDate: '2019' },
   ]);
-  await command(page, 'Experience options', 'Sort by date');
+  await pickFromMenu(page, 'Experience options', 'Sort by date');
   await expectOrder(page, ['current', '2018', '2015', 'undated']);
   await button(page, 'Undo').click();
   await expectOrder(page, ['2015', 'current', 'undated', '2018']);

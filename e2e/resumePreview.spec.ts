@@ -1,7 +1,7 @@
-import { bullets, doc } from '../src/documents/resume/testing/resumes';
-import { button, download, expect, test } from './support/app';
+import { bullets, doc } from '../src/testing/richText';
+import { button, download, expect, pickFromMenu, test } from './support/app';
 import { readPdf } from './support/pdf';
-import { command, openResume, printedPages } from './support/resumes';
+import { openResume, printedPages } from './support/resumes';
 
 const personal = { fullName: 'Eva Roth', email: 'eva@example.com' };
 const jobs = count =>
@@ -75,7 +75,7 @@ test('what is hidden is in neither the PDF nor the text, which can be shared', a
     'Eva Roth Education Diploma Experience Job 0 Firm 0 Kept the lights on',
   );
 
-  await command(page, 'Other formats', 'Text view');
+  await pickFromMenu(page, 'Other formats', 'Text view');
   const text =
     'Eva Roth\n\nEducation\nDiploma\n\nExperience\nJob 0\nFirm 0\n• Kept the lights on\n';
   await expect(page.getByText(text)).toBeVisible();

@@ -4,9 +4,7 @@ import { spawnSync } from 'node:child_process';
 import { resumeDocument } from '../src/documents/resume/resumeDocument';
 import { arbitraryResume, WORD } from '../src/documents/resume/testing/arbitraryResume';
 import {
-  bullets,
   chinese,
-  doc,
   english,
   german,
   japanese,
@@ -15,6 +13,7 @@ import {
 } from '../src/documents/resume/testing/resumes';
 import { PAPERS } from '../src/domain/paper';
 import { RESUME_THEMES } from '../src/domain/records/resume';
+import { bullets, doc } from '../src/testing/richText';
 import { test } from './support/paginator';
 
 const documentOf = ([resume, entries]) => resumeDocument(resume, entries, 'en');

@@ -1,8 +1,19 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, chooseFile, download, expect, field, openTab, test } from './support/app';
+import {
+  button,
+  chooseFile,
+  download,
+  expect,
+  field,
+  fillIn,
+  openTab,
+  pickFromMenu,
+  test,
+} from './support/app';
 import { paragraphs, seed } from './support/backup';
+import { editorText } from './support/editor';
 import { readPdf } from './support/pdf';
-import { command, entryNames, fill, openResume, printedPages, richText } from './support/resumes';
+import { entryNames, openResume, printedPages } from './support/resumes';
 
 const WIDE = { width: 1280, height: 900 };
 
@@ -27,15 +38,15 @@ test('what is hidden or reordered stays so in the copy and its PDF', async ({ pa
     'Experience',
   ])
     await button(page, name).click();
-  await command(page, 'Languages options', 'Hide section');
-  await command(page, 'Experience options', 'Rename heading');
+  await pickFromMenu(page, 'Languages options', 'Hide section');
+  await pickFromMenu(page, 'Experience options', 'Rename heading');
   await field(page, 'Printed heading').fill('Career');
   await button(page, 'Done').click();
-  await command(page, 'Printed order of sections', 'Move Education up');
+  await pickFromMenu(page, 'Printed order of sections', 'Move Education up');
   await button(page, 'Done').click();
   await button(page, 'Back').click();
 
-  await command(page, 'Actions for Seeded', 'Duplicate');
+  await pickFromMenu(page, 'Actions for Seeded', 'Duplicate');
   await button(page, 'Open the copy').click();
   await button(page, 'Projects').click();
   await expect(button(page, 'Show Secret')).toBeVisible();
@@ -48,9 +59,9 @@ test('a German résumé prints in German under any interface', async ({ page }) 
   await page.setViewportSize(WIDE);
   await openResume(page, {}, [{ title: 'Entwicklerin', startDate: '2023', current: true }]);
   await button(page, 'Title and language').click();
-  await command(page, 'Résumé language', 'Deutsch');
+  await pickFromMenu(page, 'Résumé language', 'Deutsch');
   await button(page, 'Edit personal details').click();
-  await fill(page, { 'Date of birth': '3 Nov 1990' });
+  await fillIn(page, { 'Date of birth': '3 Nov 1990' });
   await button(page, 'Done').click();
   await expect(printedPages(page)).toContainText(/Geburtsdatum.*03\.11\.1990/s);
   await button(page, 'Personal').click();
@@ -59,7 +70,7 @@ test('a German résumé prints in German under any interface', async ({ page }) 
 
   await button(page, 'Back').click();
   await openTab(page, 'Settings');
-  await command(page, 'Interface language', 'Français');
+  await pickFromMenu(page, 'Interface language', 'Français');
   await page.getByRole('tab').first().click();
   await button(page, 'Seeded').click();
   await expect(page.frameLocator('iframe').locator('body')).toContainText(
@@ -75,7 +86,7 @@ test('entries are copied from another résumé', async ({ page }) => {
   await openTab(page, 'Résumés');
   await button(page, 'Short').click();
   await button(page, 'Experience').click();
-  await command(page, 'Experience options', 'Copy from another résumé');
+  await pickFromMenu(page, 'Experience options', 'Copy from another résumé');
   await button(page, 'Full').click();
   for (const name of ['C', 'A']) await page.getByRole('checkbox', { name, exact: true }).click();
   await button(page, 'Copy entries').click();
@@ -102,7 +113,7 @@ test('each piece of advice opens its field', async ({ page }) => {
   for (const [advice, input] of [
     ['Give an email or phone number', field(page, 'Email')],
     ['“Lead” has no start date', field(page, 'Start date')],
-    ['“Lead” has no description', richText(page, 'Description')],
+    ['“Lead” has no description', editorText(page, 'Description')],
     ['“CKA” has expired', field(page, 'Expiry date')],
   ]) {
     await button(page, advice).click();
@@ -142,16 +153,16 @@ test('a photo is added, duplicated, hidden, removed and brought back', async ({ 
   await expect(photo).toHaveCount(1);
 
   await button(page, 'Back').click();
-  await command(page, 'Actions for Seeded', 'Duplicate');
+  await pickFromMenu(page, 'Actions for Seeded', 'Duplicate');
   await button(page, 'Copy of Seeded').waitFor();
   await page.reload();
   await button(page, 'Copy of Seeded').click();
   await expect(photo).toHaveCount(1);
-  await command(page, 'Change photo', 'Hide photo');
+  await pickFromMenu(page, 'Change photo', 'Hide photo');
   await expect(photo).toHaveCount(0);
-  await command(page, 'Change photo', 'Show photo');
+  await pickFromMenu(page, 'Change photo', 'Show photo');
   await expect(photo).toHaveCount(1);
-  await command(page, 'Change photo', 'Remove photo');
+  await pickFromMenu(page, 'Change photo', 'Remove photo');
   await expect(photo).toHaveCount(0);
   await button(page, 'Undo').click();
   await expect(photo).toHaveCount(1);

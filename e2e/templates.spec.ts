@@ -1,8 +1,8 @@
-import { button, chooseFile, download, expect, field, openTab, test } from './support/app';
+import { button, chooseFile, download, expect, field, fillIn, openTab, test } from './support/app';
 import { goBack } from './support/applications';
 import { exportedBackup, paragraphs, seed } from './support/backup';
 import { editorText } from './support/editor';
-import { cardCommand, exportLetter, fillIn, openManager } from './support/letters';
+import { cardCommand, exportLetter, openManager } from './support/letters';
 
 const PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';

@@ -21,6 +21,16 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
+export async function fillIn(page, values) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+/** Picks an item from the menu behind a button. */
+export async function pickFromMenu(page, menu, name) {
+  await button(page, menu).click();
+  await button(page.getByRole('dialog'), name).click();
+}
+
 /** Presses a control and answers its file chooser with a path or `{ name, mimeType, buffer }`. */
 export async function chooseFile(page, control, file) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);

@@ -1,11 +1,10 @@
-import { button, field, openTab } from './app';
+import { button, fillIn, openTab } from './app';
 
 /** Fills in a new application, and stays on its screen. */
 export async function createApplication(page, company, role) {
   await openTab(page, 'Applications');
   await button(page, 'New').click();
-  await field(page, 'Company').fill(company);
-  await field(page, 'Role').fill(role);
+  await fillIn(page, { Company: company, Role: role });
 }
 
 /** Leaves the present screen. */

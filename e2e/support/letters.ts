@@ -1,4 +1,4 @@
-import { button, download, expect, field, openTab } from './app';
+import { button, download, expect, openTab, pickFromMenu } from './app';
 import { readPdf } from './pdf';
 
 export async function openManager(page) {
@@ -9,12 +9,7 @@ export async function openManager(page) {
 
 /** Runs a command from the menu of a letter's or template's card. */
 export async function cardCommand(page, name, command) {
-  await button(page, `Actions for ${name}`).click();
-  await button(page, command).click();
-}
-
-export async function fillIn(page, values) {
-  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+  await pickFromMenu(page, `Actions for ${name}`, command);
 }
 
 /** From the letter editor to the saved file, read back. */

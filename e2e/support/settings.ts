@@ -1,8 +1,7 @@
-import { button, openTab } from './app';
+import { openTab, pickFromMenu } from './app';
 
 /** Changes a setting while the interface is in English. */
 export async function changeSetting(page, name, value) {
   await openTab(page, 'Settings');
-  await button(page, name).click();
-  await button(page.getByRole('dialog'), value).click();
+  await pickFromMenu(page, name, value);
 }

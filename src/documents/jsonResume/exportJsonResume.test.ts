@@ -1,19 +1,10 @@
 import { validate } from '@jsonresume/schema';
 import fc from 'fast-check';
 import { tidyRichText } from '../../domain/tidyRichText';
+import { bullets, doc, marked, p } from '../../testing/richText';
 import { resumeDocument } from '../resume/resumeDocument';
 import { arbitraryResume, WORD } from '../resume/testing/arbitraryResume';
-import {
-  bullets,
-  chinese,
-  doc,
-  english,
-  german,
-  japanese,
-  paragraph,
-  records,
-  text,
-} from '../resume/testing/resumes';
+import { chinese, english, german, japanese, records } from '../resume/testing/resumes';
 import { exportJsonResume } from './exportJsonResume';
 import { importJsonResume } from './importJsonResume';
 import { mergedRuns } from './readMarkdown';
@@ -114,7 +105,7 @@ test('any formatted text comes back the same', () => {
       fc.array(tricky, { minLength: 1, maxLength: 3 }),
       fc.subarray([link, 'bold', 'italic', 'underline']),
     )
-    .map(([parts, marks]) => text(`${parts.join('')}x`, ...marks));
+    .map(([parts, marks]) => marked(`${parts.join('')}x`, ...marks));
   const line = fc
     .array(
       fc.oneof(
@@ -123,7 +114,7 @@ test('any formatted text comes back the same', () => {
       ),
       { minLength: 1, maxLength: 3 },
     )
-    .map(runs => paragraph(...runs.flat()));
+    .map(runs => p(...runs.flat()));
   const item = (...content) => ({ type: 'listItem', content });
   fc.assert(
     fc.property(line, line, line, line, (a, b, c, d) => {

@@ -2,7 +2,8 @@ import official from '@jsonresume/schema/sample.resume.json';
 import fc from 'fast-check';
 import { fieldErrors } from '../../domain/records/kinds';
 import { plainText } from '../../domain/richText';
-import { bullets, doc, paragraph, records, text, textOf } from '../resume/testing/resumes';
+import { bullets, doc, marked, p } from '../../testing/richText';
+import { records, textOf } from '../resume/testing/resumes';
 import { importJsonResume, MAX_ENTRIES } from './importJsonResume';
 
 const first = (key, item) => importJsonResume({ [key]: [item] }).entries[0];
@@ -164,7 +165,7 @@ test('Markdown, simple HTML and typed bullets become formatting', () => {
   const link = { type: 'link', attrs: { href: 'https://acme.example' } };
   expect(first('work', { summary }).description).toEqual(
     doc(
-      paragraph(text('Led', 'bold'), ' ', text('R&D', 'italic'), ' at ', text('Acme', link)),
+      p(marked('Led', 'bold'), ' ', marked('R&D', 'italic'), ' at ', marked('Acme', link)),
       bullets('One', 'Two'),
     ),
   );

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { RESUME_THEMES } from '../../domain/records/resume';
+import { bullets, doc, marked, p } from '../../testing/richText';
 import { resumeDocument } from './resumeDocument';
 import { arbitraryResume, WORD } from './testing/arbitraryResume';
-import { bullets, doc, german, paragraph, records, text, textOf } from './testing/resumes';
+import { german, records, textOf } from './testing/resumes';
 
 const lines = (resume, entries = []) =>
   textOf(records(resume, entries)).split('\n').filter(Boolean);
@@ -198,7 +199,7 @@ test('typed markup stays text, and only safe addresses become links', () => {
         email: 'a@example.com',
       },
     },
-    [{ title: typed, organisation: typed, description: doc(paragraph(text(typed, link))) }],
+    [{ title: typed, organisation: typed, description: doc(p(marked(typed, link))) }],
   );
   expect(markup).not.toContain('<img');
   expect(markup.match(/href="[^"]*"/g)).toEqual([

@@ -7,7 +7,8 @@ import {
   SECTIONS,
 } from '../../../domain/records/entry';
 import { DENSITIES } from '../../../domain/records/resume';
-import { bullets, doc, paragraph, records, text } from './resumes';
+import { bullets, doc, marked, p } from '../../../testing/richText';
+import { records } from './resumes';
 
 /** Every generated word looks like this, and occurs in one place only. */
 export const WORD = /w\d+[a-z]*q/g;
@@ -84,7 +85,7 @@ export const arbitraryResume = resumePlan.map(({ personal: sizes, entries: plans
     fullName: 'Robin Example',
     email: `${of('email')(1)}@example.com`,
     links: [{ label: of('links')(1), url: `example.com/${of('links')(1)}` }],
-    summary: doc(paragraph(text(of('summary')(3), 'bold'), ` ${of('summary')(20)}`)),
+    summary: doc(p(marked(of('summary')(3), 'bold'), ` ${of('summary')(20)}`)),
   };
 
   const shared: Record<string, string | undefined> = {};

@@ -1,26 +1,7 @@
+import { bullets, doc, marked, p } from '../../../testing/richText';
 import { outlineOf } from '../outline';
 import { resumeText } from '../resumeText';
 import { visibleResume } from '../visible';
-
-export const text = (value, ...marks) => ({
-  type: 'text',
-  text: value,
-  ...(marks.length > 0 && {
-    marks: marks.map(mark => (typeof mark === 'string' ? { type: mark } : mark)),
-  }),
-});
-export const paragraph = (...runs) => ({
-  type: 'paragraph',
-  content: runs.map(run => (typeof run === 'string' ? text(run) : run)),
-});
-export const bullets = (...items) => ({
-  type: 'bulletList',
-  content: items.map(item => ({ type: 'listItem', content: [paragraph(item)] })),
-});
-export const doc = (...blocks) => ({
-  type: 'doc',
-  content: blocks.map(block => (typeof block === 'string' ? paragraph(block) : block)),
-});
 
 /** The first two arguments of `resumeDocument`, from as few fields as a test cares about. */
 export function records({ personal, ...resume }: any = {}, entries: any[] = []): [any, any[]] {
@@ -71,9 +52,9 @@ export const english = (more = {}) =>
         region: 'IL',
         links: [{ label: 'GitHub', url: 'https://github.com/example' }],
         summary: doc(
-          paragraph(
+          p(
             'Engineer with nine years in payments and logistics. I lead small teams that make ',
-            text('slow, fragile systems', 'bold'),
+            marked('slow, fragile systems', 'bold'),
             ' fast and boring, and I write down how.',
           ),
         ),
@@ -246,7 +227,7 @@ export const japanese = (more = {}) =>
         startDate: '2021-10',
         endDate: '2025-12',
         description: doc(
-          paragraph('担当：', text('設計 API', 'bold')),
+          p('担当：', marked('設計 API', 'bold')),
           bullets('決済基盤を刷新し、応答時間を六割短縮', '八名のチームの育成と評価'),
         ),
       },
