@@ -54,7 +54,7 @@ export async function tour(page, language, visit) {
   await seed(page, sampleData(language));
   if (language !== 'en') await changeSetting(page, 'Interface language', LANGUAGE_NAMES[language]);
   await see('settings', button(page, t('backup.export')));
-  await press('settings.account');
+  await press('account.title');
   await see('account', button(page, t('account.signIn')));
   await back();
 
@@ -107,7 +107,7 @@ export async function tour(page, language, visit) {
   await see('letterPreview', pages);
   while (!(await page.getByRole('tablist').isVisible())) await back();
   await see('letters', button(page, 'Invitation'));
-  await press('letters.mailMerge');
+  await press('merge.title');
   await button(page, 'Invitation').click();
   await chooseFile(page, button(page, t('merge.chooseFile')), {
     name: 'members.csv',
