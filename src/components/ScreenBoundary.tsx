@@ -1,5 +1,5 @@
-import { Component, Suspense, type ReactNode } from 'react';
-import { Failure, Loading } from './LoadState';
+import { Component, type ReactNode } from 'react';
+import { Failure } from './LoadState';
 
 type Props = { children: ReactNode; frame: (state: ReactNode) => ReactNode };
 
@@ -14,7 +14,7 @@ export class ScreenBoundary extends Component<Props, { crash?: { error: unknown 
   override render() {
     const { children, frame } = this.props;
     const { crash } = this.state;
-    if (!crash) return <Suspense fallback={<Loading />}>{children}</Suspense>;
+    if (!crash) return children;
     return frame(
       <Failure
         error={crash.error}

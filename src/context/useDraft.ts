@@ -49,14 +49,17 @@ export function useDraft<K extends Kind>(kind: K, id: string, create?: () => Con
   first.current = create;
   const draft = useMemo(() => draftOf(database, kind, id, first.current), [database, kind, id]);
   const state = useSyncExternalStore(draft.subscribe, () => draft.state);
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    let errors: FieldErrors | undefined;
+    return {
       ...state,
-      errors: state.value ? fieldErrors(kind, state.value) : {},
+      // Most readers of a draft show no errors, and need not validate it on each key.
+      get errors() {
+        return (errors ??= state.value ? fieldErrors(kind, state.value) : {});
+      },
       update: draft.update,
       flush: draft.flush,
       reload: draft.reload,
-    }),
-    [draft, kind, state],
-  );
+    };
+  }, [draft, kind, state]);
 }

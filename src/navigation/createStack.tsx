@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useNavigationState } from '@react-navigation/native';
-import { lazy, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/Screen';
 import { ScreenBoundary } from '../components/ScreenBoundary';
+import { loadedOnDemand } from './loadedOnDemand';
 import type { Routes, ScreenProps } from './types';
 
 /** Screens by route name. Each loads when first shown, so that start-up runs none of the editors. */
@@ -33,7 +34,7 @@ export function createStack(screens: Screens): ComponentType {
     <Stack.Screen
       key={name}
       name={name}
-      component={lazy(load as () => Promise<{ default: ComponentType }>)}
+      component={loadedOnDemand(load as () => Promise<{ default: ComponentType }>)}
     />
   ));
   return function TabStack() {

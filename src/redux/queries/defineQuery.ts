@@ -20,6 +20,9 @@ export interface Query<Result> {
   refetch: () => unknown;
 }
 
+/** Leaves out the progress of a refetch, which would draw every list again on each autosave. */
+const selectFromResult = ({ data, error }: Query<unknown>) => ({ data, error });
+
 /** A hook over a repository function, which runs again after each commit that touches one of `topics`. */
 export function defineQuery<Result, Arg = void>(
   name: string,
@@ -42,5 +45,8 @@ export function defineQuery<Result, Arg = void>(
       }),
     }),
   });
-  return endpoints[name]?.useQuery as (arg: Arg) => Query<Result>;
+  const useQuery = endpoints[name]?.useQuery as (arg: Arg, options: object) => Query<Result>;
+  return function useResult(arg, options) {
+    return useQuery(arg, { ...options, selectFromResult });
+  };
 }

@@ -16,25 +16,47 @@ import { ENTRY_FIELDS } from './form/entryFields';
 import { FieldsForm } from './form/FieldsForm';
 import { FormFrame } from './form/FormFrame';
 
-export default function EntryFormScreen({ route, navigation }: ScreenProps<'EntryForm'>) {
-  const { section, id, order, focus } = route.params;
-  const { t } = useTranslation();
-  const run = useAction();
-  const actions = useEntryActions();
+type Props = ScreenProps<'EntryForm'>;
+
+function useEntryDraft({ section, id, order }: Props['route']['params']) {
   const { resumeId } = useEditor();
-  const { language } = useResumeDraft();
-  const isNew = order !== undefined;
-  const draft = useDraft(
+  return useDraft(
     'entries',
     id,
-    isNew ? () => ({ id, resumeId, section, order, title: '', current: false }) : undefined,
+    order === undefined
+      ? undefined
+      : () => ({ id, resumeId, section, order, title: '', current: false }),
   );
+}
+
+function DeleteButton({ route, navigation }: Props) {
+  const { t } = useTranslation();
+  const actions = useEntryActions();
+  const entry = useEntryDraft(route.params).value;
+  if (!entry) return null;
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('common.delete')}
+      disabled={isEmptyEntry(entry)}
+      onPress={() => {
+        navigation.goBack();
+        actions.remove(entry);
+      }}
+    />
+  );
+}
+
+function EntryFields({ route }: Props) {
+  const { section, id, focus } = route.params;
+  const { t } = useTranslation();
+  const run = useAction();
+  const { language } = useResumeDraft();
+  const draft = useEntryDraft(route.params);
   const entry = draft.value;
-  const empty = !entry || isEmptyEntry(entry);
-  useOpenForm(id);
 
   const emptied = useRef(false);
-  emptied.current = empty;
+  emptied.current = !entry || isEmptyEntry(entry);
   useEffect(
     () => () => {
       if (emptied.current) run(database => database.write(change => discardIfEmpty(change, id)));
@@ -42,30 +64,10 @@ export default function EntryFormScreen({ route, navigation }: ScreenProps<'Entr
     [id, run],
   );
 
-  const addAnother = () =>
-    run(async database =>
-      navigation.replace('EntryForm', await newEntryRoute(database, resumeId, section)),
-    );
-
+  if (!entry) return <DraftState draft={draft} />;
   return (
-    <FormFrame
-      title={t(`section.${section}`)}
-      onAddAnother={isNew ? addAnother : undefined}
-      actions={
-        entry && (
-          <IconButton
-            icon="trash-outline"
-            label={t('common.delete')}
-            disabled={empty}
-            onPress={() => {
-              navigation.goBack();
-              actions.remove(entry);
-            }}
-          />
-        )
-      }
-    >
-      {entry?.conflictOf && (
+    <>
+      {entry.conflictOf && (
         <Notice kind="warning" message={t('entry.conflictNote')}>
           <Button
             kind="tinted"
@@ -74,19 +76,39 @@ export default function EntryFormScreen({ route, navigation }: ScreenProps<'Entr
           />
         </Notice>
       )}
-      {entry?.hidden && !entry.conflictOf && <Notice message={t('resume.hiddenNote')} />}
-      {entry ? (
-        <FieldsForm
-          fields={ENTRY_FIELDS[section]}
-          values={entry}
-          errors={draft.errors}
-          language={language}
-          focus={focus}
-          onChange={draft.update}
-        />
-      ) : (
-        <DraftState draft={draft} />
-      )}
+      {entry.hidden && !entry.conflictOf && <Notice message={t('resume.hiddenNote')} />}
+      <FieldsForm
+        fields={ENTRY_FIELDS[section]}
+        values={entry}
+        errors={draft.errors}
+        language={language}
+        focus={focus}
+        onChange={draft.update}
+      />
+    </>
+  );
+}
+
+/** Only its parts read the draft, so that a key does not draw the frame again. */
+export default function EntryFormScreen(props: Props) {
+  const { section, id, order } = props.route.params;
+  const { t } = useTranslation();
+  const run = useAction();
+  const { resumeId } = useEditor();
+  useOpenForm(id);
+
+  const addAnother = () =>
+    run(async database =>
+      props.navigation.replace('EntryForm', await newEntryRoute(database, resumeId, section)),
+    );
+
+  return (
+    <FormFrame
+      title={t(`section.${section}`)}
+      onAddAnother={order === undefined ? undefined : addAnother}
+      actions={<DeleteButton {...props} />}
+    >
+      <EntryFields {...props} />
     </FormFrame>
   );
 }

@@ -9,31 +9,33 @@ import { FieldsForm } from './form/FieldsForm';
 import { FormFrame } from './form/FormFrame';
 import { personalFields } from './form/personalFields';
 
-export default function PersonalFormScreen({ route }: ScreenProps<'PersonalForm'>) {
-  const { t } = useTranslation();
+function PersonalFields({ focus }: { focus?: string }) {
   const { draft, language } = useResumeDraft();
   const fields = useMemo(() => personalFields(language), [language]);
-  useOpenForm();
   const errors: FieldErrors = Object.fromEntries(
     fields.map(({ name }) => [name, draft.errors[`personal.${name}`]]),
   );
+  if (!draft.value) return <DraftState draft={draft} />;
+  return (
+    <FieldsForm
+      fields={fields}
+      values={draft.value.personal}
+      errors={errors}
+      language={language}
+      focus={focus}
+      hiddenFields={draft.value.hiddenFields}
+      onChange={patch => draft.update(({ personal }) => ({ personal: { ...personal, ...patch } }))}
+    />
+  );
+}
+
+/** Only the fields read the draft, so that a key does not draw the frame again. */
+export default function PersonalFormScreen({ route }: ScreenProps<'PersonalForm'>) {
+  const { t } = useTranslation();
+  useOpenForm();
   return (
     <FormFrame title={t('section.personal')}>
-      {draft.value ? (
-        <FieldsForm
-          fields={fields}
-          values={draft.value.personal}
-          errors={errors}
-          language={language}
-          focus={route.params.focus}
-          hiddenFields={draft.value.hiddenFields}
-          onChange={patch =>
-            draft.update(({ personal }) => ({ personal: { ...personal, ...patch } }))
-          }
-        />
-      ) : (
-        <DraftState draft={draft} />
-      )}
+      <PersonalFields focus={route.params.focus} />
     </FormFrame>
   );
 }

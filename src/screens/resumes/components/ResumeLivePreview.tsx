@@ -1,5 +1,5 @@
 import throttle from 'lodash.throttle';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResumeTheme } from '../../../domain/records/resume';
 import { space } from '../../../theme';
@@ -8,26 +8,33 @@ import { ThemeChips } from './ThemeChips';
 
 type Props = Omit<ResumePagesProps, 'ref'> & { onThemeChange: (theme: ResumeTheme) => void };
 
-const THROTTLE_MS = 60;
+const THROTTLE_MS = 250;
 
-/** The first change shows at once; steady typing is followed at intervals, and never holds up a keystroke. */
-function useThrottled<Value>(value: Value): Value {
+const HeldChips = memo(ThemeChips);
+const HeldPages = memo(ResumePages);
+
+/** The first change and a new theme show at once; steady typing is followed at intervals, and never holds up a keystroke. */
+function useThrottled<Value>(value: Value, theme: ResumeTheme): Value {
   const [shown, setShown] = useState(value);
   const show = useMemo(() => throttle(setShown, THROTTLE_MS), []);
   useEffect(() => void show(value), [show, value]);
+  useEffect(() => void show.flush(), [show, theme]);
   useEffect(() => () => show.cancel(), [show]);
   return useDeferredValue(shown);
 }
 
 /** The pages beside an editor, under the theme chips. The records may be drafts that are not valid yet. */
 export function ResumeLivePreview({ resume, entries, onThemeChange, onLayout }: Props) {
-  const shown = useThrottled(useMemo(() => ({ resume, entries }), [resume, entries]));
+  const shown = useThrottled(
+    useMemo(() => ({ resume, entries }), [resume, entries]),
+    resume.theme,
+  );
   return (
     <View style={styles.fill}>
       <View style={styles.chips}>
-        <ThemeChips theme={resume.theme} onChange={onThemeChange} />
+        <HeldChips theme={resume.theme} onChange={onThemeChange} />
       </View>
-      <ResumePages {...shown} onLayout={onLayout} />
+      <HeldPages {...shown} onLayout={onLayout} />
     </View>
   );
 }

@@ -2,6 +2,8 @@ import { useMemo, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import { DraftState, QueryState } from '../../../components/LoadState';
 import { useDraft } from '../../../context/useDraft';
+import { useLatestCallback } from '../../../context/useLatestCallback';
+import type { ResumeTheme } from '../../../domain/records/resume';
 import type { PageFill } from '../../../domain/resume/advice';
 import { isEmptyEntry } from '../../../domain/resume/content';
 import { useResumeEntries } from '../../../redux/queries/resumes';
@@ -31,13 +33,15 @@ export function LivePages({ resumeId, entryId = '', onLayout }: Props) {
     [others, edited],
   );
 
+  const changeTheme = useLatestCallback((theme: ResumeTheme) => draft.update({ theme }));
+
   if (!draft.value) return <DraftState draft={draft} />;
   if (!entries) return <QueryState query={query} />;
   return (
     <ResumeLivePreview
       resume={draft.value}
       entries={entries}
-      onThemeChange={theme => draft.update({ theme })}
+      onThemeChange={changeTheme}
       onLayout={onLayout}
     />
   );
