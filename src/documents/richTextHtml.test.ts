@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { anyStoredTree, doc, marked, p, withAttrs, wordsIn } from '../testing/richText';
-import { richTextBlocks, richTextHtml } from './richTextHtml';
+import { html } from './html';
+import { richTextBlocks } from './richTextHtml';
+
+const richTextHtml = text => html`${richTextBlocks(text).map(({ markup }) => markup)}`;
 
 test('prints every word of any stored tree once, and no markup from its attributes', () => {
   fc.assert(

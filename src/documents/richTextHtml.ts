@@ -1,6 +1,6 @@
 import { fieldOf, labelOf } from '../domain/fields';
 import { borderOf, cellShape, columnShares } from '../domain/richTable';
-import { type RichMark, type RichNode } from '../domain/richText';
+import { isEmptyLine, type RichMark, type RichNode } from '../domain/richText';
 import { tidyRichText } from '../domain/tidyRichText';
 import { html, type Html } from './html';
 import { borderStyleOf, TABLE_CSS } from './tableBorders';
@@ -78,17 +78,11 @@ function block(node: RichNode): Html {
   }
 }
 
-const isEmptyLine = (node: RichNode | undefined) => node?.type === 'paragraph' && !node.content;
-
 /** One element for each top-level block that prints. Empty lines at the end would only add a blank page. */
 export function richTextBlocks(doc: RichNode | undefined): RichBlock[] {
   const nodes = (tidyRichText(doc).content ?? []).filter(node => node.type !== 'notice');
   while (isEmptyLine(nodes[nodes.length - 1])) nodes.pop();
   return nodes.map(node => ({ markup: block(node), role: node.attrs?.role as string | undefined }));
-}
-
-export function richTextHtml(doc: RichNode | undefined): Html {
-  return html`${richTextBlocks(doc).map(({ markup }) => markup)}`;
 }
 
 /** Every block has the class `rt`. `--rt-gap` sets the space below a paragraph. */

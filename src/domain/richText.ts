@@ -60,7 +60,11 @@ export function richTextOf(text: string): RichText {
   };
 }
 
-const INLINE = new Set(['text', 'hardBreak', 'field']);
+export const INLINE = new Set(['text', 'hardBreak', 'field']);
+export const LISTS = new Set(['bulletList', 'orderedList']);
+
+export const isEmptyLine = (node: RichNode | undefined) =>
+  node?.type === 'paragraph' && !node.content?.length;
 
 /** One line per paragraph; a placeholder reads `{{name}}`. */
 export function plainText(node: RichNode | undefined): string {

@@ -38,3 +38,20 @@ export function truncate(text: string, limit: number): string {
   }
   return kept;
 }
+
+/** Text as one line, without the spaces around it. */
+export function clean(text = '', lineBreak = ' '): string {
+  if (!/[\r\n]/.test(text)) return text.trim();
+  return text
+    .split(/[\r\n]/)
+    .map(line => line.trim())
+    .filter(Boolean)
+    .join(lineBreak);
+}
+
+export function joined(texts: readonly (string | undefined)[], separator: string): string {
+  return texts
+    .map(text => clean(text))
+    .filter(Boolean)
+    .join(separator);
+}

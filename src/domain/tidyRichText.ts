@@ -1,7 +1,7 @@
 import { LITERAL_MARK } from './fields';
 import { safeHref } from './links';
 import { borderOf, cellShape, tableGrid } from './richTable';
-import type { RichMark, RichNode, RichText } from './richText';
+import { INLINE, LISTS, type RichMark, type RichNode, type RichText } from './richText';
 
 export const ALIGNMENTS = ['left', 'center', 'right', 'justify'] as const;
 export type Alignment = (typeof ALIGNMENTS)[number];
@@ -27,8 +27,6 @@ const OTHER_NAMES = new Map([
 ]);
 const typeOf = ({ type }: RichMark) => OTHER_NAMES.get(type) ?? type;
 
-const INLINE = new Set(['text', 'hardBreak', 'field']);
-const LISTS = new Set(['bulletList', 'orderedList']);
 const CELLS = new Set(['tableCell', 'tableHeader']);
 const BLOCKS = new Set([
   ...LISTS,

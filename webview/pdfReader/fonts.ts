@@ -1,4 +1,4 @@
-import { median } from '../../src/domain/pdfImport/collections';
+import { median } from '../../src/domain/collections';
 import type { Face } from '../../src/domain/pdfImport/page';
 
 /** The part of pdf.js's font object that is read here. */

@@ -1,6 +1,7 @@
 import { newId } from '../../domain/ids';
 import { contentOf, type Content } from '../../domain/records/kinds';
 import { MAX_TITLE_LENGTH, type ResumeTheme } from '../../domain/records/resume';
+import type { NewEntry } from '../../domain/resume/content';
 import { ORDER_GAP } from '../../domain/resume/order';
 import { truncate } from '../../domain/text';
 import type { Change } from '../change';
@@ -20,7 +21,6 @@ export interface ResumeSummary {
 
 export type NewResume = Pick<Content<'resumes'>, 'title'> &
   Partial<Omit<Content<'resumes'>, 'id' | 'createdAt'>>;
-export type NewEntry = Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>;
 
 /** Live résumés, the latest change first. */
 export async function listResumes(sql: Sql): Promise<ResumeSummary[]> {

@@ -1,10 +1,11 @@
+import { splitWhere } from '../../domain/collections';
 import type { Language } from '../../domain/language';
 import type { Section } from '../../domain/records/entry';
 import type { Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
+import { clean } from '../../domain/text';
 import { isOpenEnded } from '../resume/dates';
-import { clean } from '../resume/pieces';
-import { fluencyText, levelName, runsOf, skillGroups } from '../resume/sectionOutline';
+import { fluencyText, levelName, skillGroups } from '../resume/sectionOutline';
 import { visibleResume, type VisibleResume } from '../resume/visible';
 import { defaultHeading, WORDING, type Wording } from '../resume/wording';
 import { asDate, asEmail, asUri, SETTINGS_KEY, typedKey, type Format } from './formats';
@@ -57,7 +58,10 @@ const url = (entry: Entry) => formatted('url', entry.url, asUri);
 
 function skills(entries: Entry[], words: Wording): Json[] {
   return skillGroups(entries).flatMap(([group, members]) =>
-    runsOf(members, (a, b) => !!group && a.level === b.level && !b.description).map(run => ({
+    splitWhere(
+      members,
+      (skill, before) => !group || skill.level !== before.level || !!skill.description,
+    ).map(run => ({
       name: group || run[0].title,
       level: levelName(run[0], words),
       keywords: group ? run.map(skill => skill.title) : [],

@@ -11,12 +11,12 @@ import {
   RESUME_THEMES,
   type Personal,
 } from '../../domain/records/resume';
-import { fold, truncate } from '../../domain/text';
+import type { NewEntry } from '../../domain/resume/content';
+import { clean, fold, truncate } from '../../domain/text';
 import { UserError } from '../../domain/userError';
-import { clean } from '../resume/pieces';
 import { asEmail, SETTINGS_KEY } from './formats';
 import { OTHER_SECTIONS } from './parts';
-import { LISTS, readEntries, type ImportedEntry } from './readEntries';
+import { LISTS, readEntries } from './readEntries';
 import { readDate, readFormatted, readProse, readUrl } from './readFields';
 import { isObject, Source, textsIn, type Leftover } from './source';
 
@@ -26,7 +26,7 @@ export interface ImportedResume {
   /** Its photo is still a `data:` URI. Without a name or a headline, its title is empty. */
   resume: Pick<Content<'resumes'>, 'title' | 'personal'> &
     Partial<Omit<Content<'resumes'>, 'id' | 'createdAt'>>;
-  entries: ImportedEntry[];
+  entries: NewEntry[];
   leftovers: Leftover[];
 }
 

@@ -1,14 +1,13 @@
 import type { Section } from '../../domain/records/entry';
-import type { Content } from '../../domain/records/kinds';
-import { joined } from '../resume/pieces';
+import type { NewEntry } from '../../domain/resume/content';
+import { joined } from '../../domain/text';
 import { saysSomething } from '../resume/visible';
 import { employmentTypeOf, fluencyOf, skillLevelOf } from './levels';
 import { SECTION_KEYS } from './parts';
 import { readDate, readEnd, readPeriod, readProse, readUrl } from './readFields';
 import type { Source } from './source';
 
-export type ImportedEntry = Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>;
-type Fields = Partial<ImportedEntry>;
+type Fields = Partial<NewEntry>;
 
 const TEXTS = ['description', 'summary'];
 const describe = (source: Source) => readProse(source, TEXTS, ['highlights']);
@@ -122,7 +121,7 @@ export const LISTS: [key: string, Section, textKey: string, (source: Source) => 
   ['certifications', 'certification', 'name', certificate],
 ];
 
-export function readEntries(file: Source): ImportedEntry[] {
+export function readEntries(file: Source): NewEntry[] {
   return LISTS.flatMap(([key, section, textKey, read]) =>
     file.objects(key, textKey, source =>
       read(source)

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { bulletPattern } from '../../domain/bullets';
-import { isBlank, type RichMark, type RichNode } from '../../domain/richText';
+import { isBlank, LISTS, type RichMark, type RichNode } from '../../domain/richText';
 import { tidyRichText } from '../../domain/tidyRichText';
 import { html } from '../html';
 import { mergedRuns, readMarkdown } from './readMarkdown';
@@ -54,13 +54,12 @@ function paragraph({ content = [] }: RichNode): string {
   );
 }
 
-const isList = ({ type }: RichNode) => type === 'bulletList' || type === 'orderedList';
 const itemsOf = (list: RichNode) =>
   (list.content ?? []).map(item => blocks(item.content ?? [])).filter(Boolean);
 
 function block(node: RichNode): string {
   if (node.type === 'paragraph' || node.type === 'heading') return paragraph(node);
-  if (!isList(node)) return blocks(node.content ?? []);
+  if (!LISTS.has(node.type)) return blocks(node.content ?? []);
   const start = Number(node.attrs?.start ?? 1);
   return itemsOf(node)
     .map((item, index) => {

@@ -3,7 +3,7 @@ import { languageOf, type Language } from '../../domain/language';
 import { roleOf } from '../../domain/letterRoles';
 import type { Paper } from '../../domain/paper';
 import type { LetterPage } from '../../domain/records/letter';
-import type { RichNode, RichText } from '../../domain/richText';
+import { isEmptyLine, type RichNode, type RichText } from '../../domain/richText';
 import { html, type Html } from '../html';
 import type { PrintDocument, PrintPart } from '../printDocument';
 import { RICH_TEXT_CSS, richTextBlocks } from '../richTextHtml';
@@ -18,9 +18,6 @@ export interface LetterContent extends LetterPage {
   language: string | undefined;
   paper: Paper;
 }
-
-const isEmptyLine = (block: RichNode | undefined) =>
-  block?.type === 'paragraph' && !block.content?.length;
 
 const kept = (block: Html) => html`<div data-keep>${block}</div>`;
 

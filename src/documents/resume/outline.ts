@@ -1,7 +1,8 @@
 import type { Language } from '../../domain/language';
 import { isBlank } from '../../domain/richText';
+import { clean } from '../../domain/text';
 import { contactsOf, personalFactsOf } from './personalOutline';
-import { clean, type Piece } from './pieces';
+import type { Piece } from './pieces';
 import { sectionItems, type OutlineItem } from './sectionOutline';
 import type { VisibleResume } from './visible';
 import type { Heading } from './wording';

@@ -1,8 +1,9 @@
 import type { Language } from '../../domain/language';
 import { safeHref } from '../../domain/links';
 import type { Personal } from '../../domain/records/resume';
+import { clean, joined } from '../../domain/text';
 import { printedDate } from './dates';
-import { clean, joined, linkPiece, piece, type Piece } from './pieces';
+import { linkPiece, piece, type Piece } from './pieces';
 import { WORDING } from './wording';
 
 function addressOf(personal: Partial<Personal>, language: Language): string {

@@ -1,4 +1,5 @@
 import { safeHref } from '../../domain/links';
+import { clean } from '../../domain/text';
 
 /** A short run of text on a line that holds several: a contact, a place, a grade. */
 export interface Piece {
@@ -7,23 +8,6 @@ export interface Piece {
   label?: string;
   href?: string;
   kind?: 'email' | 'phone' | 'address' | 'link' | 'lead';
-}
-
-/** Text as one line, without the spaces around it. */
-export function clean(text = '', lineBreak = ' '): string {
-  if (!/[\r\n]/.test(text)) return text.trim();
-  return text
-    .split(/[\r\n]/)
-    .map(line => line.trim())
-    .filter(Boolean)
-    .join(lineBreak);
-}
-
-export function joined(texts: readonly (string | undefined)[], separator: string): string {
-  return texts
-    .map(text => clean(text))
-    .filter(Boolean)
-    .join(separator);
 }
 
 /** A list of one piece, or of none when there is no text. */

@@ -1,13 +1,12 @@
 import type { Language } from '../../domain/language';
 import type { Content } from '../../domain/records/kinds';
 import type { ResumeTheme } from '../../domain/records/resume';
-import { fold } from '../../domain/text';
+import { fold, joined } from '../../domain/text';
 import type { PrintDocument } from '../printDocument';
 import { RICH_TEXT_CSS } from '../richTextHtml';
 import { DENSITY, densityCss, onePageSteps } from './density';
 import { gutterWidth, resumeBlocks, runningHead } from './markup';
 import { hasHeader, outlineOf } from './outline';
-import { joined } from './pieces';
 import { BASE_CSS, CJK_CSS } from './themes/base';
 import { classic } from './themes/classic';
 import { minimalist } from './themes/minimalist';

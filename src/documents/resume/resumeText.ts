@@ -1,4 +1,4 @@
-import { plainText, type RichNode } from '../../domain/richText';
+import { LISTS, plainText, type RichNode } from '../../domain/richText';
 import { tidyRichText } from '../../domain/tidyRichText';
 import type { Outline } from './outline';
 import type { Piece } from './pieces';
@@ -12,7 +12,7 @@ const lines = (texts: string[], separator = '\n') => texts.filter(Boolean).join(
 function proseText(node: RichNode): string {
   const children = node.content ?? [];
   if (node.type === 'doc' || node.type === 'listItem') return lines(children.map(proseText));
-  if (node.type !== 'bulletList' && node.type !== 'orderedList') return plainText(node).trim();
+  if (!LISTS.has(node.type)) return plainText(node).trim();
   const start = Number(node.attrs?.start ?? 1);
   return lines(
     children.map((item, index) => {

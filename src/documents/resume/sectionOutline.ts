@@ -1,11 +1,12 @@
+import { groupBy, splitWhere } from '../../domain/collections';
 import type { Language } from '../../domain/language';
 import { safeHref } from '../../domain/links';
 import type { Content } from '../../domain/records/kinds';
 import { groupKey } from '../../domain/resume/content';
 import { isBlank, type RichText } from '../../domain/richText';
-import { fold } from '../../domain/text';
+import { clean, fold, joined } from '../../domain/text';
 import { namesDays, printedDate, printedPeriod } from './dates';
-import { clean, joined, linkPiece, piece, type Piece } from './pieces';
+import { linkPiece, piece, type Piece } from './pieces';
 import type { VisibleSection } from './visible';
 import { bracketed, WORDING, type Wording } from './wording';
 
@@ -58,27 +59,10 @@ export function fluencyText(entry: Entry, words: Wording): string {
   );
 }
 
-/** Splits a list wherever an item does not belong with the one before it. */
-export function runsOf<T>(items: readonly T[], together: (a: T, b: T) => boolean): [T, ...T[]][] {
-  const runs: [T, ...T[]][] = [];
-  for (const item of items) {
-    const run = runs[runs.length - 1];
-    if (run && together(run[0], item)) run.push(item);
-    else runs.push([item]);
-  }
-  return runs;
-}
-
 /** Skills by group, in the order in which the groups first appear. */
 export function skillGroups(entries: readonly Entry[]): [string, Entry[]][] {
-  const groups = new Map<string, [string, Entry[]]>();
-  for (const entry of entries) {
-    const key = groupKey(entry.group);
-    const group = groups.get(key) ?? [clean(entry.group), []];
-    group[1].push(entry);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
+  const groups = groupBy(entries, entry => groupKey(entry.group));
+  return [...groups.values()].map(skills => [clean(skills[0]?.group), skills]);
 }
 
 function organisationOf({ organisation, url }: Entry): Piece[] {
@@ -142,9 +126,9 @@ export function sectionItems(
 
   switch (section) {
     case 'experience':
-      return runsOf(
+      return splitWhere(
         entries,
-        (a, b) => employerKey(a) !== '' && employerKey(a) === employerKey(b),
+        (entry, before) => employerKey(entry) === '' || employerKey(entry) !== employerKey(before),
       ).map(([first, ...later]) =>
         later.length === 0
           ? job(first, organisationOf(first))

@@ -2,6 +2,7 @@ import type { Language } from '../../domain/language';
 import type { Section } from '../../domain/records/entry';
 import type { Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
+import type { NewEntry } from '../../domain/resume/content';
 import { byOrder, printedSections } from '../../domain/resume/order';
 import { isBlank } from '../../domain/richText';
 import { defaultHeading, type Heading } from './wording';
@@ -21,9 +22,7 @@ export interface VisibleResume {
   sections: VisibleSection[];
 }
 
-export function saysSomething(
-  entry: Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>,
-): boolean {
+export function saysSomething(entry: NewEntry): boolean {
   const { title, organisation, fieldOfStudy, role, test, url, startDate, endDate } = entry;
   const texts = [title, organisation, fieldOfStudy, role, test, url, startDate, endDate];
   return (

@@ -1,4 +1,4 @@
-import { linesOf, type RichNode, type RichText } from '../richText';
+import { isEmptyLine, linesOf, type RichNode, type RichText } from '../richText';
 import { fieldOf } from './field';
 import { hasBrace, listFields, PLACEHOLDER, withFieldNodes } from './placeholders';
 import { holdsInline, isLiteral, LITERAL_MARK, nodesOfType, textRuns } from './tree';
@@ -87,8 +87,7 @@ function fillInline(content: RichNode[], values: Values): RichNode[] | undefined
 
 const EMPTY_PARAGRAPH: RichNode = { type: 'paragraph' };
 const cleared = (node: RichNode): RichNode => ({ ...node, content: [EMPTY_PARAGRAPH] });
-const isBare = (cell: RichNode) =>
-  !!cell.content?.every(block => block.type === 'paragraph' && !block.content?.length);
+const isBare = (cell: RichNode) => !!cell.content?.every(isEmptyLine);
 
 /** A row goes when empty fields were all that it held, unless a cell of its table spans rows. */
 function fillTable(table: RichNode, values: Values): RichNode | undefined {

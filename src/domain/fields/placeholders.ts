@@ -10,7 +10,7 @@ export const PLACEHOLDER =
 export const BROKEN_BRACE = /[{｛]{2}[^\s{}｛｝]{0,30}[}｝]*|[{｛]?[^\s{}｛｝]{0,30}[}｝]{2}/u;
 
 const everywhere = (pattern: RegExp) => new RegExp(pattern.source, 'gu');
-const PLACEHOLDERS = everywhere(PLACEHOLDER);
+export const PLACEHOLDERS = everywhere(PLACEHOLDER);
 const BROKEN_BRACES = everywhere(BROKEN_BRACE);
 
 export const hasBrace = (text: string) => /[{}｛｝]/.test(text);

@@ -2,6 +2,7 @@ import type { CalendarDate } from '../calendarDate';
 import type { Language } from '../language';
 import type { Application } from '../records/application';
 import type { Personal } from '../records/resume';
+import { joined } from '../text';
 import type { TemplateField } from './field';
 import { meaningOf, type KnownName } from './knownFields';
 
@@ -11,9 +12,6 @@ export interface Sources {
   personal?: Personal;
   application?: Pick<Application, 'company' | 'role' | 'contactName'>;
 }
-
-const joined = (parts: (string | undefined)[], separator: string) =>
-  parts.filter(part => part?.trim()).join(separator);
 
 /** The address in the order that the post of a language's countries expects. */
 function postalAddress({ street, postcode, city, region }: Personal, language: Language): string {

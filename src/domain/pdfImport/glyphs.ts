@@ -1,5 +1,5 @@
+import { splitWhere } from '../collections';
 import { combiningAccent, hasCjk, mendGlyph } from './characters';
-import { splitWhere } from './collections';
 import { near, turnPoint } from './geometry';
 import type { Glyph } from './page';
 

@@ -1,5 +1,5 @@
+import { median, splitWhere } from '../collections';
 import type { Line, Row } from './blocks';
-import { median, splitWhere } from './collections';
 import { boundsOf, near } from './geometry';
 import { COLUMN_GAP, spaceBelow } from './rows';
 

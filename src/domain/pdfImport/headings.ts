@@ -1,5 +1,5 @@
+import { sortedBy, splitWhere } from '../collections';
 import type { Block, Paragraph } from './blocks';
-import { sortedBy, splitWhere } from './collections';
 import { isBold } from './rows';
 import { isCapitals, isFigure, isLabel } from './wording';
 

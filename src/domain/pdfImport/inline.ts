@@ -1,7 +1,7 @@
+import { shareOf, splitWhere } from '../collections';
 import type { RichMark, RichNode } from '../richText';
 import type { Line, Paragraph, Run } from './blocks';
 import { reversed, RIGHT_TO_LEFT, SOFT_HYPHEN } from './characters';
-import { shareOf, splitWhere } from './collections';
 import { jointOf } from './hyphens';
 import { spaceBetween } from './rows';
 

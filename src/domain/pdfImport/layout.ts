@@ -1,5 +1,5 @@
+import { groupBy, splitWhere } from '../collections';
 import type { Block, Frame, Grid, Region, Row, Run, Table } from './blocks';
-import { groupBy, splitWhere } from './collections';
 import { carryOver } from './continuation';
 import { boundsOf, holds } from './geometry';
 import { findGutter } from './gutters';

@@ -1,5 +1,5 @@
+import { lastOf, shareOf, sortedBy, splitWhere } from '../collections';
 import type { Align, Cell, Frame, Grid, Line, Region, Row, Run } from './blocks';
-import { lastOf, shareOf, sortedBy, splitWhere } from './collections';
 import { boundsOf, centreOf, near, overlap, widthOf, type Span } from './geometry';
 import { isLoneMarker } from './markers';
 import type { Rule } from './page';

@@ -1,5 +1,5 @@
+import { prevailing } from '../collections';
 import type { Block, Frame, Row, Run } from './blocks';
-import { prevailing } from './collections';
 import { boundsOf, turnBox, widthOf } from './geometry';
 import { layOut } from './layout';
 import type { Box, PageContent, Rule } from './page';

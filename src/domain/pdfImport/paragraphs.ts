@@ -1,6 +1,6 @@
+import { lastOf, splitWhere } from '../collections';
 import type { Align, Frame, Line, Paragraph } from './blocks';
 import { hasCjk } from './characters';
-import { lastOf, splitWhere } from './collections';
 import { boundsOf, centreOf, near, overlap, widthOf, type Span } from './geometry';
 import { markListLines, type MarkedLine } from './listLines';
 import { isBold } from './rows';

@@ -1,9 +1,9 @@
 /// <reference lib="es2023.array" />
+import { prevailing } from '../collections';
 import { detectLanguage } from '../detectLanguage';
 import { hasBrace } from '../fields/placeholders';
 import type { RichNode, RichText } from '../richText';
 import type { Block } from './blocks';
-import { prevailing } from './collections';
 import { carryOver } from './continuation';
 import type { ImportedDraft } from './draft';
 import { findHeadings } from './headings';

@@ -1,5 +1,5 @@
+import { prevailing, sortedBy, splitWhere } from '../collections';
 import type { Line, Row, Run } from './blocks';
-import { prevailing, sortedBy, splitWhere } from './collections';
 import { boundsOf, near } from './geometry';
 import { isLoneMarker } from './markers';
 import { isWordGap } from './runs';

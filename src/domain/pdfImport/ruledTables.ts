@@ -1,5 +1,5 @@
+import { lastOf, median, sortedBy, splitWhere } from '../collections';
 import type { Cell, Grid, Region, Run } from './blocks';
-import { lastOf, median, sortedBy, splitWhere } from './collections';
 import { boundsOf, centreOf, holds, middleOf, near, overlap, turnPoint, widthOf } from './geometry';
 import type { Box, Rule } from './page';
 import { rowsOf } from './rows';

@@ -1,5 +1,5 @@
+import { sortedBy, splitWhere } from '../collections';
 import type { Row, Run } from './blocks';
-import { sortedBy, splitWhere } from './collections';
 import { middleOf, near, overlap, widthOf } from './geometry';
 import type { Box, Rule } from './page';
 import { rowsOf } from './rows';

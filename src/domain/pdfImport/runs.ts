@@ -1,7 +1,7 @@
+import { median, shareOf, splitWhere } from '../collections';
 import { safeHref } from '../links';
 import type { Run } from './blocks';
 import { endsCjk, startsCjk } from './characters';
-import { median, shareOf, splitWhere } from './collections';
 import { holds, near, turnPoint } from './geometry';
 import { cleanGlyphs } from './glyphs';
 import type { Glyph, Link, PageContent } from './page';

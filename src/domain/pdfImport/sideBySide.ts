@@ -1,6 +1,6 @@
+import { median, shareOf, sortedBy, splitWhere } from '../collections';
 import type { Line, Row } from './blocks';
 import { hasCjk } from './characters';
-import { median, shareOf, sortedBy, splitWhere } from './collections';
 import { boundsOf, holds, overlap, widthOf } from './geometry';
 import type { Divided } from './gutters';
 import { markerIn } from './markers';

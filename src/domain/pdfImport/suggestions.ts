@@ -1,5 +1,6 @@
+import { PLACEHOLDERS } from '../fields';
 import { fieldForLabel, fieldNode, labelKey, labelOf } from '../fields/field';
-import { hasBrace, listFields, PLACEHOLDER } from '../fields/placeholders';
+import { hasBrace, listFields } from '../fields/placeholders';
 import { holdsInline, LITERAL_MARK, mapInline } from '../fields/tree';
 import type { Language } from '../language';
 import { plainText, type RichNode, type RichText } from '../richText';
@@ -159,8 +160,6 @@ export function acceptSuggestion(
     ),
   );
 }
-
-const PLACEHOLDERS = new RegExp(PLACEHOLDER.source, 'gu');
 
 /** Keeps a PDF's own `{{…}}` as text until the user confirms it. */
 export function withBracesAsText(body: RichText): RichText {

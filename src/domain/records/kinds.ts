@@ -75,14 +75,16 @@ export function recordName(record: object): string {
 /** Each invalid field, by its dotted path, with the locale key of its message. */
 export type FieldErrors = Partial<Record<string, `validation.${string}`>>;
 
+/** The locale key in a schema's message, or the general one for a message of zod's own. */
+export const validationKey = (message: string) =>
+  (message.startsWith('validation.') ? message : 'validation.invalid') as `validation.${string}`;
+
 export function fieldErrors<K extends Kind>(kind: K, content: Content<K>): FieldErrors {
   const issues =
     SCHEMAS[kind].safeParse({ ...content, updatedAt: '2000-01-01T00:00:00Z' }).error?.issues ?? [];
   const errors: FieldErrors = {};
   for (const { path, message } of issues) {
-    errors[path.join('.')] ??= message.startsWith('validation.')
-      ? (message as `validation.${string}`)
-      : 'validation.invalid';
+    errors[path.join('.')] ??= validationKey(message);
   }
   return errors;
 }

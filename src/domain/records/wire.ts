@@ -1,4 +1,4 @@
-import { IMAGE_FIELDS, SCHEMAS, type Kind, type Records } from './kinds';
+import { IMAGE_FIELDS, SCHEMAS, validationKey, type Kind, type Records } from './kinds';
 
 /** Deeper than the deepest rich text, and far from what overflows a stack. */
 const MAX_DEPTH = 128;
@@ -43,12 +43,7 @@ function faultyField(kind: Kind, record: Records[Kind]): string | undefined {
 }
 
 const refusal = (field: string, message = '') => ({
-  problem: {
-    field,
-    message: (message.startsWith('validation.')
-      ? message
-      : 'validation.invalid') as Problem['message'],
-  },
+  problem: { field, message: validationKey(message) },
 });
 
 /**

@@ -2,6 +2,9 @@ import type { Content } from '../records/kinds';
 import { isBlank, type RichText } from '../richText';
 import { fold } from '../text';
 
+/** An entry that has no place in a résumé yet. */
+export type NewEntry = Omit<Content<'entries'>, 'id' | 'resumeId' | 'order'>;
+
 /** Whether a field of a résumé or an entry holds anything that the user entered. */
 export function isFilled(value: unknown): boolean {
   if (typeof value === 'string') return value.trim() !== '';
