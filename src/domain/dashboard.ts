@@ -3,7 +3,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { calendarDay, type CalendarDate } from './calendarDate';
 import type { Status } from './records/application';
 
-export const CHART_WEEKS = 12;
+const CHART_WEEKS = 12;
 
 export interface Share {
   part: number;

@@ -8,7 +8,7 @@ export const CATEGORIES = {
   other: 'Other',
 } as const;
 export type StandardCategory = keyof typeof CATEGORIES;
-export const STANDARD_CATEGORIES = Object.keys(CATEGORIES) as StandardCategory[];
+const STANDARD_CATEGORIES = Object.keys(CATEGORIES) as StandardCategory[];
 
 const keyOf = (category: string) => fold(category).replace(/[\s_-]/g, '') || 'other';
 

@@ -19,6 +19,3 @@ export const store = configureStore({
 });
 
 export const persistor = persistStore(store);
-
-export type AppState = ReturnType<typeof store.getState>;
-export type AppDispatch = typeof store.dispatch;

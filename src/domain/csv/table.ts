@@ -3,7 +3,7 @@ import { UserError } from '../userError';
 import { findHeader, type IsField } from './header';
 import { readRecords } from './records';
 
-export const MAX_CSV_ROWS = 500;
+const MAX_CSV_ROWS = 500;
 export const CSV_LIMIT = sizeLimit(2, 'error.csvTooLarge');
 
 export interface CsvTable {

@@ -1,4 +1,4 @@
 export * from './field';
 export * from './fill';
 export * from './placeholders';
-export { isLiteral, LITERAL_MARK, mapInline } from './tree';
+export { LITERAL_MARK, mapInline } from './tree';
