@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
-import { ChipGroup } from '../../components/ChipGroup';
-import { Field } from '../../components/Field';
+import { ChipField } from '../../components/ChipField';
 import { DraftState } from '../../components/LoadState';
 import { showNotice } from '../../components/notices';
 import { FormScreen, Screen } from '../../components/Screen';
@@ -82,14 +81,12 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
         autoCorrect={false}
       />
       <TextField label={t('application.role')} {...required('role')} autoCapitalize="words" />
-      <Field label={t('application.status')}>
-        <ChipGroup
-          label={t('application.status')}
-          options={STATUSES.map(status => ({ value: status, label: t(`status.${status}`) }))}
-          value={value.status}
-          onChange={status => whenValid(() => setStatus(status))}
-        />
-      </Field>
+      <ChipField
+        label={t('application.status')}
+        options={STATUSES.map(status => ({ value: status, label: t(`status.${status}`) }))}
+        value={value.status}
+        onChange={status => whenValid(() => setStatus(status))}
+      />
       <DateField
         dayOnly
         label={t('application.appliedAt')}

@@ -2,18 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { dequal } from 'dequal';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { useIsSplit } from '../../components/useIsSplit';
 import type { PageFill } from '../../domain/resume/advice';
-import { size, space, useColors } from '../../theme';
+import { space, useColors } from '../../theme';
 import { EditorContext, PageFillContext, type OpenForm } from './editor/editorContext';
 import { LivePages } from './editor/LivePages';
 import { PageGauge } from './editor/PageGauge';
@@ -26,7 +20,7 @@ export default function ResumeEditorScreen({ id, isNew, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  const wide = useWindowDimensions().width >= size.split;
+  const wide = useIsSplit();
   const [form, setOpenForm] = useState<OpenForm>();
   const [fill, setFill] = useState<PageFill>();
   const [toggled, setToggled] = useState(false);

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsSplit } from '../../../components/useIsSplit';
 import { useSettled } from '../../../context/useSettled';
-import { size } from '../../../theme';
 import { PagePreview } from '../../shared/PagePreview';
 import { useLetterDocument, type Writing } from '../writing';
 
@@ -11,8 +11,6 @@ const PAUSE_MS = 150;
 export function LivePreview({ writing }: { writing: Writing }) {
   return <PagePreview document={useLetterDocument('', useSettled(writing, PAUSE_MS))} />;
 }
-
-export const useIsSplit = () => useWindowDimensions().width >= size.split;
 
 /** Puts the preview beside its children where the window is wide enough. */
 export function BesidePreview({ writing, children }: { writing: Writing; children: ReactNode }) {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
+import { ChipField } from '../../../components/ChipField';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { useImagePicker } from '../../../context/useImagePicker';
@@ -53,27 +52,24 @@ export function PageSheet({ value, onChange, onClose }: Props) {
       onGone={() => void pick()}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <Field label={t('page.layout')} hint={t(`page.hint.${layout}`)}>
-        <ChipGroup
-          label={t('page.layout')}
-          options={LETTER_LAYOUTS.map(name => ({ value: name, label: t(`page.layout.${name}`) }))}
-          value={layout}
-          onChange={next => onChange({ layout: next })}
-        />
-      </Field>
+      <ChipField
+        label={t('page.layout')}
+        hint={t(`page.hint.${layout}`)}
+        options={LETTER_LAYOUTS.map(name => ({ value: name, label: t(`page.layout.${name}`) }))}
+        value={layout}
+        onChange={next => onChange({ layout: next })}
+      />
       {layout === 'din5008' && !blocks.some(block => roleOf(block) === 'recipient') && (
         <Notice kind="warning" message={t('page.noRecipient')}>
           <Button kind="tinted" label={t('page.addRecipient')} onPress={addRecipient} />
         </Notice>
       )}
-      <Field label={t('page.typeface')}>
-        <ChipGroup
-          label={t('page.typeface')}
-          options={TYPEFACES.map(name => ({ value: name, label: t(`page.typeface.${name}`) }))}
-          value={typeface}
-          onChange={next => onChange({ typeface: next })}
-        />
-      </Field>
+      <ChipField
+        label={t('page.typeface')}
+        options={TYPEFACES.map(name => ({ value: name, label: t(`page.typeface.${name}`) }))}
+        value={typeface}
+        onChange={next => onChange({ typeface: next })}
+      />
       <LanguageChips
         value={language}
         onChange={next =>

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
+import { ChipField } from '../../../components/ChipField';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { ENCODINGS, type Encoding } from '../../../domain/csv/decode';
@@ -45,14 +44,13 @@ export function CsvReport({ csv }: { csv: CsvFile }) {
     <>
       {csv.error ? <Notice kind="error" message={describeError(csv.error)} /> : null}
       {csv.needsEncoding && (
-        <Field label={t('merge.encoding')} hint={t('merge.encodingHint')}>
-          <ChipGroup
-            label={t('merge.encoding')}
-            options={encodings}
-            value={csv.encoding}
-            onChange={csv.setEncoding}
-          />
-        </Field>
+        <ChipField
+          label={t('merge.encoding')}
+          hint={t('merge.encodingHint')}
+          options={encodings}
+          value={csv.encoding}
+          onChange={csv.setEncoding}
+        />
       )}
       {csv.table && csv.file && <TableNotes name={csv.file.name} table={csv.table} />}
     </>

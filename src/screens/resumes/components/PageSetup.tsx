@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
+import { ChipField } from '../../../components/ChipField';
 import { Row, RowGroup } from '../../../components/Row';
 import { PAPERS } from '../../../domain/paper';
 import type { Content } from '../../../domain/records/kinds';
@@ -13,22 +12,18 @@ export function PageSetup({ resume, onChange }: Props) {
   const { t } = useTranslation();
   return (
     <>
-      <Field label={t('resumePreview.paper')}>
-        <ChipGroup
-          label={t('resumePreview.paper')}
-          options={PAPERS.map(value => ({ value, label: t(`paper.${value}`) }))}
-          value={resume.paperSize}
-          onChange={paperSize => onChange({ paperSize })}
-        />
-      </Field>
-      <Field label={t('resumePreview.density')}>
-        <ChipGroup
-          label={t('resumePreview.density')}
-          options={DENSITIES.map(value => ({ value, label: t(`resumePreview.density.${value}`) }))}
-          value={resume.density ?? 'normal'}
-          onChange={density => onChange({ density })}
-        />
-      </Field>
+      <ChipField
+        label={t('resumePreview.paper')}
+        options={PAPERS.map(value => ({ value, label: t(`paper.${value}`) }))}
+        value={resume.paperSize}
+        onChange={paperSize => onChange({ paperSize })}
+      />
+      <ChipField
+        label={t('resumePreview.density')}
+        options={DENSITIES.map(value => ({ value, label: t(`resumePreview.density.${value}`) }))}
+        value={resume.density ?? 'normal'}
+        onChange={density => onChange({ density })}
+      />
       <RowGroup>
         <Row
           label={t('resumePreview.fit')}

@@ -1,8 +1,7 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
+import { ChipField } from '../../../components/ChipField';
 import { Row } from '../../../components/Row';
 import type { Language } from '../../../domain/language';
 import type { Personal } from '../../../domain/records/resume';
@@ -93,18 +92,16 @@ function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>
       );
     case 'choice':
       return (
-        <Field {...frame}>
-          <ChipGroup
-            label={label}
-            options={field.choices.map(choice => ({
-              value: choice.value,
-              label: choice.label ? t(choice.label) : String(choice.value),
-            }))}
-            value={value}
-            onChange={onChange}
-            onClear={() => onChange(undefined)}
-          />
-        </Field>
+        <ChipField
+          {...frame}
+          options={field.choices.map(choice => ({
+            value: choice.value,
+            label: choice.label ? t(choice.label) : String(choice.value),
+          }))}
+          value={value}
+          onChange={onChange}
+          onClear={() => onChange(undefined)}
+        />
       );
   }
 }

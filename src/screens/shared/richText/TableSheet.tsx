@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import type { EditorStatus, TableAction } from '../../../bridge/editorContract';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { ChipGroup, ChipRow } from '../../../components/ChipGroup';
+import { ChipField } from '../../../components/ChipField';
+import { ChipRow } from '../../../components/ChipGroup';
 import { Field } from '../../../components/Field';
 import { Sheet } from '../../../components/Sheet';
 import { BORDER_STYLES, BORDER_WIDTHS, type TableBorder } from '../../../domain/richTable';
@@ -40,22 +41,18 @@ export function TableSheet({ table: { border, canMerge, canSplit }, onBorder, ..
           ))}
         </ChipRow>
       </Field>
-      <Field label={t('editor.borderWidth')}>
-        <ChipGroup
-          label={t('editor.borderWidth')}
-          options={widths}
-          value={border.borderWidth}
-          onChange={borderWidth => onBorder({ borderWidth })}
-        />
-      </Field>
-      <Field label={t('editor.borderStyle')}>
-        <ChipGroup
-          label={t('editor.borderStyle')}
-          options={BORDER_STYLES.map(value => ({ value, label: t(`editor.border.${value}`) }))}
-          value={border.borderStyle}
-          onChange={borderStyle => onBorder({ borderStyle })}
-        />
-      </Field>
+      <ChipField
+        label={t('editor.borderWidth')}
+        options={widths}
+        value={border.borderWidth}
+        onChange={borderWidth => onBorder({ borderWidth })}
+      />
+      <ChipField
+        label={t('editor.borderStyle')}
+        options={BORDER_STYLES.map(value => ({ value, label: t(`editor.border.${value}`) }))}
+        value={border.borderStyle}
+        onChange={borderStyle => onBorder({ borderStyle })}
+      />
       <BorderColorField
         value={border.borderColor}
         onChange={borderColor => onBorder({ borderColor })}

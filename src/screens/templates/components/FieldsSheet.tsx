@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
+import { ChipField } from '../../../components/ChipField';
 import type { IconName } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
@@ -89,14 +88,12 @@ export function FieldsSheet({ body, onChange, onClose }: Props) {
         onChangeText={label => change({ label })}
         error={describeInvalid(problems.label)}
       />
-      <Field label={t('fields.kind')}>
-        <ChipGroup
-          label={t('fields.kind')}
-          options={FIELD_KINDS.map(value => ({ value, label: t(`fields.kind.${value}`) }))}
-          value={kindOf(field)}
-          onChange={kind => change({ kind })}
-        />
-      </Field>
+      <ChipField
+        label={t('fields.kind')}
+        options={FIELD_KINDS.map(value => ({ value, label: t(`fields.kind.${value}`) }))}
+        value={kindOf(field)}
+        onChange={kind => change({ kind })}
+      />
       <TextField
         label={t('fields.fallback')}
         hint={t('fields.fallbackHint')}

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
+import { ChipField } from '../../../components/ChipField';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { sameCategory } from '../../../domain/templateCategory';
@@ -51,17 +50,15 @@ export function NameSheet({ title, first, onSave, onClose }: Props) {
         onSubmitEditing={save}
         error={refused && !name.trim() ? t('validation.required') : undefined}
       />
-      <Field label={t('templates.category')}>
-        <ChipGroup
-          label={t('templates.category')}
-          options={choices.map(value => ({ value, label: categoryLabel(value) }))}
-          value={known}
-          onChange={category => {
-            setChosen(category);
-            setOwn('');
-          }}
-        />
-      </Field>
+      <ChipField
+        label={t('templates.category')}
+        options={choices.map(value => ({ value, label: categoryLabel(value) }))}
+        value={known}
+        onChange={category => {
+          setChosen(category);
+          setOwn('');
+        }}
+      />
       <TextField
         label={t('templates.ownCategory')}
         value={own}
