@@ -1,5 +1,6 @@
 import { button, download, expect, field, test } from './support/app';
 import { paragraphs, seed } from './support/backup';
+import { openManager } from './support/letters';
 import { chooseCsv, openMailMerge } from './support/mailMerge';
 import { readPdf } from './support/pdf';
 
@@ -95,4 +96,22 @@ test('500 rows can be cancelled, and then export in order', async ({ page }) => 
     rows.map(([name, company]) => `Dear ${name} of ${company}.`),
   );
   expect(downloads).toBe(1);
+});
+
+test("a starter's date and sender fill themselves, unless a column does", async ({ page }) => {
+  await page.clock.setFixedTime('2025-03-18T10:00:00Z');
+  await seed(page, { resumes: [{ personal: { fullName: 'Ada Byron', phone: '0123' } }] });
+  await openManager(page);
+  await button(page, 'New').click();
+  await button(page, 'Follow-up').click();
+  await button(page, 'Use').waitFor();
+  await button(page, 'Back').click();
+  await button(page, 'Mail merge').click();
+  await button(page, 'Follow-up on an application').click();
+  await chooseCsv(page, 'Company,Your phone\nAcme,0456\n');
+  await expect(field(page, 'Text for Your name')).toHaveValue('Ada Byron');
+  await button(page, 'Export PDF').click();
+  const [letter] = await exportedPages(page, 'Leave empty and export');
+  for (const text of ['Ada Byron', '18 March 2025', '0456']) expect(letter).toContain(text);
+  expect(letter).not.toContain('0123');
 });

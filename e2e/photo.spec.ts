@@ -91,6 +91,28 @@ test('a turned photo is stored upright, 3:4, at most 1200 px and without its loc
   ).toBe(1);
 });
 
+test('a large photo in a backup is scaled down, and stays upright', async ({ page }) => {
+  const jpeg = turnedWithLocation(await picture(page, 3000, 2000, 'image/jpeg'));
+  await openResume(page, { photoUri: `data:image/jpeg;base64,${jpeg.toString('base64')}` });
+  expect(await storedPhoto(page)).toMatchObject({
+    size: [800, 1200],
+    topRight: 'f00',
+    bottomLeft: '00f',
+  });
+});
+
+test('a large photo in a JSON Resume is scaled down', async ({ page }) => {
+  const png = await picture(page, 1500, 2000, 'image/png');
+  const basics = { name: 'Ada', image: `data:image/png;base64,${png.toString('base64')}` };
+  await chooseFile(page, button(page, 'Import JSON Resume'), {
+    name: 'resume.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify({ basics })),
+  });
+  await button(page, 'Import').click();
+  expect(await storedPhoto(page)).toMatchObject({ size: [900, 1200], bottomLeft: 'f00' });
+});
+
 test('transparency turns white', async ({ page }) => {
   await openResume(page);
   await pickFromLibrary(page, 'image/png', await picture(page, 400, 200, 'image/png'));

@@ -1,5 +1,12 @@
 import { sql } from 'kysely';
-import { dataUriOf, imageOf, isImageName, type StoredImage } from '../domain/image';
+import {
+  dataUriOf,
+  imageOf,
+  isImageName,
+  withinLimit,
+  type ScaleImage,
+  type StoredImage,
+} from '../domain/image';
 import { IMAGE_FIELDS, KINDS, type Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 
@@ -55,13 +62,16 @@ export function inlineImages<T extends object>(
   );
 }
 
-/** The reverse of `inlineImages`. Refuses a value that is not a whole JPEG or PNG. */
+/** The reverse of `inlineImages`, with large images scaled down. Refuses a value that is not a whole JPEG or PNG. */
 export function storeInlinedImages<T extends object>(
   database: Database,
   kind: Kind,
   record: T,
+  scale: ScaleImage,
 ): Promise<T> {
-  return mapImages(kind, record, dataUri => storeImage(database, dataUri));
+  return mapImages(kind, record, async dataUri =>
+    keepImage(database, await withinLimit(imageOf(dataUri), scale)),
+  );
 }
 
 async function usedImages(database: Database): Promise<Set<string | null>> {

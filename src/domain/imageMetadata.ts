@@ -79,6 +79,23 @@ export function jpegWithoutMetadata(bytes: Uint8Array): Uint8Array[] | undefined
   return undefined;
 }
 
+const isFrameHeader = ([, marker = 0]: Uint8Array) =>
+  marker >= 0xc0 && marker <= 0xcf && ![0xc4, 0xc8, 0xcc].includes(marker);
+
+/** Whether a part of a JPEG is the one that says which way is up. */
+export const isOrientation = (part: Uint8Array) => part[0] === 0xff && part[1] === APP1;
+
+/** The size in pixels, before any turning, of the image that has these parts. */
+export function pixelSize(parts: Uint8Array[]): { width: number; height: number } {
+  const isJpeg = parts[0]?.[0] === 0xff;
+  const header = isJpeg ? parts.find(isFrameHeader) : parts[1];
+  if (!header || header.length < (isJpeg ? 9 : 16)) return { width: 0, height: 0 };
+  const view = viewOf(header);
+  return isJpeg
+    ? { width: view.getUint16(7), height: view.getUint16(5) }
+    : { width: view.getUint32(8), height: view.getUint32(12) };
+}
+
 const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const PICTURE_CHUNKS = new Set([
   'IHDR',

@@ -17,8 +17,12 @@ export function namesAField(fields: TemplateField[]): (header: string) => boolea
   return header => keys.has(looseKey(header));
 }
 
-/** Each field's first column with its label or name; only where there is none, one spelled alike. */
-export function matchColumns(fields: TemplateField[], headers: string[]): Mapping {
+/** Each field's first column with its label or name; else one spelled alike; else its entry in `texts`. */
+export function matchColumns(
+  fields: TemplateField[],
+  headers: string[],
+  texts?: ReadonlyMap<string, string>,
+): Mapping {
   const comparisons = [labelKey, looseKey].map(keyOf => ({ keyOf, keys: headers.map(keyOf) }));
   const mapping = new Map<string, Source>();
   for (const field of fields) {
@@ -30,7 +34,9 @@ export function matchColumns(fields: TemplateField[], headers: string[]): Mappin
           .map(key => keys.indexOf(key)),
       )
       .find(index => index >= 0);
+    const text = texts?.get(field.name);
     if (column !== undefined) mapping.set(field.name, { column });
+    else if (text) mapping.set(field.name, { text });
   }
   return mapping;
 }

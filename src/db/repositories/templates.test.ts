@@ -9,6 +9,7 @@ import {
   duplicateTemplate,
   listTemplates,
   setDefaultCoverLetter,
+  setFavourite,
   templateCards,
   templateCategories,
 } from './templates';
@@ -121,4 +122,18 @@ test('a cover letter and its application are linked in one commit', async () => 
   });
   expect(commits).toEqual([['letters', 'applications']]);
   expect((await findLive(database.sql, 'applications', 'job')).letterId).toBe(id);
+});
+
+test('a star or the default mark syncs, but does not count as a change of the template', async () => {
+  let time = Date.UTC(2024, 0, 1);
+  database = await testDatabase({ now: () => (time += 60_000) });
+  const id = await add('Older');
+  await add('Newer');
+  const before = await findLive(database.sql, 'templates', id);
+  await setFavourite(database, id, true);
+  await setDefaultCoverLetter(database, id);
+  expect(await names({ sort: 'date' })).toEqual(['Newer', 'Older']);
+  expect(await names({ favourites: true })).toEqual(['Older']);
+  expect(await defaultCoverLetterId(database)).toBe(id);
+  expect((await findLive(database.sql, 'templates', id)).updatedAt > before.updatedAt).toBe(true);
 });

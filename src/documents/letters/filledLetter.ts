@@ -1,5 +1,6 @@
 import { fieldsAmongWords, fillFields, listFields, type TemplateField } from '../../domain/fields';
 import { kindOf, meaningOf } from '../../domain/fields/knownFields';
+import { suggestedValues, type Sources } from '../../domain/fields/suggestedValues';
 import type { Language } from '../../domain/language';
 import type { Paper } from '../../domain/paper';
 import type { RichText } from '../../domain/richText';
@@ -34,4 +35,21 @@ export function filledBody(
   );
   for (const { name } of keep) printed.delete(name);
   return fillFields(body, printed);
+}
+
+/**
+ * Today's date and the sender's details as they print, for letters to many. Only the app's own
+ * fields count: in a list, a typed `{{date}}` or `{{Applicant}}` may well be about the recipient.
+ */
+export function commonValues(
+  fields: readonly TemplateField[],
+  sources: Sources,
+  paper: Paper,
+): Map<string, string> {
+  const own = fields.filter(
+    field => meaningOf(field) === field.name && (field.name !== 'date' || field.kind === 'date'),
+  );
+  const values = suggestedValues(own, sources);
+  if (values.has('date')) values.set('date', letterDate(sources.today, sources.language, paper));
+  return values;
 }

@@ -6,6 +6,7 @@ import { fileName } from '../../domain/fileName';
 import type { Template } from '../../domain/records/letter';
 import { parseTemplateFile, TEMPLATE_LIMIT, templateFileText } from '../../domain/templateFile';
 import { pickFile, shareFile } from '../../services/files';
+import { scaleImage } from '../../services/scaleImage';
 
 export async function shareTemplate(
   database: Database,
@@ -31,7 +32,7 @@ export async function openTemplateFile(database: Database): Promise<string | und
     file &&
     createTemplate(
       database,
-      await storeInlinedImages(database, 'templates', parseTemplateFile(file.bytes)),
+      await storeInlinedImages(database, 'templates', parseTemplateFile(file.bytes), scaleImage),
     )
   );
 }

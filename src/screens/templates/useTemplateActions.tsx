@@ -11,6 +11,7 @@ import {
   createTemplate,
   duplicateTemplate,
   setDefaultCoverLetter,
+  setFavourite,
   type TemplateCardData,
 } from '../../db/repositories/templates';
 import type { Language } from '../../domain/language';
@@ -100,7 +101,7 @@ export function useTemplateActions() {
   }
 
   const toggleFavourite = ({ id, favourite }: TemplateCardData) =>
-    update(id, { favourite: !favourite || undefined });
+    run(database => setFavourite(database, id, !favourite));
   const commands = { fill, menu, toggleFavourite };
 
   return {

@@ -9,12 +9,16 @@ import { confirm } from '../../../components/prompts';
 import { Row, RowGroup } from '../../../components/Row';
 import { FormScreen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { commonValues } from '../../../documents/letters/filledLetter';
 import { letterDocument } from '../../../documents/letters/letterDocument';
+import { calendarDay } from '../../../domain/calendarDate';
 import { fieldFiller, labelOf, listFields } from '../../../domain/fields';
 import { rowValues, unmatchedFields, type Mapping } from '../../../domain/mailMerge';
 import { pageOf, type Template } from '../../../domain/records/letter';
+import { useFillSources } from '../../../redux/queries/letters';
 import { useSetting } from '../../../redux/settings';
 import { radius } from '../../../theme';
+import { useWriting } from '../../letters/writing';
 import { PagePreview, type PagePreviewHandle } from '../../shared/PagePreview';
 import { useCsvFile } from '../useCsvFile';
 import { CsvReport } from './CsvReport';
@@ -31,9 +35,14 @@ export function MergeJob({
 }) {
   const { t } = useTranslation();
   const paper = useSetting('defaultPaper');
-  const uiLanguage = useSetting('uiLanguage');
   const fields = useMemo(() => listFields(template.body), [template]);
-  const csv = useCsvFile(fields);
+  const { language } = useWriting(template);
+  const sources = useFillSources({});
+  const personal = sources.data?.resume?.personal;
+  const csv = useCsvFile(
+    fields,
+    commonValues(fields, { today: calendarDay(Date.now()), language, personal }, paper),
+  );
   const rows = csv.table?.rows;
   const preview = useRef<PagePreviewHandle>(null);
   const [job, setJob] = useState<AbortController>();
@@ -46,11 +55,11 @@ export function MergeJob({
       letterDocument({
         ...pageOf(template),
         title: template.name,
-        language: template.language ?? uiLanguage,
+        language,
         paper,
         bodies: list.map(row => fill(rowValues(fields, mapping, row))),
       });
-  }, [template, fields, paper, uiLanguage]);
+  }, [template, fields, paper, language]);
 
   const firstRows = useMemo(
     () => (rows?.length ? documentOf(rows.slice(0, PREVIEW_ROWS), csv.mapping) : undefined),
@@ -110,7 +119,7 @@ export function MergeJob({
         kind={rows ? 'tinted' : 'filled'}
         icon="folder-open-outline"
         label={t('merge.chooseFile')}
-        disabled={!!job}
+        disabled={!!job || !(sources.data || sources.error)}
         onPress={csv.choose}
       />
       {!rows && <Text tone="quiet">{t('merge.fileHint')}</Text>}

@@ -10,6 +10,7 @@ import { parseJsonFile } from '../../../domain/jsonFile';
 import { sizeLimit } from '../../../domain/sizeLimit';
 import { useSetting } from '../../../redux/settings';
 import { pickFile } from '../../../services/files';
+import { scaleImage } from '../../../services/scaleImage';
 import { ImportReview } from './ImportReview';
 
 type Props = { onImported: (id: string) => void };
@@ -48,7 +49,7 @@ export function ImportJsonResume({ onImported }: Props) {
     setStep('saving');
     run(async database => {
       try {
-        const stored = await storeInlinedImages(database, 'resumes', resume);
+        const stored = await storeInlinedImages(database, 'resumes', resume, scaleImage);
         created.current = await database.write(change => createResume(change, stored, entries));
       } finally {
         setStep('closed');

@@ -12,12 +12,14 @@ import { mergeBackup, replaceWithBackup, restoreSnapshot } from '../../../db/bac
 import type { Database } from '../../../db/database';
 import { BACKUP_LIMIT, type Backup } from '../../../domain/backup/format';
 import { readBackup } from '../../../domain/backup/readBackup';
+import { withSmallImages } from '../../../domain/backup/smallImages';
 import { calendarDay } from '../../../domain/calendarDate';
 import { fileName } from '../../../domain/fileName';
 import { parseJsonFile } from '../../../domain/jsonFile';
 import { describeError } from '../../../i18n/describeError';
 import { useSnapshotTime } from '../../../redux/queries/backup';
 import { pickFile, shareFile } from '../../../services/files';
+import { scaleImage } from '../../../services/scaleImage';
 import { ImportDialog } from './ImportDialog';
 
 type Job = 'export' | 'import' | 'restore';
@@ -61,7 +63,7 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
     start('import', async database => {
       const file = await pickFile(BACKUP_LIMIT);
       if (!file) return undefined;
-      const backup = readBackup(parseJsonFile(file.bytes));
+      const backup = await withSmallImages(readBackup(parseJsonFile(file.bytes)), scaleImage);
       setOffer({ backup, linked: !!(await linkedAccount(database.sql)) });
       return undefined;
     });
