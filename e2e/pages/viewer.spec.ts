@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { LOGO, words } from '../support/pageChecks';
-import { openPaginator, PAGINATOR_URL, printDocument, test } from '../support/paginator';
+import { joinPdf, openPaginator, PAGINATOR_URL, printDocument, test } from '../support/paginator';
 import { readPdf } from '../support/pdf';
 
 const long = (first = 'Start') =>
@@ -107,7 +107,7 @@ test('links that a converter drops are put back where they were', async ({
     files.push({ base64: await printer.print(markup, 'a4', false), pages });
   const joined = await readPdf(
     Buffer.from(
-      await paginator.remote.assemble({ title: 'Größe', language: 'de', files }),
+      await joinPdf(paginator.remote, { title: 'Größe', language: 'de', files }),
       'base64',
     ),
   );
@@ -144,7 +144,7 @@ test('a logo on every letter is sent once and printed on each', async ({
   for (const { html, pages } of batches)
     files.push({ base64: await printer.print(html, 'a4', false), pages });
   const joined = Buffer.from(
-    await paginator.remote.assemble({ title: '', language: 'en', files }),
+    await joinPdf(paginator.remote, { title: '', language: 'en', files }),
     'base64',
   );
   const imagesIn = bytes => bytes.toString('latin1').split('/Subtype /Image').length - 1;

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { expectEveryWordOnce, LOGO, MEASURE_PAGES, words, wordsIn } from '../support/pageChecks';
-import { PAGINATOR_URL, printDocument } from '../support/paginator';
+import { joinPdf, PAGINATOR_URL, printDocument } from '../support/paginator';
 import { readPdf } from '../support/pdf';
 import { hasWebKit, openInWebKit } from '../support/webkit';
 
@@ -37,7 +37,7 @@ for (const paper of ['a4', 'letter']) {
     );
     const pdf = await readPdf(
       Buffer.from(
-        await webkit.remote.assemble({ ...document, files: [{ base64, pages }] }),
+        await joinPdf(webkit.remote, { ...document, files: [{ base64, pages }] }),
         'base64',
       ),
     );

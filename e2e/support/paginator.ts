@@ -46,6 +46,11 @@ export async function openPaginator(page, { system = 'android', images = {} } = 
   return { remote: channel.remote, show, viewpoints, images };
 }
 
+export async function joinPdf(remote, { title, language, files }) {
+  for (const file of files) await remote.appendPdf({ job: 1, ...file });
+  return remote.finishPdf({ job: 1, title, language });
+}
+
 /** Tests of the paginator by itself. `pdfOf(document)` prints through the host's real printer. */
 export const test = base.extend({
   filesBrowser: [

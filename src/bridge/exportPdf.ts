@@ -11,9 +11,11 @@ export interface ExportOptions {
 
 /** Few enough pages for a slow phone to convert within Android's 30 s. */
 const BATCH = 50;
-/** Laying out runs this many batches ahead of converting, which bounds the memory. */
-const AHEAD = 3;
-const JOINING_SHARE = 0.1;
+/** Laying out runs this many batches ahead of joining, which bounds the memory. */
+const AHEAD = 6;
+const FINISHING_SHARE = 0.05;
+
+let jobs = 0;
 
 /** Lays out, converts and joins a document, and gives the PDF in base64. Rejects once `signal` is aborted. */
 export async function exportPdf(
@@ -23,20 +25,30 @@ export async function exportPdf(
 ): Promise<string> {
   const { parts, paper, title, language } = document;
   if (parts.length === 0) throw new UserError('error.pdfEmpty');
+  const job = ++jobs;
   let partsDone = 0;
   const stopIfCancelled = () => {
     if (signal?.aborted) throw new Error('Cancelled');
   };
+
+  /** For each batch, when it has been joined to those before it; or the PDF, if it needs no joining. */
+  const steps: Promise<string | undefined>[] = [];
   const convert = async ({ html, pages }: PageBatch, partCount: number, whole: boolean) => {
-    const { base64, pageCount, finished } = await convertToPdf({ html, paper, whole }, signal);
+    const [{ base64, pageCount, finished }] = await Promise.all([
+      convertToPdf({ html, paper, whole }, signal),
+      steps[steps.length - 1],
+    ]);
+    stopIfCancelled();
     if (pageCount !== pages.length)
       throw new UserError('error.pdfPages', { made: pageCount, expected: pages.length });
+    if (finished) return base64;
+    await page.appendPdf({ job, base64, pages });
+    stopIfCancelled();
     partsDone += partCount;
-    if (!signal?.aborted) onProgress?.((partsDone / parts.length) * (1 - JOINING_SHARE));
-    return { base64, pages, finished };
+    onProgress?.((partsDone / parts.length) * (1 - FINISHING_SHARE));
+    return undefined;
   };
 
-  const conversions: ReturnType<typeof convert>[] = [];
   for (let start = 0; start < parts.length; start += BATCH) {
     const some = parts.slice(start, start + BATCH);
     const batches = await page.printable({
@@ -45,23 +57,19 @@ export async function exportPdf(
       pagesPerBatch: BATCH,
     });
     for (const batch of batches) {
-      await conversions[conversions.length - AHEAD];
+      await steps[steps.length - AHEAD];
       stopIfCancelled();
-      const conversion = convert(
+      const step = convert(
         batch,
         some.length / batches.length,
         parts.length <= BATCH && batches.length === 1,
       );
-      // Its failure is met when it is awaited.
-      conversion.catch(() => undefined);
-      conversions.push(conversion);
+      // Its failure is met when it, or a later step, is awaited.
+      step.catch(() => undefined);
+      steps.push(step);
     }
   }
-  const files = await Promise.all(conversions);
-  stopIfCancelled();
-  const pdf = files[0]?.finished
-    ? files[0].base64
-    : await page.assemble({ title, language, files });
+  const pdf = (await steps[steps.length - 1]) ?? (await page.finishPdf({ job, title, language }));
   stopIfCancelled();
   onProgress?.(1);
   return pdf;

@@ -28,10 +28,17 @@ export interface PageBatch {
   pages: { links: PageLink[] }[];
 }
 
-export interface PdfAssembly {
+/** A converter's file. The page joins one document at a time, and `job` tells them apart. */
+export interface PdfPiece {
+  job: number;
+  base64: string;
+  pages: PageBatch['pages'];
+}
+
+export interface PdfDetails {
+  job: number;
   title: string;
   language: Language;
-  files: { base64: string; pages: PageBatch['pages'] }[];
 }
 
 export interface PaginatorPage {
@@ -43,8 +50,10 @@ export interface PaginatorPage {
   zoomBy(factor: number): void;
   /** Lays a document out apart from the one on show. */
   printable(request: Typesetting & { pagesPerBatch: number }): PageBatch[];
-  /** One PDF, in base64, with its title, its language and any links that the converter dropped. */
-  assemble(request: PdfAssembly): string;
+  /** Adds a file's pages, with any links that the converter dropped. */
+  appendPdf(piece: PdfPiece): void;
+  /** Gives the joined PDF in base64. */
+  finishPdf(details: PdfDetails): string;
 }
 
 export interface Viewpoint {

@@ -37,7 +37,9 @@ const page = {
       pages: batch.map(() => ({ links: [] })),
     }));
   },
-  assemble: async request => base64(request.files.map(file => atob(file.base64)).join(' ')),
+  joined: [],
+  appendPdf: async piece => void page.joined.push(atob(piece.base64)),
+  finishPdf: async () => base64(page.joined.join(' ')),
 };
 
 const words = count => Array.from({ length: count }, (_, index) => `page${index}`);
@@ -55,6 +57,7 @@ const conversion = { html: 'one', paper: 'a4', whole: true };
 
 beforeEach(() => {
   files.clear();
+  page.joined = [];
   jest.resetAllMocks();
   converting = false;
   Platform.OS = 'android';
@@ -144,6 +147,7 @@ test('a converter that gives up or never answers is reported, and the queue goes
 
 test('printing hands over a bare path, whose file outlives a later share', async () => {
   await printPages(page, letters(2));
+  page.joined = [];
   await savePdf(page, letters(1), {});
   const [{ filePath, jobName }] = RNPrint.print.mock.calls[0];
   expect(files.get(filePath).toString()).toBe('page0 page1');

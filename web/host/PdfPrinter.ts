@@ -25,9 +25,12 @@ export class PdfPrinter {
 
   constructor(private readonly executablePath: string) {}
 
-  /** Starts the browser, and fails if it cannot run. */
+  /** Starts the browser, and fails if it cannot run. A tab's first print is slow, so each makes one now. */
   async warm(): Promise<void> {
-    if (this.idle.length + this.running === 0) await this.withTab(() => Promise.resolve());
+    if (this.idle.length + this.running > 0) return;
+    const rehearse = () => this.print('<p>Text</p>', 'a4', true);
+    await rehearse();
+    void Promise.allSettled(Array.from({ length: TABS }, rehearse));
   }
 
   /** Gives the PDF in base64. A tagged one has a structure for screen readers, and is larger. */

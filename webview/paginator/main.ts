@@ -64,5 +64,6 @@ const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
       : backstage(request, output);
   },
   // The PDF library starts only when it is needed.
-  assemble: async request => (await import('./output/assemble')).assemble(request),
+  appendPdf: async piece => (await import('./output/joinPdf')).appendPdf(piece),
+  finishPdf: async details => (await import('./output/joinPdf')).finishPdf(details),
 });

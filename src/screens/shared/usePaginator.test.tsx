@@ -57,19 +57,19 @@ test('of the changes made while the page is busy, only the last is laid out', as
 test.each(['onRenderProcessGone', 'onContentProcessDidTerminate'])(
   'after %s the pages come back and an export finishes',
   async death => {
-    await startPage({ show: never, assemble: never });
-    const exported = paginator.withPage(page => page.assemble());
+    await startPage({ show: never, finishPdf: never });
+    const exported = paginator.withPage(page => page.finishPdf());
     await settled(() => {});
     await settled(() => webView()[death]());
-    await startPage({ show: request => request, assemble: () => 'PDF' });
+    await startPage({ show: request => request, finishPdf: () => 'PDF' });
     expect(await exported).toBe('PDF');
     expect(paginator).toMatchObject({ shown: 'first' });
   },
 );
 
 test('leaving the screen ends an export without an error', async () => {
-  await startPage({ show: never, assemble: never });
-  const exported = paginator.withPage(page => page.assemble());
+  await startPage({ show: never, finishPdf: never });
+  const exported = paginator.withPage(page => page.finishPdf());
   await settled(() => screen.unmount());
   expect(await exported).toBeUndefined();
 });

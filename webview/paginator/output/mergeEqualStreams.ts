@@ -26,6 +26,8 @@ export function mergeEqualStreams(context: PDFContext): void {
   const originals = new Map<PDFObject, PDFRef>();
   for (const [ref, object] of context.enumerateIndirectObjects()) {
     if (!(object instanceof PDFRawStream)) continue;
+    // A page's own drawing has only a length and a filter, and is not worth comparing.
+    if (object.dict.keys().length <= 2) continue;
     const key = object.dict.toString() + toBase64(object.contents);
     const original = seen.get(key);
     if (original) {

@@ -1,0 +1,53 @@
+import { PDFDocument, PDFHexString, type PDFPage } from '@cantoo/pdf-lib';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import type { PageLink, PdfDetails, PdfPiece } from '../../../src/bridge/paginatorContract';
+import { mergeEqualStreams } from './mergeEqualStreams';
+
+const POINTS_PER_PIXEL = 0.75;
+const QUICKLY = { parseSpeed: Infinity, updateMetadata: false };
+
+function addLinks(page: PDFPage, links: PageLink[]) {
+  const { context } = page.doc;
+  const x = (pixels: number) => pixels * POINTS_PER_PIXEL;
+  const y = (pixels: number) => page.getHeight() - pixels * POINTS_PER_PIXEL;
+  for (const { href, left, top, right, bottom } of links) {
+    const address = Array.from(new TextEncoder().encode(href), byte =>
+      byte.toString(16).padStart(2, '0'),
+    );
+    const link = context.obj({
+      Type: 'Annot',
+      Subtype: 'Link',
+      Rect: [x(left), y(bottom), x(right), y(top)],
+      Border: [0, 0, 0],
+      A: { S: 'URI', URI: PDFHexString.of(address.join('')) },
+    });
+    page.node.addAnnot(context.register(link));
+  }
+}
+
+let current: { job: number; pdf: Promise<PDFDocument> } | undefined;
+
+/** A newer job takes the place of an older one, which was cancelled. */
+function documentOf(job: number): Promise<PDFDocument> {
+  if (current && job < current.job) throw new Error('A newer export has started');
+  if (current?.job !== job) current = { job, pdf: PDFDocument.create({ updateMetadata: false }) };
+  return current.pdf;
+}
+
+export async function appendPdf({ job, base64, pages }: PdfPiece): Promise<void> {
+  const pdf = await documentOf(job);
+  const source = await PDFDocument.load(fromBase64(base64), QUICKLY);
+  (await pdf.copyPages(source, source.getPageIndices())).forEach((page, index) => {
+    pdf.addPage(page);
+    if (!page.node.Annots()?.size()) addLinks(page, pages[index]?.links ?? []);
+  });
+}
+
+export async function finishPdf({ job, title, language }: PdfDetails): Promise<string> {
+  const pdf = await documentOf(job);
+  if (current?.job === job) current = undefined;
+  mergeEqualStreams(pdf.context);
+  pdf.setTitle(title, { showInWindowTitleBar: true });
+  pdf.setLanguage(language);
+  return toBase64(await pdf.save({ objectsPerTick: Infinity, useObjectStreams: false }));
+}
