@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useHeld } from '../context/useHeld';
 import { column, space } from '../theme';
 import { QueryState } from './LoadState';
 import { Screen, useContentStyle } from './Screen';
@@ -32,20 +34,25 @@ export function ListScreen<Item extends { id: string }>({
   const content = useContentStyle(header.root);
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  // Under an editor the list stands still, or each autosave would draw all its rows again.
+  const rows = useHeld(
+    <FlatList
+      ref={list}
+      data={query.error ? [] : query.data}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      windowSize={7}
+      contentContainerStyle={[content, styles.list]}
+    />,
+    useIsFocused(),
+  );
   return (
     <Screen {...header}>
       {controls ? <View style={[column, styles.controls]}>{controls}</View> : null}
-      <FlatList
-        ref={list}
-        data={query.error ? [] : query.data}
-        keyExtractor={item => item.id}
-        renderItem={({ item }) => renderItem(item)}
-        ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={onEndReached}
-        windowSize={7}
-        contentContainerStyle={[content, styles.list]}
-      />
+      {rows}
       {children}
     </Screen>
   );

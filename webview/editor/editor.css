@@ -41,6 +41,10 @@ body {
   padding: 16px max(16px, 50% - 360px) 48px;
   font-size: 1.07rem;
 }
+/* A key then paints its own block only. */
+.letter .tiptap > * {
+  contain: layout;
+}
 
 p,
 h1,
@@ -58,6 +62,9 @@ li > p,
 li > ul,
 li > ol {
   margin-bottom: 0.25em;
+}
+li:last-child > :last-child {
+  margin-bottom: 0;
 }
 h1,
 h2,

@@ -40,8 +40,9 @@ export class Session {
   ) {
     showLook(kind, look);
     const extensions = extensionsFor(kind, look.notice);
+    const element = document.createElement('main');
     this.editor = new Editor({
-      element: document.body.appendChild(document.createElement('main')),
+      element,
       extensions,
       content: treeOf(documentOf(getSchema(extensions), text.doc, kind)),
       enableInputRules: ['bulletList'],
@@ -51,6 +52,8 @@ export class Session {
     });
     this.sync = new TextSync(this.editor.state.doc, text.revision, edit => app.edited(edit));
     this.showAttributes();
+    // Last, or each step above would lay the whole text out again.
+    document.body.append(element);
     this.watch();
   }
 

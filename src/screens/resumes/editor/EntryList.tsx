@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -95,6 +95,8 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
 
 const EntryRow = memo(DraggableRow);
 
+const FIRST_ROWS = 10;
+
 /** One section's entries, which are reordered by their handles. */
 export function EntryList({ entries }: { entries: EditedEntry[] }) {
   const { t } = useTranslation();
@@ -102,6 +104,9 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
   // A dropped row has to stay where it fell until the database has the new order.
   const [dropped, setDropped] = useState<{ from: EditedEntry[]; list: EditedEntry[] }>();
   const list = dropped?.from === entries ? dropped.list : entries;
+  // A screenful shows at once, and the rest follows.
+  const limit = useDeferredValue(Infinity, FIRST_ROWS);
+  const rows = useMemo(() => list.slice(0, limit), [list, limit]);
   // Sideways swipes stay free for going back.
   const pan = useMemo(() => Gesture.Pan().activeOffsetY([-2, 2]), []);
 
@@ -128,7 +133,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
     <NestedReorderableList
       // A browser reports no layout for a row that only shifts, so the list measures afresh.
       key={list.length}
-      data={list}
+      data={rows}
       keyExtractor={({ value }) => value.id}
       renderItem={({ item, index }) => (
         <EntryRow entry={item} index={index} count={list.length} onMove={onMove} />
