@@ -1,6 +1,7 @@
 import { KINDS } from '../domain/records/kinds';
 import type { Change } from './change';
 import { readMeta, writeMeta } from './meta';
+import { purgeBeforeFirstSync } from './purge';
 import { anyKind, tableOf, type Sql } from './records';
 
 /** An account is its server and `userId`. The email address is only for display. */
@@ -29,7 +30,10 @@ export async function startOver({ sql }: Change): Promise<void> {
 }
 
 export async function linkAccount(change: Change, account: Account): Promise<void> {
-  if (!(await linkedAccount(change.sql))) await startOver(change);
+  if (!(await linkedAccount(change.sql))) {
+    await purgeBeforeFirstSync(change);
+    await startOver(change);
+  }
   await writeMeta(change.sql, 'account', JSON.stringify(account));
   change.topics.add('meta');
 }

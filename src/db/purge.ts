@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { KINDS, type Kind } from '../domain/records/kinds';
 import type { Change } from './change';
 import { FAMILIES } from './stubs';
@@ -16,20 +16,35 @@ function hasUnsentChild(kind: Kind) {
     : sql`FALSE`;
 }
 
+async function replaceWithStubs(change: Change, kind: Kind, condition: RawBuilder<unknown>) {
+  const due = sql`FROM ${sql.table(kind)} WHERE ${condition}`;
+  await sql`REPLACE INTO purged (kind, id, version) SELECT ${kind}, id, ${STUB} ${due}`.execute(
+    change.sql,
+  );
+  await sql`DELETE ${due}`.execute(change.sql);
+}
+
+async function dropChildrenOfStubs(change: Change, condition: RawBuilder<unknown>) {
+  for (const { parent, child, link } of FAMILIES) {
+    await sql`DELETE FROM ${sql.table(child)}
+      WHERE ${condition} AND ${sql.ref(link)} IN (SELECT id FROM purged WHERE kind = ${parent})`.execute(
+      change.sql,
+    );
+  }
+}
+
 /** Replaces records whose deletion synced 30 days ago with stubs, and drops their children. */
 export async function purge(change: Change): Promise<void> {
   const cutoff = new Date(change.author.now() - KEEP_MS).toISOString();
   for (const kind of KINDS) {
-    const due = sql`FROM ${sql.table(kind)} WHERE deletionSyncedAt <= ${cutoff} AND NOT ${hasUnsentChild(kind)}`;
-    await sql`REPLACE INTO purged (kind, id, version)
-      SELECT ${kind}, id, ${STUB}
-      ${due}`.execute(change.sql);
-    await sql`DELETE ${due}`.execute(change.sql);
+    const due = sql`deletionSyncedAt <= ${cutoff} AND NOT ${hasUnsentChild(kind)}`;
+    await replaceWithStubs(change, kind, due);
   }
-  for (const { parent, child, link } of FAMILIES) {
-    await sql`DELETE FROM ${sql.table(child)}
-      WHERE dirty = 0 AND ${sql.ref(link)} IN (SELECT id FROM purged WHERE kind = ${parent})`.execute(
-      change.sql,
-    );
-  }
+  await dropChildrenOfStubs(change, sql`dirty = 0`);
+}
+
+/** Keeps what was deleted from ever being uploaded. Should the server have it too, its stub deletes it there. */
+export async function purgeBeforeFirstSync(change: Change): Promise<void> {
+  for (const kind of KINDS) await replaceWithStubs(change, kind, sql`deleted = 1`);
+  await dropChildrenOfStubs(change, sql`TRUE`);
 }

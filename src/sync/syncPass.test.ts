@@ -1,5 +1,7 @@
 import { BackendError } from '../api/backend';
 import { StandIn } from '../api/standIn';
+import { linkAccount } from '../db/account';
+import { mergeBackup } from '../db/backup/importBackup';
 import { loadEdit, saveEdit } from '../db/drafts';
 import { imageDataUri, storeImage } from '../db/images';
 import { purge } from '../db/purge';
@@ -214,6 +216,36 @@ test('a server restored from an old backup gets back what it lost', async () => 
   server.accounts = backup;
   await syncAll(a, b);
   expect(await bodies(b)).toEqual(['After the backup']);
+});
+
+describe('what was deleted before the first sign-in', () => {
+  const link = ({ database }) =>
+    database.write(change => linkAccount(change, { serverUrl: 's', userId: 'u', email: 'ada' }));
+
+  beforeEach(async () => {
+    await a.save('resumes', 'r', 'Secret summary');
+    await a.save('entries', 'e', 'Secret job');
+    await a.save('letters', 'gone', 'Secret letter');
+    await a.save('letters', 'l', 'Kept');
+    await mergeBackup(b.database, { records: await a.visible(), images: [] });
+    await a.remove('resumes', 'r');
+    await a.remove('letters', 'gone');
+    await link(a);
+  });
+
+  test('is not uploaded', async () => {
+    const sent = [];
+    await a.sync(request => sent.push(request) && a.send(request));
+    expect(JSON.stringify(sent)).toContain('Kept');
+    expect(JSON.stringify(sent)).not.toContain('Secret');
+  });
+
+  test('is deleted on a device that had it from a backup', async () => {
+    await link(b);
+    await syncAll(a, b, a, b);
+    expect(await b.visible()).toMatchObject({ resumes: [], entries: [], letters: [{ id: 'l' }] });
+    expect(await a.visible()).toEqual(await b.visible());
+  });
 });
 
 describe('purging', () => {
