@@ -119,6 +119,26 @@ test.each(['deletion', 'edit'])(
   },
 );
 
+test('the work of syncing a deleted résumé grows only in step with its entries', async () => {
+  async function charactersParsed(resumeId, count) {
+    const entries = Array.from({ length: count }, (_, at) =>
+      CONTENT.entries(resumeId + at, 'Text', resumeId),
+    );
+    await a.save('resumes', resumeId);
+    await a.database.write(change => change.save('entries', entries));
+    await a.sync();
+    await a.remove('resumes', resumeId);
+    const parse = jest.spyOn(JSON, 'parse');
+    await a.sync();
+    const total = parse.mock.calls.reduce((sum, [text]) => sum + text.length, 0);
+    parse.mockRestore();
+    return total;
+  }
+  expect(await charactersParsed('large', 400)).toBeLessThan(
+    5 * (await charactersParsed('small', 100)),
+  );
+});
+
 describe('a draft that is not valid yet', () => {
   const backwards = { startDate: '2024', endDate: '2020' };
   async function draft(kind, id, text, invalid) {
