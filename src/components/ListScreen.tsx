@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useHeld } from '../context/useHeld';
+import { useHeld } from './useHeld';
 import { column, space } from '../theme';
 import { QueryState } from './LoadState';
 import { Screen, useContentStyle } from './Screen';

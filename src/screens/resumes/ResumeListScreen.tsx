@@ -7,7 +7,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { showNotice } from '../../components/notices';
 import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
-import { useHeld } from '../../context/useHeld';
+import { useHeld } from '../../components/useHeld';
 import {
   createResume,
   deleteResume,

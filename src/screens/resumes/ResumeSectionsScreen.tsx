@@ -10,7 +10,7 @@ import { showNotice } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAction } from '../../context/useAction';
-import { useHeld } from '../../context/useHeld';
+import { useHeld } from '../../components/useHeld';
 import type { EditedEntry } from '../../db/repositories/entries';
 import type { Language } from '../../domain/language';
 import { SECTIONS } from '../../domain/records/entry';

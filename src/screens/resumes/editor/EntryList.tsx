@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { NestedReorderableList, useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../../components/Icon';
@@ -14,6 +14,9 @@ import { size, useColors } from '../../../theme';
 import { BlockRow, VisibilityButton } from './BlockRow';
 import { useEntryActions } from './useEntryActions';
 import { useEntryText } from './useEntryText';
+
+// On a phone a pan that has begun cancels the press under it, and a finger never lands still.
+const SLOP = Platform.OS === 'web' ? 2 : 10;
 
 type RowProps = {
   entry: EditedEntry;
@@ -108,7 +111,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
   const limit = useDeferredValue(Infinity, FIRST_ROWS);
   const rows = useMemo(() => list.slice(0, limit), [list, limit]);
   // Sideways swipes stay free for going back.
-  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-2, 2]), []);
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-SLOP, SLOP]), []);
 
   function move(from: number, to: number) {
     const entry = list[from]?.value;
@@ -141,6 +144,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
       onReorder={({ from, to }) => move(from, to)}
       panGesture={pan}
       scrollEnabled={false}
+      keyboardShouldPersistTaps="handled"
       initialNumToRender={list.length}
     />
   );
