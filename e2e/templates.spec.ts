@@ -61,7 +61,7 @@ test('a German starter becomes a finished cover letter', async ({ page }) => {
   ).toBeVisible();
   await button(page, 'Create letter').click();
   const { pages, text, name } = await exportLetter(page);
-  expect(name).toBe('Anschreiben (mit Berufserfahrung) – Nordlicht GmbH.pdf');
+  expect(name).toBe('Anschreiben – Nordlicht GmbH.pdf');
   expect(pages).toHaveLength(1);
   expect(text).toMatch(/Nordlicht GmbH\s+Hafenweg 4\s+20457 Hamburg/);
   for (const words of ['01067 Dresden', '18. März 2027', 'Sehr geehrte Damen und Herren,'])

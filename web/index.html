@@ -9,6 +9,7 @@
   </head>
   <body>
     <main id="root"></main>
+    <script type="module" src="./doubleClick.ts"></script>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

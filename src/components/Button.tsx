@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   ActivityIndicator,
   Pressable,
@@ -5,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { restoreFocus } from '../services/keyboardFocus';
 import { radius, size, space, useColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -21,6 +23,8 @@ type Props = {
 
 export function Button({ label, onPress, icon, kind = 'filled', disabled, busy, style }: Props) {
   const colors = useColors();
+  // A browser takes the focus from a button while it is disabled.
+  useEffect(() => (busy ? restoreFocus : undefined), [busy]);
   const [fill, pressedFill, ink] = {
     filled: [colors.brand, colors.brandPressed, colors.onBrand],
     danger: [colors.danger, colors.dangerPressed, colors.onBrand],

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ErrorKey } from '../domain/userError';
 import { describeError } from '../i18n/describeError';
+import { isLoadFailure, reloadApp } from '../services/appFiles';
 import { space, useColors } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -22,13 +23,17 @@ type FailureProps = { error: unknown; fallback?: ErrorKey; onRetry: () => unknow
 
 export function Failure({ error, fallback, onRetry }: FailureProps) {
   const { t } = useTranslation();
+  const notLoaded = isLoadFailure(error);
   return (
     <EmptyState
       icon="alert-circle-outline"
       title={t('common.failed')}
-      message={describeError(error, fallback)}
+      message={notLoaded ? t('app.notLoaded') : describeError(error, fallback)}
     >
-      <Button label={t('common.retry')} onPress={() => void onRetry()} />
+      <Button
+        label={t('common.retry')}
+        onPress={() => void (notLoaded ? reloadApp() : onRetry())}
+      />
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { textStyles, useColors } from '../theme';
 
 export type Tone = 'text' | 'quiet' | 'quietOnFill' | 'brandText' | 'onBrand' | 'error';
@@ -7,5 +7,13 @@ type Props = TextProps & { variant?: keyof typeof textStyles; tone?: Tone };
 
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props) {
   const colors = useColors();
-  return <NativeText style={[textStyles[variant], { color: colors[tone] }, style]} {...rest} />;
+  return (
+    <NativeText
+      style={[styles.text, textStyles[variant], { color: colors[tone] }, style]}
+      {...rest}
+    />
+  );
 }
+
+// In a row, a browser would otherwise keep text as wide as its longest word.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

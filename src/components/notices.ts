@@ -11,7 +11,10 @@ export interface ToastAction {
 const SHORT_MS = 4000;
 const LONG_MS = 9000;
 
+let errorShown = false;
+
 function show(type: 'info' | 'error', message: string, action?: ToastAction) {
+  errorShown = type === 'error';
   Toast.show({
     type,
     text1: message,
@@ -27,4 +30,10 @@ export function showNotice(message: string, action?: ToastAction): void {
 
 export function showError(error: unknown, fallback?: ErrorKey): void {
   show('error', describeError(error, fallback));
+}
+
+/** Takes the last failure away, so that it is not read as the result of the next try. */
+export function hideError(): void {
+  if (errorShown) Toast.hide();
+  errorShown = false;
 }

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { showError } from '../components/notices';
+import { hideError, showError } from '../components/notices';
 import type { Database } from '../db/database';
 import { useDatabase } from './useDatabase';
 import { flushDrafts } from './useDraft';
@@ -9,6 +9,7 @@ export function useAction(): (action: (database: Database) => unknown) => void {
   const database = useDatabase();
   return useCallback(
     action => {
+      hideError();
       flushDrafts()
         .then(() => action(database))
         .catch((error: unknown) => showError(error));

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
+import { restoreFocus } from '../services/keyboardFocus';
 import { useColors } from '../theme';
 import { ApplicationsStack } from './ApplicationsStack';
 import { DashboardStack } from './DashboardStack';
@@ -22,6 +25,14 @@ const TABS = [
 
 const tabBar = (props: BottomTabBarProps) => <FloatingTabBar {...props} />;
 
+/** A browser would still tab into the screens that lie under the chosen one. */
+function Scene({ children }: { children: ReactNode }) {
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  return <View style={covered ? styles.covered : styles.fill}>{children}</View>;
+}
+
+const scene = ({ children }: { children: ReactNode }) => <Scene>{children}</Scene>;
+
 const iconOf = (icon: (typeof TABS)[number]['icon']) =>
   function TabGlyph({ focused, color, size }: { focused: boolean; color: string; size: number }) {
     return <Icon name={focused ? icon : `${icon}-outline`} color={color} size={size} />;
@@ -35,8 +46,12 @@ export function Tabs() {
     colors: { ...DefaultTheme.colors, background: colors.page, card: colors.card },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={restoreFocus}
+    >
+      <Tab.Navigator tabBar={tabBar} screenLayout={scene} screenOptions={{ headerShown: false }}>
         {TABS.map(({ title, stack, icon }) => (
           <Tab.Screen
             key={title}
@@ -49,3 +64,5 @@ export function Tabs() {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, covered: { display: 'none' } });

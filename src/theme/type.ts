@@ -1,7 +1,12 @@
+import { Platform } from 'react-native';
+
+// For what Poppins lacks, such as Vietnamese and Cyrillic, a browser would choose a serif.
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
+
 export const fonts = {
-  regular: 'Poppins-Regular',
-  semibold: 'Poppins-SemiBold',
-  bold: 'Poppins-Bold',
+  regular: family('Poppins-Regular'),
+  semibold: family('Poppins-SemiBold'),
+  bold: family('Poppins-Bold'),
 };
 
 export const textStyles = {

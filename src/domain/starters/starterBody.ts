@@ -17,7 +17,7 @@ const KINDS: Partial<Record<StarterField, FieldKind>> = {
   due_date: 'date',
 };
 
-const COLUMN_WIDTHS = [360, 90, 150];
+const COLUMN_WIDTHS = [280, 160, 160];
 const TABLE_BORDER = { borderWidth: 0.5, borderStyle: 'solid', borderColor: '#9ca3af' };
 
 /**

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { Conflict } from '../../domain/records/common';
+import { standardCategory } from '../../domain/templateCategory';
 
 /** A letter's or template's name as it is shown. A conflict copy says so, and which text it holds. */
 export function shownName(title: string, conflictField?: string | null): string {
@@ -9,6 +10,16 @@ export function shownName(title: string, conflictField?: string | null): string 
   return t('common.conflictCopy', {
     name: field === 'body' ? name : t(`letters.copyOf.${field}`, { name }),
   });
+}
+
+/** A title also names the PDF, and an employer has no use for a note such as "(career starter)". */
+export function letterTitle(
+  { name, category }: { name: string; category: string },
+  company?: string,
+): string {
+  const isCover = standardCategory(category) === 'coverLetter';
+  const title = (isCover && name.replace(/[(（][^()（）]*[)）]$/, '').trim()) || name;
+  return company ? `${title} – ${company}` : title;
 }
 
 const NAMED = 6;

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { createLetter } from '../../db/repositories/letters';
 import type { ScreenProps } from '../../navigation/types';
 import { useSourceTemplate } from '../../redux/queries/letters';
+import { letterTitle } from '../letters/names';
 import { FillForm } from './components/FillForm';
 
 export default function TemplateFillScreen({ navigation, route }: ScreenProps<'TemplateFill'>) {
@@ -39,7 +40,7 @@ export default function TemplateFillScreen({ navigation, route }: ScreenProps<'T
       onSubmit={(filled, company, database) =>
         createLetter(database, {
           ...filled,
-          title: company ? `${name} – ${company}` : name,
+          title: letterTitle(template, company),
           templateId,
           applicationId,
         })

@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
   header: { borderBottomLeftRadius: radius.header, borderBottomRightRadius: radius.header },
   content: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 20,
     paddingHorizontal: space.lg,
     paddingBottom: space.lg,
