@@ -50,7 +50,7 @@ export function Frame({ ref, page, label, grows, onMessage, onLost }: FrameProps
     <WebView
       key={life}
       ref={webView}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ uri: FOLDER + file }}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) =>
@@ -62,6 +62,14 @@ export function Frame({ ref, page, label, grows, onMessage, onLost }: FrameProps
       textZoom={100}
       nestedScrollEnabled={!grows}
       scrollEnabled={!grows}
+      bounces={false}
+      setBuiltInZoomControls={false}
+      // A long press on a link would load it from the network.
+      allowsLinkPreview={false}
+      // The screen makes room for the keyboard; WKWebView would scroll the page away as well.
+      removeIosKeyboardObserver
+      // Otherwise a form's scroll view takes the tap, and closes the keyboard that the page has just asked for.
+      onStartShouldSetResponder={() => true}
       hideKeyboardAccessoryView
       keyboardDisplayRequiresUserAction={false}
       onMessage={event => onMessage(event.nativeEvent.data)}

@@ -13,6 +13,7 @@ export function Dialog({ icon, message, danger, children, ...overlay }: Props) {
   return (
     <Overlay {...overlay} style={styles.middle}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={[styles.dialog, { backgroundColor: colors.card }]}
         contentContainerStyle={styles.content}
       >

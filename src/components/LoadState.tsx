@@ -11,7 +11,7 @@ export function Loading() {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={useColors().brandText}
       style={styles.loading}

@@ -1,6 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import {
-  KeyboardAvoidingView,
   Modal,
   Platform,
   Pressable,
@@ -10,6 +9,8 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../theme';
+import { AboveKeyboard } from './keyboard';
+import { ToastHost } from './ToastHost';
 
 export type OverlayProps = {
   visible: boolean;
@@ -43,14 +44,12 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={still ? 'none' : 'fade'}
       onRequestClose={onClose}
       onDismiss={Platform.OS === 'ios' ? onGone : undefined}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.backdrop }, style]}
-      >
+      <AboveKeyboard style={[styles.fill, { backgroundColor: colors.backdrop }, style]}>
         {children}
         <Pressable
           aria-hidden
@@ -59,7 +58,8 @@ export function Overlay({
           onPress={onClose}
           style={styles.backdrop}
         />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
+      <ToastHost overlay />
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
-import { createContext, useCallback, useImperativeHandle, useRef, type Ref } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { createContext, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
 
 /** A stretch of a view, in points from its top. */
 export interface Stretch {
@@ -11,10 +11,12 @@ export interface Stretch {
 /** Phones and browsers both have this method; the type declarations leave it out. */
 type WithContent = ScrollView & { getInnerViewRef(): View | null };
 
+const AROUND_INPUT = 32;
+
 /** Keeps a stretch in sight until it is called with another, or with nothing. */
 export const RevealContext = createContext<(stretch?: Stretch) => void>(() => undefined);
 
-/** A scroll view follows the caret of a text input by itself, but must be told about one in a WebView. */
+/** A scroll view must be told about a caret in a WebView, and on iOS about an input that the keyboard covers. */
 export function RevealingScrollView({
   ref,
   children,
@@ -24,20 +26,35 @@ export function RevealingScrollView({
   const frame = useRef({ offset: 0, height: 0 });
   const wanted = useRef<Stretch>(undefined);
   useImperativeHandle(ref, () => scroller.current as ScrollView, []);
-  const reveal = useCallback((stretch?: Stretch) => {
-    wanted.current = stretch;
-    const content = (scroller.current as WithContent | null)?.getInnerViewRef();
-    if (!stretch || !content) return;
-    stretch.view.measureLayout(content, (_left, viewTop) => {
+  const [{ reveal, revealInput }] = useState(() => {
+    const content = () => (scroller.current as WithContent | null)?.getInnerViewRef();
+    function bringIntoSight(top: number, bottom: number) {
       const { offset, height } = frame.current;
-      const y = Math.min(
-        viewTop + stretch.top,
-        Math.max(offset, viewTop + stretch.bottom - height),
-      );
-      if (stretch === wanted.current && y !== offset)
-        scroller.current?.scrollTo({ y, animated: false });
-    });
-  }, []);
+      const y = Math.min(top, Math.max(offset, bottom - height));
+      if (y !== offset) scroller.current?.scrollTo({ y, animated: false });
+    }
+    return {
+      reveal(stretch?: Stretch) {
+        wanted.current = stretch;
+        const within = content();
+        if (!stretch || !within) return;
+        stretch.view.measureLayout(within, (_left, top) => {
+          if (stretch === wanted.current) bringIntoSight(top + stretch.top, top + stretch.bottom);
+        });
+      },
+      revealInput() {
+        const within = content();
+        if (!within) return;
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          within,
+          (_left, top, _width, height) =>
+            bringIntoSight(Math.max(0, top - AROUND_INPUT), top + height + AROUND_INPUT),
+          // The input is on another screen.
+          () => undefined,
+        );
+      },
+    };
+  });
   const again = () => reveal(wanted.current);
   return (
     <ScrollView
@@ -46,7 +63,10 @@ export function RevealingScrollView({
       scrollEventThrottle={16}
       onScroll={event => (frame.current.offset = event.nativeEvent.contentOffset.y)}
       onLayout={event => {
-        frame.current.height = event.nativeEvent.layout.height;
+        const { height } = event.nativeEvent.layout;
+        const shrunk = height < frame.current.height;
+        frame.current.height = height;
+        if (shrunk && Platform.OS === 'ios') revealInput();
         again();
       }}
       onContentSizeChange={again}

@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, size, space, useColors } from '../theme';
+import { AboveKeyboard } from './keyboard';
 import { RevealingScrollView } from './RevealingScrollView';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
 
@@ -25,13 +26,13 @@ export function Screen({ children, footer, wide, ...header }: Props) {
   };
   return (
     <View style={[styles.fill, padding, { backgroundColor: colors.page }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         <View style={!wide && column}>
           <ScreenHeader {...header} />
         </View>
         <View style={styles.fill}>{children}</View>
         {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { radius, size, space, useColors } from '../theme';
+import { MAX_FONT_SCALE, radius, size, space, useColors } from '../theme';
 import { useFieldBox } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -20,6 +20,7 @@ export function SearchField({ label, value, onChange }: Props) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.quiet}
         value={value}
         onChangeText={onChange}

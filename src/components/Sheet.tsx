@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space, useColors } from '../theme';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
+import { RevealingScrollView } from './RevealingScrollView';
 import { Text } from './Text';
 
 type Props = OverlayProps & {
@@ -50,9 +51,9 @@ export function Sheet({ flush, fixed, footer, children, ...overlay }: Props) {
         {fixed ? (
           <View style={[content, styles.shrink]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
+          <RevealingScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={content}>
             {children}
-          </ScrollView>
+          </RevealingScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { textStyles, useColors } from '../theme';
+import { MAX_FONT_SCALE, textStyles, useColors } from '../theme';
 
 export type Tone = 'text' | 'quiet' | 'quietOnFill' | 'brandText' | 'onBrand' | 'error';
 
@@ -9,6 +9,7 @@ export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props)
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.text, textStyles[variant], { color: colors[tone] }, style]}
       {...rest}
     />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { fonts, space, useColors } from '../theme';
+import { fonts, MAX_FONT_SCALE, space, useColors } from '../theme';
 import { Field, useFieldBox, type FieldProps } from './Field';
 
 export type TextFieldProps = FieldProps &
@@ -30,6 +30,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.quiet}
           onFocus={event => {
             setFocused(true);

@@ -1,10 +1,12 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { radius, shadows, size, space, useColors } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import type { ToastAction } from './notices';
+import { useKeyboardTop } from './keyboard';
+import { resumeToast, type ToastAction } from './notices';
 import { Text } from './Text';
 
 type Props = ToastConfigParams<{ action?: ToastAction }>;
@@ -45,9 +47,41 @@ function ToastCard({ type, text1, isVisible, hide, props: { action } }: Props) {
 const render = (props: Props) => <ToastCard {...props} />;
 const config = { info: render, error: render, success: render };
 
-export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + size.tabBar + space.lg} />;
+const hosts: ((topmost: boolean) => void)[] = [];
+const tellHosts = () => hosts.forEach((tell, index) => tell(index === hosts.length - 1));
+
+/** The library shows a toast in whichever instance was drawn last, so only one may be mounted. */
+function useIsTopmost() {
+  const [topmost, setTopmost] = useState(false);
+  useEffect(() => {
+    hosts.push(setTopmost);
+    tellHosts();
+    return () => {
+      hosts.splice(hosts.indexOf(setTopmost), 1);
+      tellHosts();
+    };
+  }, []);
+  return topmost;
+}
+
+/** An overlay covers the app's host, so each has its own. A toast outlasts the overlay that it began in. */
+export function ToastHost({ overlay }: { overlay?: boolean }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const typing = useKeyboardTop() !== undefined;
+  const topmost = useIsTopmost();
+  useEffect(() => {
+    if (topmost && !overlay) resumeToast();
+  }, [topmost, overlay]);
+  if (!topmost) return null;
+  return (
+    <Toast
+      config={config}
+      // A sheet or the keyboard takes the foot of the window; on Android the library does not avoid it.
+      position={overlay || typing ? 'top' : 'bottom'}
+      topOffset={top + space.sm}
+      bottomOffset={bottom + size.tabBar + space.lg}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

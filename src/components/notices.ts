@@ -11,17 +11,25 @@ export interface ToastAction {
 const SHORT_MS = 4000;
 const LONG_MS = 9000;
 
-let errorShown = false;
+type Message = { type: 'info' | 'error'; text1: string; props: { action?: ToastAction } };
 
-function show(type: 'info' | 'error', message: string, action?: ToastAction) {
-  errorShown = type === 'error';
+let current: { message: Message; until: number } | undefined;
+
+/** Shows the newest toast for the time that it has left. */
+export function resumeToast(): void {
+  if (!current || current.until <= Date.now()) return;
   Toast.show({
-    type,
-    text1: message,
-    props: { action },
-    visibilityTime: action || type === 'error' ? LONG_MS : SHORT_MS,
+    ...current.message,
+    visibilityTime: current.until - Date.now(),
+    onHide: () => (current = undefined),
   });
-  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function show(type: Message['type'], text1: string, action?: ToastAction) {
+  const until = Date.now() + (action || type === 'error' ? LONG_MS : SHORT_MS);
+  current = { message: { type, text1, props: { action } }, until };
+  resumeToast();
+  AccessibilityInfo.announceForAccessibility(text1);
 }
 
 export function showNotice(message: string, action?: ToastAction): void {
@@ -34,6 +42,7 @@ export function showError(error: unknown, fallback?: ErrorKey): void {
 
 /** Takes the last failure away, so that it is not read as the result of the next try. */
 export function hideError(): void {
-  if (errorShown) Toast.hide();
-  errorShown = false;
+  if (current?.message.type !== 'error') return;
+  current = undefined;
+  Toast.hide();
 }

@@ -1,6 +1,7 @@
 import type { Sql } from './records';
 
-type MetaKey = 'account' | 'databases' | 'cursor' | 'pullAgain' | 'skipped' | 'snapshotAt';
+type MetaKey =
+  'account' | 'answers' | 'databases' | 'cursor' | 'pullAgain' | 'skipped' | 'snapshotAt';
 
 export async function readMeta(sql: Sql, key: MetaKey): Promise<string | undefined> {
   const row = await sql

@@ -41,6 +41,8 @@ export function Viewfinder({ ref, side, onError }: ViewfinderProps) {
       isActive
       device={device}
       outputs={[output]}
+      // Android's faster surface follows neither the sheet's fade nor its rounded corners.
+      implementationMode="compatible"
       resizeMode="cover"
       onError={onError}
       style={StyleSheet.absoluteFill}

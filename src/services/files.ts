@@ -29,6 +29,13 @@ export interface PickedFile {
 export const pathOf = (uri: string) =>
   uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
 
+const SHEET_CLOSING_MS = 700;
+
+/** On iOS a picker can answer while its sheet is still closing. A modal opened then never appears, and blocks the screen. */
+export async function pickerGone(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise<void>(done => setTimeout(done, SHEET_CLOSING_MS));
+}
+
 // A large file in one piece overflows Android's Java heap.
 const SLICE = 3 * 1024 * 1024;
 
@@ -61,6 +68,7 @@ export async function pickFile({
     throw error;
   });
   if (!picked) return undefined;
+  const gone = pickerGone();
   const [{ uri, name, size }] = picked;
   if (size !== null && size > maxBytes) throw tooLarge(size);
   // The copy gets a plain name, because Android misreads a path with # or ? in it.
@@ -76,6 +84,7 @@ export async function pickFile({
     return { name: name ?? '', bytes: await readBytes(path, copiedSize) };
   } finally {
     await unlink(path.slice(0, path.lastIndexOf('/')));
+    await gone;
   }
 }
 

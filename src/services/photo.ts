@@ -4,10 +4,7 @@ import Cropper from 'react-native-image-crop-picker';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { ARTWORK_SIDE, PermissionDenied, PHOTO, type CropLabels } from '../domain/pictures';
 import { UserError } from '../domain/userError';
-import { pathOf } from './files';
-
-// On iOS the picker answers while its sheet is still closing, and a cropper opened then never appears.
-const SHEET_CLOSING_MS = 700;
+import { pathOf, pickerGone } from './files';
 
 const discard = (uri: string) => unlink(pathOf(uri)).catch(() => undefined);
 
@@ -20,6 +17,7 @@ async function pickAsset(side: number): Promise<(Asset & { uri: string }) | unde
     // Has iOS hand over a HEIC photo as JPEG.
     assetRepresentationMode: 'compatible',
   });
+  await pickerGone();
   if (didCancel) return undefined;
   if (errorCode === 'permission') throw new PermissionDenied('library');
   const asset = assets?.[0];
@@ -44,9 +42,7 @@ async function onWhite(uri: string): Promise<string> {
 export async function pickPicture(): Promise<string | undefined> {
   const asset = await pickAsset(PHOTO.height * 2);
   if (!asset) return undefined;
-  if (Platform.OS === 'android') return asset.type === 'image/png' ? onWhite(asset.uri) : asset.uri;
-  await new Promise<void>(resolve => setTimeout(resolve, SHEET_CLOSING_MS));
-  return asset.uri;
+  return Platform.OS === 'android' && asset.type === 'image/png' ? onWhite(asset.uri) : asset.uri;
 }
 
 /** Lets the user crop a picture, and gives an upright JPEG as a `data:` URI. The picture is then deleted. */

@@ -18,3 +18,6 @@ export const textStyles = {
   meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 };
+
+/** Text follows the system's size up to here. iOS goes on to over three times, where no word fits a button. */
+export const MAX_FONT_SCALE = 2;

@@ -19,7 +19,7 @@ type Props = {
   onClose: () => void;
 };
 
-function Excerpt({ before, text, after }: Suggestion) {
+function Excerpt({ suggestion: { before, text, after } }: { suggestion: Suggestion }) {
   const colors = useColors();
   return (
     <View style={[styles.excerpt, { backgroundColor: colors.recessed }]}>
@@ -77,7 +77,7 @@ export function SuggestionSheet({
       {current ? (
         <>
           <Text tone="quiet">{t('pdfImport.question', { count: suggestions.length })}</Text>
-          <Excerpt {...current} />
+          <Excerpt suggestion={current} />
           <TextField
             label={t('pdfImport.label')}
             hint={t('pdfImport.places', { count: current.places })}

@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { dequal } from 'dequal';
-import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { useIsSplit } from '../../components/useIsSplit';
+import { useBackButton } from '../../context/useBackButton';
 import type { PageFill } from '../../domain/resume/advice';
 import { space, useColors } from '../../theme';
 import { EditorContext, PageFillContext, type OpenForm } from './editor/editorContext';
@@ -44,20 +45,15 @@ export default function ResumeEditorScreen({ id, isNew, children }: Props) {
     setFill(last => (dequal(last, next) ? last : next));
   }, []);
 
-  useEffect(() => {
-    if (!covering || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      setToggled(false);
-      return true;
-    });
-    return () => back.remove();
-  }, [covering]);
+  useBackButton(covering, () => setToggled(false));
 
   const safe = { paddingTop: insets.top, paddingBottom: insets.bottom };
   return (
     <View style={styles.split}>
       <View
         aria-hidden={covering}
+        // Otherwise a phone moves the stack to another parent each time it is covered.
+        collapsable={false}
         style={[wide ? styles.beside : styles.fill, covering && styles.covered]}
       >
         <EditorContext value={editor}>

@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { AboveKeyboard } from '../../components/keyboard';
 import { DraftState, QueryState } from '../../components/LoadState';
 import { showNotice } from '../../components/notices';
 import { Screen } from '../../components/Screen';
@@ -53,10 +54,7 @@ function Sections({ draft, language, entries }: Props) {
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.page }]}
-    >
+    <AboveKeyboard style={[styles.fill, { backgroundColor: colors.page }]}>
       <View style={[sides, { paddingTop: insets.top, backgroundColor: colors.brand }]}>
         <ScreenHeader
           onBrand
@@ -92,7 +90,7 @@ function Sections({ draft, language, entries }: Props) {
       <View style={[column, styles.footer, { paddingBottom: insets.bottom + space.sm }]}>
         <Button icon="document-text-outline" label={t('common.preview')} onPress={preview} />
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipGroup';
+import { useKeyboardTop } from '../../../components/keyboard';
 import { Notice } from '../../../components/Notice';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { knownFields } from '../../../domain/fields/knownFields';
@@ -25,24 +26,12 @@ type Props = {
   children?: ReactNode;
 };
 
-function useKeyboardShown() {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return shown;
-}
-
 /** The editor of a letter or a template: its name, its page and its text. */
 export function WritingEditor({ value, onChange, name, chips, onKeepCopy, children }: Props) {
   const { t } = useTranslation();
   const [choosingPage, setChoosingPage] = useState(false);
   const [naming, setNaming] = useState(false);
-  const writing = useKeyboardShown() && !naming;
+  const writing = useKeyboardTop() !== undefined && !naming;
   const suggestedFields = useMemo(() => knownFields(value.language), [value.language]);
   return (
     <BesidePreview writing={value}>
@@ -83,6 +72,6 @@ export function WritingEditor({ value, onChange, name, chips, onKeepCopy, childr
 const styles = StyleSheet.create({
   above: { flexGrow: 0, maxHeight: '55%' },
   details: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
-  // A phone's keyboard leaves room for the text only.
-  hidden: { display: 'none' },
+  // A phone's keyboard leaves room for the text only. `display: 'none'` would also close a sheet among the notices.
+  hidden: { maxHeight: 0 },
 });

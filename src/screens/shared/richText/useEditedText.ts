@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { EditedText } from '../../../bridge/editedText';
 import { useLatestCallback } from '../../../context/useLatestCallback';
+import { flushDrafts } from '../../../context/useDraft';
 import type { RichText } from '../../../domain/richText';
 
 const BURST_MS = 250;
@@ -19,10 +20,20 @@ export function useEditedText(first: RichText | undefined, onChange: (value: Ric
       const value = text.release();
       if (value) give(value);
     };
-    return { text, release, releaseSoon: throttle(release, BURST_MS, { leading: false }) };
+    const releaseLater = throttle(release, BURST_MS, { leading: false });
+    // Timers stop in the background, so neither this delay nor the autosave's would end there.
+    const releaseSoon = () => {
+      if (AppState.currentState !== 'background') return releaseLater();
+      release();
+      void flushDrafts();
+    };
+    return { text, release, releaseSoon };
   });
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', held.release);
+    const subscription = AppState.addEventListener('change', () => {
+      held.release();
+      void flushDrafts();
+    });
     return () => {
       subscription.remove();
       held.release();

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import type { EditorLook } from '../../../bridge/editorContract';
 import { languageOf } from '../../../domain/language';
 import { LETTER_ROLES } from '../../../domain/letterRoles';
-import { useColors } from '../../../theme';
+import { MAX_FONT_SCALE, useColors } from '../../../theme';
 
 export type LookProps = {
   /** The accessible name of the text. */
@@ -17,7 +17,7 @@ export type LookProps = {
 export function useEditorLook({ label, placeholder = '', language }: LookProps): EditorLook {
   const { t, i18n } = useTranslation();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return useMemo(() => {
     const { card, text, quiet, brandText, tinted, hairline, error } = colors;
     return {

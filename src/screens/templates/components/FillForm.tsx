@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { choose } from '../../../components/prompts';
 import { Screen } from '../../../components/Screen';
 import { useIsSplit } from '../../../components/useIsSplit';
+import { useBackButton } from '../../../context/useBackButton';
 import { useAction } from '../../../context/useAction';
 import type { Database } from '../../../db/database';
 import { filledBody } from '../../../documents/letters/filledLetter';
@@ -60,6 +61,7 @@ export function FillForm<Result>({
     [writing, values, language, paper, missing],
   );
   const previewOnly = previewing && !split;
+  useBackButton(previewOnly, () => setPreviewing(false));
 
   async function submit(database: Database) {
     const detail = someOf(missing.map(labelOf));

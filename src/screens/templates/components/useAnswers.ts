@@ -6,16 +6,19 @@ import { meaningOf } from '../../../domain/fields/knownFields';
 import { suggestedValues } from '../../../domain/fields/suggestedValues';
 import { useFillSources } from '../../../redux/queries/letters';
 import type { Writing } from '../../letters/writing';
+import { useTypedAnswers } from './useTypedAnswers';
 
 export const isAboutSender = (field: TemplateField) => !!meaningOf(field)?.startsWith('sender_');
 
 /** A fill-in form's values: what the user typed, over what fills itself. */
 export function useAnswers({ body, language }: Writing, applicationId: string | undefined) {
   const [resumeId, setResumeId] = useState<string>();
-  const [typed, setTyped] = useState<ReadonlyMap<string, string>>(new Map());
   const sources = useFillSources({ applicationId, resumeId });
   const { application, resume } = sources.data ?? {};
   const fields = useMemo(() => listFields(body), [body]);
+  const [typed, setTyped] = useTypedAnswers(
+    JSON.stringify([applicationId, ...fields.map(({ name }) => name)]),
+  );
   const values = useMemo(() => {
     const today = calendarDay(Date.now());
     return new Map([
