@@ -13,7 +13,7 @@ const ANSWERS = {
     missingImages: 0,
   }),
   printable: () => [{ html: '<p>', pages: [{ links: [] }, { links: [] }] }],
-  assemble: ({ files }) => files[0].base64,
+  finishPdf: () => 'JVBERg==',
   selectedText: () => '',
   // A PDF that takes long to read.
   read: () => new Promise(() => {}),
