@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ExportOptions } from '../../bridge/exportPdf';
 import { PageView } from '../../bridge/PageView';
 import type { PaginatorApp, PaginatorPage, Shown, Viewpoint } from '../../bridge/paginatorContract';
@@ -27,14 +27,11 @@ type Props = {
   /** Laid out again whenever it is a new object. */
   document: PrintDocument;
   onLayout?: (layout: PageLayout) => void;
-  /** Takes no room and shows nothing, but still reports the layout. */
-  hidden?: boolean;
   ref?: Ref<PagePreviewHandle>;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** A document's pages as they will print. */
-export function PagePreview({ document, onLayout, hidden, ref, style }: Props) {
+export function PagePreview({ document, onLayout, ref }: Props) {
   const { t, i18n } = useTranslation();
   const colors = useColors();
   const database = useDatabase();
@@ -64,17 +61,16 @@ export function PagePreview({ document, onLayout, hidden, ref, style }: Props) {
   }));
 
   return (
-    <View style={hidden ? undefined : [styles.fill, { backgroundColor: colors.recessed }, style]}>
-      {shown && !hidden && <PageNotices shown={shown} />}
+    <View style={[styles.fill, { backgroundColor: colors.recessed }]}>
+      {shown && <PageNotices shown={shown} />}
       <PageView<PaginatorPage, PaginatorApp>
         page="paginator"
         label={t('pages.label')}
-        hidden={hidden}
         handlers={{ image: name => imageDataUri(database, name), moved: setView }}
         onReady={onReady}
         style={styles.fill}
       />
-      {hidden ? null : shown ? (
+      {shown ? (
         <PageControls
           view={view}
           pageCount={shown.pageCount}
