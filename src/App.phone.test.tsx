@@ -252,15 +252,24 @@ describe('the keyboard and sheets', () => {
 });
 
 describe('leaving', () => {
-  test('text is saved in the background, where no timer runs', async () => {
-    await user.press('Letters', 'New');
-    await user.write('Last words');
-    const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => 0);
-    user.leaveForeground();
-    const saved = await (await user.database()).write(async () => {}).then(() => stored('letters'));
-    timers.mockRestore();
-    expect(saved).toContain('Last words');
-  });
+  test.each(['before', 'after'])(
+    'text that arrives just %s the app leaves is saved, though no timer runs',
+    async when => {
+      await user.press('Letters', 'New');
+      await user.page('editor', 'open');
+      const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => 0);
+      if (when === 'after') user.leaveForeground();
+      await user.write('Last words');
+      if (when === 'before') user.leaveForeground();
+      const saved = await (
+        await user.database()
+      )
+        .write(async () => {})
+        .then(() => stored('letters'));
+      timers.mockRestore();
+      expect(saved).toContain('Last words');
+    },
+  );
 
   test('answers in a fill-in form outlive the app, but not Discard', async () => {
     const openForm = () => user.press('Letters', 'Templates', 'Invitation');

@@ -30,10 +30,7 @@ export function useEditedText(first: RichText | undefined, onChange: (value: Ric
     return { text, release, releaseSoon };
   });
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => {
-      held.release();
-      void flushDrafts();
-    });
+    const subscription = AppState.addEventListener('change', held.release);
     return () => {
       subscription.remove();
       held.release();
