@@ -89,16 +89,6 @@ export class Change {
     if (record && !record.deleted) await this.save(kind, { ...contentOf<K>(record), ...fields });
   }
 
-  /**
-   * Like `update`, for a mark such as a star. The version follows the last by a millisecond, so it
-   * syncs, but the record keeps its date and place in lists, and loses to an edit made elsewhere.
-   */
-  async mark<K extends Kind>(kind: K, id: string, fields: Partial<Content<K>>): Promise<void> {
-    const timeless = new Change(this.sql, { ...this.author, now: () => 0 });
-    await timeless.update(kind, id, fields);
-    timeless.topics.forEach(topic => this.topics.add(topic));
-  }
-
   async remove(kind: Kind, ids: string | readonly string[]): Promise<void> {
     const list = [ids].flat();
     await this.markDeleted(kind, list, true);

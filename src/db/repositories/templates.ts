@@ -143,7 +143,7 @@ export async function defaultCoverLetterId({ sql }: Database): Promise<string | 
 
 export function setFavourite(database: Database, id: string, favourite: boolean): Promise<void> {
   return database.write(change =>
-    change.mark('templates', id, { favourite: favourite || undefined }),
+    change.update('templates', id, { favourite: favourite || undefined }),
   );
 }
 
@@ -155,8 +155,9 @@ export function setDefaultCoverLetter(database: Database, id: string | undefined
       .select('id')
       .where('defaultSince', 'is not', null)
       .execute();
-    for (const row of earlier) await change.mark('templates', row.id, { defaultSince: undefined });
+    for (const row of earlier)
+      await change.update('templates', row.id, { defaultSince: undefined });
     const defaultSince = new Date(change.author.now()).toISOString();
-    if (id) await change.mark('templates', id, { defaultSince });
+    if (id) await change.update('templates', id, { defaultSince });
   });
 }

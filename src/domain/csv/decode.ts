@@ -17,7 +17,6 @@ const SPREADSHEETS = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
 const OTHER_FILES = ['%PDF', '\x89PNG', '\xff\xd8\xff'];
 
 // UTF-16 read as single bytes is full of NULs, and other text read as Western has C1 controls.
-// eslint-disable-next-line no-control-regex
 const GARBLED = /\0[^\0]\0|[\x80-\x9f]/;
 
 export function decodeCsv(bytes: Uint8Array, encoding?: Encoding): string {

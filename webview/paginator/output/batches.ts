@@ -69,7 +69,9 @@ export async function batchesOf(
   const faces = await Promise.all(
     [...used].map(([face, characters]) => inlinedFace(face, characters)),
   );
-  const head = html`<!doctype html><html lang="${source.language}"><meta charset="utf-8"><title>${source.title}</title>`;
+  const head = html`<!doctype html><html lang="${source.language}"><meta charset="utf-8">`;
+  // After the fonts, because Android's converter writes the first 4 KB to the system log.
+  const title = html`<title>${source.title}</title>`;
   // Without a fixed width WebKit prints at another scale.
   const sheet = `@page{margin:0}html,body{margin:0;width:${width}px}.page+.page{break-before:page;page-break-before:always}`;
   const batches: PageBatch[] = [];
@@ -77,7 +79,7 @@ export async function batchesOf(
     const pages = copies.slice(start, start + pagesPerBatch);
     const css = faces.join('') + sheet + typeset.css + shareImages(pages);
     batches.push({
-      html: `${head.markup}<style>${css}</style><body>${pages.map(page => page.outerHTML).join('')}</body></html>`,
+      html: `${head.markup}<style>${css}</style>${title.markup}<body>${pages.map(page => page.outerHTML).join('')}</body></html>`,
       pages: links.slice(start, start + pagesPerBatch),
     });
   }
