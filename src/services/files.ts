@@ -2,17 +2,8 @@ import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import {
-  appendFile,
-  CachesDirectoryPath,
-  mkdir,
-  read,
-  readFile,
-  stat,
-  unlink,
-  writeFile,
-} from 'react-native-fs';
-import Share from 'react-native-share';
+import { appendFile, read, readFile, stat, unlink, writeFile } from 'react-native-fs';
+import { openShareSheet, outboxPath } from './outbox';
 
 export interface PickOptions {
   maxBytes: number;
@@ -88,8 +79,6 @@ export async function pickFile({
   }
 }
 
-const OUTBOX = `${CachesDirectoryPath}/outbox`;
-
 /** Offers text as a file in the share sheet. `name` comes from `fileName`. */
 export async function shareFile({
   name,
@@ -100,9 +89,7 @@ export async function shareFile({
   type: string;
   text: string;
 }): Promise<void> {
-  // The receiving app may read a file late, so it is removed only when the next one is shared.
-  await unlink(OUTBOX).catch(() => undefined);
-  await mkdir(OUTBOX);
-  await writeBytes(`${OUTBOX}/${name}`, utf8fromStringLoose(text));
-  await Share.open({ url: encodeURI(`file://${OUTBOX}/${name}`), type, failOnCancel: false });
+  const path = await outboxPath('outbox', name);
+  await writeBytes(path, utf8fromStringLoose(text));
+  await openShareSheet(path, type);
 }

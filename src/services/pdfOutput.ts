@@ -1,6 +1,6 @@
-import { CachesDirectoryPath, mkdir, unlink, writeFile } from 'react-native-fs';
+import { writeFile } from 'react-native-fs';
 import RNPrint from 'react-native-print';
-import Share from 'react-native-share';
+import { openShareSheet, outboxPath } from './outbox';
 import type { Paper } from '../domain/paper';
 
 export interface PdfFile {
@@ -17,18 +17,14 @@ export interface PrintJob {
   html: () => Promise<string>;
 }
 
-/** The share sheet and Android's print service read a file late, so it is removed only when the next one is written. */
 async function keep(purpose: 'shared' | 'printed', { name, base64 }: PdfFile): Promise<string> {
-  const folder = `${CachesDirectoryPath}/pdf-${purpose}`;
-  await unlink(folder).catch(() => undefined);
-  await mkdir(folder);
-  await writeFile(`${folder}/${name}`, base64, 'base64');
-  return `${folder}/${name}`;
+  const path = await outboxPath(`pdf-${purpose}`, name);
+  await writeFile(path, base64, 'base64');
+  return path;
 }
 
 export async function sharePdf(file: PdfFile): Promise<void> {
-  const url = encodeURI(`file://${await keep('shared', file)}`);
-  await Share.open({ url, type: 'application/pdf', failOnCancel: false });
+  await openShareSheet(await keep('shared', file), 'application/pdf');
 }
 
 export async function openPrintDialog({ pdf }: PrintJob): Promise<void> {
