@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { useRef } from 'react';
 import type { Topic } from '../../db/change';
 import type { Database } from '../../db/database';
 import { KINDS } from '../../domain/records/kinds';
@@ -23,7 +25,10 @@ export interface Query<Result> {
 /** Leaves out the progress of a refetch, which would draw every list again on each autosave. */
 const selectFromResult = ({ data, error }: Query<unknown>) => ({ data, error });
 
-/** A hook over a repository function, which runs again after each commit that touches one of `topics`. */
+/**
+ * A hook over a repository function, which runs again after each commit that touches one of `topics`.
+ * On a screen that is out of sight it keeps its result, and runs again when the screen returns.
+ */
 export function defineQuery<Result, Arg = void>(
   name: string,
   topics: Topic[],
@@ -47,6 +52,10 @@ export function defineQuery<Result, Arg = void>(
   });
   const useQuery = endpoints[name]?.useQuery as (arg: Arg, options: object) => Query<Result>;
   return function useResult(arg, options) {
-    return useQuery(arg, { ...options, selectFromResult });
+    const answered = useRef(false);
+    const resting = !useIsFocused() && answered.current && topics.length > 0;
+    const query = useQuery(arg, { skip: resting || options?.skip, selectFromResult });
+    answered.current = query.data !== undefined;
+    return query;
   };
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -57,8 +56,7 @@ function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
 export default function DashboardScreen() {
   const { t } = useTranslation();
   const create = useNewApplication();
-  // Out of sight it need not follow each autosave; on return it is counted anew, for the present week.
-  const query = useDashboard(undefined, { skip: !useIsFocused() });
+  const query = useDashboard();
   return (
     <FormScreen root title={t('tab.dashboard')}>
       {!query.data || query.error ? (

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,7 +6,6 @@ import { ListScreen } from '../../components/ListScreen';
 import { showNotice } from '../../components/notices';
 import { showMenu } from '../../components/prompts';
 import { useAction } from '../../context/useAction';
-import { useHeld } from '../../components/useHeld';
 import {
   createResume,
   deleteResume,
@@ -26,10 +24,7 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
   const run = useAction();
   const language = useSetting('uiLanguage');
   const paperSize = useSetting('defaultPaper');
-  const focused = useIsFocused();
-  // Under the editor, the list is not read again after each autosave.
-  const query = useResumeList(undefined, { skip: !focused });
-  const resumes = useHeld(query.data, focused);
+  const query = useResumeList();
   const open = (id: string) => navigation.navigate('ResumeEditor', { id });
 
   const creating = useRef(false);
@@ -81,7 +76,7 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
       title={t('tab.resumes')}
       actions={<Button icon="add" label={t('common.new')} onPress={create} />}
       controls={<ImportJsonResume onImported={open} />}
-      query={{ ...query, data: resumes }}
+      query={query}
       renderItem={resume => (
         <ResumeCard
           resume={resume}

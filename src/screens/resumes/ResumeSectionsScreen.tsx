@@ -102,7 +102,7 @@ export default function ResumeSectionsScreen() {
   const { resumeId, showPages } = useEditor();
   const focused = useIsFocused();
   const resume = useResumeDraft();
-  const query = useEditedEntries(resumeId, { skip: !focused });
+  const query = useEditedEntries(resumeId);
   const draft = useHeld(resume.draft, focused);
   const entries = useHeld(query.data, focused);
 
