@@ -3,6 +3,7 @@ import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../do
 import { searchText } from '../domain/records/searchText';
 import type { DeletedResume } from '../domain/merge';
 import { nextVersion, rankOf, type Author } from '../domain/stamp';
+import { asStored } from './asStored';
 import { findStubs, forgetStubs } from './stubs';
 import {
   anyKind,
@@ -15,11 +16,6 @@ import {
 } from './records';
 
 export type Topic = Kind | 'drafts' | 'meta';
-
-/** Drops `undefined`, as storing does, so that contents compare equal to what was stored. */
-export function asStored<T>(value: T): T {
-  return JSON.parse(JSON.stringify(value)) as T;
-}
 
 const LIVE = { deleted: false, entriesSeen: undefined };
 
@@ -62,17 +58,22 @@ export class Change {
   /** Validates, stamps and stores contents, reviving deleted ones. What has not changed is not written. */
   async save<K extends Kind>(kind: K, contents: Content<K> | readonly Content<K>[]): Promise<void> {
     const list = [contents].flat() as Content<K>[];
-    const stored = await findRecords(
-      this.sql,
-      kind,
-      list.map(({ id }) => id),
-    );
+    const ids = list.map(({ id }) => id);
+    await this.saveOver(kind, list, await findRecords(this.sql, kind, ids));
+  }
+
+  /** The same, for a caller that has just read the stored versions in this transaction. */
+  async saveOver<K extends Kind>(
+    kind: K,
+    contents: readonly Content<K>[],
+    stored: ReadonlyMap<string, Records[K]>,
+  ): Promise<void> {
     const stubs = await findStubs(
       this.sql,
       kind,
-      list.map(({ id }) => id).filter(id => !stored.has(id)),
+      contents.map(({ id }) => id).filter(id => !stored.has(id)),
     );
-    const changed = list.flatMap(content => {
+    const changed = contents.flatMap(content => {
       const previous = stored.get(content.id);
       const version = nextVersion(previous ?? stubs.get(content.id), this.author);
       const record = SCHEMAS[kind].parse(asStored({ ...content, ...LIVE, ...version }));

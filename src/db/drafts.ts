@@ -8,9 +8,10 @@ import {
   type Kind,
   type Records,
 } from '../domain/records/kinds';
-import { asStored, type Change } from './change';
+import { asStored } from './asStored';
+import type { Change } from './change';
 import { keepCopies } from './mergeRecords';
-import { findLive, findRecord, parseDraft, type Edit, type Sql } from './records';
+import { findLive, findRecord, findRecords, parseDraft, type Edit, type Sql } from './records';
 
 /** The record with any edits that were not valid yet on top. */
 export async function loadEdit<K extends Kind>(
@@ -83,18 +84,20 @@ export async function saveEdit<K extends Kind>(
     change.topics.add('drafts');
     return false;
   }
-  const stored = await findRecord(change.sql, kind, id);
+  const found = await findRecords(change.sql, kind, [id]);
+  const stored = found.get(id);
   if (stored && shown) {
     const current = contentOf<K>(stored);
     const rebased = rebase(shown, edited, current);
     // Two valid edits can be invalid together, such as a later start and an earlier end.
-    const { value, replaced } = isValid(kind, rebased.value)
-      ? rebased
-      : { value: edited, replaced: current };
-    await change.save(kind, value);
+    const { value, replaced } =
+      rebased.value === edited || isValid(kind, rebased.value)
+        ? rebased
+        : { value: edited, replaced: current };
+    await change.saveOver(kind, [value], found);
     if (!dequal(value, replaced)) await keepReplaced(change, kind, stored, replaced);
   } else {
-    await change.save(kind, edited);
+    await change.saveOver(kind, [edited], found);
   }
   const dropped = await change.sql
     .deleteFrom('drafts')
