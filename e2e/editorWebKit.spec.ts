@@ -7,14 +7,10 @@ import { hasWebKit, openInWebKit } from './support/webkit';
 test.skip(!hasWebKit(), 'Needs WebKitGTK, its Python bindings and xvfb');
 
 test('in WebKit the editor types, makes fields, pastes and underlines', async () => {
-  const text = new EditedText(doc(''));
   let value;
+  const text = new EditedText(doc(''), changed => (value = changed));
   const view = await openInWebKit(EDITOR_URL, {
-    edited(edit) {
-      const seen = text.take(edit);
-      value = text.release();
-      return seen;
-    },
+    edited: edit => text.take(edit),
     statusChanged() {},
     checkSpelling: texts =>
       texts.map(line => (line.startsWith('Dera') ? [{ start: 0, length: 4 }] : [])),

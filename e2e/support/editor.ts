@@ -49,14 +49,12 @@ export const LOOK = {
  * to the app's own `EditedText`. `handlers` stand in for the rest of the app.
  */
 export async function openEditor(page, doc?, { kind = 'letter', handlers = {} } = {}) {
-  const text = new EditedText(doc);
   const app = { value: doc, edits: [], status: undefined, size: undefined, faults: [] };
+  const text = new EditedText(doc, value => (app.value = value));
   const all = {
     edited(edit) {
-      const seen = text.take(edit);
       app.edits.push(edit);
-      app.value = text.release() ?? app.value;
-      return seen;
+      return text.take(edit);
     },
     statusChanged: status => void (app.status = status),
     measured: size => void (app.size = size),

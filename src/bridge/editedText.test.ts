@@ -2,14 +2,15 @@ import { bullets, doc, p } from '../testing/richText';
 import { EditedText } from './editedText';
 
 function opened(value) {
-  const text = new EditedText(value);
+  const passed = [];
+  const text = new EditedText(value, changed => passed.push(changed));
   const { revision } = text.start();
   let count = 0;
   const type = block =>
     text.take({ revision, count: ++count, patch: { path: [], from: 0, content: [block] } });
   const edit = block => {
     type(block);
-    return text.release();
+    return passed.pop();
   };
   return { text, type, edit };
 }
@@ -42,10 +43,10 @@ test('a page that starts again gets the last edit, even before the screen has', 
   expect(text.start()).toMatchObject({ doc: doc('ab'), seen: 0 });
 });
 
-test('an outside change builds on what the screen was given, not on keys that are waiting', () => {
-  const { text, type, edit } = opened(doc('a'));
-  text.offer(edit(p('ab')));
-  expect(type(p('abc'))).toBe(1);
-  expect(text.offer(doc('new', 'ab'))).toMatchObject({ doc: doc('new', 'ab'), seen: 1 });
-  expect(text.release()).toBeUndefined();
+test('an outside change builds on the last key, also when the screen skipped the keys before it', () => {
+  const { text, type } = opened(doc('a'));
+  type(p('ab'));
+  expect(type(p('abc'))).toBe(2);
+  expect(text.offer(doc('new', 'abc'))).toEqual({ doc: doc('new', 'abc'), revision: 2, seen: 2 });
+  expect(type(p('crossed'))).toBe(2);
 });

@@ -35,6 +35,7 @@ function draftOf<K extends Kind>(
 export type Draft<K extends Kind> = DraftState<K> & {
   errors: FieldErrors;
   update: (patch: Patch<K>) => void;
+  updateQuietly: (patch: Patch<K>) => void;
   flush: () => Promise<void>;
   reload: () => Promise<void>;
 };
@@ -58,6 +59,7 @@ export function useDraft<K extends Kind>(kind: K, id: string, create?: () => Con
         return (errors ??= state.value ? fieldErrors(kind, state.value) : {});
       },
       update: draft.update,
+      updateQuietly: draft.updateQuietly,
       flush: draft.flush,
       reload: draft.reload,
     };

@@ -61,6 +61,26 @@ test('an invalid draft is kept apart, reopens, and becomes the record once valid
   expect(await unsavedDrafts(database.sql, 'applications')).toEqual([]);
 });
 
+test('steady typing is saved as it goes, and screens hear of it once it pauses', async () => {
+  const { database, draft } = await openLetter();
+  const heard = [];
+  draft.subscribe(() => heard.push(plainText(draft.state.value.body)));
+  jest.useFakeTimers();
+  try {
+    for (const text of ['a', 'ab', 'abc', 'abcd']) {
+      draft.updateQuietly({ body: richTextOf(text) });
+      await jest.advanceTimersByTimeAsync(120);
+    }
+    expect(heard).toEqual([]);
+    expect(plainText((await findRecord(database.sql, 'letters', 'l')).body)).toBe('abc');
+    await jest.advanceTimersByTimeAsync(300);
+    expect(heard).toEqual(['abcd']);
+    expect(plainText((await findRecord(database.sql, 'letters', 'l')).body)).toBe('abcd');
+  } finally {
+    jest.useRealTimers();
+  }
+});
+
 test('a failed write is reported and the text is saved later', async () => {
   const { database, draft, errors } = await openLetter();
   const { write } = database;

@@ -6,6 +6,7 @@ import { loadEdit, saveEdit } from './drafts';
 import { findRecord } from './records';
 
 const SAVE_DELAY_MS = 300;
+const TYPING_PAUSE_MS = 300;
 
 export type DraftState<K extends Kind> =
   | { status: 'loading' | 'missing'; value?: undefined; error?: undefined }
@@ -22,6 +23,7 @@ export class OpenDraft<K extends Kind> {
   private shown?: Content<K>;
   private written?: Content<K>;
   private timer?: ReturnType<typeof setTimeout>;
+  private pause?: ReturnType<typeof setTimeout>;
   private queue = Promise.resolve();
   private stopWatching?: () => void;
   private readonly listeners = new Set<() => void>();
@@ -48,15 +50,15 @@ export class OpenDraft<K extends Kind> {
   };
 
   update = (patch: Patch<K>) => {
-    const { value, error } = this.state;
-    if (!value) return;
-    this.publish({
-      status: 'ready',
-      error,
-      value: { ...value, ...(typeof patch === 'function' ? patch(value) : patch) },
-    });
-    // Not restarted by later changes, so that steady typing is saved too.
-    this.timer ??= setTimeout(() => void this.flush(), SAVE_DELAY_MS);
+    this.apply(patch);
+    this.notify();
+  };
+
+  /** For keys that their editor shows by itself: saved like any change, but screens hear of them when typing pauses. */
+  updateQuietly = (patch: Patch<K>) => {
+    this.apply(patch);
+    clearTimeout(this.pause);
+    this.pause = setTimeout(() => this.notify(), TYPING_PAUSE_MS);
   };
 
   flush = (): Promise<void> => {
@@ -85,8 +87,22 @@ export class OpenDraft<K extends Kind> {
     return this.queue;
   }
 
+  private apply(patch: Patch<K>) {
+    const { value, error } = this.state;
+    if (!value) return;
+    const fields = typeof patch === 'function' ? patch(value) : patch;
+    this.state = { status: 'ready', error, value: { ...value, ...fields } };
+    // Not restarted by later changes, so that steady typing is saved too.
+    this.timer ??= setTimeout(() => void this.flush(), SAVE_DELAY_MS);
+  }
+
   private publish(state: DraftState<K>) {
     this.state = state;
+    this.notify();
+  }
+
+  private notify() {
+    clearTimeout(this.pause);
     this.listeners.forEach(listener => listener());
   }
 

@@ -8,10 +8,8 @@ import { showNotice } from '../../components/notices';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../context/useAction';
 import { useDraft, type Draft } from '../../context/useDraft';
-import { useSettled } from '../../context/useSettled';
 import { createTemplate } from '../../db/repositories/templates';
 import { listFields } from '../../domain/fields';
-import type { Content } from '../../domain/records/kinds';
 import { richTextOf } from '../../domain/richText';
 import { CATEGORIES } from '../../domain/templateCategory';
 import type { Navigation, ScreenProps } from '../../navigation/types';
@@ -21,16 +19,15 @@ import { WritingEditor } from './components/WritingEditor';
 import { shownName } from './names';
 import { useWriting } from './writing';
 
-type EditorProps = { letter: Content<'letters'>; update: Draft<'letters'>['update'] };
+type EditorProps = { draft: Draft<'letters'> & { status: 'ready' } };
 
-function LetterEditor({ letter, update }: EditorProps) {
+function LetterEditor({ draft: { value: letter, update, updateQuietly } }: EditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const run = useAction();
   const [savingTemplate, setSavingTemplate] = useState(false);
   const writing = useWriting(letter);
-  const body = useSettled(letter.body, 400);
-  const hasFields = useMemo(() => listFields(body).length > 0, [body]);
+  const hasFields = useMemo(() => listFields(letter.body).length > 0, [letter.body]);
 
   const saveTemplate = (naming: Naming) =>
     run(async database => {
@@ -43,6 +40,7 @@ function LetterEditor({ letter, update }: EditorProps) {
       <WritingEditor
         value={writing}
         onChange={update}
+        onType={updateQuietly}
         name={{
           label: t('letters.title'),
           placeholder: t('common.untitled'),
@@ -108,11 +106,7 @@ export default function LetterEditorScreen({ navigation, route }: ScreenProps<'L
         )
       }
     >
-      {letter ? (
-        <LetterEditor letter={letter} update={draft.update} />
-      ) : (
-        <DraftState draft={draft} />
-      )}
+      {draft.status === 'ready' ? <LetterEditor draft={draft} /> : <DraftState draft={draft} />}
     </Screen>
   );
 }

@@ -24,7 +24,8 @@ const PAUSE_MS = 2500;
 
 type EditorProps = { draft: Draft<'templates'> & { status: 'ready' }; imported?: boolean };
 
-function TemplateEditor({ draft: { value: template, errors, update }, imported }: EditorProps) {
+function TemplateEditor({ draft, imported }: EditorProps) {
+  const { value: template, errors, update, updateQuietly } = draft;
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'fields' | 'name'>();
   const writing = useWriting(template);
@@ -39,6 +40,7 @@ function TemplateEditor({ draft: { value: template, errors, update }, imported }
       <WritingEditor
         value={writing}
         onChange={update}
+        onType={updateQuietly}
         name={{
           label: t('templates.name'),
           value: template.name,

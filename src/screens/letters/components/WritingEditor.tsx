@@ -17,6 +17,8 @@ import { PageSheet } from './PageSheet';
 type Props = {
   value: Writing;
   onChange: (patch: Partial<Writing>) => void;
+  /** Takes the text after each key. */
+  onType: (patch: Pick<Writing, 'body'>) => void;
   name: TextFieldProps;
   /** Chips beside the one for the page layout. */
   chips: ReactNode;
@@ -27,7 +29,8 @@ type Props = {
 };
 
 /** The editor of a letter or a template: its name, its page and its text. */
-export function WritingEditor({ value, onChange, name, chips, onKeepCopy, children }: Props) {
+export function WritingEditor(props: Props) {
+  const { value, onChange, onType, name, chips, onKeepCopy, children } = props;
   const { t } = useTranslation();
   const [choosingPage, setChoosingPage] = useState(false);
   const [naming, setNaming] = useState(false);
@@ -58,7 +61,7 @@ export function WritingEditor({ value, onChange, name, chips, onKeepCopy, childr
       </ScrollView>
       <LetterBodyEditor
         value={value.body}
-        onChange={body => onChange({ body })}
+        onChange={body => onType({ body })}
         language={value.language}
         suggestedFields={suggestedFields}
       />

@@ -1,14 +1,22 @@
-import { useContext, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import {
+  memo,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { EditorApp, EditorPage } from '../../../bridge/editorContract';
+import type { EditorApp, EditorPage, EditorStatus } from '../../../bridge/editorContract';
 import { PageView } from '../../../bridge/PageView';
 import { Field, useFieldBox, type FieldProps } from '../../../components/Field';
 import { RevealContext } from '../../../components/RevealingScrollView';
 import { commonTools } from './commonTools';
 import { LinkSheet } from './LinkSheet';
 import { Toolbar } from './Toolbar';
-import { useEditor, type EditorProps } from './useEditor';
+import { useEditor, type EditorControl, type EditorProps } from './useEditor';
 
 const FIRST_HEIGHT = 104;
 
@@ -17,9 +25,17 @@ const AROUND_CARET = { above: 32, below: 130, toolbar: 56 };
 
 type Props = EditorProps & FieldProps & { ref?: Ref<{ focus: () => void }> };
 
+type ToolsProps = { status: EditorStatus; control: EditorControl; onLink: () => void };
+
+const DescriptionToolbar = memo(function Tools({ status, control, onLink }: ToolsProps) {
+  const { t } = useTranslation();
+  const { toggle, link, undo, redo } = commonTools(t, status, control);
+  const tools = [toggle('bulletList'), toggle('bold'), toggle('italic'), link(onLink), undo, redo];
+  return <Toolbar rows={[tools]} />;
+});
+
 /** A form field for a description: lists, bold, italic and links. It grows with its text. */
 export function RichTextField({ hint, error, accessory, ref, ...props }: Props) {
-  const { t } = useTranslation();
   const [height, setHeight] = useState(FIRST_HEIGHT);
   const [linking, setLinking] = useState(false);
   const frame = useRef<View>(null);
@@ -36,20 +52,12 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   });
   const box = useFieldBox({ focused: status.focused, error });
   useImperativeHandle(ref, () => ({ focus: () => control.run({ name: 'focus' }) }), [control]);
-  const { toggle, link, undo, redo } = commonTools(t, status, control);
-  const tools = [
-    toggle('bulletList'),
-    toggle('bold'),
-    toggle('italic'),
-    link(() => setLinking(true)),
-    undo,
-    redo,
-  ];
+  const onLink = useCallback(() => setLinking(true), []);
   return (
     <Field label={props.label} hint={hint} error={error} accessory={accessory}>
       <View ref={frame} style={[box, styles.box]}>
         <PageView<EditorPage, EditorApp> {...view} grows style={{ height }} />
-        <Toolbar rows={[tools]} />
+        <DescriptionToolbar status={status} control={control} onLink={onLink} />
       </View>
       {linking && (
         <LinkSheet

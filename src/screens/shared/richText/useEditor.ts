@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { PageLostError, type Handlers, type Remote } from '../../../bridge/channel';
+import { EditedText } from '../../../bridge/editedText';
 import {
   takesFocus,
   type EditorApp,
@@ -10,14 +11,15 @@ import {
   type EditorStatus,
 } from '../../../bridge/editorContract';
 import { showError } from '../../../components/notices';
+import { flushDrafts } from '../../../context/useDraft';
+import { useLatestCallback } from '../../../context/useLatestCallback';
 import type { RichText } from '../../../domain/richText';
-import { useEditedText } from './useEditedText';
 import { useEditorLook, type LookProps } from './useEditorLook';
 import { useSpelling } from './useSpelling';
 
 export type EditorProps = LookProps & {
   value: RichText | undefined;
-  /** Called shortly after each edit, and at once on leaving. Opening a text never calls it. */
+  /** Called after each edit. Opening a text never calls it. */
   onChange: (value: RichText) => void;
 };
 
@@ -47,7 +49,12 @@ export function useEditor(
   { value, onChange, ...appearance }: EditorProps,
   measured: EditorApp['measured'] = () => undefined,
 ) {
-  const { text, release, releaseSoon } = useEditedText(value, onChange);
+  const change = useLatestCallback((doc: RichText) => {
+    onChange(doc);
+    // A last key can arrive after the app has left the foreground, where the autosave's timer stands still.
+    if (AppState.currentState === 'background') void flushDrafts();
+  });
+  const [text] = useState(() => new EditedText(value, change));
   const [page, setPage] = useState<{ remote: Remote<EditorPage>; focus: () => void }>();
   const live = useRef(page);
   const [status, setStatus] = useState(IDLE);
@@ -75,18 +82,10 @@ export function useEditor(
   const handlers: Handlers<EditorApp> = {
     ...spellingHandlers,
     measured,
-    statusChanged(next) {
-      if (!next.focused) release();
-      setStatus(next);
-    },
-    edited(edit) {
-      const seen = text.take(edit);
-      releaseSoon();
-      return seen;
-    },
+    statusChanged: setStatus,
+    edited: edit => text.take(edit),
   };
   const onReady = (started: typeof page) => {
-    release();
     started?.remote.open({ kind, text: text.start(), look }).catch(report);
     setStatus(IDLE);
     setPage(started);
