@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -6,6 +6,7 @@ import { DraftState } from '../../components/LoadState';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../context/useAction';
 import { useDraft } from '../../context/useDraft';
+import { useLatestCallback } from '../../context/useLatestCallback';
 import { discardIfEmpty } from '../../db/repositories/entries';
 import { isEmptyEntry } from '../../domain/resume/content';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,20 +30,23 @@ function useEntryDraft({ section, id, order }: Props['route']['params']) {
   );
 }
 
+const HeldIconButton = memo(IconButton);
+
 function DeleteButton({ route, navigation }: Props) {
   const { t } = useTranslation();
   const actions = useEntryActions();
   const entry = useEntryDraft(route.params).value;
+  const remove = useLatestCallback(() => {
+    navigation.goBack();
+    if (entry) actions.remove(entry);
+  });
   if (!entry) return null;
   return (
-    <IconButton
+    <HeldIconButton
       icon="trash-outline"
       label={t('common.delete')}
       disabled={isEmptyEntry(entry)}
-      onPress={() => {
-        navigation.goBack();
-        actions.remove(entry);
-      }}
+      onPress={remove}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ChipField } from '../../../components/ChipField';
 import { Row } from '../../../components/Row';
 import type { Language } from '../../../domain/language';
@@ -32,6 +32,7 @@ type Props<Values> = {
   /** The field that the return key leads to. */
   next?: string;
   onChange: (name: keyof Values, value: unknown) => void;
+  onLayout?: ViewProps['onLayout'];
 };
 
 function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>) {
@@ -106,8 +107,18 @@ function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>
   }
 }
 
-export const FieldControl = memo(Control) as typeof Control;
+function Cell<Values>({ onLayout, ...props }: Props<Values>) {
+  return (
+    <View style={props.field.half ? styles.half : styles.whole} onLayout={onLayout}>
+      <Control {...props} />
+    </View>
+  );
+}
+
+export const FieldControl = memo(Cell) as typeof Cell;
 
 const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  half: { flexGrow: 1, flexBasis: '40%', minWidth: 165 },
   toggle: { borderRadius: radius.card, borderWidth: 1, marginTop: -space.xs },
 });

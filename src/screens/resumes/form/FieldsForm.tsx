@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from 'react';
+import { memo, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +31,20 @@ const TYPED = new Set(['text', 'group', 'date', 'list', 'rich']);
 /** How much stays in view above the fields that "More" reveals. */
 const ABOVE_MORE = 160;
 
+const MoreButton = memo(function More(props: { expanded: boolean; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.more}>
+      <Button
+        kind="plain"
+        icon={props.expanded ? 'chevron-up' : 'chevron-down'}
+        label={props.expanded ? t('resume.fewer') : t('resume.more')}
+        onPress={props.onPress}
+      />
+    </View>
+  );
+});
+
 /** Draws a table of fields: the common ones, then the rest behind "More". */
 export function FieldsForm<Values>(props: Props<Values>) {
   const { fields, values, errors, language, focus, hiddenFields, onChange } = props;
@@ -61,51 +75,39 @@ export function FieldsForm<Values>(props: Props<Values>) {
   const scroll = useContext(FormScrollContext);
   const still = useReducedMotion();
   const revealing = useRef(false);
-  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  const toggleMore = useLatestCallback(() => {
+    revealing.current = !expanded;
+    setExpanded(!expanded);
+  });
+  const reveal = useLatestCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (revealing.current) scroll.current?.scrollTo({ y: layout.y - ABOVE_MORE, animated: !still });
     revealing.current = false;
-  }
+  });
 
   function draw(field: FieldSpec<Values>) {
     const { name } = field;
     const next = typed[typed.indexOf(field) + 1];
     return (
-      <View
+      <FieldControl
         key={name}
-        style={field.half ? styles.half : styles.whole}
+        inputs={inputs}
+        field={field}
+        value={values[name]}
+        error={describeInvalid(errors[name])}
+        note={hiddenFields?.includes(name) ? t('resume.hiddenNote') : undefined}
+        language={language}
+        autoFocus={name === focus}
+        onChange={change}
         onLayout={field === rare[0] ? reveal : undefined}
-      >
-        <FieldControl
-          inputs={inputs}
-          field={field}
-          value={values[name]}
-          error={describeInvalid(errors[name])}
-          note={hiddenFields?.includes(name) ? t('resume.hiddenNote') : undefined}
-          language={language}
-          autoFocus={name === focus}
-          onChange={change}
-          next={next?.name}
-        />
-      </View>
+        next={next?.name}
+      />
     );
   }
 
   return (
     <View style={styles.form}>
       {common.map(draw)}
-      {rare.length > 0 && (
-        <View style={[styles.whole, styles.more]}>
-          <Button
-            kind="plain"
-            icon={expanded ? 'chevron-up' : 'chevron-down'}
-            label={expanded ? t('resume.fewer') : t('resume.more')}
-            onPress={() => {
-              revealing.current = !expanded;
-              setExpanded(!expanded);
-            }}
-          />
-        </View>
-      )}
+      {rare.length > 0 && <MoreButton expanded={expanded} onPress={toggleMore} />}
       {expanded && rare.map(draw)}
     </View>
   );
@@ -113,7 +115,5 @@ export function FieldsForm<Values>(props: Props<Values>) {
 
 const styles = StyleSheet.create({
   form: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: 12 },
-  whole: { width: '100%' },
-  half: { flexGrow: 1, flexBasis: '40%', minWidth: 165 },
-  more: { marginVertical: -space.sm },
+  more: { width: '100%', marginVertical: -space.sm },
 });
