@@ -131,3 +131,14 @@ test('characters that no bundled font has are named', async ({ paginator }) => {
   const shown = await paginator.show(printDocument(['<p>Kim 김 ع 🙂 क 長\u200b\u00adé</p>']));
   expect(shown.foreignCharacters).toEqual(['김', 'ع', '🙂', 'क']);
 });
+
+test('the fonts follow a block that is edited in its place', async ({ paginator }) => {
+  const typed = async text =>
+    (await paginator.show(printDocument([`<p style="height:30px">${text}</p>`, '<p>End</p>'])))
+      .foreignCharacters;
+  expect([await typed('Kim'), await typed('Kim 김'), await typed('Kim 長')]).toEqual([
+    [],
+    ['김'],
+    [],
+  ]);
+});

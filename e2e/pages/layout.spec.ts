@@ -32,27 +32,37 @@ test('no word of any letter is lost, doubled or below the margin', async ({ page
   }, 100);
 });
 
+const BLOCK_EDITS = [
+  (blocks, at, size) => blocks.splice(at, size % 3, ...(size % 4 ? [lines(size)] : [])),
+  (blocks, at, size) => (blocks[at] &&= blocks[at].replace(/w\d+ /, '$&'.repeat(size % 3))),
+  (blocks, at, size) => (blocks[at] &&= blocks[at].replace(/w\d+ /, '$&'.repeat(size))),
+  (blocks, at) => (blocks[at] &&= blocks[at].replace(/^<\w+/, '$& data-keep')),
+];
+
 test('pages that are kept through edits equal pages laid out afresh', async ({
   page,
   paginator,
 }) => {
-  const edits = fc.array(fc.tuple(fc.nat(), fc.nat(2), fc.nat(60)), { minLength: 3, maxLength: 3 });
-  const show = async document => {
-    await paginator.show(document);
-    return page.locator('.page').evaluateAll(pages => pages.map(box => box.outerHTML));
-  };
+  const edit = fc.tuple(fc.constantFrom(...BLOCK_EDITS), fc.nat(), fc.nat(60));
+  const edits = fc.array(fc.array(edit, { minLength: 1, maxLength: 3 }), {
+    minLength: 3,
+    maxLength: 3,
+  });
+  const show = async document => [
+    await paginator.show(document),
+    await page.locator('.page').evaluateAll(pages => pages.map(box => box.outerHTML)),
+  ];
   await fc.assert(
-    fc.asyncProperty(arbitraryDocument, edits, async ({ document }, changes) => {
+    fc.asyncProperty(arbitraryDocument, edits, async ({ document }, rounds) => {
       const [part] = document.parts;
       part.laterPageArt = '<i data-page-number></i>/<i data-page-count></i>';
       await show(document);
-      for (const [at, removed, added] of changes) {
-        part.blocks.splice(
-          at % (part.blocks.length + 1),
-          removed,
-          ...(added % 3 ? [lines(added)] : []),
-        );
-        const edited = await show(document);
+      for (const round of rounds) {
+        let edited;
+        for (const [change, at, size] of round) {
+          change(part.blocks, at % (part.blocks.length + 1), size);
+          edited = await show(document);
+        }
         await show(printDocument([]));
         expect(edited).toEqual(await show(document));
       }
@@ -61,17 +71,19 @@ test('pages that are kept through edits equal pages laid out afresh', async ({
   );
 });
 
-test('an edit lays out only the pages that it changes', async ({ page, paginator }) => {
-  const edited = text => words(200).map(word => `<p>${word === 'w75' ? text : word}</p>`);
-  await layOut({ page, paginator }, edited('before'));
-  await page.locator('.page').evaluateAll(pages => pages.forEach(box => (box.kept = true)));
-  await layOut({ page, paginator }, edited('after'));
-  expect(await page.locator('.page').evaluateAll(pages => pages.map(box => !!box.kept))).toEqual([
-    true,
-    false,
-    true,
-    true,
-  ]);
+test('an edit lays out only the block that it changes, or its pages if lines move', async ({
+  page,
+  paginator,
+}) => {
+  const keptAfter = async text => {
+    await page.locator('.page').evaluateAll(pages => pages.forEach(box => (box.kept = true)));
+    const blocks = words(190).map(word => `<p>${word === 'w75' ? text : word}</p>`);
+    expect((await layOut({ page, paginator }, blocks))[1]).toContain(wordsIn(text)[0]);
+    return page.locator('.page').evaluateAll(pages => pages.map(box => !!box.kept));
+  };
+  await keptAfter('first1');
+  expect(await keptAfter('typed1')).toEqual([true, true, true, true]);
+  expect(await keptAfter('two1<br>lines1')).toEqual([true, false, false, false]);
 });
 
 test('a page is filled to its last line and no further', async ({ page, paginator }) => {

@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import type { Remote } from '../../src/bridge/channel';
 import type { PaginatorApp, PaginatorPage, Typesetting } from '../../src/bridge/paginatorContract';
 import { PAGE_BOXES } from '../../src/documents/paperSize';
+import { memoized } from '../../src/domain/memoized';
 import { connect } from '../shared/connect';
 import { Images } from './images';
 import { linesOf } from './layout/lines';
@@ -15,6 +16,10 @@ const viewer = new Viewer(viewpoint => void app.moved(viewpoint));
 const stage = new Stage(viewer.frame, images, viewer);
 let showing: AbortController | undefined;
 let onShow: { request: Typesetting; typeset: Typeset } | undefined;
+
+const linesIn = memoized((block: Element) => linesOf([block]).length);
+const linesOn = (page: Element | undefined) =>
+  [...(page?.querySelectorAll('.flow > *') ?? [])].reduce((sum, block) => sum + linesIn(block), 0);
 
 /** Lays a document out unseen, in a shadow tree that keeps its styles apart from those on show. */
 async function backstage<T>(
@@ -48,7 +53,7 @@ const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
     viewer.setPageCount(pages.length);
     return {
       pageCount: pages.length,
-      lastPageLines: linesOf(pages[pages.length - 1]?.querySelectorAll('.flow') ?? []).length,
+      lastPageLines: linesOn(pages[pages.length - 1]),
       fitsOnePage: pages.length <= parts.length,
       foreignCharacters: typeset.fonts.foreign,
       missingImages: new Set(imageNames).size - typeset.images.size,

@@ -1,6 +1,7 @@
+import { memoized } from '../../domain/memoized';
 import type { RichText } from '../../domain/richText';
 import { html, type Html, type HtmlPart } from '../html';
-import { richTextBlocks, type RichBlock } from '../richTextHtml';
+import { richTextBlocks } from '../richTextHtml';
 import { iconOf } from './icons';
 import type { Outline } from './outline';
 import type { Piece } from './pieces';
@@ -71,14 +72,11 @@ function header(outline: Outline, theme: Theme): Html {
   ]);
 }
 
-/** While one description is typed, the others stay the same objects and need no work. */
-const printedProse = new WeakMap<RichText, RichBlock[]>();
+const proseBlocks = memoized((text: RichText) => richTextBlocks(text));
 
 function prose(text: RichText | undefined, place: string, keepLast = false): Html[] {
   if (!text) return [];
-  const blocks = printedProse.get(text) ?? richTextBlocks(text);
-  printedProse.set(text, blocks);
-  return blocks.map(({ markup }, index, all) =>
+  return proseBlocks(text).map(({ markup }, index, all) =>
     tag('div', `prose ${place}`, markup, keepLast && index === all.length - 1),
   );
 }
@@ -97,7 +95,7 @@ function titleLine({ title, dates, datesNote }: Post, theme: Theme, aside: HtmlP
 }
 
 /** Under its employer's heading a role has little context, which then shares the title's line. */
-function postBlocks(post: Post, theme: Theme, place: string, isRole = false): Html[] {
+const postBlocks = memoized((post: Post, theme: Theme, place: string, isRole: boolean): Html[] => {
   const rest = [
     ...prose(post.description, place, post.closing.length > 0),
     tag('p', `closing ${place}`, pieces(post.closing)),
@@ -109,7 +107,7 @@ function postBlocks(post: Post, theme: Theme, place: string, isRole = false): Ht
     !isRole && tag('p', 'context', context),
   ];
   return [tag('div', `head ${place}`, head, rest.length > 0), ...rest];
-}
+});
 
 function listingBlocks(listing: Listing, theme: Theme, words: Wording, section: string): Html[] {
   const { label, note, items, descriptions } = listing;
@@ -145,7 +143,7 @@ function itemBlocks(item: OutlineItem, theme: Theme, words: Wording, section: st
     case 'listing':
       return listingBlocks(item, theme, words, section);
     case 'post':
-      return postBlocks(item, theme, `of-post in-${section}`);
+      return postBlocks(item, theme, `of-post in-${section}`, false);
     case 'employer':
       return [
         tag('h3', 'employer', pieces(item.name), true),

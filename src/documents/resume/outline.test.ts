@@ -240,3 +240,21 @@ test('the text view has each visible word once and no hidden word', () => {
     }),
   );
 });
+
+test('entries that were printed before print as fresh copies do, whatever changes around them', () => {
+  const change = fc.record({
+    theme: fc.constantFrom(...RESUME_THEMES),
+    language: fc.constantFrom('en', 'ja'),
+    dropped: fc.nat(5),
+  });
+  fc.assert(
+    fc.property(arbitraryResume, fc.array(change), ({ resume, entries }, changes) => {
+      for (const { dropped, ...fields } of changes) {
+        const print = list => resumeDocument({ ...resume, ...fields }, list, 'en');
+        const kept = entries.filter((_, index) => index % 6 !== dropped);
+        expect(print(kept)).toEqual(print(JSON.parse(JSON.stringify(kept))));
+      }
+    }),
+    { numRuns: 30 },
+  );
+});

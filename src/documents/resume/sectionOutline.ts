@@ -1,6 +1,7 @@
 import { groupBy, splitWhere } from '../../domain/collections';
 import type { Language } from '../../domain/language';
 import { safeHref } from '../../domain/links';
+import { memoized } from '../../domain/memoized';
 import type { Content } from '../../domain/records/kinds';
 import { groupKey } from '../../domain/resume/content';
 import { isBlank, type RichText } from '../../domain/richText';
@@ -87,85 +88,43 @@ function listing(label: string, entries: Entry[], noteOf: (entry: Entry) => stri
   };
 }
 
-export function sectionItems(
-  { section, entries }: VisibleSection,
-  language: Language,
-): OutlineItem[] {
+/** What a post says besides its description. */
+function partsOf(entry: Entry, language: Language, withDays: boolean, isRole: boolean) {
   const words = WORDING[language];
-  const withDays = namesDays(entries);
-  const period = (entry: Entry) => printedPeriod(entry, language, withDays);
+  const { title, fieldOfStudy } = entry;
+  const dates = printedPeriod(entry, language, withDays);
   const labelled = (label: keyof Wording['labels'], text: string | undefined) =>
     piece(text, { label: words.labels[label] + words.colon });
-  /** Without a title of its own, a post is headed by the first thing it says. */
-  const post = (
-    entry: Entry,
-    title: string,
-    dates: string,
-    context: Piece[],
-    closing: Piece[] = [],
-  ): Post => ({
-    shape: 'post',
-    title: clean(title) ? piece(title) : context.slice(0, 1),
-    dates,
-    datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
-    context: clean(title) ? context : context.slice(1),
-    description: descriptionOf(entry),
-    closing,
-  });
-  const job = (entry: Entry, employer: Piece[]) =>
-    post(entry, entry.title, period(entry), [
-      ...employer,
-      ...piece(entry.location),
-      ...piece(entry.employmentType && words.employment[entry.employmentType]),
-    ]);
-  const degreeOf = ({ title, fieldOfStudy }: Entry) =>
-    language === 'ja' || language === 'zh'
-      ? joined([fieldOfStudy, title], ' ')
-      : joined([title, fieldOfStudy], words.comma);
-  const employerKey = (entry: Entry) => fold(clean(entry.organisation));
-
-  switch (section) {
-    case 'experience':
-      return splitWhere(
-        entries,
-        (entry, before) => employerKey(entry) === '' || employerKey(entry) !== employerKey(before),
-      ).map(([first, ...later]) =>
-        later.length === 0
-          ? job(first, organisationOf(first))
-          : {
-              shape: 'employer',
-              name: organisationOf({
-                ...first,
-                url: [first, ...later].find(role => role.url)?.url,
-              }),
-              roles: [first, ...later].map(role => job(role, [])),
-            },
-      );
+  switch (entry.section) {
     case 'education':
-      return entries.map(entry =>
-        post(entry, degreeOf(entry), period(entry), [
+      return {
+        title:
+          language === 'ja' || language === 'zh'
+            ? joined([fieldOfStudy, title], ' ')
+            : joined([title, fieldOfStudy], words.comma),
+        dates,
+        context: [
           ...organisationOf(entry),
           ...piece(entry.location),
           ...labelled('grade', entry.grade),
-        ]),
-      );
+        ],
+      };
     case 'project':
-      return entries.map(entry =>
-        post(
-          entry,
-          entry.title,
-          period(entry),
-          [
-            ...piece(entry.role, { kind: 'lead' }),
-            ...piece(entry.organisation),
-            ...linkPiece(entry.url),
-          ],
-          labelled('technologies', joined(entry.technologies ?? [], words.comma)),
-        ),
-      );
+      return {
+        title,
+        dates,
+        context: [
+          ...piece(entry.role, { kind: 'lead' }),
+          ...piece(entry.organisation),
+          ...linkPiece(entry.url),
+        ],
+        closing: labelled('technologies', joined(entry.technologies ?? [], words.comma)),
+      };
     case 'certification':
-      return entries.map(entry =>
-        post(entry, entry.title, printedDate(entry.startDate, language, withDays), [
+      return {
+        title,
+        dates: printedDate(entry.startDate, language, withDays),
+        context: [
           ...piece(entry.organisation, { kind: 'lead' }),
           ...labelled(
             'validUntil',
@@ -173,7 +132,64 @@ export function sectionItems(
           ),
           ...labelled('credentialId', entry.credentialId),
           ...linkPiece(entry.url),
-        ]),
+        ],
+      };
+    default:
+      return {
+        title,
+        dates,
+        context: [
+          ...(isRole ? [] : organisationOf(entry)),
+          ...piece(entry.location),
+          ...piece(entry.employmentType && words.employment[entry.employmentType]),
+        ],
+      };
+  }
+}
+
+/** While one entry is typed, the others stay the same objects, and so do their posts. */
+const postOf = memoized(
+  (entry: Entry, language: Language, withDays: boolean, isRole: boolean): Post => {
+    const words = WORDING[language];
+    const { title, dates, context, closing = [] } = partsOf(entry, language, withDays, isRole);
+    return {
+      shape: 'post',
+      // Without a title of its own, a post is headed by the first thing it says.
+      title: clean(title) ? piece(title) : context.slice(0, 1),
+      dates,
+      datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
+      context: clean(title) ? context : context.slice(1),
+      description: descriptionOf(entry),
+      closing,
+    };
+  },
+);
+
+const employerKey = memoized((entry: Entry) => fold(clean(entry.organisation)));
+
+export function sectionItems(
+  { section, entries }: VisibleSection,
+  language: Language,
+): OutlineItem[] {
+  const words = WORDING[language];
+  const withDays = namesDays(entries);
+  const post = (entry: Entry, isRole = false) => postOf(entry, language, withDays, isRole);
+  switch (section) {
+    case 'experience':
+      return splitWhere(
+        entries,
+        (entry, before) => employerKey(entry) === '' || employerKey(entry) !== employerKey(before),
+      ).map(([first, ...later]) =>
+        later.length === 0
+          ? post(first)
+          : {
+              shape: 'employer',
+              name: organisationOf({
+                ...first,
+                url: [first, ...later].find(role => role.url)?.url,
+              }),
+              roles: [first, ...later].map(role => post(role, true)),
+            },
       );
     case 'skill':
       return skillGroups(entries).map(([label, skills]) =>
@@ -181,5 +197,7 @@ export function sectionItems(
       );
     case 'language':
       return [listing('', entries, entry => fluencyText(entry, words))];
+    default:
+      return entries.map(entry => post(entry));
   }
 }

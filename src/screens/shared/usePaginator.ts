@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { PageLostError, type Remote } from '../../bridge/channel';
 import type { PaginatorPage, Shown, Typesetting } from '../../bridge/paginatorContract';
@@ -39,7 +40,7 @@ export function usePaginator(request: Typesetting) {
       try {
         showing = true;
         const shown = await page.remote.show(request);
-        if (shown) setState({ shown });
+        if (shown) setState(last => (dequal(last, { shown }) ? last : { shown }));
       } catch (error) {
         if (!(error instanceof PageLostError)) setState({ error });
       } finally {

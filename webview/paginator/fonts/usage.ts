@@ -1,3 +1,4 @@
+import { memoized } from '../../../src/domain/memoized';
 import { faceOf, FAMILIES, type Face } from './catalog';
 import { charactersOf } from './files';
 
@@ -29,8 +30,8 @@ function addDrawn(runs: Runs, style: CSSStyleDeclaration, text: string) {
 }
 
 /** Where styles add text, or set it in a font that is no element's, as selectors and their pseudo-elements. */
-function generatedTextIn(sheet: CSSStyleSheet | null): [string, string][] {
-  const rules = [...(sheet?.cssRules ?? [])].filter(rule => rule instanceof CSSStyleRule);
+const generatedTextIn = memoized((sheet: CSSStyleSheet): [string, string][] => {
+  const rules = [...sheet.cssRules].filter(rule => rule instanceof CSSStyleRule);
   const places = rules.flatMap(({ selectorText, style }): [string, string][] => {
     if (style.listStyleType.includes('"')) return [['li', '::marker']];
     if (!/"[^"]+"/.test(style.content) && !/::(first-|marker)/.test(selectorText)) return [];
@@ -38,21 +39,20 @@ function generatedTextIn(sheet: CSSStyleSheet | null): [string, string][] {
     return [...new Set(selectorText.match(/::[\w-]+/g))].map(pseudo => [selector, pseudo]);
   });
   return [['ol > li', '::marker'], ...places];
-}
+});
 
-const known = new WeakMap<Element, Runs>();
-
-/** A page's art or flow is replaced rather than changed, so each is read once. */
-function runsOn(layer: Element, generated: [string, string][]): Runs {
-  let runs = known.get(layer);
-  if (runs) return runs;
-  known.set(layer, (runs = new Map<string, string>()));
-  const walker = document.createTreeWalker(layer, NodeFilter.SHOW_TEXT);
-  for (let node; (node = walker.nextNode() as Text | null);) {
-    if (node.parentElement) addDrawn(runs, getComputedStyle(node.parentElement), node.data);
+/** A block is replaced rather than changed, so each is read once. */
+const runsOn = memoized((block: Node, generated: [string, string][]): Runs => {
+  const runs: Runs = new Map();
+  const walker = document.createTreeWalker(block, NodeFilter.SHOW_TEXT);
+  for (let node: Node | null = block; node; node = walker.nextNode()) {
+    if (node instanceof Text && node.parentElement)
+      addDrawn(runs, getComputedStyle(node.parentElement), node.data);
   }
+  if (!(block instanceof Element)) return runs;
   for (const [selector, pseudo] of generated) {
-    for (const element of layer.querySelectorAll(selector)) {
+    const own = block.matches(selector) ? [block] : [];
+    for (const element of [...own, ...block.querySelectorAll(selector)]) {
       const style = getComputedStyle(element, pseudo);
       const { content, listStyleType } = style;
       if (pseudo.startsWith('::first-')) addDrawn(runs, style, element.textContent);
@@ -64,7 +64,7 @@ function runsOn(layer: Element, generated: [string, string][]): Runs {
     }
   }
   return runs;
-}
+});
 
 const familiesIn = (stack: string) =>
   stack
@@ -73,10 +73,11 @@ const familiesIn = (stack: string) =>
 
 /** Which characters of which bundled faces these pages draw. */
 export async function fontNeeds(pages: Element[], sheet: CSSStyleSheet | null): Promise<FontNeeds> {
-  const generated = generatedTextIn(sheet);
+  const generated = sheet ? generatedTextIn(sheet) : [];
   const runs: Runs = new Map();
   for (const layer of pages.flatMap(page => [...page.children]))
-    runsOn(layer, generated).forEach((text, style) => addText(runs, style, text));
+    for (let block = layer.firstChild; block; block = block.nextSibling)
+      runsOn(block, generated).forEach((text, style) => addText(runs, style, text));
 
   const faces = new Map<Face, Set<string>>();
   const foreign = new Set<string>();

@@ -39,7 +39,7 @@ export class Feeder {
   next = 0;
   private markupPerPixel = 0;
   /** The first node of each block that the current page was given. */
-  private given: (ChildNode | null)[] = [];
+  given: (ChildNode | null)[] = [];
   /** The end of a long container, held back; the marker travels from page to page in its place. */
   private held?: { marker: Comment; nodes: DocumentFragment };
 

@@ -1,5 +1,6 @@
 import type { PrintPart } from '../../../src/documents/printDocument';
 import { Feeder, type Parse } from './Feeder';
+import { recipes, reuse, type Opening } from './reuse';
 import { trim } from './trim';
 
 /** How far past the page's end blocks are laid out, to see whether a paragraph would leave a lone line. */
@@ -7,30 +8,6 @@ const LOOKAHEAD = 70;
 /** In characters of markup. */
 const SHORT_PART = 12_000;
 
-/** Where a page starts. */
-interface Opening {
-  first: boolean;
-  /** The first block that starts on the page. */
-  start: number;
-  /** The markup that continues from the page before. */
-  lead: string;
-  /** The same as nodes, where the page before was just laid out. */
-  carried?: DocumentFragment;
-}
-
-/** Everything that decided a page's flow, under the same styles and fonts, and what followed from it. */
-interface Recipe {
-  first: boolean;
-  lead: string;
-  /** The blocks that were measured, of which the first `taken` start on the page. */
-  seen: string[];
-  taken: number;
-  sawEnd: boolean;
-  /** The next page's `lead`. */
-  tail: string;
-}
-
-const recipes = new WeakMap<Element, Recipe>();
 const artMarkup = new WeakMap<Element, string | undefined>();
 
 const box = (className: string) => Object.assign(document.createElement('div'), { className });
@@ -55,6 +32,7 @@ function tryOnePageEach(parts: PrintPart[], sheets: Element, parse: Parse) {
       lead: '',
       seen: blocks,
       taken: blocks.length,
+      nodes: [],
       sawEnd: true,
       tail: '',
     });
@@ -65,15 +43,6 @@ function markupOf(nodes: DocumentFragment): string {
   const holder = box('');
   holder.append(nodes.cloneNode(true));
   return holder.innerHTML.trim() && holder.innerHTML;
-}
-
-function stillHolds(recipe: Recipe, { first, start, lead }: Opening, blocks: string[]): boolean {
-  return (
-    recipe.first === first &&
-    recipe.lead === lead &&
-    recipe.seen.every((block, index) => block === blocks[start + index]) &&
-    recipe.sawEnd === (start + recipe.seen.length === blocks.length)
-  );
 }
 
 /** Fills an empty page box, and gives the next page's opening. */
@@ -92,7 +61,9 @@ function fillPage(page: Element, opening: Opening, feeder: Feeder): Opening {
   const carried = trim(flow, limit);
   feeder.takeBack(carried);
   const tail = markupOf(carried);
-  if (sawAll) recipes.set(page, { first, lead, seen, taken: feeder.next - start, sawEnd, tail });
+  const nodes = feeder.given.slice(0, feeder.next - start);
+  if (sawAll)
+    recipes.set(page, { first, lead, seen, taken: feeder.next - start, nodes, sawEnd, tail });
   return { first: false, start: feeder.next, lead: tail, carried };
 }
 
@@ -110,8 +81,8 @@ function fillSlots(page: Element, selector: string, value: number) {
 }
 
 /**
- * Lays parts into page boxes, which replace the children of `sheets` one by one; a box whose flow
- * would be the same stays. Pauses between pages with the number done.
+ * Lays parts into page boxes, which replace the children of `sheets` one by one; a box that
+ * would break in the same place stays. Pauses between pages with the number done.
  */
 export function* paginate(
   parts: PrintPart[],
@@ -127,9 +98,9 @@ export function* paginate(
     let opening: Opening = { first: true, start: 0, lead: '' };
     do {
       if (count > 0) yield count;
-      const recipe = old && !feeder.holding ? recipes.get(old) : undefined;
+      const recipe = old && !feeder.holding ? reuse(old, opening, blocks, parse) : undefined;
       let page = old;
-      if (page && recipe && stillHolds(recipe, opening, blocks)) {
+      if (page && recipe) {
         feeder.next += recipe.taken;
         opening = { first: false, start: feeder.next, lead: recipe.tail };
       } else {
