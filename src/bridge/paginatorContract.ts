@@ -6,6 +6,11 @@ export interface Typesetting {
   interfaceLanguage: Language;
 }
 
+export interface Abridged extends Typesetting {
+  /** How many blocks at each end of the first part are those of the request before, and left out. */
+  kept?: { head: number; tail: number };
+}
+
 export interface Shown extends PageLayout {
   /** Characters that no bundled font has, which the device's own fonts draw. */
   foreignCharacters: string[];
@@ -43,7 +48,7 @@ export interface PdfDetails {
 
 export interface PaginatorPage {
   /** Gives nothing if it was interrupted. */
-  show(request: Typesetting): Shown | undefined;
+  show(request: Abridged): Shown | undefined;
   /** Says that a newer document is waiting, so `show` stops after the pages in view. */
   interrupt(): void;
   /** Multiplies the zoom. */

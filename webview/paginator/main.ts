@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { unabridge } from '../../src/bridge/abridge';
 import type { Remote } from '../../src/bridge/channel';
 import type { PaginatorApp, PaginatorPage, Typesetting } from '../../src/bridge/paginatorContract';
 import { PAGE_BOXES } from '../../src/documents/paperSize';
@@ -15,6 +16,7 @@ const images = new Images(name => app.image(name));
 const viewer = new Viewer(viewpoint => void app.moved(viewpoint));
 const stage = new Stage(viewer.frame, images, viewer);
 let showing: AbortController | undefined;
+let requested: Typesetting | undefined;
 let onShow: { request: Typesetting; typeset: Typeset } | undefined;
 
 const linesIn = memoized((block: Element) => linesOf([block]).length);
@@ -39,7 +41,8 @@ async function backstage<T>(
 }
 
 const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
-  async show(request) {
+  async show(abridged) {
+    const request = (requested = unabridge(abridged, requested));
     const { paper, parts, images: imageNames } = request.document;
     onShow = undefined;
     viewer.setBox(PAGE_BOXES[paper]);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Viewpoint } from '../../bridge/paginatorContract';
@@ -10,7 +11,7 @@ type Props = { view: Viewpoint; pageCount: number; onZoom: (factor: number) => v
 const ZOOM_STEP = 1.5;
 
 /** The page number and the zoom buttons, floating over the foot of a preview. */
-export function PageControls({ view, pageCount, onZoom }: Props) {
+export const PageControls = memo(function Controls({ view, pageCount, onZoom }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -32,7 +33,7 @@ export function PageControls({ view, pageCount, onZoom }: Props) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: {

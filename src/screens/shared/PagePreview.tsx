@@ -9,6 +9,7 @@ import { Failure, Loading } from '../../components/LoadState';
 import { Notice } from '../../components/Notice';
 import { showError } from '../../components/notices';
 import { useDatabase } from '../../context/useDatabase';
+import { useLatestCallback } from '../../context/useLatestCallback';
 import { imageDataUri } from '../../db/images';
 import type { PageLayout, PrintDocument } from '../../documents/printDocument';
 import { languageOf } from '../../domain/language';
@@ -39,6 +40,10 @@ export function PagePreview({ document, onLayout, ref }: Props) {
   const request = useMemo(() => ({ document, interfaceLanguage }), [document, interfaceLanguage]);
   const { shown, error, onReady, withPage, retry } = usePaginator(request);
   const [view, setView] = useState<Viewpoint>({ page: 1, canZoomIn: true, canZoomOut: true });
+
+  const zoom = useLatestCallback(
+    (factor: number) => void withPage(page => page.zoomBy(factor)).catch(showError),
+  );
 
   const report = useEffectEvent((layout: PageLayout) => onLayout?.(layout));
   const { pageCount, lastPageLines = 0, fitsOnePage = true } = shown ?? {};
@@ -71,11 +76,7 @@ export function PagePreview({ document, onLayout, ref }: Props) {
         style={styles.fill}
       />
       {shown ? (
-        <PageControls
-          view={view}
-          pageCount={shown.pageCount}
-          onZoom={factor => void withPage(page => page.zoomBy(factor)).catch(showError)}
-        />
+        <PageControls view={view} pageCount={shown.pageCount} onZoom={zoom} />
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.state, { backgroundColor: colors.page }]}>
           {error ? <Failure error={error} onRetry={retry} /> : <Loading />}

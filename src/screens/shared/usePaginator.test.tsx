@@ -1,4 +1,6 @@
+import { useMemo } from 'react';
 import { act, create } from 'react-test-renderer';
+import { unabridge } from '../../bridge/abridge';
 import { Channel, READY } from '../../bridge/channel';
 import { PageView } from '../../bridge/PageView';
 import { usePaginator } from './usePaginator';
@@ -16,7 +18,8 @@ let paginator;
 let screen;
 let pageSide;
 
-function Preview({ request }) {
+function Preview({ text }) {
+  const request = useMemo(() => ({ document: { parts: [{ blocks: ['top', text] }] } }), [text]);
   paginator = usePaginator(request);
   return <PageView page="paginator" label="Pages" handlers={{}} onReady={paginator.onReady} />;
 }
@@ -25,7 +28,13 @@ const webView = () => screen.root.findByType('WebView').props;
 const settled = work => act(async () => void (await work()));
 const never = () => new Promise(() => {});
 
-function startPage(handlers) {
+/** `show` is given the second block of the document that the page then holds. */
+function startPage({ show, ...others }) {
+  let held;
+  const handlers = {
+    ...others,
+    show: request => show((held = unabridge(request, held)).document.parts[0].blocks[1]),
+  };
   const { onMessage } = webView();
   const post = data => onMessage({ nativeEvent: { data } });
   pageSide = new Channel(post, () => handlers);
@@ -36,7 +45,7 @@ beforeEach(() => {
   // React calls its own test renderer deprecated, but nothing else renders without a DOM.
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const createNodeMock = () => ({ postMessage: text => pageSide.receive(text) });
-  return settled(() => (screen = create(<Preview request="first" />, { createNodeMock })));
+  return settled(() => (screen = create(<Preview text="first" />, { createNodeMock })));
 });
 
 test('of the changes made while the page is busy, only the last is laid out', async () => {
@@ -46,8 +55,8 @@ test('of the changes made while the page is busy, only the last is laid out', as
     .mockReturnValueOnce(new Promise(resolve => (finish = resolve)));
   const interrupt = jest.fn();
   await startPage({ show, interrupt });
-  for (const request of ['second', 'third', 'last'])
-    await settled(() => screen.update(<Preview request={request} />));
+  for (const text of ['second', 'third', 'last'])
+    await settled(() => screen.update(<Preview text={text} />));
   expect(interrupt).toHaveBeenCalledTimes(1);
   await settled(() => finish());
   expect(show.mock.calls).toEqual([['first'], ['last']]);

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { abridge } from '../../bridge/abridge';
 import { PageLostError, type Remote } from '../../bridge/channel';
 import type { PaginatorPage, Shown, Typesetting } from '../../bridge/paginatorContract';
 import { UserError } from '../../domain/userError';
@@ -15,6 +16,7 @@ export function usePaginator(request: Typesetting) {
   const [attempt, setAttempt] = useState(0);
   const busy = useRef<Promise<unknown>>(undefined);
   const current = useRef<Page>(undefined);
+  const sent = useRef<{ page: Page; request: Typesetting }>(undefined);
   const waiting = useRef<((page: Page) => void)[]>([]);
 
   const left = useRef(false);
@@ -39,7 +41,9 @@ export function usePaginator(request: Typesetting) {
       if (replaced) return;
       try {
         showing = true;
-        const shown = await page.remote.show(request);
+        const before = sent.current?.page === page ? sent.current.request : undefined;
+        sent.current = { page, request };
+        const shown = await page.remote.show(abridge(request, before));
         if (shown) setState(last => (dequal(last, { shown }) ? last : { shown }));
       } catch (error) {
         if (!(error instanceof PageLostError)) setState({ error });

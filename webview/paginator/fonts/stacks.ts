@@ -34,14 +34,16 @@ export async function chooseFonts(
   const markup = parts
     .map(part => [part.firstPageArt, part.laterPageArt, ...part.blocks].join(''))
     .join('');
-  const characters = [...new Set(markup.match(/[^ -~]/gu))];
+  const characters = [...new Set(markup.match(/[^ -~]+/g)?.join(''))];
   const latinLetters = characters.filter(character => /\p{Script=Latin}/u.test(character));
   const cjk = await cjkLanguageOf(request, characters);
   const [own, other] = cjk === 'ja' ? [CJK.ja, CJK.zh] : [CJK.zh, CJK.ja];
-  const source = css + onePageSteps.join('') + markup;
+  const used = new Set(
+    [css, ...onePageSteps, markup].flatMap(source => source.match(/var\(--[\w-]+\)/g) ?? []),
+  );
 
   const declarations = Object.entries(TYPEFACES).map(async ([variable, { family, serif }]) => {
-    const named = source.includes(`var(--${variable})`);
+    const named = used.has(`var(--${variable})`);
     if (!named && family !== SANS) return '';
     const base = serif ? SERIF : SANS;
     // A typeface without, say, Vietnamese letters gives way altogether; words in two typefaces look broken.

@@ -23,6 +23,10 @@ export interface FontNeeds {
 const addText = (runs: Runs, style: string, text: string) =>
   runs.set(style, (runs.get(style) ?? '') + text);
 
+/** Each plain character and each cluster once. */
+const condensed = (text: string) =>
+  [...new Set(text.replace(/[^ -~]+/g, '')), ...new Set(text.match(CLUSTERS))].join('');
+
 function addDrawn(runs: Runs, style: CSSStyleDeclaration, text: string) {
   const drawn =
     style.textTransform === 'none' ? text : text + text.toUpperCase() + text.toLowerCase();
@@ -66,6 +70,14 @@ const runsOn = memoized((block: Node, generated: [string, string][]): Runs => {
   return runs;
 });
 
+/** The same for a page's art or flow, for as long as it has the same blocks. */
+const runsOnLayer = memoized((_: Element, generated: [string, string][], ...blocks: Node[]) => {
+  const runs: Runs = new Map();
+  for (const block of blocks)
+    runsOn(block, generated).forEach((text, style) => addText(runs, style, text));
+  return [...runs].map(([style, text]) => [style, condensed(text)] as const);
+});
+
 const familiesIn = (stack: string) =>
   stack
     .split(',')
@@ -76,8 +88,8 @@ export async function fontNeeds(pages: Element[], sheet: CSSStyleSheet | null): 
   const generated = sheet ? generatedTextIn(sheet) : [];
   const runs: Runs = new Map();
   for (const layer of pages.flatMap(page => [...page.children]))
-    for (let block = layer.firstChild; block; block = block.nextSibling)
-      runsOn(block, generated).forEach((text, style) => addText(runs, style, text));
+    for (const [style, text] of runsOnLayer(layer, generated, ...layer.childNodes))
+      addText(runs, style, text);
 
   const faces = new Map<Face, Set<string>>();
   const foreign = new Set<string>();
