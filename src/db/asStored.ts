@@ -1,7 +1,13 @@
-const holdsUndefined = (value: unknown): boolean =>
-  typeof value === 'object' && value !== null
-    ? Object.values(value).some(holdsUndefined)
-    : value === undefined;
+import { memoized } from '../domain/memoized';
+
+const listHoldsUndefined = memoized((items: unknown[]): boolean => items.some(holdsUndefined));
+
+function holdsUndefined(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return value === undefined;
+  return Array.isArray(value)
+    ? listHoldsUndefined(value)
+    : Object.values(value).some(holdsUndefined);
+}
 
 /**
  * Drops `undefined`, as storing does, so that contents compare equal to what was stored. The parts

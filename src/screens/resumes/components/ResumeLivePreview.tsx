@@ -1,5 +1,5 @@
 import throttle from 'lodash.throttle';
-import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { memo, startTransition, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResumeTheme } from '../../../domain/records/resume';
 import { space } from '../../../theme';
@@ -13,14 +13,21 @@ const THROTTLE_MS = 250;
 const HeldChips = memo(ThemeChips);
 const HeldPages = memo(ResumePages);
 
-/** The first change and a new theme show at once; steady typing is followed at intervals, and never holds up a keystroke. */
+/**
+ * The first change and a new theme show at once. Steady typing is followed at intervals, each time
+ * just after a key, when the next is furthest away; a timer would fire in its path.
+ */
 function useThrottled<Value>(value: Value, theme: ResumeTheme): Value {
   const [shown, setShown] = useState(value);
-  const show = useMemo(() => throttle(setShown, THROTTLE_MS), []);
-  useEffect(() => void show(value), [show, value]);
-  useEffect(() => void show.flush(), [show, theme]);
-  useEffect(() => () => show.cancel(), [show]);
-  return useDeferredValue(shown);
+  const show = useCallback((next: Value) => startTransition(() => setShown(next)), []);
+  const showIfDue = useMemo(() => throttle(show, THROTTLE_MS, { trailing: false }), [show]);
+  useEffect(() => showIfDue.cancel(), [showIfDue, theme]);
+  useEffect(() => {
+    showIfDue(value);
+    const pause = setTimeout(() => show(value), THROTTLE_MS);
+    return () => clearTimeout(pause);
+  }, [show, showIfDue, value]);
+  return shown;
 }
 
 /** The pages beside an editor, under the theme chips. The records may be drafts that are not valid yet. */
