@@ -56,16 +56,26 @@ function prose({ description }: Entry, textKey: string, listKey: string): Json {
 
 const url = (entry: Entry) => formatted('url', entry.url, asUri);
 
+const background = (entry: Entry): Json => ({
+  organization: entry.organisation,
+  ...url(entry),
+  ...period(entry),
+});
+
+/** A run of skills is one object, whose details belong to its first skill. */
+const hasDetails = (skill: Entry) => !!skill.description || !!withoutEmpty(background(skill));
+
 function skills(entries: Entry[], words: Wording): Json[] {
   return skillGroups(entries).flatMap(([group, members]) =>
     splitWhere(
       members,
-      (skill, before) => !group || skill.level !== before.level || !!skill.description,
+      (skill, before) => !group || skill.level !== before.level || hasDetails(skill),
     ).map(run => ({
       name: group || run[0].title,
       level: levelName(run[0], words),
       keywords: group ? run.map(skill => skill.title) : [],
       summary: writeMarkdown(run[0].description),
+      ...background(run[0]),
     })),
   );
 }
@@ -101,6 +111,7 @@ const WRITERS: Record<Section, (entries: Entry[], words: Wording) => Json[]> = {
     test: clean(entry.test),
     score: clean(entry.score),
     summary: writeMarkdown(entry.description),
+    ...background(entry),
   })),
   project: each(entry => ({
     name: entry.title,

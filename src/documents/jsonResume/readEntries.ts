@@ -49,19 +49,26 @@ const course = (source: Source): Fields[] => [
   },
 ];
 
+const details = (source: Source): Fields => ({
+  description: describe(source),
+  organisation: source.text('organization'),
+  url: readUrl(source),
+  ...readPeriod(source),
+});
+
 /** With keywords, the name is a group and each keyword a skill in it. */
 function skills(source: Source): Fields[] {
   const name = source.text('name', 'category');
   const keywords = source.texts('keywords');
   const named = !!name || keywords.length > 0;
   const level = named ? source.parsed(['level'], skillLevelOf) : undefined;
-  const description = describe(source);
-  if (keywords.length === 0) return [{ title: name, level, description }];
+  const first = details(source);
+  if (keywords.length === 0) return [{ title: name, level, ...first }];
   return keywords.map((title, index) => ({
     title,
     group: name,
     level,
-    description: index === 0 ? description : undefined,
+    ...(index === 0 && first),
   }));
 }
 
@@ -77,7 +84,7 @@ function language(source: Source): Fields[] {
   );
   source.leave('fluency', rest, 'unreadable');
   if (named) source.leave('fluency', [fluency.test, fluency.score], 'noPlace');
-  return [{ title, ...fluency, ...(named && { test, score }), description: describe(source) }];
+  return [{ title, ...fluency, ...(named && { test, score }), ...details(source) }];
 }
 
 function project(source: Source): Fields[] {

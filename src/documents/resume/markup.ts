@@ -36,8 +36,10 @@ function separated(items: Html[], separator: string): Html[] {
   );
 }
 
+const linked = (text: string, href?: string) => (href ? html`<a href="${href}">${text}</a>` : text);
+
 function pieceMarkup({ text, label, href, kind }: Piece): Html {
-  return html`${span('label', label)}${span(kind ?? 'plain', href ? html`<a href="${href}">${text}</a>` : text)}`;
+  return html`${span('label', label)}${span(kind ?? 'plain', linked(text, href))}`;
 }
 
 const pieces = (list: Piece[]) => separated(list.map(pieceMarkup), ' · ');
@@ -114,7 +116,7 @@ function listingBlocks(listing: Listing, theme: Theme, words: Wording, section: 
   const remark = (text: string) => span('note', bracketed(text, words));
   const list = separated(
     items
-      .map(item => span('tag', [span('what', item.name), remark(item.note)]))
+      .map(item => span('tag', [span('what', linked(item.name, item.href)), remark(item.note)]))
       .filter(item => item.markup),
     section === 'language' && theme.skills !== 'tags'
       ? ' · '

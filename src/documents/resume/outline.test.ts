@@ -208,6 +208,21 @@ test('typed markup stays text, and only safe addresses become links', () => {
   ]);
 });
 
+test('a skill or a language prints where and when it was learnt, and links its name', () => {
+  const entries = [
+    { section: 'skill', title: 'AWS', level: 5, startDate: '2019', current: true },
+    { section: 'skill', title: 'Go', current: true, url: 'example.com/go' },
+    { section: 'language', title: 'German', cefr: 'C1', organisation: 'VHS', endDate: '2021' },
+  ];
+  expect(lines({}, entries)).toEqual([
+    'Skills',
+    'AWS (Expert, 2019 – Present), Go',
+    'Languages',
+    'German (C1, VHS, 2021)',
+  ]);
+  expect(markupOf({}, entries)).toContain('<a href="https://example.com/go">Go</a>');
+});
+
 test('a hidden photo is neither printed nor loaded', () => {
   expect(resumeDocument(...records({ photoUri: 'a.jpg' }), 'en').images).toEqual(['a.jpg']);
   expect(

@@ -40,7 +40,7 @@ export interface Listing {
   label: string;
   /** The level that every item shares. */
   note: string;
-  items: { name: string; note: string }[];
+  items: { name: string; note: string; href?: string }[];
   descriptions: RichText[];
 }
 
@@ -73,17 +73,25 @@ function organisationOf({ organisation, url }: Entry): Piece[] {
     : [...piece(organisation, { kind: 'lead' }), ...linkPiece(url)];
 }
 
-function listing(label: string, entries: Entry[], noteOf: (entry: Entry) => string): Listing {
-  const notes = entries.map(noteOf);
-  const shared = label && notes.length > 1 && new Set(notes).size === 1 ? (notes[0] ?? '') : '';
+function listing(label: string, entries: Entry[], language: Language): Listing {
+  const words = WORDING[language];
+  const withDays = namesDays(entries);
+  const levels = entries.map(entry =>
+    entry.section === 'language' ? fluencyText(entry, words) : levelName(entry, words),
+  );
+  const shared = label && levels.length > 1 && new Set(levels).size === 1 ? (levels[0] ?? '') : '';
+  const itemOf = (entry: Entry, index: number) => {
+    const { title, organisation, startDate, endDate, url } = entry;
+    const href = safeHref(url);
+    const dates = startDate || endDate ? printedPeriod(entry, language, withDays) : '';
+    const remarks = [shared ? '' : levels[index], organisation, dates, href ? '' : url];
+    return { name: clean(title), note: joined(remarks, words.comma), href };
+  };
   return {
     shape: 'listing',
     label,
     note: shared,
-    items: entries.map((entry, index) => ({
-      name: clean(entry.title),
-      note: shared ? '' : (notes[index] ?? ''),
-    })),
+    items: entries.map(itemOf),
     descriptions: entries.flatMap(entry => descriptionOf(entry) ?? []),
   };
 }
@@ -171,7 +179,6 @@ export function sectionItems(
   { section, entries }: VisibleSection,
   language: Language,
 ): OutlineItem[] {
-  const words = WORDING[language];
   const withDays = namesDays(entries);
   const post = (entry: Entry, isRole = false) => postOf(entry, language, withDays, isRole);
   switch (section) {
@@ -192,11 +199,9 @@ export function sectionItems(
             },
       );
     case 'skill':
-      return skillGroups(entries).map(([label, skills]) =>
-        listing(label, skills, skill => levelName(skill, words)),
-      );
+      return skillGroups(entries).map(([label, skills]) => listing(label, skills, language));
     case 'language':
-      return [listing('', entries, entry => fluencyText(entry, words))];
+      return [listing('', entries, language)];
     default:
       return entries.map(entry => post(entry));
   }

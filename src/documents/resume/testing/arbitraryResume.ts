@@ -16,8 +16,8 @@ export const WORD = /w\d+[a-z]*q/g;
 const OWN_FIELDS = {
   experience: ['organisation', 'location'],
   education: ['organisation', 'fieldOfStudy', 'grade', 'location'],
-  skill: [],
-  language: ['test', 'score'],
+  skill: ['organisation'],
+  language: ['test', 'score', 'organisation'],
   project: ['role', 'organisation'],
   certification: ['organisation', 'credentialId'],
 };
@@ -107,10 +107,13 @@ export const arbitraryResume = resumePlan.map(({ personal: sizes, entries: plans
     if (section === 'skill')
       return {
         ...entry,
-        group: sharing(plan.fields[0]),
+        startDate,
+        endDate,
+        group: sharing(plan.fields[1]),
         level: level === undefined ? undefined : level + 1,
       };
-    if (section === 'language') return { ...entry, level: LANGUAGE_LEVELS[level], cefr: plan.cefr };
+    if (section === 'language')
+      return { ...entry, startDate, current, level: LANGUAGE_LEVELS[level], cefr: plan.cefr };
     if (section === 'certification')
       return { ...entry, startDate, endDate, url: `https://example.com/${words(1)}` };
     const list = plan.bullets.length > 0 ? [bullets(...plan.bullets.map(words))] : [];

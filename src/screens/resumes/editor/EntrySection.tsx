@@ -11,7 +11,7 @@ import type { EditedEntry } from '../../../db/repositories/entries';
 import type { Section } from '../../../domain/records/entry';
 import { toggled } from '../../../domain/resume/content';
 import { sectionColors, space } from '../../../theme';
-import { hasDates } from '../form/entryFields';
+import { isDated } from '../form/entryFields';
 import { CopyEntriesSheet } from './CopyEntriesSheet';
 import { EntryList } from './EntryList';
 import { HeadingSheet } from './HeadingSheet';
@@ -63,7 +63,7 @@ function Block({ section, entries, heading, hidden, update }: Props) {
   };
   const openMenu = () =>
     showMenu(title, [
-      ...(hasDates(section) ? [sort] : []),
+      ...(isDated(section) ? [sort] : []),
       { label: t('resume.renameHeading'), icon: 'text', onPress: () => setSheet('heading') },
       { label: t('resume.copyFrom'), icon: 'copy-outline', onPress: () => setSheet('copy') },
       {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDates } from '../../../context/useDates';
 import { isOpenEnded } from '../../../documents/resume/dates';
 import type { Content } from '../../../domain/records/kinds';
-import { ENTRY_FIELDS, hasDates } from '../form/entryFields';
+import { ENTRY_FIELDS, isDated } from '../form/entryFields';
 
 type Entry = Content<'entries'>;
 
@@ -31,7 +31,7 @@ export function useEntryText() {
       const facts = [entry.hidden && t('resume.hidden'), ...listed]
         .filter(text => text && text !== name(entry))
         .join(' · ');
-      return hasDates(entry.section) ? [facts, period] : [facts];
+      return isDated(entry.section) ? [facts, period] : [facts];
     }
 
     return { name, details };

@@ -35,6 +35,18 @@ const LOCATION: Field = {
 
 const NOTES: Field = { name: 'description', kind: 'rich', label: 'entry.description', more: true };
 
+const ONGOING: Field[] = [
+  ...PERIOD.map(field => ({ ...field, more: true })),
+  { name: 'current', kind: 'toggle', label: 'entry.currentProject', more: true },
+];
+
+/** Where and when a skill or a language was learnt. */
+const BACKGROUND: Field[] = [
+  { name: 'organisation', kind: 'text', label: 'entry.organisation', keyboard: 'name', more: true },
+  ...ONGOING,
+  { name: 'url', kind: 'text', label: 'entry.link', keyboard: 'url', more: true },
+];
+
 /** The table behind each section's block, form and messages. A new field is a row here and in the schema. */
 // prettier-ignore
 export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
@@ -65,6 +77,7 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'group', kind: 'group', label: 'entry.group', hint: 'entry.groupHint', listed: true },
     { name: 'level', kind: 'choice', label: 'entry.level', hint: 'entry.skillLevelHint', choices: valuesOnly(SKILL_LEVELS), listed: true },
     NOTES,
+    ...BACKGROUND,
   ],
   language: [
     { name: 'title', kind: 'text', label: 'entry.language' },
@@ -73,6 +86,7 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'test', kind: 'text', label: 'entry.test', hint: 'entry.testHint', keyboard: 'code', half: true, more: true, commonIn: ['ja', 'zh'], listed: true },
     { name: 'score', kind: 'text', label: 'entry.score', keyboard: 'code', half: true, more: true, commonIn: ['ja', 'zh'] },
     NOTES,
+    ...BACKGROUND,
   ],
   project: [
     { name: 'title', kind: 'text', label: 'entry.project', keyboard: 'name' },
@@ -81,8 +95,7 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'url', kind: 'text', label: 'entry.link', keyboard: 'url' },
     { name: 'description', kind: 'rich', label: 'entry.description', hint: 'entry.descriptionHint' },
     { name: 'organisation', kind: 'text', label: 'entry.client', keyboard: 'name', more: true },
-    ...PERIOD.map(field => ({ ...field, more: true })),
-    { name: 'current', kind: 'toggle', label: 'entry.currentProject', more: true },
+    ...ONGOING,
   ],
   certification: [
     { name: 'title', kind: 'text', label: 'entry.certificate', keyboard: 'name' },
@@ -95,5 +108,5 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
   ],
 };
 
-export const hasDates = (section: Section) =>
-  ENTRY_FIELDS[section].some(({ kind }) => kind === 'date');
+/** Whether a section is told by its dates. A skill's or a language's are only a remark. */
+export const isDated = (section: Section) => section !== 'skill' && section !== 'language';
