@@ -128,6 +128,25 @@ test('going to the background saves the last key, even if no timer runs again', 
   expect(outline((await exportedBackup(page)).letters[0].body)).toBe('p(last key)');
 });
 
+test('leaving the page asks first while a key is unsaved, and only then', async ({ page }) => {
+  const text = await openLetter(page, doc(''));
+  const asked = [];
+  page.on('dialog', dialog => {
+    asked.push(dialog.type());
+    void dialog.dismiss();
+  });
+  await text.click();
+  await page.evaluate(() =>
+    addEventListener('message', ({ data }) => data.includes('last key') && location.reload()),
+  );
+  await page.keyboard.insertText('last key');
+  await expect.poll(() => asked).toEqual(['beforeunload']);
+  await page.waitForTimeout(1500);
+  await page.reload();
+  expect(asked).toEqual(['beforeunload']);
+  expect(outline((await exportedBackup(page)).letters[0].body)).toBe('p(last key)');
+});
+
 test('a reloaded editor page comes back with what was typed', async ({ page }) => {
   const text = await openLetter(page, doc(''));
   await text.click();

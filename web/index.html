@@ -10,6 +10,7 @@
   <body>
     <main id="root"></main>
     <script type="module" src="./doubleClick.ts"></script>
+    <script type="module" src="./leaving.ts"></script>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

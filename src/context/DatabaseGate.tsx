@@ -5,15 +5,12 @@ import { useDispatch } from 'react-redux';
 import { EmptyState } from '../components/EmptyState';
 import { Failure, Loading } from '../components/LoadState';
 import type { Database } from '../db/database';
-import { removeUnusedImages } from '../db/images';
 import { databaseNamed } from '../redux/databases';
 import { queryCache } from '../redux/queries/defineQuery';
 import { useSetting } from '../redux/settings';
 import { claimStorage } from '../services/storageClaim';
 import { DatabaseContext } from './useDatabase';
 import { flushDrafts } from './useDraft';
-
-const TIDY_DELAY_MS = 30_000;
 
 type Opening = { name: string; database?: Database; error?: unknown; waiting?: boolean };
 
@@ -45,15 +42,6 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
     () => database?.onCommit(({ topics }) => dispatch(queryCache.util.invalidateTags(topics))),
     [database, dispatch],
   );
-
-  useEffect(() => {
-    if (!database) return;
-    const timer = setTimeout(
-      () => void removeUnusedImages(database).catch(console.warn),
-      TIDY_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [database]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener(

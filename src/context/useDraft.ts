@@ -5,7 +5,11 @@ import { OpenDraft, type DraftState, type Patch } from '../db/openDraft';
 import { fieldErrors, type Content, type FieldErrors, type Kind } from '../domain/records/kinds';
 import { useDatabase } from './useDatabase';
 
-const open = new Set<{ database: Database; key: string; draft: Pick<OpenDraft<Kind>, 'flush'> }>();
+type AnyDraft = Pick<OpenDraft<Kind>, 'flush' | 'unsaved'>;
+
+const open = new Set<{ database: Database; key: string; draft: AnyDraft }>();
+
+export const hasUnsavedDrafts = () => [...open].some(({ draft }) => draft.unsaved);
 
 /** Saves every open editor now. */
 export async function flushDrafts(): Promise<void> {

@@ -4,7 +4,13 @@ import { richTextOf } from '../domain/richText';
 import { UserError } from '../domain/userError';
 import { memoryImages, testDatabase } from '../testing/testDatabase';
 import { saveEdit } from './drafts';
-import { inlineImages, removeUnusedImages, storeImage, storeInlinedImages } from './images';
+import {
+  imageDataUri,
+  inlineImages,
+  removeUnusedImages,
+  storeImage,
+  storeInlinedImages,
+} from './images';
 
 const bytes = text => Buffer.from(text, 'latin1');
 const uri = (...parts) => `data:image/jpeg;base64,${bytes(parts.join('')).toString('base64')}`;
@@ -58,11 +64,11 @@ test('images leave and come back under the same name, and a missing file is left
   expect(await inlineImages(await testDatabase(), 'resumes', { photoUri })).toEqual({});
 });
 
-test('an image goes only when no record, draft or open editor can use it', async () => {
+test('an image goes only when no record, draft, open editor or Undo can use it', async () => {
   const images = memoryImages();
   const earlier = await testDatabase({ images });
-  const [deleted, drafted, unused] = await Promise.all(
-    ['a', 'b', 'c'].map(pixels => storeImage(earlier, jpeg(pixels))),
+  const [deleted, drafted, unused, justRemoved] = await Promise.all(
+    ['a', 'b', 'c', 'e'].map(pixels => storeImage(earlier, jpeg(pixels))),
   );
   const database = await testDatabase({ images });
   const justPicked = await storeImage(database, jpeg('d'));
@@ -71,7 +77,8 @@ test('an image goes only when no record, draft or open editor can use it', async
     await change.remove('letters', 'l');
     await saveEdit(change, 'resumes', { value: { id: 'r', title: '', photoUri: drafted } });
   });
+  await imageDataUri(database, justRemoved);
   expect(await images.list()).toContain(unused);
   await removeUnusedImages(database);
-  expect(await images.list()).toEqual([deleted, drafted, justPicked]);
+  expect(await images.list()).toEqual([deleted, drafted, justRemoved, justPicked]);
 });

@@ -10,15 +10,18 @@ import {
 import { IMAGE_FIELDS, KINDS, type Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 
-/** Images stored since the database opened. Their records may not be saved yet. */
+/** Images stored or read since the database opened. Their records may not be saved yet, or may get them back by Undo. */
 const recent = new WeakMap<Database, Set<string>>();
+
+const spare = (database: Database, name: string) =>
+  recent.set(database, (recent.get(database) ?? new Set<string>()).add(name));
 
 /** Stores an image, and gives the name that records refer to it by. */
 export async function keepImage(
   database: Database,
   { name, base64 }: StoredImage,
 ): Promise<string> {
-  recent.set(database, (recent.get(database) ?? new Set<string>()).add(name));
+  spare(database, name);
   await database.images.write(name, base64);
   return name;
 }
@@ -30,6 +33,7 @@ export async function storeImage(database: Database, dataUri: string): Promise<s
 
 export async function imageDataUri(database: Database, name: string): Promise<string> {
   if (!isImageName(name)) throw new Error('Not the name of a stored image');
+  spare(database, name);
   return dataUriOf({ name, base64: await database.images.read(name) });
 }
 

@@ -40,6 +40,11 @@ export class OpenDraft<K extends Kind> {
     },
   ) {}
 
+  /** Whether there are changes that the database does not have yet. */
+  get unsaved(): boolean {
+    return !!this.state.value && this.state.value !== this.written;
+  }
+
   subscribe = (listener: () => void) => {
     this.listeners.add(listener);
     this.stopWatching ??= this.watch();
@@ -111,7 +116,7 @@ export class OpenDraft<K extends Kind> {
       const edit = await loadEdit(this.database.sql, this.kind, this.id);
       const deletedElsewhere = !edit && (await this.wasWrittenElsewhere());
       const { value: current, error } = this.state;
-      const unsaved = current && this.written && current !== this.written;
+      const unsaved = current && this.unsaved;
       if (unsaved && deletedElsewhere) return await this.saveAndLoad();
       const loaded =
         edit?.value ?? (this.shown ? undefined : (this.written ?? this.hooks.create?.()));
@@ -163,7 +168,7 @@ export class OpenDraft<K extends Kind> {
 
   /** A draft whose save failed stays open, so that it is shown and saved again. */
   private closeIfDone() {
-    if (this.listeners.size > 0 || (this.state.value && this.state.value !== this.written)) return;
+    if (this.listeners.size > 0 || this.unsaved) return;
     this.stopWatching?.();
     this.stopWatching = undefined;
     this.hooks.onClose();
