@@ -71,6 +71,20 @@ test('the printed page runs no script and reads neither the network nor a file',
   expect(visits).toEqual([]);
 });
 
+test('printing waits for the fonts, and fails rather than take another', async () => {
+  await start();
+  for (const source of ['data:font/ttf;base64,AAAA', `${origin}/spy/font`]) {
+    const html = `<style>@font-face{font-family:Own;src:url(${source})}</style><p style="font-family:Own">Text</p>`;
+    const { status, body } = await post(PRINT, html);
+    expect([status, JSON.parse(body).message]).toEqual([
+      500,
+      'A font of the document could not be loaded',
+    ]);
+  }
+  expect(visits).toEqual([]);
+  expect((await post(PRINT, 'Next')).status).toBe(200);
+});
+
 test('jobs that arrive together each get their own pages', async () => {
   await start();
   const counts = [1, 2, 3, 4, 5, 12];

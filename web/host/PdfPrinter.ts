@@ -7,8 +7,10 @@ const TIMEOUT_MS = 60_000;
 const POINTS_PER_INCH = 72;
 // Comes before the document's own markup, which can only tighten it.
 const POLICY = `<!doctype html><meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:; base-uri 'none'">`;
-// Spares laying the pages out for the screen first. Inlined fonts and images load at once when printing asks for them.
+// Spares laying the pages out for the screen first. Inlined images load at once when printing asks for them.
 const PRINT_ONLY = '<style>@media screen { body { display: none } }</style>';
+// Printing does not wait for a font, not even an inlined one, and would now and then take a system font instead.
+const LOAD_FONTS = 'Promise.all([...document.fonts].map(font => font.load())).then(() => {})';
 
 interface Tab {
   page: Page;
@@ -37,6 +39,11 @@ export class PdfPrinter {
   print(html: string, paper: Paper, tagged: boolean): Promise<string> {
     return this.withTab(async ({ session, frameId }) => {
       await session.send('Page.setDocumentContent', { frameId, html: POLICY + PRINT_ONLY + html });
+      const { exceptionDetails } = await session.send('Runtime.evaluate', {
+        expression: LOAD_FONTS,
+        awaitPromise: true,
+      });
+      if (exceptionDetails) throw new Error('A font of the document could not be loaded');
       const { data } = await session.send('Page.printToPDF', {
         paperWidth: SHEETS[paper].width / POINTS_PER_INCH,
         paperHeight: SHEETS[paper].height / POINTS_PER_INCH,
