@@ -34,7 +34,7 @@ export function ListScreen<Item extends { id: string }>({
   const content = useContentStyle(header.root);
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
-  // Under an editor the list stands still, or each autosave would draw all its rows again.
+  // Out of sight the list stands still, so opening another screen does not draw all its rows again.
   const rows = useHeld(
     <FlatList
       ref={list}

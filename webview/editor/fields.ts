@@ -4,13 +4,13 @@ import { Fragment, Slice, type Node } from '@tiptap/pm/model';
 import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
 import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import {
-  BROKEN_BRACE,
+  BROKEN_BRACES,
   fieldOf,
   FieldSet,
   hasBrace,
   labelOf,
   LITERAL_MARK,
-  PLACEHOLDER,
+  PLACEHOLDERS,
   type TemplateField,
 } from '../../src/domain/fields';
 import { changedRange, textblocksBetween, textOf, type Textblock } from './textblocks';
@@ -54,10 +54,6 @@ function fieldsIn(doc: Node): FieldSet {
   });
   return new FieldSet(fields);
 }
-
-const [PLACEHOLDERS, BROKEN_BRACES] = [PLACEHOLDER, BROKEN_BRACE].map(
-  pattern => new RegExp(pattern.source, 'gu'),
-) as [RegExp, RegExp];
 
 function matchesIn({ node, start }: Textblock, pattern: RegExp) {
   const text = textOf(node, mark => mark.type.name === LITERAL_MARK);

@@ -4,6 +4,7 @@ import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 import type { Remote } from '../../src/bridge/channel';
 import type { EditorApp } from '../../src/bridge/editorContract';
 import type { Language } from '../../src/domain/language';
+import { memoized } from '../../src/domain/memoized';
 import { checkableText, type Misspelling } from '../../src/domain/spelling';
 import { onLongPress } from './longPress';
 import { changedRange, textblocksBetween, textOf } from './textblocks';
@@ -16,10 +17,15 @@ export const spellingKey = new PluginKey<DecorationSet>('spelling');
 
 type Service = Pick<Remote<EditorApp>, 'checkSpelling' | 'offerSuggestions'>;
 
+const textToCheck = memoized((node: Node, language: Language) => {
+  if (ADDRESS_ROLES.includes(node.attrs.role)) return '';
+  const text = textOf(node, mark => mark.type.name === 'link').replace(/\n/g, ' ');
+  return checkableText(text, language).trimEnd();
+});
+
 /** Asks the app about paragraphs whose text it has not asked about yet, and underlines the answers. */
 class Checker {
   private answers = new Map<string, Misspelling[]>();
-  private readonly texts = new WeakMap<Node, string>();
   private readonly ignored = new Set<string>();
   private timer?: ReturnType<typeof setTimeout>;
   private busy = false;
@@ -62,17 +68,10 @@ class Checker {
   }
 
   private blocks() {
-    return textblocksBetween(this.view.state.doc).map(({ node, start }) => {
-      const text = this.texts.get(node) ?? this.textToCheck(node);
-      this.texts.set(node, text);
-      return { text, start };
-    });
-  }
-
-  private textToCheck(node: Node) {
-    if (ADDRESS_ROLES.includes(node.attrs.role)) return '';
-    const text = textOf(node, mark => mark.type.name === 'link').replace(/\n/g, ' ');
-    return checkableText(text, this.language).trimEnd();
+    return textblocksBetween(this.view.state.doc).map(({ node, start }) => ({
+      text: textToCheck(node, this.language),
+      start,
+    }));
   }
 
   private async check() {

@@ -7,11 +7,11 @@ export const PLACEHOLDER =
   /[{｛]{2}(\w+|(?=[^{}｛｝\n]{0,79}[\p{L}\p{N}_])[^{}｛｝\n]{1,80})[}｝]{2}/u;
 
 /** What is left of a mistyped placeholder, such as `{{name}` or `name}}`, once the whole ones are fields. */
-export const BROKEN_BRACE = /[{｛]{2}[^\s{}｛｝]{0,30}[}｝]*|[{｛]?[^\s{}｛｝]{0,30}[}｝]{2}/u;
+const BROKEN_BRACE = /[{｛]{2}[^\s{}｛｝]{0,30}[}｝]*|[{｛]?[^\s{}｛｝]{0,30}[}｝]{2}/u;
 
 const everywhere = (pattern: RegExp) => new RegExp(pattern.source, 'gu');
 export const PLACEHOLDERS = everywhere(PLACEHOLDER);
-const BROKEN_BRACES = everywhere(BROKEN_BRACE);
+export const BROKEN_BRACES = everywhere(BROKEN_BRACE);
 
 export const hasBrace = (text: string) => /[{}｛｝]/.test(text);
 

@@ -3,6 +3,7 @@ import { fieldForLabel, fieldNode, labelKey, labelOf } from '../fields/field';
 import { hasBrace, listFields } from '../fields/placeholders';
 import { holdsInline, LITERAL_MARK, mapInline } from '../fields/tree';
 import type { Language } from '../language';
+import { memoized } from '../memoized';
 import { plainText, type RichNode, type RichText } from '../richText';
 import { defaultLabel, fieldKindOf, findsIn, type Find, type LikelyKind } from './likelyFields';
 import { isAddress, isLabel } from './wording';
@@ -40,7 +41,7 @@ function findsInBlock(text: string): Find[] {
 }
 
 // Confirming a suggestion leaves the other paragraphs the same objects, so they are searched once.
-const searched = new WeakMap<RichNode[], Find[]>();
+const findsAmong = memoized((nodes: RichNode[]) => findsInBlock(textOf(nodes)));
 
 type Visit = (nodes: RichNode[], finds: (Find & { key: string })[], text: string) => RichNode[];
 
@@ -60,8 +61,7 @@ function visitFinds<Node extends RichNode>(node: Node, visit: Visit, cellBefore?
   }
   return mapInline(node, nodes => {
     const text = textOf(nodes);
-    const finds = searched.get(nodes) ?? findsInBlock(text);
-    searched.set(nodes, finds);
+    const finds = findsAmong(nodes);
     const labelled = finds.map(find => {
       const alone = find.end - find.start === text.length;
       const label = find.label ?? (alone ? cellLabel(cellBefore) : undefined);

@@ -104,7 +104,7 @@ export default function ResumeSectionsScreen() {
   const resume = useResumeDraft();
   const query = useEditedEntries(resumeId);
   const draft = useHeld(resume.draft, focused);
-  const entries = useHeld(query.data, focused);
+  const entries = query.data;
 
   if (draft.status !== 'ready' || !entries || query.error) {
     return (
