@@ -3,35 +3,41 @@ import i18next from 'eslint-plugin-i18next';
 import imports from 'eslint-plugin-import-x';
 import typescript from 'typescript-eslint';
 
-// Each layer may import the layers after it; those in one group may import each other.
+// Each layer may import the layers after it; those in one group may not import each other.
 const LAYERS = [
   ['navigation'],
   ['screens'],
   ['context'],
+  ['account'],
+  ['hooks'],
   ['components', 'redux'],
-  ['sync', 'api', 'db', 'services', 'bridge', 'documents', 'i18n', 'theme'],
+  ['sync'],
+  ['db', 'api', 'bridge'],
+  ['services', 'i18n', 'theme'],
+  ['importers'],
+  ['documents'],
   ['domain'],
+  ['utils'],
 ];
+const FOLDERS = LAYERS.flat();
+// These import no React and no native module, so they also run in a WebView page and on Node.
+const PORTABLE = ['importers', 'documents', 'domain', 'utils'];
 const inSource = names => names.map(name => `./src/${name}`);
+const allBut = (...names) => inSource(FOLDERS.filter(name => !names.includes(name)));
 const zones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: inSource(layer),
-    from: inSource(LAYERS.slice(0, index + 1).flat()),
-    except: ['./types.ts'],
-  })),
-  { target: './src/components', from: './src/redux' },
+  ...LAYERS.flatMap((layer, index) =>
+    layer.map(name => ({
+      target: `./src/${name}`,
+      from: [...allBut(name, ...LAYERS.slice(index + 1).flat()), './webview', './server', './web'],
+      // Screens name their routes by src/navigation/types.ts.
+      except: name === 'screens' ? ['./types.ts'] : [],
+    })),
+  ),
+  { target: './server', from: allBut('domain', 'utils') },
   {
-    target: ['./server', './src/documents'],
-    from: inSource([
-      'sync',
-      'api',
-      'db',
-      'services',
-      'bridge',
-      'i18n',
-      'theme',
-      ...LAYERS.slice(0, 4).flat(),
-    ]),
+    target: ['./webview', './src/bridge/contracts'],
+    from: allBut(...PORTABLE),
+    except: ['./contracts'],
   },
 ];
 
@@ -92,7 +98,7 @@ export default typescript.config(
     },
   },
   {
-    files: ['src/{domain,documents}/**'],
+    files: PORTABLE.map(name => `src/${name}/**`),
     ignores: TESTS,
     rules: {
       'no-restricted-imports': [

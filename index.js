@@ -1,4 +1,4 @@
-import './src/services/polyfills';
+import './src/services/platform/polyfills';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';

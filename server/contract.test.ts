@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { httpBackend } from '../src/api/httpBackend';
 import { StandIn } from '../src/api/standIn';
 import { KINDS } from '../src/domain/records/kinds';
-import { plainText } from '../src/domain/richText';
+import { plainText } from '../src/domain/richText/richText';
 import { CONTENT, TIME } from '../src/sync/testing/contents';
 import { PIXELS } from '../src/sync/testing/images';
 import { addUser } from './accounts';

@@ -1,4 +1,4 @@
-import { flushDrafts, hasUnsavedDrafts } from '../src/context/useDraft';
+import { flushDrafts, hasUnsavedDrafts } from '../src/hooks/useDraft';
 
 // A closing page cannot wait for its database, so the browser asks while the last keys are unsaved.
 window.addEventListener('beforeunload', event => {

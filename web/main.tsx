@@ -11,5 +11,5 @@ const AFTER_START_MS = 1000;
 // The screens that tell of a lost connection must not need one to load.
 setTimeout(() => {
   import('../src/screens/settings/SettingsScreen').catch(() => undefined);
-  import('../src/screens/account/AccountScreen').catch(() => undefined);
+  import('../src/screens/settings/account/AccountScreen').catch(() => undefined);
 }, AFTER_START_MS);

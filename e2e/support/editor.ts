@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { Channel, READY } from '../../src/bridge/channel';
+import { Channel, READY } from '../../src/bridge/contracts/channel';
 import { EditedText } from '../../src/bridge/editedText';
 import { outline } from '../../src/testing/richText';
 import { button, openTab } from './app';

@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { Channel, READY } from '../../src/bridge/channel';
+import { Channel, READY } from '../../src/bridge/contracts/channel';
 import { findBrowser } from '../../web/host/findBrowser';
 import { PdfPrinter } from '../../web/host/PdfPrinter';
 import { readPdf } from './pdf';

@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { pathToFileURL } from 'node:url';
-import { Channel } from '../../src/bridge/channel';
+import { Channel } from '../../src/bridge/contracts/channel';
 import { SHEETS } from '../../src/documents/paperSize';
 
 const PYTHON = '/usr/bin/python3';

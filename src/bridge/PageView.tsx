@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Channel, READY, type Handlers, type Methods, type Remote } from './channel';
+import { Channel, READY, type Handlers, type Methods, type Remote } from './contracts/channel';
 import { Frame, type FrameHandle, type FrameProps, type PageName } from './Frame';
 
 type Props<Page extends Methods<Page>, App extends Methods<App>> = {

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import { isBlank, type RichText } from '../domain/richText';
-import { applyPatch } from '../domain/richTextPatch';
-import type { EditorEdit, OutsideText } from './editorContract';
+import { isBlank, type RichText } from '../domain/richText/richText';
+import { applyPatch } from '../domain/richText/richTextPatch';
+import type { EditorEdit, OutsideText } from './contracts/editorContract';
 
 /** The app's copy of the text in an editor page. It outlives the page, and tells echoes from outside changes. */
 export class EditedText {

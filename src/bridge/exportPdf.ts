@@ -1,7 +1,7 @@
 import { UserError } from '../domain/userError';
-import { convertToPdf } from '../services/pdf';
-import type { Remote } from './channel';
-import type { PageBatch, PaginatorPage, Typesetting } from './paginatorContract';
+import { convertToPdf } from '../services/pdf/pdf';
+import type { Remote } from './contracts/channel';
+import type { PageBatch, PaginatorPage, Typesetting } from './contracts/paginatorContract';
 
 export interface ExportOptions {
   /** From 0 to 1. */

@@ -1,9 +1,9 @@
 import { fileName } from '../domain/fileName';
-import { canConvert } from '../services/pdf';
-import { openPrintDialog, sharePdf } from '../services/pdfOutput';
-import type { Remote } from './channel';
+import { canConvert } from '../services/pdf/pdf';
+import { openPrintDialog, sharePdf } from '../services/pdf/pdfOutput';
+import type { Remote } from './contracts/channel';
 import { exportPdf, type ExportOptions } from './exportPdf';
-import type { PaginatorPage, Typesetting } from './paginatorContract';
+import type { PaginatorPage, Typesetting } from './contracts/paginatorContract';
 
 type Page = Remote<PaginatorPage>;
 

@@ -2,15 +2,15 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { EmptyState } from '../components/EmptyState';
-import { Failure, Loading } from '../components/LoadState';
+import { EmptyState } from '../components/feedback/EmptyState';
+import { Failure, Loading } from '../components/feedback/LoadState';
 import type { Database } from '../db/database';
 import { databaseNamed } from '../redux/databases';
 import { queryCache } from '../redux/queries/defineQuery';
 import { useSetting } from '../redux/settings';
-import { claimStorage } from '../services/storageClaim';
-import { DatabaseContext } from './useDatabase';
-import { flushDrafts } from './useDraft';
+import { claimStorage } from '../services/storage/storageClaim';
+import { DatabaseContext } from '../hooks/useDatabase';
+import { flushDrafts } from '../hooks/useDraft';
 
 type Opening = { name: string; database?: Database; error?: unknown; waiting?: boolean };
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { showError } from '../components/notices';
+import { showError } from '../components/feedback/notices';
 import { switchLanguage } from '../i18n';
 import { useSetting } from '../redux/settings';
-import { declareLanguage } from '../services/pageLanguage';
+import { declareLanguage } from '../services/platform/pageLanguage';
 
 /** Loads the interface language's strings, and no other's, before the app shows. */
 export function LanguageGate({ children }: { children: ReactNode }) {

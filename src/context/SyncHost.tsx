@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { showError } from '../components/notices';
+import { showError } from '../components/feedback/notices';
 import { useSetting } from '../redux/settings';
-import { useDatabase } from './useDatabase';
+import { useDatabase } from '../hooks/useDatabase';
 
 const TIDY_AFTER_MS = 10_000;
 const TIDY_EVERY_MS = 24 * 60 * 60_000;
@@ -13,7 +13,7 @@ export function SyncHost() {
 
   useEffect(() => {
     if (!userId) return;
-    const session = import('./syncSession');
+    const session = import('../account/syncSession');
     session.then(({ syncWith }) => syncWith(database)).catch(showError);
     return () => void session.then(({ syncWith }) => syncWith(undefined)).catch(() => undefined);
   }, [database, userId]);

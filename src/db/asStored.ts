@@ -1,4 +1,4 @@
-import { memoized } from '../domain/memoized';
+import { memoized } from '../utils/memoized';
 
 const listHoldsUndefined = memoized((items: unknown[]): boolean => items.some(holdsUndefined));
 

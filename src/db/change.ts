@@ -1,10 +1,10 @@
 import { dequal } from 'dequal';
 import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../domain/records/kinds';
 import { searchText } from '../domain/records/searchText';
-import type { DeletedResume } from '../domain/merge';
-import { nextVersion, rankOf, type Author } from '../domain/stamp';
+import type { DeletedResume } from '../domain/sync/merge';
+import { nextVersion, rankOf, type Author } from '../domain/sync/stamp';
 import { asStored } from './asStored';
-import { findStubs, forgetStubs } from './stubs';
+import { findTombstones, forgetTombstones } from './tombstones';
 import {
   anyKind,
   batches,
@@ -46,7 +46,7 @@ export class Change {
         data: JSON.stringify(record),
       }));
       await anyKind(this.sql).replaceInto(tableOf(kind)).values(rows).execute();
-      await forgetStubs(
+      await forgetTombstones(
         this.sql,
         kind,
         batch.map(({ id }) => id),
@@ -68,14 +68,14 @@ export class Change {
     contents: readonly Content<K>[],
     stored: ReadonlyMap<string, Records[K]>,
   ): Promise<void> {
-    const stubs = await findStubs(
+    const tombstones = await findTombstones(
       this.sql,
       kind,
       contents.map(({ id }) => id).filter(id => !stored.has(id)),
     );
     const changed = contents.flatMap(content => {
       const previous = stored.get(content.id);
-      const version = nextVersion(previous ?? stubs.get(content.id), this.author);
+      const version = nextVersion(previous ?? tombstones.get(content.id), this.author);
       const record = SCHEMAS[kind].parse(asStored({ ...content, ...LIVE, ...version }));
       return previous && !previous.deleted && dequal(contentOf(previous), contentOf(record))
         ? []

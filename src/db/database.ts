@@ -1,17 +1,10 @@
 import { Kysely, type Dialect } from 'kysely';
-import type { Author } from '../domain/stamp';
+import type { ImageFolder } from '../domain/images/imageFolder';
+import type { Author } from '../domain/sync/stamp';
 import { Change, type Topic } from './change';
 import { migrate } from './migrate';
 import type { Sql } from './records';
 import type { Tables } from './tables';
-
-/** One database's images, by name. Contents are base64. */
-export interface ImageFolder {
-  read(name: string): Promise<string>;
-  write(name: string, base64: string): Promise<void>;
-  list(): Promise<string[]>;
-  remove(name: string): Promise<void>;
-}
 
 /** Who wrote: a screen's action or an import, an editor's autosave, or sync. */
 export type Origin = 'user' | 'editor' | 'sync';

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
-import { conflictCopies } from '../domain/merge';
-import { rebase } from '../domain/rebase';
+import { conflictCopies } from '../domain/sync/merge';
+import { rebase } from '../domain/sync/rebase';
 import {
   contentOf,
   fieldErrors,

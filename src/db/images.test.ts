@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { imageOf } from '../domain/image';
-import { richTextOf } from '../domain/richText';
+import { imageOf } from '../domain/images/storedImage';
+import { richTextOf } from '../domain/richText/richText';
 import { UserError } from '../domain/userError';
 import { memoryImages, testDatabase } from '../testing/testDatabase';
 import { saveEdit } from './drafts';

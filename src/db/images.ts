@@ -6,7 +6,7 @@ import {
   withinLimit,
   type ScaleImage,
   type StoredImage,
-} from '../domain/image';
+} from '../domain/images/storedImage';
 import { IMAGE_FIELDS, KINDS, type Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 

@@ -1,11 +1,11 @@
 import { dequal } from 'dequal';
-import { merge } from '../domain/merge';
+import { merge } from '../domain/sync/merge';
 import { KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
-import { isSameVersion } from '../domain/stamp';
+import { isSameVersion } from '../domain/sync/stamp';
 import type { Change } from './change';
 import { orphanedProse, takeOrphanedDrafts } from './orphans';
 import { anyKind, batches, findRecords, tableOf } from './records';
-import { findStubs } from './stubs';
+import { findTombstones } from './tombstones';
 
 export interface MergeCounts {
   added: number;
@@ -48,7 +48,7 @@ async function mergeKind<K extends Kind>(
 ): Promise<Tagged[]> {
   const ids = records.map(({ id }) => id);
   const stored = await findRecords(change.sql, kind, ids);
-  const stubs = await findStubs(
+  const tombstones = await findTombstones(
     change.sql,
     kind,
     ids.filter(id => !stored.has(id)),
@@ -59,9 +59,11 @@ async function mergeKind<K extends Kind>(
   const serverHas: string[] = [];
   for (const incoming of records) {
     const { id } = incoming;
-    const stub = stubs.get(id);
+    const tombstone = tombstones.get(id);
     const local =
-      taken.get(id) ?? stored.get(id) ?? (stub && { ...incoming, ...stub, deleted: true });
+      taken.get(id) ??
+      stored.get(id) ??
+      (tombstone && { ...incoming, ...tombstone, deleted: true });
     if (local && isSameVersion(local, incoming) && dequal(local, incoming)) {
       counts.kept += 1;
       serverHas.push(id);

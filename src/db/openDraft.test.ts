@@ -1,4 +1,4 @@
-import { richTextOf, plainText } from '../domain/richText';
+import { richTextOf, plainText } from '../domain/richText/richText';
 import { testDatabase } from '../testing/testDatabase';
 import { loadEdit, unsavedDrafts } from './drafts';
 import { OpenDraft } from './openDraft';

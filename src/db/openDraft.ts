@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { rebase } from '../domain/rebase';
+import { rebase } from '../domain/sync/rebase';
 import type { Content, Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 import { loadEdit, saveEdit } from './drafts';

@@ -1,5 +1,5 @@
 import { sql as raw } from 'kysely';
-import { draftCopies, orphanCopies } from '../domain/merge';
+import { draftCopies, orphanCopies } from '../domain/sync/merge';
 import { KINDS, recordName, type Tagged } from '../domain/records/kinds';
 import type { Change } from './change';
 import { batches, parseDraft, parseRecord } from './records';

@@ -1,12 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
 import { KINDS, type Kind } from '../domain/records/kinds';
 import type { Change } from './change';
-import { FAMILIES } from './stubs';
+import { FAMILIES } from './tombstones';
 
 const KEEP_MS = 30 * 24 * 60 * 60_000;
 
 /** Patching drops the field that only a résumé has. */
-const STUB = sql`json_patch('{}', json_object('updatedAt', updatedAt, 'writer', data ->> 'writer',
+const TOMBSTONE = sql`json_patch('{}', json_object('updatedAt', updatedAt, 'writer', data ->> 'writer',
   'seen', json(data -> 'seen'), 'entriesSeen', json(data -> 'entriesSeen')))`;
 
 function hasUnsentChild(kind: Kind) {
@@ -16,15 +16,15 @@ function hasUnsentChild(kind: Kind) {
     : sql`FALSE`;
 }
 
-async function replaceWithStubs(change: Change, kind: Kind, condition: RawBuilder<unknown>) {
+async function replaceWithTombstones(change: Change, kind: Kind, condition: RawBuilder<unknown>) {
   const due = sql`FROM ${sql.table(kind)} WHERE ${condition}`;
-  await sql`REPLACE INTO purged (kind, id, version) SELECT ${kind}, id, ${STUB} ${due}`.execute(
+  await sql`REPLACE INTO purged (kind, id, version) SELECT ${kind}, id, ${TOMBSTONE} ${due}`.execute(
     change.sql,
   );
   await sql`DELETE ${due}`.execute(change.sql);
 }
 
-async function dropChildrenOfStubs(change: Change, condition: RawBuilder<unknown>) {
+async function dropChildrenOfTombstones(change: Change, condition: RawBuilder<unknown>) {
   for (const { parent, child, link } of FAMILIES) {
     await sql`DELETE FROM ${sql.table(child)}
       WHERE ${condition} AND ${sql.ref(link)} IN (SELECT id FROM purged WHERE kind = ${parent})`.execute(
@@ -33,18 +33,18 @@ async function dropChildrenOfStubs(change: Change, condition: RawBuilder<unknown
   }
 }
 
-/** Replaces records whose deletion synced 30 days ago with stubs, and drops their children. */
+/** Replaces records whose deletion synced 30 days ago with tombstones, and drops their children. */
 export async function purge(change: Change): Promise<void> {
   const cutoff = new Date(change.author.now() - KEEP_MS).toISOString();
   for (const kind of KINDS) {
     const due = sql`deletionSyncedAt <= ${cutoff} AND NOT ${hasUnsentChild(kind)}`;
-    await replaceWithStubs(change, kind, due);
+    await replaceWithTombstones(change, kind, due);
   }
-  await dropChildrenOfStubs(change, sql`dirty = 0`);
+  await dropChildrenOfTombstones(change, sql`dirty = 0`);
 }
 
-/** Keeps what was deleted from ever being uploaded. Should the server have it too, its stub deletes it there. */
+/** Keeps what was deleted from ever being uploaded. Should the server have it too, its tombstone deletes it there. */
 export async function purgeBeforeFirstSync(change: Change): Promise<void> {
-  for (const kind of KINDS) await replaceWithStubs(change, kind, sql`deleted = 1`);
-  await dropChildrenOfStubs(change, sql`TRUE`);
+  for (const kind of KINDS) await replaceWithTombstones(change, kind, sql`deleted = 1`);
+  await dropChildrenOfTombstones(change, sql`TRUE`);
 }

@@ -1,7 +1,7 @@
-import { fieldOf, labelOf } from '../domain/fields';
-import { borderOf, cellShape, columnShares } from '../domain/richTable';
-import { isEmptyLine, type RichMark, type RichNode } from '../domain/richText';
-import { tidyRichText } from '../domain/tidyRichText';
+import { fieldOf, labelOf } from '../domain/letters/fields';
+import { borderOf, cellShape, columnShares } from '../domain/richText/richTable';
+import { isEmptyLine, type RichMark, type RichNode } from '../domain/richText/richText';
+import { tidyRichText } from '../domain/richText/tidyRichText';
 import { html, type Html } from './html';
 import { borderStyleOf, TABLE_CSS } from './tableBorders';
 

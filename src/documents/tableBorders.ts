@@ -1,4 +1,4 @@
-import type { TableBorder } from '../domain/richTable';
+import type { TableBorder } from '../domain/richText/richTable';
 
 // Browsers round a CSS border down to whole pixels, so 2 pt would print as 1.5. These borders are
 // vector lines in a background: the table draws its top and left edges and each cell its bottom and

@@ -1,6 +1,6 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { calendarDay, type CalendarDate } from './calendarDate';
+import { calendarDay, type CalendarDate } from './dates/calendarDate';
 import type { Status } from './records/application';
 
 const CHART_WEEKS = 12;

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from '../components/Text';
+import { Text } from '../components/layout/Text';
 import { fonts, radius, shadows, size, space, useColors } from '../theme';
 
 const ICON_SIZE = 20;

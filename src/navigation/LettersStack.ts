@@ -5,13 +5,13 @@ export const letterScreens: Screens = {
   LetterEditor: () => import('../screens/letters/LetterEditorScreen'),
   LetterPreview: () => import('../screens/letters/LetterPreviewScreen'),
   LetterFill: () => import('../screens/letters/LetterFillScreen'),
-  TemplateFill: () => import('../screens/templates/TemplateFillScreen'),
+  TemplateFill: () => import('../screens/letters/templates/TemplateFillScreen'),
 };
 
 export const LettersStack = createStack({
   LetterList: () => import('../screens/letters/LetterListScreen'),
   ...letterScreens,
-  TemplateManager: () => import('../screens/templates/TemplateManagerScreen'),
-  TemplateEditor: () => import('../screens/templates/TemplateEditorScreen'),
-  MailMerge: () => import('../screens/mailMerge/MailMergeScreen'),
+  TemplateManager: () => import('../screens/letters/templates/TemplateManagerScreen'),
+  TemplateEditor: () => import('../screens/letters/templates/TemplateEditorScreen'),
+  MailMerge: () => import('../screens/letters/mailMerge/MailMergeScreen'),
 });

@@ -2,5 +2,5 @@ import { createStack } from './createStack';
 
 export const SettingsStack = createStack({
   Settings: () => import('../screens/settings/SettingsScreen'),
-  Account: () => import('../screens/account/AccountScreen'),
+  Account: () => import('../screens/settings/account/AccountScreen'),
 });

@@ -3,8 +3,8 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Icon } from '../components/Icon';
-import { restoreFocus } from '../services/keyboardFocus';
+import { Icon } from '../components/layout/Icon';
+import { restoreFocus } from '../services/platform/keyboardFocus';
 import { useColors } from '../theme';
 import { ApplicationsStack } from './ApplicationsStack';
 import { DashboardStack } from './DashboardStack';

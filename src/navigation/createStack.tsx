@@ -2,8 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useNavigationState } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../components/Screen';
-import { ScreenBoundary } from '../components/ScreenBoundary';
+import { Screen } from '../components/layout/Screen';
+import { ScreenBoundary } from '../components/feedback/ScreenBoundary';
 import { loadedOnDemand } from './loadedOnDemand';
 import type { Routes, ScreenProps } from './types';
 

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { Loading } from '../components/LoadState';
+import { Loading } from '../components/feedback/LoadState';
 
 /**
  * A screen whose code loads when it is first shown. With `lazy`, React would keep the spinner up

@@ -1,7 +1,7 @@
 import { createDatabase, type Database } from '../db/database';
 import { deviceDialect } from '../db/deviceDialect';
-import { openImageFolder } from '../services/imageFolder';
-import { installId } from '../services/installId';
+import { openImageFolder } from '../services/storage/imageFolder';
+import { installId } from '../services/storage/installId';
 
 const opened = new Map<string, Promise<Database>>();
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { initialSettings, type Settings } from '../domain/settings';
-import { deviceLocale } from '../services/deviceLocale';
+import { deviceLocale } from '../services/platform/deviceLocale';
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -5,7 +5,7 @@ import { mergeBackup } from '../db/backup/importBackup';
 import { loadEdit, saveEdit } from '../db/drafts';
 import { imageDataUri, storeImage } from '../db/images';
 import { purge } from '../db/purge';
-import { plainText } from '../domain/richText';
+import { plainText } from '../domain/richText/richText';
 import { memoryImages } from '../testing/testDatabase';
 import { retrySkipped } from './inbox';
 import { listDirty } from './outbox';

@@ -1,6 +1,6 @@
 import type { Account } from '../db/account';
 import type { Tokens } from '../domain/sync/protocol';
-import { clearSecret, readSecret, writeSecret } from '../services/keystore';
+import { clearSecret, readSecret, writeSecret } from '../services/storage/keystore';
 
 export type Credentials = Tokens & Pick<Account, 'serverUrl'>;
 

@@ -6,7 +6,7 @@ import { parseJsonFile } from '../domain/jsonFile';
 import { STATUSES } from '../domain/records/application';
 import { SECTIONS } from '../domain/records/entry';
 import { KINDS } from '../domain/records/kinds';
-import { richTextOf } from '../domain/richText';
+import { richTextOf } from '../domain/richText/richText';
 
 export const TIME = '2024-03-18T09:00:00.000Z';
 

@@ -7,10 +7,10 @@ import {
   type EditorCommand,
   type EditorStatus,
   type Toggle,
-} from '../../src/bridge/editorContract';
-import type { TemplateField } from '../../src/domain/fields';
-import { borderOf, type TableBorder } from '../../src/domain/richTable';
-import { ALIGNMENTS } from '../../src/domain/tidyRichText';
+} from '../../src/bridge/contracts/editorContract';
+import type { TemplateField } from '../../src/domain/letters/fields';
+import { borderOf, type TableBorder } from '../../src/domain/richText/richTable';
+import { ALIGNMENTS } from '../../src/domain/richText/tidyRichText';
 import { textblocksBetween } from './textblocks';
 
 function setBorder(tr: Transaction, border: Partial<TableBorder>) {

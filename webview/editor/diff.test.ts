@@ -1,7 +1,7 @@
 import { getSchema } from '@tiptap/core';
 import { Transform } from '@tiptap/pm/transform';
 import fc from 'fast-check';
-import { applyPatch } from '../../src/domain/richTextPatch';
+import { applyPatch } from '../../src/domain/richText/richTextPatch';
 import { anyStoredTree, bullets, doc, outline, wordsIn } from '../../src/testing/richText';
 import { applyChanges, patchBetween } from './diff';
 import { extensionsFor } from './extensions';

@@ -1,6 +1,6 @@
 import type { Fragment, Node } from '@tiptap/pm/model';
 import { StepMap, type Transform } from '@tiptap/pm/transform';
-import type { RichTextPatch } from '../../src/domain/richTextPatch';
+import type { RichTextPatch } from '../../src/domain/richText/richTextPatch';
 import { treeOf } from './tree';
 
 /** The children that differ, as indexes: `start` in both nodes, `end` in the first and `newEnd` in the second. */

@@ -12,7 +12,7 @@ import {
   LITERAL_MARK,
   PLACEHOLDERS,
   type TemplateField,
-} from '../../src/domain/fields';
+} from '../../src/domain/letters/fields';
 import { changedRange, textblocksBetween, textOf, type Textblock } from './textblocks';
 
 const definitionOf = (node: Node) => fieldOf({ type: 'field', attrs: node.attrs });

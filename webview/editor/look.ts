@@ -1,4 +1,4 @@
-import type { EditorKind, EditorLook } from '../../src/bridge/editorContract';
+import type { EditorKind, EditorLook } from '../../src/bridge/contracts/editorContract';
 import editorCss from './editor.css';
 
 const fixed = document.head.appendChild(document.createElement('style'));

@@ -1,4 +1,4 @@
-import type { EditorApp, EditorPage } from '../../src/bridge/editorContract';
+import type { EditorApp, EditorPage } from '../../src/bridge/contracts/editorContract';
 import { connect } from '../shared/connect';
 import { runCommand } from './commands';
 import { Session } from './session';

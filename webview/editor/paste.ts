@@ -1,9 +1,9 @@
 import { Fragment, Slice, type ResolvedPos } from '@tiptap/pm/model';
 import type { EditorProps } from '@tiptap/pm/view';
-import type { EditorKind } from '../../src/bridge/editorContract';
-import { asDescription, withTypedLists } from '../../src/domain/pastedText';
-import { isBlank, type RichNode } from '../../src/domain/richText';
-import { tidyRichText } from '../../src/domain/tidyRichText';
+import type { EditorKind } from '../../src/bridge/contracts/editorContract';
+import { asDescription, withTypedLists } from '../../src/domain/richText/pastedText';
+import { isBlank, type RichNode } from '../../src/domain/richText/richText';
+import { tidyRichText } from '../../src/domain/richText/tidyRichText';
 import { prepareHtml } from './pastedHtml';
 import { childrenOf } from './tree';
 

@@ -1,4 +1,4 @@
-import { borderOf, type TableBorder } from '../../src/domain/richTable';
+import { borderOf, type TableBorder } from '../../src/domain/richText/richTable';
 import { BORDER_ATTRIBUTES } from './tables';
 
 const NOT_TEXT =

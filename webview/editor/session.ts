@@ -1,13 +1,13 @@
 import { Editor, getSchema } from '@tiptap/core';
 import { Selection } from '@tiptap/pm/state';
-import type { Remote } from '../../src/bridge/channel';
+import type { Remote } from '../../src/bridge/contracts/channel';
 import type {
   EditorApp,
   EditorKind,
   EditorLook,
   OutsideText,
   Spelling,
-} from '../../src/bridge/editorContract';
+} from '../../src/bridge/contracts/editorContract';
 import { statusOf } from './commands';
 import { extensionsFor } from './extensions';
 import { showLook } from './look';

@@ -1,11 +1,11 @@
 import type { Node } from '@tiptap/pm/model';
 import { Plugin, PluginKey, type Transaction } from '@tiptap/pm/state';
 import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
-import type { Remote } from '../../src/bridge/channel';
-import type { EditorApp } from '../../src/bridge/editorContract';
+import type { Remote } from '../../src/bridge/contracts/channel';
+import type { EditorApp } from '../../src/bridge/contracts/editorContract';
 import type { Language } from '../../src/domain/language';
-import { memoized } from '../../src/domain/memoized';
-import { checkableText, type Misspelling } from '../../src/domain/spelling';
+import { memoized } from '../../src/utils/memoized';
+import { checkableText, type Misspelling } from '../../src/domain/richText/spelling';
 import { onLongPress } from './longPress';
 import { changedRange, textblocksBetween, textOf } from './textblocks';
 

@@ -7,7 +7,7 @@ import {
   columnShares,
   DEFAULT_BORDER,
   type TableBorder,
-} from '../../src/domain/richTable';
+} from '../../src/domain/richText/richTable';
 
 const NARROWEST_COLUMN_EM = 4.5;
 

@@ -1,6 +1,6 @@
 import type { Node } from '@tiptap/pm/model';
 import type { EditorState, Transaction } from '@tiptap/pm/state';
-import type { EditorEdit, OutsideText } from '../../src/bridge/editorContract';
+import type { EditorEdit, OutsideText } from '../../src/bridge/contracts/editorContract';
 import { applyChanges, patchBetween } from './diff';
 import { childrenOf } from './tree';
 

@@ -1,8 +1,8 @@
 import type { Fragment, Node, Schema } from '@tiptap/pm/model';
-import { withFieldNodes } from '../../src/domain/fields';
-import type { RichNode, RichText } from '../../src/domain/richText';
-import { tidyRichText } from '../../src/domain/tidyRichText';
-import type { EditorKind } from '../../src/bridge/editorContract';
+import { withFieldNodes } from '../../src/domain/letters/fields';
+import type { RichNode, RichText } from '../../src/domain/richText/richText';
+import { tidyRichText } from '../../src/domain/richText/tidyRichText';
+import type { EditorKind } from '../../src/bridge/contracts/editorContract';
 
 function attrsOf(attrs: Record<string, unknown>): Pick<RichNode, 'attrs'> {
   const set = Object.entries(attrs).filter(([, value]) => value !== null);

@@ -1,4 +1,4 @@
-import type { Typesetting } from '../../src/bridge/paginatorContract';
+import type { Typesetting } from '../../src/bridge/contracts/paginatorContract';
 import type { PrintDocument } from '../../src/documents/printDocument';
 import { isLoaded, loadedFaceCount, loadFace } from './fonts/files';
 import { chooseFonts, type CjkLanguage } from './fonts/stacks';

@@ -1,4 +1,4 @@
-import type { Viewpoint } from '../../src/bridge/paginatorContract';
+import type { Viewpoint } from '../../src/bridge/contracts/paginatorContract';
 import { PAGE_BOXES, type Size } from '../../src/documents/paperSize';
 import { onPinch, type Point } from './pinch';
 import type { Audience } from './Stage';

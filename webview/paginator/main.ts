@@ -1,9 +1,13 @@
 import { dequal } from 'dequal';
-import { unabridge } from '../../src/bridge/abridge';
-import type { Remote } from '../../src/bridge/channel';
-import type { PaginatorApp, PaginatorPage, Typesetting } from '../../src/bridge/paginatorContract';
+import { applyBlockDiff } from '../../src/bridge/contracts/blockDiff';
+import type { Remote } from '../../src/bridge/contracts/channel';
+import type {
+  PaginatorApp,
+  PaginatorPage,
+  Typesetting,
+} from '../../src/bridge/contracts/paginatorContract';
 import { PAGE_BOXES } from '../../src/documents/paperSize';
-import { memoized } from '../../src/domain/memoized';
+import { memoized } from '../../src/utils/memoized';
 import { connect } from '../shared/connect';
 import { Images } from './images';
 import { linesOf } from './layout/lines';
@@ -41,8 +45,8 @@ async function backstage<T>(
 }
 
 const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
-  async show(abridged) {
-    const request = (requested = unabridge(abridged, requested));
+  async show(diff) {
+    const request = (requested = applyBlockDiff(diff, requested));
     const { paper, parts, images: imageNames } = request.document;
     onShow = undefined;
     viewer.setBox(PAGE_BOXES[paper]);

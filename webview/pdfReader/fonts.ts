@@ -1,5 +1,5 @@
-import { median } from '../../src/domain/collections';
-import type { Face } from '../../src/domain/pdfImport/page';
+import { median } from '../../src/utils/collections';
+import type { Face } from '../../src/importers/pdf/page';
 
 /** The part of pdf.js's font object that is read here. */
 export interface PdfFont {

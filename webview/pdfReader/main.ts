@@ -1,7 +1,7 @@
 import './polyfills';
 import { fromBase64 } from '@exodus/bytes/base64.js';
-import type { Remote } from '../../src/bridge/channel';
-import type { PdfReaderApp, PdfReaderPage } from '../../src/bridge/pdfReaderContract';
+import type { Remote } from '../../src/bridge/contracts/channel';
+import type { PdfReaderApp, PdfReaderPage } from '../../src/bridge/contracts/pdfReaderContract';
 import { connect } from '../shared/connect';
 import { readPdf } from './readPdf';
 

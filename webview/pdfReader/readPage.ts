@@ -1,6 +1,6 @@
 import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { boundsOf } from '../../src/domain/pdfImport/geometry';
-import type { Link, PageContent } from '../../src/domain/pdfImport/page';
+import { boundsOf } from '../../src/importers/pdf/geometry';
+import type { Link, PageContent } from '../../src/importers/pdf/page';
 import { fontOf, type Font, type PdfFont } from './fonts';
 import { compose, IDENTITY, pointAt, type Matrix } from './matrix';
 import { newPen } from './pen';

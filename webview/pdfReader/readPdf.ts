@@ -1,7 +1,7 @@
-import type { PdfReaderApp, Reading } from '../../src/bridge/pdfReaderContract';
-import { sheetOf, type Sheet } from '../../src/domain/pdfImport/pageLayout';
-import { rebuild } from '../../src/domain/pdfImport/rebuild';
-import { MAX_PAGES, type Refusal } from '../../src/domain/pdfImport/refusals';
+import type { PdfReaderApp, Reading } from '../../src/bridge/contracts/pdfReaderContract';
+import { sheetOf, type Sheet } from '../../src/importers/pdf/pageLayout';
+import { rebuild } from '../../src/importers/pdf/rebuild';
+import { MAX_PAGES, type Refusal } from '../../src/importers/pdf/refusals';
 import { watchForLoss } from './lossWatch';
 import { openPdf } from './openPdf';
 import { readPage } from './readPage';

@@ -1,6 +1,6 @@
 import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { boundsOf, centreOf, middleOf, near, widthOf } from '../../src/domain/pdfImport/geometry';
-import type { Box, PageContent } from '../../src/domain/pdfImport/page';
+import { boundsOf, centreOf, middleOf, near, widthOf } from '../../src/importers/pdf/geometry';
+import type { Box, PageContent } from '../../src/importers/pdf/page';
 import { pointAt } from './matrix';
 import type { Pen } from './pen';
 

@@ -1,4 +1,4 @@
-import type { PageContent } from '../../src/domain/pdfImport/page';
+import type { PageContent } from '../../src/importers/pdf/page';
 import { compose, pointAt } from './matrix';
 import type { Pen } from './pen';
 

@@ -1,4 +1,10 @@
-import { Channel, READY, type Handlers, type Methods, type Remote } from '../../src/bridge/channel';
+import {
+  Channel,
+  READY,
+  type Handlers,
+  type Methods,
+  type Remote,
+} from '../../src/bridge/contracts/channel';
 
 declare global {
   interface Window {

@@ -13,7 +13,7 @@ import { UserError } from '../../domain/userError';
 import type { Database } from '../database';
 import { imageDataUri } from '../images';
 import { anyKind, tableOf } from '../records';
-import { readRecords } from './readRecords';
+import { storedRecords } from './storedRecords';
 
 type ImageUse = { record: Record<string, unknown>; field: string };
 
@@ -80,7 +80,7 @@ export async function exportBackup(
 ): Promise<{ text: string; draftCount: number }> {
   // One transaction, so that a sync cannot land between two tables.
   const { stored, drafts } = await database.write(async ({ sql }) => ({
-    stored: await readRecords(kind =>
+    stored: await storedRecords(kind =>
       anyKind(sql).selectFrom(tableOf(kind)).select('data').where('deleted', '=', 0).execute(),
     ),
     drafts: await sql.selectFrom('drafts').select('id').execute(),

@@ -5,7 +5,7 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { contentOf, KINDS } from '../../domain/records/kinds';
-import { richTextOf } from '../../domain/richText';
+import { richTextOf } from '../../domain/richText/richText';
 import { UserError } from '../../domain/userError';
 import {
   anyFile,

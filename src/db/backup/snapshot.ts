@@ -5,7 +5,7 @@ import type { Change } from '../change';
 import { readMeta, writeMeta } from '../meta';
 import { batches, type Sql } from '../records';
 import type { Tables } from '../tables';
-import { readRecords } from './readRecords';
+import { storedRecords } from './storedRecords';
 
 export interface Snapshot {
   records: RecordLists;
@@ -30,7 +30,7 @@ export async function takeSnapshot({ sql: db, author, topics }: Change): Promise
 }
 
 export async function readSnapshot(db: Sql): Promise<Snapshot> {
-  const records = await readRecords(kind =>
+  const records = await storedRecords(kind =>
     db.selectFrom('snapshot').select('data').where('kind', '=', kind).execute(),
   );
   const { rows: drafts } = await sql<Tables['drafts']>`

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { calendarDay, type CalendarDate } from '../../domain/calendarDate';
+import { calendarDay, type CalendarDate } from '../../domain/dates/calendarDate';
 import { newId } from '../../domain/ids';
 import type { Status, StatusEvent } from '../../domain/records/application';
 import type { Content } from '../../domain/records/kinds';

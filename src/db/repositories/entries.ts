@@ -1,6 +1,6 @@
 import { sql as raw } from 'kysely';
 import { newId } from '../../domain/ids';
-import { rebase } from '../../domain/rebase';
+import { rebase } from '../../domain/sync/rebase';
 import type { Section } from '../../domain/records/entry';
 import { contentOf, type Content } from '../../domain/records/kinds';
 import { groupKey, isEmptyEntry } from '../../domain/resume/content';

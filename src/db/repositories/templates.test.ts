@@ -1,4 +1,4 @@
-import { richTextOf } from '../../domain/richText';
+import { richTextOf } from '../../domain/richText/richText';
 import { testDatabase } from '../../testing/testDatabase';
 import { loadEdit, removeWithUndo, saveEdit, updateWithDraft } from '../drafts';
 import { findLive } from '../records';

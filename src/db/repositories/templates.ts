@@ -1,12 +1,12 @@
 import { sql as raw } from 'kysely';
-import { withFieldNodes } from '../../domain/fields';
+import { withFieldNodes } from '../../domain/letters/fields';
 import { newId } from '../../domain/ids';
 import { type Content } from '../../domain/records/kinds';
 import type { LetterLayout } from '../../domain/records/letter';
 import { searchWords } from '../../domain/records/searchText';
-import type { RichNode } from '../../domain/richText';
-import { categoryChoices, sameCategory } from '../../domain/templateCategory';
-import { SKETCH_BLOCKS, sketchOf } from '../../domain/templateSketch';
+import type { RichNode } from '../../domain/richText/richText';
+import { categoryChoices, sameCategory } from '../../domain/letters/templateCategory';
+import { SKETCH_BLOCKS, sketchOf } from '../../domain/letters/templateSketch';
 import type { Database } from '../database';
 import { loadEdit } from '../drafts';
 import { batches, type Sql } from '../records';

@@ -1,12 +1,12 @@
 import { validate } from '@jsonresume/schema';
 import fc from 'fast-check';
-import { tidyRichText } from '../../domain/tidyRichText';
+import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { bullets, doc, marked, p } from '../../testing/richText';
 import { resumeDocument } from '../resume/resumeDocument';
 import { arbitraryResume, WORD } from '../resume/testing/arbitraryResume';
 import { chinese, english, german, japanese, records } from '../resume/testing/resumes';
 import { exportJsonResume } from './exportJsonResume';
-import { importJsonResume } from './importJsonResume';
+import { importJsonResume } from '../../importers/jsonResume/importJsonResume';
 import { mergedRuns } from './readMarkdown';
 
 const exported = ([resume, entries]) => JSON.parse(exportJsonResume(resume, entries, 'en'));

@@ -1,4 +1,4 @@
-import { splitWhere } from '../../domain/collections';
+import { splitWhere } from '../../utils/collections';
 import type { Language } from '../../domain/language';
 import type { Section } from '../../domain/records/entry';
 import type { Content } from '../../domain/records/kinds';

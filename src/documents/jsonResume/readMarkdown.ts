@@ -1,8 +1,8 @@
 import MarkdownIt, { type Token } from 'markdown-it';
-import { bulletPattern } from '../../domain/bullets';
+import { bulletPattern } from '../../domain/richText/bullets';
 import { safeHref } from '../../domain/links';
-import type { RichMark, RichNode } from '../../domain/richText';
-import { tidyRichText } from '../../domain/tidyRichText';
+import type { RichMark, RichNode } from '../../domain/richText/richText';
+import { tidyRichText } from '../../domain/richText/tidyRichText';
 
 // What a description cannot hold stays as typed: "> 50 %" is no quotation.
 const parser = new MarkdownIt({ html: true }).disable([

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
-import { bulletPattern } from '../../domain/bullets';
-import { isBlank, LISTS, type RichMark, type RichNode } from '../../domain/richText';
-import { tidyRichText } from '../../domain/tidyRichText';
+import { bulletPattern } from '../../domain/richText/bullets';
+import { isBlank, LISTS, type RichMark, type RichNode } from '../../domain/richText/richText';
+import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { html } from '../html';
 import { mergedRuns, readMarkdown } from './readMarkdown';
 

@@ -1,4 +1,4 @@
-import { plainText, type RichNode } from '../../domain/richText';
+import { plainText, type RichNode } from '../../domain/richText/richText';
 import { html } from '../html';
 import { markupOf, mm, type Layout } from './layout';
 

@@ -1,9 +1,14 @@
-import { fieldsAmongWords, fillFields, listFields, type TemplateField } from '../../domain/fields';
-import { kindOf, meaningOf } from '../../domain/fields/knownFields';
-import { suggestedValues, type Sources } from '../../domain/fields/suggestedValues';
+import {
+  fieldsAmongWords,
+  fillFields,
+  listFields,
+  type TemplateField,
+} from '../../domain/letters/fields';
+import { kindOf, meaningOf } from '../../domain/letters/fields/knownFields';
+import { suggestedValues, type Sources } from '../../domain/letters/fields/suggestedValues';
 import type { Language } from '../../domain/language';
 import type { Paper } from '../../domain/paper';
-import type { RichText } from '../../domain/richText';
+import type { RichText } from '../../domain/richText/richText';
 import { letterDate } from './letterDate';
 
 export interface Answers {

@@ -1,5 +1,5 @@
-import type { LetterRole } from '../../domain/letterRoles';
-import type { RichNode } from '../../domain/richText';
+import type { LetterRole } from '../../domain/letters/letterRoles';
+import type { RichNode } from '../../domain/richText/richText';
 import type { Html } from '../html';
 import type { Margins } from '../printDocument';
 import { richTextBlocks } from '../richTextHtml';

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../domain/language';
-import { plainText } from '../../domain/richText';
+import { plainText } from '../../domain/richText/richText';
 import { doc, p, withAttrs } from '../../testing/richText';
 import { letterDate, withDateLineIn } from './letterDate';
 

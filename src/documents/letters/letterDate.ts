@@ -4,12 +4,12 @@ import { de } from 'date-fns/locale/de';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import { ptBR } from 'date-fns/locale/pt-BR';
-import { dateParts, localNoon } from '../../domain/calendarDate';
-import { mapInline } from '../../domain/fields';
+import { dateParts, localNoon } from '../../domain/dates/calendarDate';
+import { mapInline } from '../../domain/letters/fields';
 import type { Language } from '../../domain/language';
-import { roleOf } from '../../domain/letterRoles';
+import { roleOf } from '../../domain/letters/letterRoles';
 import { PAPERS, type Paper } from '../../domain/paper';
-import type { RichNode, RichText } from '../../domain/richText';
+import type { RichNode, RichText } from '../../domain/richText/richText';
 import { printedDate } from '../resume/dates';
 
 const STYLES: Record<Language, [pattern: string, locale?: Locale]> = {

@@ -1,9 +1,9 @@
-import { withFieldsAsText } from '../../domain/fields';
+import { withFieldsAsText } from '../../domain/letters/fields';
 import { languageOf, type Language } from '../../domain/language';
-import { roleOf } from '../../domain/letterRoles';
+import { roleOf } from '../../domain/letters/letterRoles';
 import type { Paper } from '../../domain/paper';
 import type { LetterPage } from '../../domain/records/letter';
-import { isEmptyLine, type RichNode, type RichText } from '../../domain/richText';
+import { isEmptyLine, type RichNode, type RichText } from '../../domain/richText/richText';
 import { html, type Html } from '../html';
 import type { PrintDocument, PrintPart } from '../printDocument';
 import { RICH_TEXT_CSS, richTextBlocks } from '../richTextHtml';

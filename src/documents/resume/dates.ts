@@ -4,7 +4,7 @@ import type { Locale } from 'date-fns/locale';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
-import { dateParts, localNoon } from '../../domain/calendarDate';
+import { dateParts, localNoon } from '../../domain/dates/calendarDate';
 import type { Language } from '../../domain/language';
 import type { Entry } from '../../domain/records/entry';
 import { WORDING } from './wording';

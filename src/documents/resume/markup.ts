@@ -1,5 +1,5 @@
-import { memoized } from '../../domain/memoized';
-import type { RichText } from '../../domain/richText';
+import { memoized } from '../../utils/memoized';
+import type { RichText } from '../../domain/richText/richText';
 import { html, type Html, type HtmlPart } from '../html';
 import { richTextBlocks } from '../richTextHtml';
 import { iconOf } from './icons';

@@ -1,5 +1,5 @@
 import type { Language } from '../../domain/language';
-import { isBlank } from '../../domain/richText';
+import { isBlank } from '../../domain/richText/richText';
 import { clean } from '../../domain/text';
 import { contactsOf, personalFactsOf } from './personalOutline';
 import type { Piece } from './pieces';

@@ -1,5 +1,5 @@
-import { LISTS, plainText, type RichNode } from '../../domain/richText';
-import { tidyRichText } from '../../domain/tidyRichText';
+import { LISTS, plainText, type RichNode } from '../../domain/richText/richText';
+import { tidyRichText } from '../../domain/richText/tidyRichText';
 import type { Outline } from './outline';
 import type { Piece } from './pieces';
 import type { OutlineItem } from './sectionOutline';

@@ -1,10 +1,10 @@
-import { groupBy, splitWhere } from '../../domain/collections';
+import { groupBy, splitWhere } from '../../utils/collections';
 import type { Language } from '../../domain/language';
 import { safeHref } from '../../domain/links';
-import { memoized } from '../../domain/memoized';
+import { memoized } from '../../utils/memoized';
 import type { Content } from '../../domain/records/kinds';
 import { groupKey } from '../../domain/resume/content';
-import { isBlank, type RichText } from '../../domain/richText';
+import { isBlank, type RichText } from '../../domain/richText/richText';
 import { clean, fold, joined } from '../../domain/text';
 import { namesDays, printedDate, printedPeriod } from './dates';
 import { linkPiece, piece, type Piece } from './pieces';

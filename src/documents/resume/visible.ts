@@ -4,7 +4,7 @@ import type { Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
 import type { NewEntry } from '../../domain/resume/content';
 import { byOrder, printedSections } from '../../domain/resume/order';
-import { isBlank } from '../../domain/richText';
+import { isBlank } from '../../domain/richText/richText';
 import { defaultHeading, type Heading } from './wording';
 
 export interface VisibleSection {

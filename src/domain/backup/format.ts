@@ -1,4 +1,4 @@
-import type { StoredImage } from '../image';
+import type { StoredImage } from '../images/storedImage';
 import type { Kind, Records } from '../records/kinds';
 import { sizeLimit } from '../sizeLimit';
 

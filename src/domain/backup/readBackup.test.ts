@@ -11,7 +11,7 @@ import {
   template,
   TIME,
 } from '../../testing/backupFiles';
-import { richTextOf } from '../richText';
+import { richTextOf } from '../richText/richText';
 
 function refusalOf(file) {
   try {

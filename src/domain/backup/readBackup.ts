@@ -1,4 +1,4 @@
-import { imageOf, type StoredImage } from '../image';
+import { imageOf, type StoredImage } from '../images/storedImage';
 import { IMAGE_FIELDS, KINDS, recordName, type Kind, type Records } from '../records/kinds';
 import { parseWireRecord } from '../records/wire';
 import { truncate } from '../text';

@@ -1,4 +1,4 @@
-import { withinLimit, type ScaleImage, type StoredImage } from '../image';
+import { withinLimit, type ScaleImage, type StoredImage } from '../images/storedImage';
 import { IMAGE_FIELDS, KINDS } from '../records/kinds';
 import type { Backup, RecordLists } from './format';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema } from '../calendarDate';
+import { calendarDateSchema } from '../dates/calendarDate';
 import { idSchema, instantSchema, openObject, requiredText, stampShape } from './common';
 
 export const STATUSES = ['draft', 'sent', 'interview', 'rejected', 'accepted'] as const;

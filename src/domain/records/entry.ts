@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { calendarDateSchema, dateParts, isBefore } from '../calendarDate';
-import { richTextSchema } from '../richText';
+import { calendarDateSchema, dateParts, isBefore } from '../dates/calendarDate';
+import { richTextSchema } from '../richText/richText';
 import { conflictSchema, idSchema, openObject, stampShape } from './common';
 
 export const SECTIONS = [

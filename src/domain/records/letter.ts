@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { placeholderNames } from '../fields';
-import { richTextSchema } from '../richText';
+import { placeholderNames } from '../letters/fields';
+import { richTextSchema } from '../richText/richText';
 import {
   conflictSchema,
   idSchema,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { calendarDateSchema } from '../calendarDate';
+import { calendarDateSchema } from '../dates/calendarDate';
 import { LANGUAGES } from '../language';
 import { PAPERS } from '../paper';
-import { richTextSchema } from '../richText';
+import { richTextSchema } from '../richText/richText';
 import { characterCount } from '../text';
 import { imageSchema, instantSchema, openObject, requiredText, stampShape } from './common';
 import { SECTIONS } from './entry';

@@ -1,5 +1,5 @@
-import { labelOf, listFields } from '../fields';
-import { plainText } from '../richText';
+import { labelOf, listFields } from '../letters/fields';
+import { plainText } from '../richText/richText';
 import { fold } from '../text';
 import type { Kind, Records } from './kinds';
 

@@ -1,4 +1,4 @@
-import { richTextOf } from '../richText';
+import { richTextOf } from '../richText/richText';
 import { review } from './advice';
 
 const personal = { fullName: 'Ada', email: 'ada@example.com', summary: richTextOf('Analyst') };

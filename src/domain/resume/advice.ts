@@ -1,4 +1,4 @@
-import { isBefore, type CalendarDate } from '../calendarDate';
+import { isBefore, type CalendarDate } from '../dates/calendarDate';
 import { safeHref } from '../links';
 import type { Section } from '../records/entry';
 import type { Content } from '../records/kinds';

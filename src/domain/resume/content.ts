@@ -1,5 +1,5 @@
 import type { Content } from '../records/kinds';
-import { isBlank, type RichText } from '../richText';
+import { isBlank, type RichText } from '../richText/richText';
 import { fold } from '../text';
 
 /** An entry that has no place in a résumé yet. */

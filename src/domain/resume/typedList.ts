@@ -1,4 +1,4 @@
-import { bulletPattern } from '../bullets';
+import { bulletPattern } from '../richText/bullets';
 
 const comparable = (item: string) => item.normalize('NFKC').toLowerCase();
 

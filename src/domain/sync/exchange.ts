@@ -1,6 +1,6 @@
-import { dataUriOf, imageOf } from '../image';
+import { dataUriOf, imageOf } from '../images/storedImage';
 import { newId } from '../ids';
-import { merge } from '../merge';
+import { merge } from './merge';
 import { IMAGE_FIELDS, KINDS, type Kind, type Records } from '../records/kinds';
 import { parseWireRecord } from '../records/wire';
 import { firstPage, idOf, keyOf, PAGE_RECORDS, type SyncReply, type SyncRequest } from './protocol';

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
-import { ChipField } from '../../components/ChipField';
-import { DraftState } from '../../components/LoadState';
-import { showNotice } from '../../components/notices';
-import { FormScreen, Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { useAction } from '../../context/useAction';
-import { useDraft } from '../../context/useDraft';
+import { ChipField } from '../../components/controls/ChipField';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { showNotice } from '../../components/feedback/notices';
+import { FormScreen, Screen } from '../../components/layout/Screen';
+import { TextField } from '../../components/controls/TextField';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
 import { changeStatus, newApplication } from '../../db/repositories/applications';
 import { STATUSES, type Status } from '../../domain/records/application';
 import { describeInvalid } from '../../i18n/describeError';
@@ -37,7 +37,7 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
   if (!value) {
     return (
       <Screen title={t('tab.applications')}>
-        <DraftState draft={draft} />
+        <DraftFallback draft={draft} />
       </Screen>
     );
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/LoadState';
-import { FormScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState } from '../../components/feedback/LoadState';
+import { FormScreen } from '../../components/layout/Screen';
+import { Text } from '../../components/layout/Text';
 import type { Dashboard } from '../../domain/dashboard';
 import { useDashboard } from '../../redux/queries/applications';
 import { space } from '../../theme';

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { DraftState } from '../../components/LoadState';
-import { showNotice } from '../../components/notices';
-import { Screen } from '../../components/Screen';
-import { useAction } from '../../context/useAction';
-import { useDraft, type Draft } from '../../context/useDraft';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/controls/Chip';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { showNotice } from '../../components/feedback/notices';
+import { Screen } from '../../components/layout/Screen';
+import { useAction } from '../../hooks/useAction';
+import { useDraft, type Draft } from '../../hooks/useDraft';
 import { createTemplate } from '../../db/repositories/templates';
-import { listFields } from '../../domain/fields';
-import { richTextOf } from '../../domain/richText';
-import { CATEGORIES } from '../../domain/templateCategory';
+import { listFields } from '../../domain/letters/fields';
+import { richTextOf } from '../../domain/richText/richText';
+import { CATEGORIES } from '../../domain/letters/templateCategory';
 import type { Navigation, ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
-import { NameSheet, type Naming } from '../templates/components/NameSheet';
+import { NameSheet, type Naming } from './templates/components/NameSheet';
 import { WritingEditor } from './components/WritingEditor';
 import { shownName } from './names';
 import { useWriting } from './writing';
@@ -106,7 +106,7 @@ export default function LetterEditorScreen({ navigation, route }: ScreenProps<'L
         )
       }
     >
-      {draft.status === 'ready' ? <LetterEditor draft={draft} /> : <DraftState draft={draft} />}
+      {draft.status === 'ready' ? <LetterEditor draft={draft} /> : <DraftFallback draft={draft} />}
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { DraftState, QueryState } from '../../components/LoadState';
-import { Screen } from '../../components/Screen';
-import { useDraft } from '../../context/useDraft';
+import { DraftFallback, QueryState } from '../../components/feedback/LoadState';
+import { Screen } from '../../components/layout/Screen';
+import { useDraft } from '../../hooks/useDraft';
 import type { ScreenProps } from '../../navigation/types';
 import { useApplicationOfLetter } from '../../redux/queries/letters';
-import { FillForm } from '../templates/components/FillForm';
+import { FillForm } from './templates/components/FillForm';
 
 /** Fills the placeholders that a letter still has. */
 export default function LetterFillScreen({ navigation, route }: ScreenProps<'LetterFill'>) {
@@ -14,7 +14,7 @@ export default function LetterFillScreen({ navigation, route }: ScreenProps<'Let
   if (!draft.value || !link.data) {
     return (
       <Screen title={t('letters.fillIn')}>
-        {draft.value ? <QueryState query={link} /> : <DraftState draft={draft} />}
+        {draft.value ? <QueryState query={link} /> : <DraftFallback draft={draft} />}
       </Screen>
     );
   }

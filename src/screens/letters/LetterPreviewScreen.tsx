@@ -1,12 +1,12 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { DraftState } from '../../components/LoadState';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { useDraft } from '../../context/useDraft';
-import { brokenPlaceholders, labelOf, listFields } from '../../domain/fields';
+import { Button } from '../../components/controls/Button';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { useDraft } from '../../hooks/useDraft';
+import { brokenPlaceholders, labelOf, listFields } from '../../domain/letters/fields';
 import type { Content } from '../../domain/records/kinds';
 import type { ScreenProps } from '../../navigation/types';
 import { column, space } from '../../theme';
@@ -71,7 +71,7 @@ export default function LetterPreviewScreen({ navigation, route }: ScreenProps<'
     );
   return (
     <Screen title={t('common.preview')}>
-      <DraftState draft={draft} />
+      <DraftFallback draft={draft} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { Conflict } from '../../domain/records/common';
-import { standardCategory } from '../../domain/templateCategory';
+import { standardCategory } from '../../domain/letters/templateCategory';
 
 /** A letter's or template's name as it is shown. A conflict copy says so, and which text it holds. */
 export function shownName(title: string, conflictField?: string | null): string {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { choose, type Choice } from '../../components/prompts';
-import { useAction } from '../../context/useAction';
+import { choose, type Choice } from '../../components/overlays/prompts';
+import { useAction } from '../../hooks/useAction';
 import type { Database } from '../../db/database';
 import { createLetter, fillSources, type LetterSource } from '../../db/repositories/letters';
 import {
@@ -10,11 +10,11 @@ import {
   type TemplateSummary,
 } from '../../db/repositories/templates';
 import { LANGUAGE_NAMES, type Language } from '../../domain/language';
-import { richTextOf } from '../../domain/richText';
-import { standardCategory } from '../../domain/templateCategory';
+import { richTextOf } from '../../domain/richText/richText';
+import { standardCategory } from '../../domain/letters/templateCategory';
 import type { Navigation } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
-import { categoryLabel } from '../templates/categoryLabel';
+import { categoryLabel } from './templates/categoryLabel';
 import { shownName } from './names';
 
 /** Asks what an application's cover letter starts from, the default template first, and opens it. */

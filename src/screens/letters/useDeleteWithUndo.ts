@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../context/useAction';
-import { useUndoable } from '../../context/useUndoable';
+import { useAction } from '../../hooks/useAction';
+import { useUndoable } from '../../hooks/useUndoable';
 import { removeWithUndo } from '../../db/drafts';
 import { confirmDeletion } from '../shared/confirmDeletion';
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { letterDocument } from '../../documents/letters/letterDocument';
-import { withFieldNodes } from '../../domain/fields';
+import { withFieldNodes } from '../../domain/letters/fields';
 import { languageOf, type Language } from '../../domain/language';
 import { pageOf, type LetterPage } from '../../domain/records/letter';
-import type { RichText } from '../../domain/richText';
+import type { RichText } from '../../domain/richText/richText';
 import { useSetting } from '../../redux/settings';
 
 /** What letters and templates have in common. */

@@ -1,16 +1,16 @@
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { DraftState } from '../../components/LoadState';
-import { Notice } from '../../components/Notice';
-import { useAction } from '../../context/useAction';
-import { useDraft } from '../../context/useDraft';
-import { useLatestCallback } from '../../context/useLatestCallback';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { Notice } from '../../components/feedback/Notice';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { discardIfEmpty } from '../../db/repositories/entries';
 import { isEmptyEntry } from '../../domain/resume/content';
 import type { ScreenProps } from '../../navigation/types';
-import { useEditor, useOpenForm } from './editor/editorContext';
+import { useResumeEditor, useOpenForm } from './editor/editorContext';
 import { newEntryRoute, useEntryActions } from './editor/useEntryActions';
 import { useResumeDraft } from './editor/useResumeDraft';
 import { ENTRY_FIELDS } from './form/entryFields';
@@ -20,7 +20,7 @@ import { FormFrame } from './form/FormFrame';
 type Props = ScreenProps<'EntryForm'>;
 
 function useEntryDraft({ section, id, order }: Props['route']['params']) {
-  const { resumeId } = useEditor();
+  const { resumeId } = useResumeEditor();
   return useDraft(
     'entries',
     id,
@@ -68,7 +68,7 @@ function EntryFields({ route }: Props) {
     [id, run],
   );
 
-  if (!entry) return <DraftState draft={draft} />;
+  if (!entry) return <DraftFallback draft={draft} />;
   return (
     <>
       {entry.conflictOf && (
@@ -98,7 +98,7 @@ export default function EntryFormScreen(props: Props) {
   const { section, id, order } = props.route.params;
   const { t } = useTranslation();
   const run = useAction();
-  const { resumeId } = useEditor();
+  const { resumeId } = useResumeEditor();
   useOpenForm(id);
 
   const addAnother = () =>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DraftState } from '../../components/LoadState';
+import { DraftFallback } from '../../components/feedback/LoadState';
 import type { FieldErrors } from '../../domain/records/kinds';
 import type { ScreenProps } from '../../navigation/types';
 import { useOpenForm } from './editor/editorContext';
@@ -15,7 +15,7 @@ function PersonalFields({ focus }: { focus?: string }) {
   const errors: FieldErrors = Object.fromEntries(
     fields.map(({ name }) => [name, draft.errors[`personal.${name}`]]),
   );
-  if (!draft.value) return <DraftState draft={draft} />;
+  if (!draft.value) return <DraftFallback draft={draft} />;
   return (
     <FieldsForm
       fields={fields}

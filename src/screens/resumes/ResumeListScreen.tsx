@@ -1,11 +1,11 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
-import { showNotice } from '../../components/notices';
-import { showMenu } from '../../components/prompts';
-import { useAction } from '../../context/useAction';
+import { Button } from '../../components/controls/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { showNotice } from '../../components/feedback/notices';
+import { showMenu } from '../../components/overlays/prompts';
+import { useAction } from '../../hooks/useAction';
 import {
   createResume,
   deleteResume,

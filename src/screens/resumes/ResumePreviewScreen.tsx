@@ -1,21 +1,21 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Field } from '../../components/Field';
-import { IconButton } from '../../components/IconButton';
-import { DraftState } from '../../components/LoadState';
-import { Notice } from '../../components/Notice';
-import { showMenu } from '../../components/prompts';
-import { Row, RowGroup, type RowProps } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { useIsSplit } from '../../components/useIsSplit';
-import { useAction } from '../../context/useAction';
+import { Field } from '../../components/controls/Field';
+import { IconButton } from '../../components/controls/IconButton';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { Notice } from '../../components/feedback/Notice';
+import { showMenu } from '../../components/overlays/prompts';
+import { Row, RowGroup, type RowProps } from '../../components/controls/Row';
+import { Screen } from '../../components/layout/Screen';
+import { useIsSplit } from '../../components/layout/useIsSplit';
+import { useAction } from '../../hooks/useAction';
 import { inlineImages } from '../../db/images';
 import { documentTitle } from '../../documents/resume/resumeDocument';
 import { fileName } from '../../domain/fileName';
 import type { ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
-import { shareFile } from '../../services/files';
+import { shareFile } from '../../services/files/files';
 import { space, useColors } from '../../theme';
 import { OutputButtons } from '../shared/OutputButtons';
 import type { PagePreviewHandle } from '../shared/PagePreview';
@@ -37,7 +37,7 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
   if (!printed)
     return (
       <Screen wide title={t('common.preview')}>
-        <DraftState draft={state} />
+        <DraftFallback draft={state} />
       </Screen>
     );
 

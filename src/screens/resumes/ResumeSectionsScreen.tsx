@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
-import { AboveKeyboard } from '../../components/keyboard';
-import { DraftState, QueryState } from '../../components/LoadState';
-import { showNotice } from '../../components/notices';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { useAction } from '../../context/useAction';
-import { useHeld } from '../../components/useHeld';
+import { Button } from '../../components/controls/Button';
+import { AboveKeyboard } from '../../components/layout/keyboard';
+import { DraftFallback, QueryState } from '../../components/feedback/LoadState';
+import { showNotice } from '../../components/feedback/notices';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useAction } from '../../hooks/useAction';
+import { useHeld } from '../../components/layout/useHeld';
 import type { EditedEntry } from '../../db/repositories/entries';
 import type { Language } from '../../domain/language';
 import { SECTIONS } from '../../domain/records/entry';
@@ -20,7 +20,7 @@ import { useEditedEntries } from '../../redux/queries/resumes';
 import { column, space, useColors } from '../../theme';
 import { CompletenessCard } from './editor/CompletenessCard';
 import { DetailsSection } from './editor/DetailsSection';
-import { useEditor } from './editor/editorContext';
+import { useResumeEditor } from './editor/editorContext';
 import { EntrySection } from './editor/EntrySection';
 import { PersonalSection } from './editor/PersonalSection';
 import { ProfileHeader } from './editor/ProfileHeader';
@@ -99,7 +99,7 @@ const HeldSections = memo(Sections);
 /** The editor's first screen. Under an open form it stands still, so typing costs the same however long the résumé is. */
 export default function ResumeSectionsScreen() {
   const { t } = useTranslation();
-  const { resumeId, showPages } = useEditor();
+  const { resumeId, showPages } = useResumeEditor();
   const focused = useIsFocused();
   const resume = useResumeDraft();
   const query = useEditedEntries(resumeId);
@@ -109,7 +109,7 @@ export default function ResumeSectionsScreen() {
   if (draft.status !== 'ready' || !entries || query.error) {
     return (
       <Screen title={t('tab.resumes')}>
-        {draft.value ? <QueryState query={query} /> : <DraftState draft={draft} />}
+        {draft.value ? <QueryState query={query} /> : <DraftFallback draft={draft} />}
       </Screen>
     );
   }

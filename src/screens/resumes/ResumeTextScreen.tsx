@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { DraftState } from '../../components/LoadState';
-import { Notice } from '../../components/Notice';
-import { FormScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useAction } from '../../context/useAction';
+import { Button } from '../../components/controls/Button';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { Notice } from '../../components/feedback/Notice';
+import { FormScreen } from '../../components/layout/Screen';
+import { Text } from '../../components/layout/Text';
+import { useAction } from '../../hooks/useAction';
 import { outlineOf } from '../../documents/resume/outline';
 import { documentTitle } from '../../documents/resume/resumeDocument';
 import { resumeText } from '../../documents/resume/resumeText';
@@ -14,7 +14,7 @@ import { visibleResume } from '../../documents/resume/visible';
 import { fileName } from '../../domain/fileName';
 import type { ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
-import { shareFile } from '../../services/files';
+import { shareFile } from '../../services/files/files';
 import { usePrintedResume } from './usePrintedResume';
 
 export default function ResumeTextScreen({ route }: ScreenProps<'ResumeText'>) {
@@ -26,7 +26,7 @@ export default function ResumeTextScreen({ route }: ScreenProps<'ResumeText'>) {
   if (!printed)
     return (
       <FormScreen title={title}>
-        <DraftState draft={state} />
+        <DraftFallback draft={state} />
       </FormScreen>
     );
 

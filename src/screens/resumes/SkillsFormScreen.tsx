@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, type TextInput } from 'react-native';
-import { Button } from '../../components/Button';
-import { showError } from '../../components/notices';
-import { TextField } from '../../components/TextField';
-import { useDatabase } from '../../context/useDatabase';
+import { Button } from '../../components/controls/Button';
+import { showError } from '../../components/feedback/notices';
+import { TextField } from '../../components/controls/TextField';
+import { useDatabase } from '../../hooks/useDatabase';
 import { addSkills } from '../../db/repositories/entries';
 import { skillGroups } from '../../documents/resume/sectionOutline';
 import { splitList } from '../../domain/resume/typedList';
 import { useResumeEntries } from '../../redux/queries/resumes';
-import { useEditor, useOpenForm } from './editor/editorContext';
+import { useResumeEditor, useOpenForm } from './editor/editorContext';
 import { KEYBOARDS } from './form/fieldSpec';
 import { FormFrame } from './form/FormFrame';
 import { GroupField } from './form/GroupField';
@@ -20,7 +20,7 @@ import { nextKey } from './form/textFields';
 export default function SkillsFormScreen() {
   const { t } = useTranslation();
   const database = useDatabase();
-  const { resumeId } = useEditor();
+  const { resumeId } = useResumeEditor();
   const entries = useResumeEntries(resumeId).data;
   const groups = useMemo(
     () => skillGroups(entries?.filter(({ section }) => section === 'skill') ?? []),

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useDraft } from '../../context/useDraft';
+import { useDraft } from '../../hooks/useDraft';
 import { useEditedEntries } from '../../redux/queries/resumes';
 
 /** What of a résumé may leave the app: each entry as it was last valid, and no half-typed date of birth. */
@@ -21,7 +21,7 @@ export function usePrintedResume(id: string) {
     unfinished:
       badBirthDate || !!query.data?.some(entry => entry.unfinished && !entry.value.hidden),
     update: draft.update,
-    /** For `DraftState`, while there is nothing to show. */
+    /** For `DraftFallback`, while there is nothing to show. */
     state: value ? { status: 'loading', error: query.error, reload: query.refetch } : draft,
   };
 }

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { IconButton } from '../../components/IconButton';
-import { TextField, type TextFieldProps } from '../../components/TextField';
-import { useDates } from '../../context/useDates';
-import { dateParts, localNoon, type CalendarDate } from '../../domain/calendarDate';
-import { parseTypedDate } from '../../domain/typedDate';
+import { IconButton } from '../../components/controls/IconButton';
+import { TextField, type TextFieldProps } from '../../components/controls/TextField';
+import { useDates } from '../../hooks/useDates';
+import { dateParts, localNoon, type CalendarDate } from '../../domain/dates/calendarDate';
+import { parseTypedDate } from '../../domain/dates/typedDate';
 import { useColors } from '../../theme';
 import type { Precision } from './DateSheet';
 

@@ -3,19 +3,19 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/ChipGroup';
-import { IconButton } from '../../components/IconButton';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { useDates } from '../../context/useDates';
+import { Button } from '../../components/controls/Button';
+import { ChipGroup } from '../../components/controls/ChipGroup';
+import { IconButton } from '../../components/controls/IconButton';
+import { Sheet } from '../../components/overlays/Sheet';
+import { Text } from '../../components/layout/Text';
+import { useDates } from '../../hooks/useDates';
 import {
   calendarDay,
   localNoon,
   type CalendarDate,
   type DateParts,
-} from '../../domain/calendarDate';
-import { calendarDateOf } from '../../domain/typedDate';
+} from '../../domain/dates/calendarDate';
+import { calendarDateOf } from '../../domain/dates/typedDate';
 import { space } from '../../theme';
 import { DateCell, DayGrid } from './DayGrid';
 

@@ -4,10 +4,10 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars/src/types';
-import { chosenState } from '../../components/Chip';
-import { Text } from '../../components/Text';
-import { useDates } from '../../context/useDates';
-import { calendarDay, localNoon, type CalendarDate } from '../../domain/calendarDate';
+import { chosenState } from '../../components/controls/Chip';
+import { Text } from '../../components/layout/Text';
+import { useDates } from '../../hooks/useDates';
+import { calendarDay, localNoon, type CalendarDate } from '../../domain/dates/calendarDate';
 import { radius, size, space, useColors } from '../../theme';
 
 type CellProps = {

@@ -1,8 +1,8 @@
 import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useAction } from '../../context/useAction';
+import { Button } from '../../components/controls/Button';
+import { useAction } from '../../hooks/useAction';
 import { space } from '../../theme';
 import type { PagePreviewHandle } from './PagePreview';
 

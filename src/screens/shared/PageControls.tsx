@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Viewpoint } from '../../bridge/paginatorContract';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import type { Viewpoint } from '../../bridge/contracts/paginatorContract';
+import { IconButton } from '../../components/controls/IconButton';
+import { Text } from '../../components/layout/Text';
 import { shadows, size, space, useColors } from '../../theme';
 
 type Props = { view: Viewpoint; pageCount: number; onZoom: (factor: number) => void };

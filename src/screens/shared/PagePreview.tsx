@@ -3,17 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ExportOptions } from '../../bridge/exportPdf';
 import { PageView } from '../../bridge/PageView';
-import type { PaginatorApp, PaginatorPage, Shown, Viewpoint } from '../../bridge/paginatorContract';
+import type {
+  PaginatorApp,
+  PaginatorPage,
+  Shown,
+  Viewpoint,
+} from '../../bridge/contracts/paginatorContract';
 import { printPages, savePdf } from '../../bridge/pdfActions';
-import { Failure, Loading } from '../../components/LoadState';
-import { Notice } from '../../components/Notice';
-import { showError } from '../../components/notices';
-import { useDatabase } from '../../context/useDatabase';
-import { useLatestCallback } from '../../context/useLatestCallback';
+import { Failure, Loading } from '../../components/feedback/LoadState';
+import { Notice } from '../../components/feedback/Notice';
+import { showError } from '../../components/feedback/notices';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { imageDataUri } from '../../db/images';
 import type { PageLayout, PrintDocument } from '../../documents/printDocument';
 import { languageOf } from '../../domain/language';
-import { canConvert } from '../../services/pdf';
+import { canConvert } from '../../services/pdf/pdf';
 import { space, useColors } from '../../theme';
 import { PageControls } from './PageControls';
 import { usePaginator } from './usePaginator';

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { confirm } from '../../components/prompts';
+import { confirm } from '../../components/overlays/prompts';
 
 export function confirmDeletion(
   kind: 'resumes' | 'applications' | 'letters' | 'templates',

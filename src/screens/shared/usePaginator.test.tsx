@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { act, create } from 'react-test-renderer';
-import { unabridge } from '../../bridge/abridge';
-import { Channel, READY } from '../../bridge/channel';
+import { applyBlockDiff } from '../../bridge/contracts/blockDiff';
+import { Channel, READY } from '../../bridge/contracts/channel';
 import { PageView } from '../../bridge/PageView';
 import { usePaginator } from './usePaginator';
 
@@ -33,7 +33,7 @@ function startPage({ show, ...others }) {
   let held;
   const handlers = {
     ...others,
-    show: request => show((held = unabridge(request, held)).document.parts[0].blocks[1]),
+    show: request => show((held = applyBlockDiff(request, held)).document.parts[0].blocks[1]),
   };
   const { onMessage } = webView();
   const post = data => onMessage({ nativeEvent: { data } });

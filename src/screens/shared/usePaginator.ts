@@ -1,8 +1,8 @@
 import { dequal } from 'dequal';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { abridge } from '../../bridge/abridge';
-import { PageLostError, type Remote } from '../../bridge/channel';
-import type { PaginatorPage, Shown, Typesetting } from '../../bridge/paginatorContract';
+import { diffBlocks } from '../../bridge/contracts/blockDiff';
+import { PageLostError, type Remote } from '../../bridge/contracts/channel';
+import type { PaginatorPage, Shown, Typesetting } from '../../bridge/contracts/paginatorContract';
 import { UserError } from '../../domain/userError';
 
 type Page = { remote: Remote<PaginatorPage> };
@@ -43,7 +43,7 @@ export function usePaginator(request: Typesetting) {
         showing = true;
         const before = sent.current?.page === page ? sent.current.request : undefined;
         sent.current = { page, request };
-        const shown = await page.remote.show(abridge(request, before));
+        const shown = await page.remote.show(diffBlocks(request, before));
         if (shown) setState(last => (dequal(last, { shown }) ? last : { shown }));
       } catch (error) {
         if (!(error instanceof PageLostError)) setState({ error });

@@ -1,6 +1,6 @@
-import { readRecords } from '../../db/backup/readRecords';
+import { storedRecords } from '../../db/backup/storedRecords';
 import { liveRecords } from '../../domain/backup/liveRecords';
-import { richTextOf } from '../../domain/richText';
+import { richTextOf } from '../../domain/richText/richText';
 
 export const TIME = '2027-01-01T00:00:00.000Z';
 
@@ -40,6 +40,6 @@ export const CONTENT = {
 /** What the user can see in a database, by kind and in order of id. */
 export async function visibleRecords({ sql }) {
   return liveRecords(
-    await readRecords(kind => sql.selectFrom(kind).select('data').orderBy('id').execute()),
+    await storedRecords(kind => sql.selectFrom(kind).select('data').orderBy('id').execute()),
   );
 }

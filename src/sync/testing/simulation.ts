@@ -8,7 +8,7 @@ import { OpenDraft } from '../../db/openDraft';
 import { purge } from '../../db/purge';
 import { readBackup } from '../../domain/backup/readBackup';
 import { KINDS } from '../../domain/records/kinds';
-import { richTextOf } from '../../domain/richText';
+import { richTextOf } from '../../domain/richText/richText';
 import { FIRST_DATABASE } from '../../domain/settings';
 import { testDatabase } from '../../testing/testDatabase';
 import { claimDatabase, placeAccount } from '../accountDatabase';

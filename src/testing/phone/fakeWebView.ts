@@ -1,5 +1,5 @@
 import { createElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Channel, READY } from '../../bridge/channel';
+import { Channel, READY } from '../../bridge/contracts/channel';
 
 /** The running pages, oldest first. The pages' own code is tested in browsers; here they only answer. */
 export const pages = [];

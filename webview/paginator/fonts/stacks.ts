@@ -1,4 +1,4 @@
-import type { Typesetting } from '../../../src/bridge/paginatorContract';
+import type { Typesetting } from '../../../src/bridge/contracts/paginatorContract';
 import type { Language } from '../../../src/domain/language';
 import { CJK, SANS, SERIF, TYPEFACES, type Family } from './catalog';
 import { charactersOf, loadFace } from './files';

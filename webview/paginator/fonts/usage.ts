@@ -1,4 +1,4 @@
-import { memoized } from '../../../src/domain/memoized';
+import { memoized } from '../../../src/utils/memoized';
 import { faceOf, FAMILIES, type Face } from './catalog';
 import { charactersOf } from './files';
 

@@ -1,4 +1,8 @@
-import type { PageBatch, PageLink, Typesetting } from '../../../src/bridge/paginatorContract';
+import type {
+  PageBatch,
+  PageLink,
+  Typesetting,
+} from '../../../src/bridge/contracts/paginatorContract';
 import { html } from '../../../src/documents/html';
 import { PAGE_BOXES } from '../../../src/documents/paperSize';
 import { CJK } from '../fonts/catalog';

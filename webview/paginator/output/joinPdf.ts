@@ -1,6 +1,10 @@
 import { PDFDocument, PDFHexString, type PDFPage } from '@cantoo/pdf-lib';
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import type { PageLink, PdfDetails, PdfPiece } from '../../../src/bridge/paginatorContract';
+import type {
+  PageLink,
+  PdfDetails,
+  PdfPiece,
+} from '../../../src/bridge/contracts/paginatorContract';
 import { mergeEqualStreams } from './mergeEqualStreams';
 
 const POINTS_PER_PIXEL = 0.75;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { choose } from '../../../components/prompts';
-import { Row, RowGroup } from '../../../components/Row';
+import { choose } from '../../../components/overlays/prompts';
+import { Row, RowGroup } from '../../../components/controls/Row';
 import type { Content } from '../../../domain/records/kinds';
 import type { Navigation } from '../../../navigation/types';
 import { useLinkedLetter } from '../../../redux/queries/applications';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Text } from '../../../components/layout/Text';
 import type { Status } from '../../../domain/records/application';
 import { radius, space, useColors } from '../../../theme';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { QueryState } from '../../../components/LoadState';
-import { RowGroup } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { useDates } from '../../../context/useDates';
+import { QueryState } from '../../../components/feedback/LoadState';
+import { RowGroup } from '../../../components/controls/Row';
+import { Text } from '../../../components/layout/Text';
+import { useDates } from '../../../hooks/useDates';
 import { useStatusHistory } from '../../../redux/queries/applications';
 import { space, useColors } from '../../../theme';
 

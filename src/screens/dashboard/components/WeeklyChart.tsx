@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { useDates } from '../../../context/useDates';
+import { Text } from '../../../components/layout/Text';
+import { useDates } from '../../../hooks/useDates';
 import type { Dashboard } from '../../../domain/dashboard';
 import { space, useColors } from '../../../theme';
 

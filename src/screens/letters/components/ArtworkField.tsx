@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { Field } from '../../../components/Field';
-import { IconButton } from '../../../components/IconButton';
+import { Chip } from '../../../components/controls/Chip';
+import { Field } from '../../../components/controls/Field';
+import { IconButton } from '../../../components/controls/IconButton';
 import { useStoredImage } from '../../../redux/queries/images';
 import { radius, space, useColors } from '../../../theme';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChipField } from '../../../components/ChipField';
+import { ChipField } from '../../../components/controls/ChipField';
 import { LANGUAGE_CHOICES, type Language } from '../../../domain/language';
 
 export function LanguageChips(props: { value: Language; onChange: (language: Language) => void }) {

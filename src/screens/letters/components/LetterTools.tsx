@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/controls/Button';
 import type { Navigation } from '../../../navigation/types';
 import { space } from '../../../theme';
-import { ImportPdfButton } from '../../pdfImport/ImportPdfButton';
+import { ImportPdfButton } from '../pdfImport/ImportPdfButton';
 
 /** Import PDF and Mail merge, which the letter list and the template manager both offer. */
 export function LetterTools() {

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsSplit } from '../../../components/useIsSplit';
-import { useSettled } from '../../../context/useSettled';
+import { useIsSplit } from '../../../components/layout/useIsSplit';
+import { useSettled } from '../../../hooks/useSettled';
 import { PagePreview } from '../../shared/PagePreview';
 import { useLetterDocument, type Writing } from '../writing';
 

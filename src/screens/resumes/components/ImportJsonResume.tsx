@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { useAction } from '../../../context/useAction';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useAction } from '../../../hooks/useAction';
 import { storeInlinedImages } from '../../../db/images';
 import { createResume } from '../../../db/repositories/resumes';
-import type { ImportedResume } from '../../../documents/jsonResume/importJsonResume';
+import type { ImportedResume } from '../../../importers/jsonResume/importJsonResume';
 import { parseJsonFile } from '../../../domain/jsonFile';
 import { sizeLimit } from '../../../domain/sizeLimit';
 import { useSetting } from '../../../redux/settings';
-import { pickFile } from '../../../services/files';
-import { scaleImage } from '../../../services/scaleImage';
+import { pickFile } from '../../../services/files/files';
+import { scaleImage } from '../../../services/photo/scaleImage';
 import { ImportReview } from './ImportReview';
 
 type Props = { onImported: (id: string) => void };
@@ -31,7 +31,7 @@ export function ImportJsonResume({ onImported }: Props) {
     run(async () => {
       const file = await pickFile(FILE_LIMIT);
       if (!file) return;
-      const { importJsonResume } = await import('../../../documents/jsonResume/importJsonResume');
+      const { importJsonResume } = await import('../../../importers/jsonResume/importJsonResume');
       const { resume, ...rest } = importJsonResume(parseJsonFile(file.bytes));
       setImported({
         ...rest,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
-import type { ImportedResume } from '../../../documents/jsonResume/importJsonResume';
+import { Button } from '../../../components/controls/Button';
+import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/layout/Text';
+import type { ImportedResume } from '../../../importers/jsonResume/importJsonResume';
 import { OTHER_SECTIONS, SECTION_KEYS } from '../../../documents/jsonResume/parts';
 import type { Leftover } from '../../../documents/jsonResume/source';
 import { defaultHeading } from '../../../documents/resume/wording';

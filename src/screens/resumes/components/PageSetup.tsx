@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ChipField } from '../../../components/ChipField';
-import { Row, RowGroup } from '../../../components/Row';
+import { ChipField } from '../../../components/controls/ChipField';
+import { Row, RowGroup } from '../../../components/controls/Row';
 import { PAPERS } from '../../../domain/paper';
 import type { Content } from '../../../domain/records/kinds';
 import { DENSITIES } from '../../../domain/records/resume';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { ListCard } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
-import { useDates } from '../../../context/useDates';
+import { ListCard } from '../../../components/layout/Card';
+import { Icon } from '../../../components/layout/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Text } from '../../../components/layout/Text';
+import { useDates } from '../../../hooks/useDates';
 import type { ResumeSummary } from '../../../db/repositories/resumes';
 import { useStoredImage } from '../../../redux/queries/images';
 import { radius, useColors } from '../../../theme';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../../components/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import type { PageLayout } from '../../../documents/printDocument';
 import { resumeDocument } from '../../../documents/resume/resumeDocument';
 import type { Content } from '../../../domain/records/kinds';

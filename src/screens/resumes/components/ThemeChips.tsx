@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { RESUME_THEMES, type ResumeTheme } from '../../../domain/records/resume';
 
 type Props = { theme: ResumeTheme; onChange: (theme: ResumeTheme) => void };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton';
-import { Text } from '../../../components/Text';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Text } from '../../../components/layout/Text';
 import { radius, space, useColors } from '../../../theme';
 
 type Props = {

@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { Icon } from '../../../components/layout/Icon';
+import { ProgressBar } from '../../../components/feedback/ProgressBar';
+import { Text } from '../../../components/layout/Text';
 import type { EditedEntry } from '../../../db/repositories/entries';
-import { calendarDay } from '../../../domain/calendarDate';
+import { calendarDay } from '../../../domain/dates/calendarDate';
 import type { Resume } from '../../../domain/records/resume';
 import { review, type Advice } from '../../../domain/resume/advice';
 import type { Navigation } from '../../../navigation/types';
 import { radius, size, space, useColors } from '../../../theme';
-import { PageFillContext, useEditor } from './editorContext';
+import { PageFillContext, useResumeEditor } from './editorContext';
 import { useEntryActions } from './useEntryActions';
 import { useEntryText } from './useEntryText';
 
@@ -30,7 +30,7 @@ function Completeness({ personal, hiddenFields, hiddenSections, entries }: Props
   const navigation = useNavigation<Navigation>();
   const actions = useEntryActions();
   const text = useEntryText();
-  const { resumeId } = useEditor();
+  const { resumeId } = useResumeEditor();
   const pages = useContext(PageFillContext);
   const [all, setAll] = useState(false);
   const { done, advice } = useMemo(() => {

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
-import { QueryState } from '../../../components/LoadState';
-import { Row } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
-import { useAction } from '../../../context/useAction';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { QueryState } from '../../../components/feedback/LoadState';
+import { Row } from '../../../components/controls/Row';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { useAction } from '../../../hooks/useAction';
 import { copyEntries } from '../../../db/repositories/entries';
 import type { Section } from '../../../domain/records/entry';
 import { toggled } from '../../../domain/resume/content';
 import { useResumeEntries, useResumeList } from '../../../redux/queries/resumes';
-import { useEditor } from './editorContext';
+import { useResumeEditor } from './editorContext';
 import { useEntryText } from './useEntryText';
 
 /** First the résumé to copy from, unless there is only one, then its entries. */
@@ -18,7 +18,7 @@ export function CopyEntriesSheet({ section, onClose }: { section: Section; onClo
   const { t } = useTranslation();
   const run = useAction();
   const text = useEntryText();
-  const { resumeId } = useEditor();
+  const { resumeId } = useResumeEditor();
   const [pickedId, setPickedId] = useState<string>();
   const [checked, setChecked] = useState<string[]>([]);
   const resumes = useResumeList();

@@ -2,21 +2,21 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { choose } from '../../../components/prompts';
-import { Row } from '../../../components/Row';
-import { TextField } from '../../../components/TextField';
+import { choose } from '../../../components/overlays/prompts';
+import { Row } from '../../../components/controls/Row';
+import { TextField } from '../../../components/controls/TextField';
 import { LANGUAGE_CHOICES, LANGUAGE_NAMES, type Language } from '../../../domain/language';
 import { describeInvalid } from '../../../i18n/describeError';
 import { space } from '../../../theme';
 import { nextKey } from '../form/textFields';
-import { useEditor } from './editorContext';
+import { useResumeEditor } from './editorContext';
 import { SectionCard } from './SectionCard';
 import type { ReadyResume } from './useResumeDraft';
 
 /** What belongs to the résumé as a whole: its title, target position and language. */
 export function DetailsSection({ draft, language }: { draft: ReadyResume; language: Language }) {
   const { t } = useTranslation();
-  const { isNew } = useEditor();
+  const { isNew } = useResumeEditor();
   const { title, targetPosition } = draft.value;
   const error = describeInvalid(draft.errors.title);
   const [expanded, setExpanded] = useState(!!isNew || !!error);

@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import type { IconName } from '../../../components/Icon';
-import { showMenu } from '../../../components/prompts';
-import type { RowProps } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import type { Draft } from '../../../context/useDraft';
+import { Button } from '../../../components/controls/Button';
+import type { IconName } from '../../../components/layout/Icon';
+import { showMenu } from '../../../components/overlays/prompts';
+import type { RowProps } from '../../../components/controls/Row';
+import { Text } from '../../../components/layout/Text';
+import type { Draft } from '../../../hooks/useDraft';
 import type { EditedEntry } from '../../../db/repositories/entries';
 import type { Section } from '../../../domain/records/entry';
 import { toggled } from '../../../domain/resume/content';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { TextField } from '../../../components/controls/TextField';
 import { defaultHeading, type Heading } from '../../../documents/resume/wording';
 import { useResumeDraft } from './useResumeDraft';
 

@@ -1,8 +1,8 @@
 import { useMemo, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
-import { DraftState, QueryState } from '../../../components/LoadState';
-import { useDraft } from '../../../context/useDraft';
-import { useLatestCallback } from '../../../context/useLatestCallback';
+import { DraftFallback, QueryState } from '../../../components/feedback/LoadState';
+import { useDraft } from '../../../hooks/useDraft';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import type { ResumeTheme } from '../../../domain/records/resume';
 import type { PageFill } from '../../../domain/resume/advice';
 import { isEmptyEntry } from '../../../domain/resume/content';
@@ -35,7 +35,7 @@ export function LivePages({ resumeId, entryId = '', onLayout }: Props) {
 
   const changeTheme = useLatestCallback((theme: ResumeTheme) => draft.update({ theme }));
 
-  if (!draft.value) return <DraftState draft={draft} />;
+  if (!draft.value) return <DraftFallback draft={draft} />;
   if (!entries) return <QueryState query={query} />;
   return (
     <ResumeLivePreview

@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageView } from '../../../bridge/PageView';
-import type { PaginatorApp, PaginatorPage, Typesetting } from '../../../bridge/paginatorContract';
-import { useDatabase } from '../../../context/useDatabase';
-import { useDraft } from '../../../context/useDraft';
+import type {
+  PaginatorApp,
+  PaginatorPage,
+  Typesetting,
+} from '../../../bridge/contracts/paginatorContract';
+import { useDatabase } from '../../../hooks/useDatabase';
+import { useDraft } from '../../../hooks/useDraft';
 import { imageDataUri } from '../../../db/images';
 import { resumeDocument } from '../../../documents/resume/resumeDocument';
 import type { PageFill } from '../../../domain/resume/advice';

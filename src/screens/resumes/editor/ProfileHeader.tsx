@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { showNotice } from '../../../components/notices';
-import { showMenu } from '../../../components/prompts';
-import type { RowProps } from '../../../components/Row';
-import { Text } from '../../../components/Text';
-import { useImagePicker } from '../../../context/useImagePicker';
+import { Icon } from '../../../components/layout/Icon';
+import { showNotice } from '../../../components/feedback/notices';
+import { showMenu } from '../../../components/overlays/prompts';
+import type { RowProps } from '../../../components/controls/Row';
+import { Text } from '../../../components/layout/Text';
+import { useImagePicker } from '../../../hooks/useImagePicker';
 import type { Navigation } from '../../../navigation/types';
 import { useStoredImage } from '../../../redux/queries/images';
 import { column, radius, shadows, space, useColors } from '../../../theme';

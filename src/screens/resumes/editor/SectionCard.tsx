@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Icon, type IconName } from '../../../components/Icon';
-import { IconButton } from '../../../components/IconButton';
-import { IconTile } from '../../../components/IconTile';
-import { Text } from '../../../components/Text';
+import { Card } from '../../../components/layout/Card';
+import { Icon, type IconName } from '../../../components/layout/Icon';
+import { IconButton } from '../../../components/controls/IconButton';
+import { IconTile } from '../../../components/layout/IconTile';
+import { Text } from '../../../components/layout/Text';
 import { radius, space, useColors } from '../../../theme';
 
 type Props = {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { Row, RowGroup } from '../../../components/Row';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Row, RowGroup } from '../../../components/controls/Row';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Text } from '../../../components/layout/Text';
 import { moved, printedSections } from '../../../domain/resume/order';
 import { space } from '../../../theme';
 import type { ReadyResume } from './useResumeDraft';

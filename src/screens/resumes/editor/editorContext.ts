@@ -17,15 +17,15 @@ export interface Editor {
 export const EditorContext = createContext<Editor | undefined>(undefined);
 export const PageFillContext = createContext<PageFill | undefined>(undefined);
 
-export function useEditor(): Editor {
+export function useResumeEditor(): Editor {
   const editor = useContext(EditorContext);
-  if (!editor) throw new Error('useEditor needs a ResumeEditorScreen above it');
+  if (!editor) throw new Error('useResumeEditor needs a ResumeEditorScreen above it');
   return editor;
 }
 
 /** Tells the live preview that a form is open, and whose edits to follow key by key. */
 export function useOpenForm(entryId?: string): void {
-  const { setOpenForm } = useEditor();
+  const { setOpenForm } = useResumeEditor();
   useFocusEffect(
     useCallback(() => {
       const form = { entryId };

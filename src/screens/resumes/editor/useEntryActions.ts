@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../../context/useAction';
-import { useUndoable, type Write } from '../../../context/useUndoable';
+import { useAction } from '../../../hooks/useAction';
+import { useUndoable, type Write } from '../../../hooks/useUndoable';
 import type { Database } from '../../../db/database';
 import { updateWithDraft, removeWithUndo } from '../../../db/drafts';
 import { duplicateEntry, nextOrder, sortEntriesByDate } from '../../../db/repositories/entries';
@@ -10,7 +10,7 @@ import { newId } from '../../../domain/ids';
 import type { Section } from '../../../domain/records/entry';
 import { fieldErrors, type Content } from '../../../domain/records/kinds';
 import type { Navigation } from '../../../navigation/types';
-import { useEditor } from './editorContext';
+import { useResumeEditor } from './editorContext';
 
 type Entry = Content<'entries'>;
 
@@ -23,7 +23,7 @@ export function useEntryActions() {
   const run = useAction();
   const undoable = useUndoable();
   const navigation = useNavigation<Navigation>();
-  const { resumeId } = useEditor();
+  const { resumeId } = useResumeEditor();
   return useMemo(() => {
     const write = (work: Write) => run(database => database.write(work));
     return {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDates } from '../../../context/useDates';
+import { useDates } from '../../../hooks/useDates';
 import { isOpenEnded } from '../../../documents/resume/dates';
 import type { Content } from '../../../domain/records/kinds';
 import { ENTRY_FIELDS, isDated } from '../form/entryFields';

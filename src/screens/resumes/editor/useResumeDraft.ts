@@ -1,12 +1,12 @@
-import { useDraft, type Draft } from '../../../context/useDraft';
+import { useDraft, type Draft } from '../../../hooks/useDraft';
 import { useSetting } from '../../../redux/settings';
-import { useEditor } from './editorContext';
+import { useResumeEditor } from './editorContext';
 
 export type ReadyResume = Draft<'resumes'> & { status: 'ready' };
 
 /** The résumé that the editor has open, and the language that it prints in. */
 export function useResumeDraft() {
-  const draft = useDraft('resumes', useEditor().resumeId);
+  const draft = useDraft('resumes', useResumeEditor().resumeId);
   const uiLanguage = useSetting('uiLanguage');
   return { draft, language: draft.value?.language ?? uiLanguage };
 }

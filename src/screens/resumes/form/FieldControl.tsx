@@ -1,11 +1,11 @@
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { ChipField } from '../../../components/ChipField';
-import { Row } from '../../../components/Row';
+import { ChipField } from '../../../components/controls/ChipField';
+import { Row } from '../../../components/controls/Row';
 import type { Language } from '../../../domain/language';
 import type { Personal } from '../../../domain/records/resume';
-import type { RichText } from '../../../domain/richText';
+import type { RichText } from '../../../domain/richText/richText';
 import { radius, space, useColors } from '../../../theme';
 import { DateField } from '../../shared/DateField';
 import { RichTextField } from '../../shared/richText/RichTextField';

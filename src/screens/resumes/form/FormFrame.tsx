@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Button } from '../../../components/Button';
-import { FormScreen } from '../../../components/Screen';
+import { Button } from '../../../components/controls/Button';
+import { FormScreen } from '../../../components/layout/Screen';
 import { space } from '../../../theme';
 import { ShowPagesButton } from '../editor/ShowPagesButton';
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipGroup } from '../../../components/controls/ChipGroup';
 import { useSkillGroups } from '../../../redux/queries/resumes';
 import { space } from '../../../theme';
-import { useEditor } from '../editor/editorContext';
+import { useResumeEditor } from '../editor/editorContext';
 import { LineField, type LineProps } from './textFields';
 
 /** A skill's group: typed, or picked from those that the résumé has. */
 export function GroupField(props: LineProps<string>) {
   const { t } = useTranslation();
-  const groups = useSkillGroups(useEditor().resumeId).data ?? [];
+  const groups = useSkillGroups(useResumeEditor().resumeId).data ?? [];
   return (
     <View style={styles.field}>
       <LineField {...props} />

@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Field, type FieldProps } from '../../../components/Field';
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { Field, type FieldProps } from '../../../components/controls/Field';
+import { IconButton } from '../../../components/controls/IconButton';
 import type { Personal } from '../../../domain/records/resume';
 import { space, useColors } from '../../../theme';
 import { LineField, nextKey } from './textFields';

@@ -2,7 +2,7 @@ import { dequal } from 'dequal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
-import { TextField, type TextFieldProps } from '../../../components/TextField';
+import { TextField, type TextFieldProps } from '../../../components/controls/TextField';
 import { splitList } from '../../../domain/resume/typedList';
 import { doubtAbout, KEYBOARDS, narrowed } from './fieldSpec';
 

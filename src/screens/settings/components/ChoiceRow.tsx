@@ -1,6 +1,6 @@
-import type { IconName } from '../../../components/Icon';
-import { choose, type Choice } from '../../../components/prompts';
-import { Row } from '../../../components/Row';
+import type { IconName } from '../../../components/layout/Icon';
+import { choose, type Choice } from '../../../components/overlays/prompts';
+import { Row } from '../../../components/controls/Row';
 
 type Props<Value> = {
   label: string;

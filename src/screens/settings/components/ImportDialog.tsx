@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
-import { Notice } from '../../../components/Notice';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/controls/Button';
+import { Dialog } from '../../../components/overlays/Dialog';
+import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/layout/Text';
 import type { Backup } from '../../../domain/backup/format';
 import { space } from '../../../theme';
 

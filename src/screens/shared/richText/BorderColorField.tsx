@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { chosenState } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
-import { Icon } from '../../../components/Icon';
-import { TextField } from '../../../components/TextField';
-import { hexColor } from '../../../domain/richTable';
+import { chosenState } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipGroup';
+import { Field } from '../../../components/controls/Field';
+import { Icon } from '../../../components/layout/Icon';
+import { TextField } from '../../../components/controls/TextField';
+import { hexColor } from '../../../domain/richText/richTable';
 import { size, useColors } from '../../../theme';
 
 const INKS = [

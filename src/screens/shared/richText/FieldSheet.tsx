@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ChipRow } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
-import { FieldSet, labelOf, PLACEHOLDER, type TemplateField } from '../../../domain/fields';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipGroup';
+import { Field } from '../../../components/controls/Field';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { TextField } from '../../../components/controls/TextField';
+import { FieldSet, labelOf, PLACEHOLDER, type TemplateField } from '../../../domain/letters/fields';
 import { useCommandSheet, type CommandSheetProps } from './useCommandSheet';
 
 type Props = CommandSheetProps & {

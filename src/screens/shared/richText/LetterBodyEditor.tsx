@@ -1,17 +1,21 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { EditorApp, EditorCommand, EditorPage } from '../../../bridge/editorContract';
+import type {
+  EditorApp,
+  EditorCommand,
+  EditorPage,
+} from '../../../bridge/contracts/editorContract';
 import { PageView } from '../../../bridge/PageView';
-import { Loading } from '../../../components/LoadState';
-import { listFields, type TemplateField } from '../../../domain/fields';
-import type { RichText } from '../../../domain/richText';
+import { Loading } from '../../../components/feedback/LoadState';
+import { listFields, type TemplateField } from '../../../domain/letters/fields';
+import type { RichText } from '../../../domain/richText/richText';
 import { useColors } from '../../../theme';
 import { FieldSheet } from './FieldSheet';
 import { LetterToolbar, type LetterSheet } from './LetterToolbar';
 import { LinkSheet } from './LinkSheet';
 import { TableSheet } from './TableSheet';
-import { useEditor, type EditorProps } from './useEditor';
+import { useRichTextEditor, type EditorProps } from './useRichTextEditor';
 
 type Props = Pick<EditorProps, 'onChange' | 'language'> & {
   value: RichText;
@@ -24,7 +28,7 @@ export function LetterBodyEditor({ suggestedFields = [], ...props }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
-  const { view, control, status, ready } = useEditor('letter', {
+  const { view, control, status, ready } = useRichTextEditor('letter', {
     ...props,
     label: t('editor.letterText'),
     placeholder: t('editor.letterPlaceholder'),

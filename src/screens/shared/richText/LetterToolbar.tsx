@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EditorCommand, EditorStatus } from '../../../bridge/editorContract';
-import { choose, type Choice } from '../../../components/prompts';
-import { LETTER_ROLES } from '../../../domain/letterRoles';
-import { ALIGNMENTS, HEADING_LEVELS } from '../../../domain/tidyRichText';
+import type { EditorCommand, EditorStatus } from '../../../bridge/contracts/editorContract';
+import { choose, type Choice } from '../../../components/overlays/prompts';
+import { LETTER_ROLES } from '../../../domain/letters/letterRoles';
+import { ALIGNMENTS, HEADING_LEVELS } from '../../../domain/richText/tidyRichText';
 import { commonTools } from './commonTools';
 import type { ToolProps } from './Tool';
 import { Toolbar } from './Toolbar';
-import type { EditorControl } from './useEditor';
+import type { EditorControl } from './useRichTextEditor';
 
 export type LetterSheet = 'link' | 'table' | 'field';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
+import { Button } from '../../../components/controls/Button';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { TextField } from '../../../components/controls/TextField';
 import { safeHref } from '../../../domain/links';
 import { useCommandSheet, type CommandSheetProps } from './useCommandSheet';
 

@@ -9,14 +9,14 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { EditorApp, EditorPage, EditorStatus } from '../../../bridge/editorContract';
+import type { EditorApp, EditorPage, EditorStatus } from '../../../bridge/contracts/editorContract';
 import { PageView } from '../../../bridge/PageView';
-import { Field, useFieldBox, type FieldProps } from '../../../components/Field';
-import { RevealContext } from '../../../components/RevealingScrollView';
+import { Field, useFieldBox, type FieldProps } from '../../../components/controls/Field';
+import { RevealContext } from '../../../components/layout/RevealingScrollView';
 import { commonTools } from './commonTools';
 import { LinkSheet } from './LinkSheet';
 import { Toolbar } from './Toolbar';
-import { useEditor, type EditorControl, type EditorProps } from './useEditor';
+import { useRichTextEditor, type EditorControl, type EditorProps } from './useRichTextEditor';
 
 const FIRST_HEIGHT = 104;
 
@@ -40,16 +40,20 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   const [linking, setLinking] = useState(false);
   const frame = useRef<View>(null);
   const reveal = useContext(RevealContext);
-  const { view, control, status } = useEditor('description', props, ({ height: needed, caret }) => {
-    setHeight(needed);
-    if (caret === undefined || !frame.current) return reveal();
-    const { above, below, toolbar } = AROUND_CARET;
-    reveal({
-      view: frame.current,
-      top: caret - above,
-      bottom: Math.min(caret + below, needed + toolbar),
-    });
-  });
+  const { view, control, status } = useRichTextEditor(
+    'description',
+    props,
+    ({ height: needed, caret }) => {
+      setHeight(needed);
+      if (caret === undefined || !frame.current) return reveal();
+      const { above, below, toolbar } = AROUND_CARET;
+      reveal({
+        view: frame.current,
+        top: caret - above,
+        bottom: Math.min(caret + below, needed + toolbar),
+      });
+    },
+  );
   const box = useFieldBox({ focused: status.focused, error });
   useImperativeHandle(ref, () => ({ focus: () => control.run({ name: 'focus' }) }), [control]);
   const onLink = useCallback(() => setLinking(true), []);

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { EditorStatus, TableAction } from '../../../bridge/editorContract';
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { ChipField } from '../../../components/ChipField';
-import { ChipRow } from '../../../components/ChipGroup';
-import { Field } from '../../../components/Field';
-import { Sheet } from '../../../components/Sheet';
-import { BORDER_STYLES, BORDER_WIDTHS, type TableBorder } from '../../../domain/richTable';
+import type { EditorStatus, TableAction } from '../../../bridge/contracts/editorContract';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipField } from '../../../components/controls/ChipField';
+import { ChipRow } from '../../../components/controls/ChipGroup';
+import { Field } from '../../../components/controls/Field';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { BORDER_STYLES, BORDER_WIDTHS, type TableBorder } from '../../../domain/richText/richTable';
 import { BorderColorField } from './BorderColorField';
 import { useCommandSheet, type CommandSheetProps } from './useCommandSheet';
 

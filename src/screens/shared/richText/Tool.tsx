@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type TextStyle } from 'react-native';
-import { chosenState } from '../../../components/Chip';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import type { Alignment } from '../../../domain/tidyRichText';
+import { chosenState } from '../../../components/controls/Chip';
+import { Icon, type IconName } from '../../../components/layout/Icon';
+import { Text } from '../../../components/layout/Text';
+import type { Alignment } from '../../../domain/richText/tidyRichText';
 import { radius, size, useColors } from '../../../theme';
 
 /** Ionicons has no signs for text formats, so those are letters or lines. */

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
-import type { EditorStatus, Toggle } from '../../../bridge/editorContract';
+import type { EditorStatus, Toggle } from '../../../bridge/contracts/editorContract';
 import { fonts } from '../../../theme';
 import type { ToolProps } from './Tool';
-import type { EditorControl } from './useEditor';
+import type { EditorControl } from './useRichTextEditor';
 
 const SIGNS: Record<Toggle, ToolProps['sign']> = {
   bold: { letters: 'B', style: { fontFamily: fonts.bold } },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { EditorCommand } from '../../../bridge/editorContract';
+import type { EditorCommand } from '../../../bridge/contracts/editorContract';
 
 export type CommandSheetProps = {
   /** Called once the sheet has gone, when the text can take the focus back. */

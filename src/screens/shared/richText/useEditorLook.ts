@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import type { EditorLook } from '../../../bridge/editorContract';
+import type { EditorLook } from '../../../bridge/contracts/editorContract';
 import { languageOf } from '../../../domain/language';
-import { LETTER_ROLES } from '../../../domain/letterRoles';
+import { LETTER_ROLES } from '../../../domain/letters/letterRoles';
 import { MAX_FONT_SCALE, useColors } from '../../../theme';
 
 export type LookProps = {

@@ -2,8 +2,8 @@ import { configureStore } from '@reduxjs/toolkit';
 import { Provider } from 'react-redux';
 import { act, create } from 'react-test-renderer';
 import native from '../../../../modules/spell-checker/src/NativeSpellChecker';
-import { showNotice } from '../../../components/notices';
-import { choose } from '../../../components/prompts';
+import { showNotice } from '../../../components/feedback/notices';
+import { choose } from '../../../components/overlays/prompts';
 import { settingsChanged, settingsSlice } from '../../../redux/settings';
 import { useSpelling } from './useSpelling';
 
@@ -15,9 +15,9 @@ jest.mock('../../../../modules/spell-checker/src/NativeSpellChecker', () => ({
     suggest: jest.fn(),
   },
 }));
-jest.mock('../../../services/deviceLocale', () => ({ deviceLocale: () => 'en-GB' }));
-jest.mock('../../../components/notices', () => ({ showNotice: jest.fn() }));
-jest.mock('../../../components/prompts', () => ({
+jest.mock('../../../services/platform/deviceLocale', () => ({ deviceLocale: () => 'en-GB' }));
+jest.mock('../../../components/feedback/notices', () => ({ showNotice: jest.fn() }));
+jest.mock('../../../components/overlays/prompts', () => ({
   choose: jest.fn(async (_, choices) => choices[0].value),
 }));
 jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: key => key }) }));

@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import type { Handlers } from '../../../bridge/channel';
-import type { EditorApp, Spelling } from '../../../bridge/editorContract';
-import { showNotice } from '../../../components/notices';
-import { choose, type Choice } from '../../../components/prompts';
+import type { Handlers } from '../../../bridge/contracts/channel';
+import type { EditorApp, Spelling } from '../../../bridge/contracts/editorContract';
+import { showNotice } from '../../../components/feedback/notices';
+import { choose, type Choice } from '../../../components/overlays/prompts';
 import { LANGUAGE_NAMES } from '../../../domain/language';
 import { settingsChanged, useSetting } from '../../../redux/settings';
-import { spellChecker } from '../../../services/spellChecker';
+import { spellChecker } from '../../../services/platform/spellChecker';
 
 const MOST_SUGGESTIONS = 5;
 

@@ -1,0 +1,114 @@
+import { button, chooseFile, expect, field, openTab, test } from '../support/app';
+import { seed } from '../support/backup';
+import { openResume } from '../support/resumes';
+
+test('each of the five tabs opens', async ({ page }) => {
+  for (const name of ['Résumés', 'Applications', 'Letters', 'Dashboard', 'Settings']) {
+    await openTab(page, name);
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  }
+});
+
+test('a second tab says so, and takes over when the first closes', async ({ page, context }) => {
+  await expect(page.getByRole('tablist')).toBeVisible();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Already open in another tab')).toBeVisible();
+  await page.close();
+  await expect(second.getByRole('tablist')).toBeVisible();
+});
+
+test('the keyboard never reaches a tab that is not shown', async ({ page }) => {
+  await button(page, 'Import JSON Resume').waitFor();
+  await openTab(page, 'Letters');
+  await button(page, 'Templates').waitFor();
+  const reached = [];
+  for (let press = 0; press < 14; press++) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Templates');
+  expect(reached).not.toContain('Import JSON Resume');
+});
+
+test('the focus returns to a button after its screen or its work', async ({ page }) => {
+  await openResume(page);
+  await button(page, 'Preview').press('Enter');
+  await Promise.all([page.waitForEvent('download'), button(page, 'Save PDF').press('Enter')]);
+  await expect(button(page, 'Save PDF')).toBeEnabled();
+  await expect(button(page, 'Save PDF')).toBeFocused();
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, 'Preview')).toBeFocused();
+  await button(page, 'Back').press('Enter');
+  await expect(button(page, 'Seeded')).toBeFocused();
+});
+
+test('the second half of a double click does not press what the first opened', async ({ page }) => {
+  await seed(page, { resumes: [{ title: 'Seeded' }] });
+  await openTab(page, 'Résumés');
+  await button(page, 'Actions for Seeded').click();
+  await button(page, 'Duplicate').waitFor();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await button(page, 'Duplicate').click();
+  await expect(button(page, 'Copy of Seeded')).toBeVisible();
+});
+
+test('a long word stays inside the window', async ({ page }) => {
+  await openResume(page, { personal: { fullName: 'Ada', phone: '1' } }, [
+    { title: 'W'.repeat(80) },
+  ]);
+  const { x, width } = await page.getByText(/has no start date/).boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
+});
+
+test('a screen that could not be loaded is there once the host is back', async ({
+  page,
+  context,
+}) => {
+  await seed(page, { letters: [{ title: 'Kept' }] });
+  await context.setOffline(true);
+  await openTab(page, 'Letters');
+  await button(page, 'Try again').click();
+  await expect(page.getByText('could not be loaded')).toBeVisible();
+  await context.setOffline(false);
+  await Promise.all([page.waitForEvent('load'), button(page, 'Try again').click()]);
+  await openTab(page, 'Letters');
+  await expect(button(page, 'Kept')).toBeVisible();
+});
+
+test('a screen that crashes offers another try, with what was typed', async ({ page }) => {
+  await seed(page, { applications: [{ company: 'Acme' }] });
+  await openTab(page, 'Applications');
+  await page.getByText('Acme').click();
+  await field(page, 'Notes').fill('Call on Monday');
+  await page.evaluate(() => {
+    const { trim } = String.prototype;
+    window.mend = () => Object.assign(String.prototype, { trim });
+    Object.assign(String.prototype, {
+      trim() {
+        if (this.includes('Acme') && window.event?.type === 'input') throw new Error('Broken');
+        return trim.call(this);
+      },
+    });
+  });
+  await field(page, 'Location').fill('Leeds');
+  await expect(page.getByText('This screen stopped working')).toBeVisible();
+  await page.evaluate(() => window.mend());
+  await button(page, 'Try again').click();
+  await expect(field(page, 'Notes')).toHaveValue('Call on Monday');
+});
+
+test('a refusal goes when the next file is chosen', async ({ page }) => {
+  const choose = text =>
+    chooseFile(page, button(page, 'Import JSON Resume'), {
+      name: 'resume.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
+  await choose('Not JSON');
+  await expect(page.getByText('This is not a JSON file.')).toBeVisible();
+  await choose('{"basics":{"name":"Ada"}}');
+  await button(page, 'Import').waitFor();
+  expect(await page.getByText('This is not a JSON file.').count()).toBe(0);
+});

@@ -1,0 +1,123 @@
+import { Children, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { radius, size, space, useColors } from '../../theme';
+import { Card } from '../layout/Card';
+import { chosenState } from './Chip';
+import { Icon, type IconName } from '../layout/Icon';
+import { IconTile } from '../layout/IconTile';
+import { Text } from '../layout/Text';
+
+export type RowProps = {
+  label: string;
+  onPress: () => void;
+  detail?: string;
+  icon?: IconName;
+  danger?: boolean;
+  disabled?: boolean;
+  /** Makes the row one of several choices. */
+  selected?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  /** Shows that the row leads somewhere. */
+  chevron?: boolean;
+};
+
+/** In a browser, Space presses buttons only; a checkbox needs it too. */
+const onSpace = (press: () => void) => ({
+  onKeyDown(event: { key?: string; preventDefault: () => void }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    press();
+  },
+});
+
+export function Row({
+  label,
+  onPress,
+  detail,
+  icon,
+  danger,
+  disabled,
+  selected,
+  checked,
+  chevron,
+}: RowProps) {
+  const colors = useColors();
+  return (
+    <Pressable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={checked}
+      accessibilityHint={detail}
+      {...chosenState(selected)}
+      {...(checked !== undefined && !disabled && onSpace(onPress))}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.recessed }]}
+    >
+      {icon && (
+        <IconTile
+          icon={icon}
+          size={36}
+          color={disabled ? colors.quiet : danger ? colors.error : undefined}
+        />
+      )}
+      <View style={styles.texts}>
+        <Text variant="label" tone={disabled ? 'quiet' : danger ? 'error' : 'text'}>
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="meta" tone="quiet">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {selected && <Icon name="checkmark" color={colors.brandText} />}
+      {checked !== undefined && (
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={checked ? colors.brandText : colors.quiet}
+        />
+      )}
+      {chevron && <Icon name="chevron-forward" size={18} color={colors.quiet} />}
+    </Pressable>
+  );
+}
+
+/** Rows on one card, with hairlines between them. */
+export function RowGroup({ title, children }: { title?: string; children: ReactNode }) {
+  const colors = useColors();
+  return (
+    <View style={styles.group}>
+      {title ? (
+        <Text role="heading" aria-level={2} variant="label" tone="quiet">
+          {title}
+        </Text>
+      ) : null}
+      <Card style={styles.card}>
+        {Children.toArray(children).map((child, index) => (
+          <View key={index} style={index > 0 && [styles.divided, { borderColor: colors.hairline }]}>
+            {child}
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+    borderRadius: radius.card,
+  },
+  texts: { flex: 1, gap: 2 },
+  group: { gap: space.sm },
+  card: { paddingVertical: 0, paddingHorizontal: 0 },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth },
+});

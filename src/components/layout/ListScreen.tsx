@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useHeld } from './useHeld';
+import { column, space } from '../../theme';
+import { QueryState } from '../feedback/LoadState';
+import { Screen, useContentStyle } from './Screen';
+import type { HeaderProps } from './ScreenHeader';
+
+type Props<Item> = HeaderProps & {
+  query: { data?: readonly Item[]; error?: unknown; refetch: () => unknown };
+  renderItem: (item: Item) => ReactElement;
+  empty: ReactElement;
+  /** Search, chips and the like, which stay above the list. */
+  controls?: ReactNode;
+  /** Called as the end of the list comes near, for a query that is read in pages. */
+  onEndReached?: () => void;
+  /** The list starts from its top again whenever this changes, as a search or a sort order does. */
+  listKey?: string;
+  /** Sheets and other parts that are not in the list. */
+  children?: ReactNode;
+};
+
+export function ListScreen<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  controls,
+  onEndReached,
+  listKey,
+  children,
+  ...header
+}: Props<Item>) {
+  const content = useContentStyle(header.root);
+  const list = useRef<FlatList<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  // Out of sight the list stands still, so opening another screen does not draw all its rows again.
+  const rows = useHeld(
+    <FlatList
+      ref={list}
+      data={query.error ? [] : query.data}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onEndReached}
+      windowSize={7}
+      contentContainerStyle={[content, styles.list]}
+    />,
+    useIsFocused(),
+  );
+  return (
+    <Screen {...header}>
+      {controls ? <View style={[column, styles.controls]}>{controls}</View> : null}
+      {rows}
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: 12 },
+  list: { gap: 12 },
+});

@@ -1,0 +1,130 @@
+import { dateParts, type CalendarDate, type DateParts } from './calendarDate';
+import { fold } from '../text';
+
+const MONTH_NAMES = [
+  'january januar janner enero janvier janeiro',
+  'february februar febrero fevrier fevereiro',
+  'march marz maerz mrz marzo mars marco',
+  'april abril avril',
+  'may mai mayo maio',
+  'june juni junio juin junho',
+  'july juli julio juillet julho',
+  'august agosto aout',
+  'september septiembre setiembre septembre setembro',
+  'october oktober octubre octobre outubro',
+  'november noviembre novembre novembro',
+  'december dezember diciembre decembre dezembro',
+].map(names => names.split(' '));
+
+/** The year before each Japanese era's first. */
+const ERAS: Record<string, number> = {
+  令和: 2018,
+  r: 2018,
+  平成: 1988,
+  h: 1988,
+  昭和: 1925,
+  s: 1925,
+};
+
+const FILLERS = new Set(['de', 'del', 'of', 'the', 'le', 'st', 'nd', 'rd', 'th', 'er', 'o']);
+const HAN_DIGITS = '〇一二三四五六七八九';
+const FIRST_YEAR = 1900;
+const LAST_YEAR = 2199;
+/** How far ahead a year of two digits can lie. */
+const YEARS_AHEAD = 15;
+const MAX_LENGTH = 60;
+
+export function calendarDateOf({ year, month, day }: DateParts): CalendarDate {
+  return [year, month, day]
+    .filter(part => part !== undefined)
+    .map(part => String(part).padStart(2, '0'))
+    .join('-');
+}
+
+function monthNamed(word: string): number | undefined {
+  const months = MONTH_NAMES.flatMap((names, index) =>
+    names.some(name => name.startsWith(word)) ? [index + 1] : [],
+  );
+  return word.length >= 3 && months.length === 1 ? months[0] : undefined;
+}
+
+function withArabicDigits(text: string): string {
+  return text
+    .replace(/零/g, '〇')
+    .replace(/元年/, '1年')
+    .replace(/[〇一二三四五六七八九]/g, digit => String(HAN_DIGITS.indexOf(digit)))
+    .replace(/(\d?)十(\d?)/g, (_, tens: string, ones: string) => (tens || '1') + (ones || '0'));
+}
+
+function withWesternYear(text: string): string {
+  return text.replace(
+    /^(?:西暦|公元)|^(令和|平成|昭和|[rhs])\s?(\d\d?)(?!\d)/,
+    (_, era: string | undefined, year: string) =>
+      era ? String((ERAS[era] ?? 0) + Number(year)) : '',
+  );
+}
+
+/** Each way to read the numbers, the likeliest first, as the order of year, month and day. */
+function readings(numbers: string[], named: boolean, pattern: string): string[] {
+  const yearFirst = numbers[0]?.length === 4;
+  if (numbers.length === 1) return named || yearFirst ? ['y'] : [];
+  if (named) return [yearFirst ? 'yd' : 'dy'];
+  const leadsWithYear = yearFirst || (pattern.startsWith('y') && numbers.join('').length <= 6);
+  if (numbers.length === 2) return leadsWithYear ? ['ym', 'my'] : ['my'];
+  const dayFirst = pattern.indexOf('d') < pattern.indexOf('M');
+  return [...(leadsWithYear ? ['ymd'] : []), ...(dayFirst ? ['dmy', 'mdy'] : ['mdy', 'dmy'])];
+}
+
+function fullYear(digits: string, thisYear: number): number {
+  if (digits.length !== 2) return digits.length === 4 ? Number(digits) : NaN;
+  const latest = thisYear + YEARS_AHEAD;
+  return latest - ((latest - Number(digits)) % 100);
+}
+
+/** Digits typed without separators, as a number pad invites, split in each way that could be a date. */
+function splitDigits(digits: string): string[][] {
+  const shapes = [/^(\d{4})(\d\d)(\d\d)?$/, /^(\d\d)?(\d\d)(\d{4})$/];
+  return shapes.flatMap(shape => {
+    const parts = shape.exec(digits)?.slice(1);
+    return parts ? [parts.filter(Boolean)] : [];
+  });
+}
+
+/**
+ * Reads a year, month or day as people type it in any of the seven languages. Where day and month
+ * could be either way round, they follow `dayPattern`, the user's date-fns pattern. `3/21` is
+ * March 2021, except with `expectDay`, where it could as well be a day without its year.
+ */
+export function parseTypedDate(
+  typed: string,
+  dayPattern: string,
+  { expectDay = false, thisYear = new Date().getFullYear() } = {},
+): CalendarDate | undefined {
+  if (typed.length > MAX_LENGTH) return undefined;
+  const text = withWesternYear(withArabicDigits(fold(typed.trim())));
+  if (/[^\da-z\s.,/'’°年月日号。、・ー\u2010-\u2015\u2212-]/.test(text)) return undefined;
+  const words = text.match(/[a-z]+/g)?.filter(word => !FILLERS.has(word)) ?? [];
+  const numbers = text.match(/\d+/g) ?? [];
+  const namedMonth = words[0] === undefined ? undefined : monthNamed(words[0]);
+  if (words.length > (namedMonth ? 1 : 0) || (/[月日号]/.test(text) && !text.includes('年')))
+    return undefined;
+
+  const pattern = text.includes('年') ? 'yMd' : dayPattern;
+  const run = numbers.length === 1 && !namedMonth ? splitDigits(numbers[0] ?? '') : [];
+  for (const parts of [numbers, ...run]) {
+    for (const order of readings(parts, !!namedMonth, pattern)) {
+      const [year = '', month, day] = ['y', 'm', 'd'].map(unit => parts[order.indexOf(unit)]);
+      if (order.length !== parts.length || [month, day].some(part => part && part.length > 2))
+        continue;
+      if (year.length === 2 && !day && (expectDay || (namedMonth && /^\d/.test(text)))) continue;
+      const found = {
+        year: fullYear(year, thisYear),
+        month: month ? Number(month) : namedMonth,
+        day: day ? Number(day) : undefined,
+      };
+      const date = calendarDateOf(found);
+      if (found.year >= FIRST_YEAR && found.year <= LAST_YEAR && dateParts(date)) return date;
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,130 @@
+import { dequal } from 'dequal';
+import { v5 } from 'uuid';
+import type { Conflict, Stamp } from '../records/common';
+import type { Entry } from '../records/entry';
+import { contentOf, type Content, type Kind, type Records, type Tagged } from '../records/kinds';
+import type { Resume } from '../records/resume';
+import { isBlank, plainText, richTextOf, type RichText } from '../richText/richText';
+import { hasSeen, isSameVersion, rankOf } from './stamp';
+
+const COPY_NAMESPACE = '7c0f6f0e-3d55-4b0a-9d0b-6a1f1f3c52e4';
+
+type Field = Conflict['field'];
+type Loser = Pick<Stamp, 'id' | 'updatedAt'>;
+
+export interface Merged<K extends Kind> {
+  winner: Records[K];
+  /** The loser's prose as records of their own. Merge each like any other incoming record. */
+  copies: Tagged[];
+}
+
+const PROSE: { [K in Kind]: (content: Content<K>) => Partial<Record<Field, RichText>> } = {
+  resumes: ({ personal }) => ({ summary: personal.summary }),
+  entries: ({ description }) => ({ description }),
+  applications: ({ jobDescription, notes }) => ({
+    jobDescription: richTextOf(jobDescription),
+    notes: richTextOf(notes),
+  }),
+  statusEvents: () => ({}),
+  letters: ({ body }) => ({ body }),
+  templates: ({ body }) => ({ body }),
+};
+
+/**
+ * Depends on the loser alone, so that everyone who meets the conflict makes the same record, and on its
+ * text, so that versions with the same text share one. It has no writer, since it follows nobody's edit.
+ */
+function copyStamp({ id, updatedAt }: Loser, field: Field, text: RichText) {
+  // JSON escapes half a surrogate pair, which the hash would refuse.
+  const copyId = v5(JSON.stringify([id, field, plainText(text)]), COPY_NAMESPACE);
+  return { id: copyId, updatedAt, writer: '', deleted: false, seen: {}, conflictOf: { id, field } };
+}
+
+function asLetter(loser: Loser, field: Field, body: RichText, title: string): Tagged {
+  return {
+    kind: 'letters',
+    record: { ...copyStamp(loser, field, body), title, body, language: 'en' },
+  };
+}
+
+const COPY: { [K in Kind]?: (loser: Records[K], field: Field, text: RichText) => Tagged } = {
+  resumes: (loser, field, text) => asLetter(loser, field, text, loser.title),
+  entries: (loser, field, text) => ({
+    kind: 'entries',
+    record: { ...loser, ...copyStamp(loser, field, text), hidden: true },
+  }),
+  applications: (loser, field, text) =>
+    asLetter(loser, field, text, `${loser.company} – ${loser.role}`),
+  letters: (loser, field, text) => ({
+    kind: 'letters',
+    record: { ...loser, ...copyStamp(loser, field, text) },
+  }),
+  templates: ({ defaultSince: _defaultSince, ...loser }, field, text) => ({
+    kind: 'templates',
+    record: { ...loser, ...copyStamp(loser, field, text) },
+  }),
+};
+
+function proseMissingFrom<K extends Kind>(kind: K, content: Content<K>, other?: Content<K>) {
+  const kept = other ? PROSE[kind](other) : {};
+  return (Object.entries(PROSE[kind](content)) as [Field, RichText][]).filter(
+    ([field, text]) => !dequal(text, kept[field]) && !isBlank(text),
+  );
+}
+
+/** The loser's prose that the winner lacks. Whoever deleted a version gave up its prose. */
+export function conflictCopies<K extends Kind>(
+  kind: K,
+  loser: Records[K],
+  winner: Records[K],
+): Tagged[] {
+  if (loser.deleted) return [];
+  const kept = winner.deleted ? undefined : contentOf<K>(winner);
+  return proseMissingFrom(kind, contentOf<K>(loser), kept).flatMap(
+    ([field, text]) => COPY[kind]?.(loser, field, text) ?? [],
+  );
+}
+
+/**
+ * Decides between two versions of one record, for the server, the client and backup Merge.
+ * Two files can give different contents the same stamp; then `stored` stays.
+ */
+export function merge<K extends Kind>(
+  kind: K,
+  stored: Records[K] | undefined,
+  incoming: Records[K],
+): Merged<K> {
+  if (!stored) return { winner: incoming, copies: [] };
+  const incomingWins = rankOf(incoming) > rankOf(stored);
+  const winner: Records[K] = incomingWins ? incoming : stored;
+  const loser: Records[K] = incomingWins ? stored : incoming;
+  const settled = !isSameVersion(winner, loser) && hasSeen(winner, loser);
+  return { winner, copies: settled ? [] : conflictCopies(kind, loser, winner) };
+}
+
+/** A deletion marks only the résumé, and lists the `rankOf` each entry that went with it. */
+export type DeletedResume = Resume & { entriesSeen?: Record<string, string> };
+
+/** A description that the résumé's deletion did not know of would vanish with it, so it becomes a letter. */
+export function orphanCopies(
+  { deleted, entriesSeen, title }: DeletedResume,
+  entry: Entry,
+): Tagged[] {
+  const { description } = entry;
+  if (!deleted || !entriesSeen || entry.deleted || !description || isBlank(description)) return [];
+  if (rankOf(entry) <= (entriesSeen[entry.id] ?? '')) return [];
+  return [
+    asLetter(entry, 'description', description, [title, entry.title].filter(Boolean).join(' – ')),
+  ];
+}
+
+/** What was typed into a draft after `shown`, as letters, for when its record is deleted elsewhere. */
+export function draftCopies<K extends Kind>(
+  kind: K,
+  { shown, value, savedAt }: { shown?: Content<K>; value: Content<K>; savedAt: string },
+  title: string,
+): Tagged[] {
+  return proseMissingFrom(kind, value, shown).map(([field, text]) =>
+    asLetter({ id: value.id, updatedAt: savedAt }, field, text, title),
+  );
+}

@@ -1,0 +1,19 @@
+import { useCallback } from 'react';
+import { hideError, showError } from '../components/feedback/notices';
+import type { Database } from '../db/database';
+import { useDatabase } from './useDatabase';
+import { flushDrafts } from './useDraft';
+
+/** Runs a user's action once open editors have saved, and shows its failure. */
+export function useAction(): (action: (database: Database) => unknown) => void {
+  const database = useDatabase();
+  return useCallback(
+    action => {
+      hideError();
+      flushDrafts()
+        .then(() => action(database))
+        .catch((error: unknown) => showError(error));
+    },
+    [database],
+  );
+}

@@ -1,0 +1,171 @@
+import { BACKUP_FORMAT } from '../../domain/backup/format';
+import { detectLanguage } from '../../domain/detectLanguage';
+import { imageOf } from '../../domain/images/storedImage';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
+import { PAPERS } from '../../domain/paper';
+import { SECTIONS } from '../../domain/records/entry';
+import type { Content } from '../../domain/records/kinds';
+import {
+  DENSITIES,
+  MAX_TITLE_LENGTH,
+  RESUME_THEMES,
+  type Personal,
+} from '../../domain/records/resume';
+import type { NewEntry } from '../../domain/resume/content';
+import { clean, fold, truncate } from '../../domain/text';
+import { UserError } from '../../domain/userError';
+import { asEmail, SETTINGS_KEY } from '../../documents/jsonResume/formats';
+import { OTHER_SECTIONS } from '../../documents/jsonResume/parts';
+import { LISTS, readEntries } from './readEntries';
+import { readDate, readFormatted, readProse, readUrl } from './readFields';
+import { isObject, Source, textsIn, type Leftover } from '../../documents/jsonResume/source';
+
+export const MAX_ENTRIES = 5000;
+
+export interface ImportedResume {
+  /** Its photo is still a `data:` URI. Without a name or a headline, its title is empty. */
+  resume: Pick<Content<'resumes'>, 'title' | 'personal'> &
+    Partial<Omit<Content<'resumes'>, 'id' | 'createdAt'>>;
+  entries: NewEntry[];
+  leftovers: Leftover[];
+}
+
+function checkKind(file: unknown): asserts file is Record<string, unknown> {
+  if (!isObject(file)) throw new UserError('error.notJsonResume');
+  if (file.format === BACKUP_FORMAT) throw new UserError('error.jsonResumeIsBackup');
+  const keys = ['basics', ...LISTS.map(([key]) => key), ...OTHER_SECTIONS];
+  // Many other kinds of file have a `meta`.
+  const onlyMeta =
+    'meta' in file && Object.keys(file).every(key => key === 'meta' || key === '$schema');
+  if (!onlyMeta && !keys.some(key => key in file)) throw new UserError('error.notJsonResume');
+  const count = LISTS.flatMap(([key]) => file[key]).reduce<number>(
+    (sum, item) =>
+      sum +
+      (isObject(item) && Array.isArray(item.keywords) ? item.keywords.length || 1 : Number(!!item)),
+    0,
+  );
+  if (count > MAX_ENTRIES) throw new UserError('error.jsonResumeTooLong', { limit: MAX_ENTRIES });
+}
+
+function readAddress(location: Source): Partial<Personal> & { city: string } {
+  return {
+    street: clean(location.text('address', 'street'), ', ').replace(/,,/g, ',') || undefined,
+    postcode: location.text('postalCode', 'postcode'),
+    city: location.text('city') ?? '',
+    region: location.text('region', 'state'),
+    country: location.text('country', 'countryCode'),
+  };
+}
+
+function readProfile(profile: Source): NonNullable<Personal['links']> {
+  const label = profile.text('network', 'label') ?? '';
+  const username = profile.text('username');
+  const url = readUrl(profile) ?? username ?? '';
+  if (username && !fold(url).includes(fold(username).replace(/^@/, '')))
+    profile.leave('username', username, 'noPlace');
+  return label || url ? [{ label, url }] : [];
+}
+
+function readPhoto(basics: Source): string | undefined {
+  const image = basics.text('image', 'picture', 'photo');
+  if (!image) return undefined;
+  if (!/^data:/i.test(image)) return basics.leave('image', image, 'notFetched');
+  try {
+    imageOf(image);
+    return image;
+  } catch {
+    return basics.leave('image', image.slice(0, 30), 'unreadable');
+  }
+}
+
+function readBasics(basics: Source): { personal: Personal; photoUri?: string } {
+  const links = basics.objects('profiles', 'url', readProfile);
+  return {
+    photoUri: readPhoto(basics),
+    personal: {
+      fullName: basics.text('name') ?? '',
+      nameReading: basics.text('nameReading'),
+      headline: basics.text('label', 'headline') ?? '',
+      email: readFormatted(basics, asEmail, 'email') ?? '',
+      phone: basics.text('phone') ?? '',
+      website: readUrl(basics) ?? '',
+      ...basics.object('location', readAddress, 'city'),
+      links: links.length > 0 ? links : undefined,
+      birthDate: readDate(basics, 'birthDate', 'dateOfBirth', 'birthday'),
+      birthPlace: basics.text('birthPlace', 'placeOfBirth'),
+      nationality: basics.text('nationality'),
+      summary: readProse(basics, ['summary'], ['highlights']),
+    },
+  };
+}
+
+function readSettings(settings: Source): Partial<Content<'resumes'>> {
+  const headings = settings.object('headings', source =>
+    [...SECTIONS, 'summary'].flatMap(key => {
+      const heading = source.text(key);
+      return heading ? [[key, heading] as const] : [];
+    }),
+  );
+  const order = settings
+    .texts('sectionOrder')
+    .flatMap(name => SECTIONS.filter(section => section === name));
+  return {
+    theme: settings.oneOf('theme', RESUME_THEMES),
+    paperSize: settings.oneOf('paperSize', PAPERS),
+    density: settings.oneOf('density', DENSITIES),
+    fitOnePage: settings.flag('fitOnePage'),
+    sectionOrder: order.length > 0 ? order : undefined,
+    headings: headings.length > 0 ? Object.fromEntries(headings) : undefined,
+  };
+}
+
+function languageNamed(tag: string): Language | undefined {
+  const name = fold(tag);
+  return LANGUAGES.find(
+    language => name.split(/[-_]/)[0] === language || name === fold(LANGUAGE_NAMES[language]),
+  );
+}
+
+const SAMPLE_LENGTH = 20_000;
+
+function languageOfTexts(content: unknown): Language | undefined {
+  const texts = textsIn(content, SAMPLE_LENGTH);
+  return detectLanguage(texts.filter(text => !/^(https?:|data:)|^\S+@\S+$/.test(text)).join(' '));
+}
+
+function readMeta(meta: Source): Partial<Content<'resumes'>> {
+  // These describe the file, not the person.
+  for (const key of ['canonical', 'version', 'lastModified']) meta.take(key);
+  return {
+    ...meta.object(SETTINGS_KEY, readSettings),
+    language: meta.parsed(['language', 'lang', 'locale'], languageNamed),
+  };
+}
+
+/** Reads a parsed JSON Resume file. Everything in it ends up in the résumé or among the leftovers. */
+export function importJsonResume(file: unknown): ImportedResume {
+  checkKind(file);
+  const leftovers: Leftover[] = [];
+  const source = new Source(file, leftovers);
+  source.take('$schema');
+  const { personal, photoUri } = source.object('basics', readBasics);
+  const entries = readEntries(source);
+  const meta = source.object('meta', readMeta);
+  const stated = source.parsed(['language', 'lang', 'locale'], languageNamed) ?? meta.language;
+  const read = leftovers.splice(0);
+  source.finish();
+  const { image: _image, ...basics } = isObject(file.basics) ? file.basics : {};
+  return {
+    resume: {
+      ...meta,
+      language: stated ?? languageOfTexts([basics, ...LISTS.map(([key]) => file[key])]),
+      title: truncate(clean(personal.fullName || personal.headline), MAX_TITLE_LENGTH),
+      targetPosition: personal.headline,
+      personal,
+      photoUri,
+    },
+    entries,
+    // Whole sections first: they matter more than single fields.
+    leftovers: [...leftovers, ...read],
+  };
+}

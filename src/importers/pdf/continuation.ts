@@ -1,0 +1,28 @@
+import type { Block, Paragraph } from './blocks';
+import { sameSize } from './paragraphs';
+import { isBold } from './text/rows';
+import { endsSentence, startsLower } from './text/wording';
+
+function continues(before: Paragraph, after: Paragraph): boolean {
+  const last = before.stretches.flat().pop();
+  const first = after.stretches[0]?.[0];
+  if (!last || !first || after.marker || !sameSize(before, after)) return false;
+  if (before.align === 'center' || before.align === 'right') return false;
+  if (endsSentence(last.text) || isBold(last) !== isBold(first)) return false;
+  const wrapped = before.stretches.some(lines => lines.length > 1);
+  if (startsLower(first.text)) return before.open || wrapped;
+  return before.open && (wrapped || last.right - last.left > last.size * 24);
+}
+
+/** Moves the start of `after` into `before` where a paragraph runs on from one column or page to the next. */
+export function carryOver(before: Block[], after: Block[]): void {
+  const last = before[before.length - 1];
+  const [first] = after;
+  if (last?.kind !== 'paragraph' || first?.kind !== 'paragraph' || !continues(last, first)) return;
+  const [rest = [], ...others] = first.stretches;
+  last.stretches[last.stretches.length - 1]?.push(...rest);
+  last.stretches.push(...others);
+  last.open = first.open;
+  last.bottom = first.bottom;
+  after.shift();
+}

@@ -1,0 +1,169 @@
+import { lastOf, median, sortedBy, splitWhere } from '../../../utils/collections';
+import type { Cell, Grid, Region, Run } from '../blocks';
+import {
+  boundsOf,
+  centreOf,
+  holds,
+  middleOf,
+  near,
+  overlap,
+  turnPoint,
+  widthOf,
+} from '../geometry';
+import type { Box, Rule } from '../page';
+import { rowsOf } from '../text/rows';
+import { isHorizontal, SNAP, transposed } from './rules';
+import { isFigure } from '../text/wording';
+
+/** More lines or cells than this make a drawing. */
+const MAX_RULES = 1500;
+const MAX_CELLS = 5000;
+
+const touch = (a: Box, b: Box) =>
+  overlap(a, b) >= -SNAP && Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) >= -SNAP;
+
+/** Sets of rules that touch, the widest first. */
+function latticesOf(rules: readonly Rule[]): Rule[][] {
+  const free = new Set(rules);
+  const lattices: Rule[][] = [];
+  for (const seed of free) {
+    free.delete(seed);
+    const lattice = [seed];
+    for (const member of lattice) {
+      for (const rule of free) if (touch(member, rule) && free.delete(rule)) lattice.push(rule);
+    }
+    if (lattice.length > 2) lattices.push(lattice);
+  }
+  return sortedBy(lattices, lattice => -widthOf(boundsOf(lattice)));
+}
+
+const distinct = (positions: number[]) =>
+  splitWhere(
+    sortedBy(positions, position => position),
+    (position, before) => position - before > SNAP + 1,
+  ).map(group => (group[0] + lastOf(group)) / 2);
+
+/** Whether horizontal rules at `y` cover most of the way from `left` to `right`. */
+const isDrawn = (rules: Rule[], y: number, left: number, right: number) =>
+  rules.some(
+    rule => near(rule.top, y, SNAP + 1) && overlap(rule, { left, right }) > (right - left) * 0.6,
+  );
+
+interface Placed {
+  run: Run;
+  x: number;
+  y: number;
+}
+
+/** Invoices often rule their columns but not their items. Gives the tops of the items after the first. */
+function unruledRowTops(placed: Placed[], xs: number[], top: number, bottom: number): number[] {
+  const inBand = placed.filter(({ y }) => y > top && y < bottom);
+  const columns = xs.slice(1).map((right, index) => {
+    const inColumn = inBand.filter(({ x }) => x >= (xs[index] ?? 0) && x < right);
+    return rowsOf(inColumn.map(({ run }) => run));
+  });
+  const figures = columns.findLast(
+    rows => rows.length > 1 && rows.every(row => isFigure(row.text)),
+  );
+  const filled = columns.filter(rows => rows.length > 0);
+  const shared = figures?.every(row =>
+    filled.every(rows => rows.some(other => near(other.baseline, row.baseline, 2))),
+  );
+  return figures && shared && filled.length > 2 ? figures.slice(1).map(row => row.top) : [];
+}
+
+function cellOf(box: Box, placed: Placed[], colspan: number, rowspan: number): Cell<Region> {
+  const runs = placed
+    .filter(({ x, y }) => x >= box.left && x < box.right && y >= box.top && y < box.bottom)
+    .map(({ run }) => run);
+  const text = boundsOf(runs);
+  const padding = Math.max(0, Math.min(8, text.left - box.left, box.right - text.right));
+  const frame = { left: box.left + padding, right: box.right - padding, walled: true };
+  return { content: { runs, frame }, colspan, rowspan };
+}
+
+/** Boxes that only happen to touch, such as a form's, have phrases that run out of their bounds. */
+const cutsPhrase = (bounds: Box, placed: Placed[]) =>
+  placed.some((next, index) => {
+    const before = placed[index - 1];
+    return (
+      !!before &&
+      near(before.y, next.y, 1) &&
+      near(before.run.right, next.run.left, next.run.size * 0.35) &&
+      holds(bounds, before.x, before.y) !== holds(bounds, next.x, next.y)
+    );
+  });
+
+function gridOf(lattice: Rule[], everything: Placed[]): Grid | undefined {
+  const bounds = boundsOf(lattice);
+  const across = lattice.filter(isHorizontal);
+  const down = lattice.filter(rule => !isHorizontal(rule)).map(transposed);
+  const xs = distinct([bounds.left, bounds.right, ...down.map(rule => rule.top)]);
+  const ruled = distinct([bounds.top, bounds.bottom, ...across.map(rule => rule.top)]);
+  if (xs.length < 3 || across.length < 2 || xs.length * ruled.length > MAX_CELLS) return undefined;
+  const placed = everything.filter(({ x, y }) => holds(bounds, x, y));
+  if (placed.length < 8 && cutsPhrase(bounds, everything)) return undefined;
+  const unruled = ruled.flatMap((top, index) =>
+    unruledRowTops(placed, xs, top, ruled[index + 1] ?? top),
+  );
+  const ys = sortedBy([...ruled, ...unruled], y => y);
+  const x = (column: number) => xs[column] ?? bounds.right;
+  const y = (row: number) => ys[row] ?? bounds.bottom;
+  const wall = (column: number, row: number) => isDrawn(down, x(column), y(row), y(row + 1));
+
+  const takenUntil = xs.map(() => 0);
+  const rows = ys.slice(1).map((_, row) => {
+    const cells: Cell<Region>[] = [];
+    const isFree = (column: number) => column < xs.length - 1 && (takenUntil[column] ?? 0) <= row;
+    for (let column = 0; column < xs.length - 1; column++) {
+      if (!isFree(column)) continue;
+      let right = column + 1;
+      while (isFree(right) && !wall(right, row)) right++;
+      const reaches = (below: number) =>
+        below < ys.length - 1 &&
+        !unruled.includes(y(below)) &&
+        wall(column, below) &&
+        wall(right, below) &&
+        !isDrawn(across, y(below), x(column), x(right));
+      let bottom = row + 1;
+      while (reaches(bottom)) bottom++;
+      takenUntil.fill(bottom, column, right);
+      const box = { left: x(column), right: x(right), top: y(row), bottom: y(bottom) };
+      cells.push(cellOf(box, placed, right - column, bottom - row));
+    }
+    return cells;
+  });
+  const filled = rows.flat().filter(cell => cell.content.runs.length > 0);
+  if (filled.length < 2 || rows.some(cells => cells.length === 0)) return undefined;
+  const thickness = median(lattice.map(rule => rule.thickness));
+  return {
+    ...bounds,
+    rows,
+    widths: xs.slice(1).map((right, column) => right - x(column)),
+    border: lattice.find(rule => rule.thickness === thickness),
+  };
+}
+
+/**
+ * Replaces the runs inside each ruled table by one run that stands for the table.
+ * `angle` is the direction in which the rules are seen.
+ */
+export function gatherRuledTables(runs: Run[], rules: readonly Rule[], angle: number): Run[] {
+  if (rules.length > MAX_RULES) return runs;
+  let free = runs.map((run): Placed => {
+    const [x, y] = turnPoint(centreOf(run), middleOf(run), angle - run.angle);
+    return { run, x, y };
+  });
+  const tables: Run[] = [];
+  for (const lattice of latticesOf(rules)) {
+    const grid = gridOf(lattice, free);
+    const inside = grid?.rows.flat().flatMap(cell => cell.content.runs) ?? [];
+    const [first] = inside;
+    if (!grid || !first) continue;
+    const taken = new Set(inside);
+    free = free.filter(({ run }) => !taken.has(run));
+    const { left, right, top, bottom } = grid;
+    tables.push({ ...first, text: '', left, right, top, bottom, baseline: top, angle, grid });
+  }
+  return [...free.map(({ run }) => run), ...tables];
+}

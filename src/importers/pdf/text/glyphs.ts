@@ -1,0 +1,91 @@
+import { splitWhere } from '../../../utils/collections';
+import { combiningAccent, hasCjk, mendGlyph } from './characters';
+import { near, turnPoint } from '../geometry';
+import type { Glyph } from '../page';
+
+const BAND = 8;
+
+/** For each glyph, the earlier one of the same text that it is printed over. */
+function twinsOf(glyphs: Glyph[]): (Glyph | undefined)[] {
+  const seen = new Map<number, Glyph[]>();
+  return glyphs.map(glyph => {
+    const reach = Math.min(glyph.size * 0.1, glyph.width * 0.4, BAND / 2);
+    if (reach <= 0) return undefined;
+    const keyAt = (y: number) => Math.floor(y / BAND) * 0x10000 + glyph.text.charCodeAt(0);
+    const isTwin = (other: Glyph) =>
+      near(other.x, glyph.x, reach) &&
+      near(other.y, glyph.y, reach) &&
+      near(other.size, glyph.size, reach) &&
+      other.text === glyph.text;
+    const twin =
+      seen.get(keyAt(glyph.y - reach))?.find(isTwin) ??
+      seen.get(keyAt(glyph.y + reach))?.find(isTwin);
+    if (twin) return twin;
+    const band = seen.get(keyAt(glyph.y));
+    if (band) band.push(glyph);
+    else seen.set(keyAt(glyph.y), [glyph]);
+    return undefined;
+  });
+}
+
+/** Drops text that is printed over itself. A copy slightly to the side imitates bold. */
+function withoutDoubles(glyphs: Glyph[]): Glyph[] {
+  const twins = twinsOf(glyphs);
+  return glyphs.filter((glyph, index) => {
+    const twin = twins[index];
+    // Where two different texts overlap, single letters can meet by chance.
+    if (!twin || !(twins[index - 1] ?? twins[index + 1] ?? twin === glyphs[index - 1])) return true;
+    if (twin.x !== glyph.x || twin.y !== glyph.y) twin.face = { ...twin.face, bold: true };
+    return false;
+  });
+}
+
+/** Puts an accent that is drawn over a neighbouring letter onto that letter. */
+function withAccentsAttached(glyphs: Glyph[]): Glyph[] {
+  return glyphs.filter((glyph, index) => {
+    const accent = combiningAccent(glyph.text);
+    if (!accent) return true;
+    const [before, after] = [glyphs[index - 1], glyphs[index + 1]];
+    const carries = (letter: Glyph | undefined) => {
+      if (!letter || !/^\p{L}/u.test(letter.text) || combiningAccent(letter.text)) return false;
+      const [along, across] = turnPoint(glyph.x - letter.x, glyph.y - letter.y, glyph.angle);
+      const centre = along + glyph.width / 2;
+      return centre > 0 && centre < letter.width && near(across, 0, letter.size * 0.6);
+    };
+    const combines = accent === glyph.text;
+    const letter = combines && glyph.width === 0 ? before : [after, before].find(carries);
+    if (!letter) return true;
+    letter.text = (letter.text.replace('ı', 'i') + accent).normalize('NFC');
+    return false;
+  });
+}
+
+/** Browsers and word processors write vertical text as upright glyphs, each below the last. */
+function turnStacks(glyphs: Glyph[]): void {
+  const upright = glyphs.filter(glyph => glyph.angle === 0);
+  const stacks = splitWhere(upright, (glyph, above) => {
+    const drop = (glyph.y - above.y) / glyph.size;
+    return !near(glyph.x, above.x, glyph.size * 0.7) || drop < 0.3 || drop > 1.7;
+  }).filter(stack => stack.some(glyph => hasCjk(glyph.text)));
+  const tall = stacks.filter(
+    stack =>
+      stack.length > 2 &&
+      stack.some((glyph, index) => near(stack[index + 1]?.y ?? 0, glyph.y, glyph.size * 1.15)),
+  );
+  const verticalPage = tall.flat().length > upright.length / 2;
+  for (const glyph of (verticalPage ? stacks : tall).flat()) {
+    glyph.x += glyph.width / 2 - glyph.size * 0.38;
+    glyph.y -= glyph.size * 0.88;
+    glyph.width = glyph.size;
+    glyph.angle = 90;
+  }
+}
+
+/** Each glyph once, with the text that a reader sees in it. Changes the glyphs in place, since a page has thousands. */
+export function cleanGlyphs(drawn: readonly Glyph[]): Glyph[] {
+  const japanese = drawn.some(({ text }) => text >= 'ぁ' && text <= 'ヺ');
+  for (const glyph of drawn) glyph.text = mendGlyph(glyph.text, japanese);
+  const glyphs = withAccentsAttached(withoutDoubles(drawn.filter(glyph => glyph.text)));
+  if (glyphs.some(({ text }) => text >= '\u3000')) turnStacks(glyphs);
+  return glyphs;
+}

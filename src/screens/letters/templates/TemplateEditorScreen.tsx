@@ -1,0 +1,126 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/controls/Chip';
+import { DraftFallback } from '../../../components/feedback/LoadState';
+import { Notice } from '../../../components/feedback/Notice';
+import { Screen } from '../../../components/layout/Screen';
+import { useAction } from '../../../hooks/useAction';
+import { useDraft, type Draft } from '../../../hooks/useDraft';
+import { useSettled } from '../../../hooks/useSettled';
+import { brokenPlaceholders } from '../../../domain/letters/fields';
+import { describeInvalid } from '../../../i18n/describeError';
+import type { ScreenProps } from '../../../navigation/types';
+import { WritingEditor } from '../components/WritingEditor';
+import { shownName, someOf } from '../names';
+import { useWriting } from '../writing';
+import { FieldSuggestions } from '../pdfImport/FieldSuggestions';
+import { categoryLabel } from './categoryLabel';
+import { FieldsSheet } from './components/FieldsSheet';
+import { NameSheet } from './components/NameSheet';
+
+// Long enough that a placeholder which is still being typed is not called broken.
+const PAUSE_MS = 2500;
+
+type EditorProps = { draft: Draft<'templates'> & { status: 'ready' }; imported?: boolean };
+
+function TemplateEditor({ draft, imported }: EditorProps) {
+  const { value: template, errors, update, updateQuietly } = draft;
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<'fields' | 'name'>();
+  const writing = useWriting(template);
+  const body = useSettled(template.body, PAUSE_MS);
+  const broken = useMemo(() => brokenPlaceholders(body), [body]);
+  const [reviewing] = useState(
+    !!template.sourcePdfName && (imported || template.placeholders.length === 0),
+  );
+  const close = () => setSheet(undefined);
+  return (
+    <>
+      <WritingEditor
+        value={writing}
+        onChange={update}
+        onType={updateQuietly}
+        name={{
+          label: t('templates.name'),
+          value: template.name,
+          error: describeInvalid(errors.name),
+          onChangeText: name => update({ name }),
+        }}
+        onKeepCopy={template.conflictOf && (() => update({ conflictOf: undefined }))}
+        chips={
+          <>
+            <Chip
+              icon="code-slash-outline"
+              label={t('fields.title')}
+              onPress={() => setSheet('fields')}
+            />
+            <Chip
+              icon="pricetag-outline"
+              label={categoryLabel(template.category)}
+              name={`${t('templates.category')}: ${categoryLabel(template.category)}`}
+              onPress={() => setSheet('name')}
+            />
+          </>
+        }
+      >
+        {reviewing && (
+          <FieldSuggestions
+            body={template.body}
+            language={writing.language}
+            onChange={next => update({ body: next })}
+          />
+        )}
+        {broken.length > 0 && (
+          <Notice kind="warning" message={t('letters.broken', { names: someOf(broken) })} />
+        )}
+      </WritingEditor>
+      {sheet === 'fields' && (
+        <FieldsSheet
+          body={template.body}
+          onChange={next => update({ body: next })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'name' && (
+        <NameSheet
+          title={t('templates.template')}
+          first={template}
+          onSave={update}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+export default function TemplateEditorScreen({ navigation, route }: ScreenProps<'TemplateEditor'>) {
+  const { t } = useTranslation();
+  const run = useAction();
+  const { id, imported } = route.params;
+  const draft = useDraft('templates', id);
+  const template = draft.value;
+  // Returns to the form that this editor was opened from, with what was typed there.
+  const use = () => run(() => navigation.popTo('TemplateFill', { source: { templateId: id } }));
+  return (
+    <Screen
+      wide
+      title={
+        template?.conflictOf
+          ? shownName(template.name, template.conflictOf.field)
+          : t('templates.template')
+      }
+      actions={
+        template && (
+          <Button label={t('templates.use')} disabled={!!draft.errors.name} onPress={use} />
+        )
+      }
+    >
+      {draft.status === 'ready' ? (
+        <TemplateEditor draft={draft} imported={imported} />
+      ) : (
+        <DraftFallback draft={draft} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/controls/Button';
+import { ChipField } from '../../../../components/controls/ChipField';
+import { Sheet } from '../../../../components/overlays/Sheet';
+import { TextField } from '../../../../components/controls/TextField';
+import { sameCategory } from '../../../../domain/letters/templateCategory';
+import { useTemplateCategories } from '../../../../redux/queries/templates';
+import { categoryLabel } from '../categoryLabel';
+
+export type Naming = { name: string; category: string };
+
+type Props = {
+  title: string;
+  first: Naming;
+  onSave: (naming: Naming) => void;
+  onClose: () => void;
+};
+
+/** Asks for a template's name and category. */
+export function NameSheet({ title, first, onSave, onClose }: Props) {
+  const { t } = useTranslation();
+  const choices = useTemplateCategories().data?.choices ?? [];
+  const [name, setName] = useState(first.name);
+  const [chosen, setChosen] = useState(first.category);
+  const [own, setOwn] = useState('');
+  const [refused, setRefused] = useState(false);
+  const wanted = own.trim() || chosen;
+  const known = choices.find(
+    choice => sameCategory(choice, wanted) || sameCategory(categoryLabel(choice), wanted),
+  );
+
+  function save() {
+    if (!name.trim()) return setRefused(true);
+    onSave({ name: name.trim(), category: known ?? wanted });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t('templates.save')} onPress={save} />}
+    >
+      <TextField
+        label={t('templates.name')}
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={save}
+        error={refused && !name.trim() ? t('validation.required') : undefined}
+      />
+      <ChipField
+        label={t('templates.category')}
+        options={choices.map(value => ({ value, label: categoryLabel(value) }))}
+        value={known}
+        onChange={category => {
+          setChosen(category);
+          setOwn('');
+        }}
+      />
+      <TextField
+        label={t('templates.ownCategory')}
+        value={own}
+        onChangeText={setOwn}
+        onSubmitEditing={save}
+        maxLength={40}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import { appendFile, read, readFile, stat, unlink, writeFile } from 'react-native-fs';
+import { openShareSheet, sharingPath } from './shareSheet';
+
+export interface PickOptions {
+  maxBytes: number;
+  /** The refusal for a larger file, which is then not read. */
+  tooLarge: (size: number) => Error;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** react-native-fs takes bare paths and decodes nothing. */
+export const pathOf = (uri: string) =>
+  uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
+
+const SHEET_CLOSING_MS = 700;
+
+/** On iOS a picker can answer while its sheet is still closing. A modal opened then never appears, and blocks the screen. */
+export async function pickerGone(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise<void>(done => setTimeout(done, SHEET_CLOSING_MS));
+}
+
+// A large file in one piece overflows Android's Java heap.
+const SLICE = 3 * 1024 * 1024;
+
+export async function readBytes(path: string, size: number): Promise<Uint8Array> {
+  // On iOS `read` declares its numbers as pointers, which the new architecture cannot pass.
+  if (Platform.OS === 'ios') return fromBase64(await readFile(path, 'base64'));
+  const bytes = new Uint8Array(size);
+  for (let at = 0; at < size;) {
+    const slice = fromBase64(await read(path, Math.min(SLICE, size - at), at, 'base64'));
+    bytes.set(slice, at);
+    at += slice.length;
+  }
+  return bytes;
+}
+
+export async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await writeFile(path, '', 'base64');
+  for (let at = 0; at < bytes.length; at += SLICE) {
+    await appendFile(path, toBase64(bytes.subarray(at, at + SLICE)), 'base64');
+  }
+}
+
+/** Lets the user choose a file of any type, since Android's labels cannot be trusted. Nothing means cancelled. */
+export async function pickFile({
+  maxBytes,
+  tooLarge,
+}: PickOptions): Promise<PickedFile | undefined> {
+  const picked = await pick().catch((error: unknown) => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return undefined;
+    throw error;
+  });
+  if (!picked) return undefined;
+  const gone = pickerGone();
+  const [{ uri, name, size }] = picked;
+  if (size !== null && size > maxBytes) throw tooLarge(size);
+  // The copy gets a plain name, because Android misreads a path with # or ? in it.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') throw new Error(copy.copyError);
+  const path = pathOf(copy.localUri);
+  try {
+    const copiedSize = Number((await stat(path)).size);
+    if (copiedSize > maxBytes) throw tooLarge(copiedSize);
+    return { name: name ?? '', bytes: await readBytes(path, copiedSize) };
+  } finally {
+    await unlink(path.slice(0, path.lastIndexOf('/')));
+    await gone;
+  }
+}
+
+/** Offers text as a file in the share sheet. `name` comes from `fileName`. */
+export async function shareFile({
+  name,
+  type,
+  text,
+}: {
+  name: string;
+  type: string;
+  text: string;
+}): Promise<void> {
+  const path = await sharingPath('outbox', name);
+  await writeBytes(path, utf8fromStringLoose(text));
+  await openShareSheet(path, type);
+}

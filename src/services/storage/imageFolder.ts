@@ -1,0 +1,33 @@
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  readFile,
+  unlink,
+  writeFile,
+} from 'react-native-fs';
+import type { ImageFolder } from '../../domain/images/imageFolder';
+import { newId } from '../../domain/ids';
+
+export async function openImageFolder(databaseName: string): Promise<ImageFolder> {
+  const folder = `${DocumentDirectoryPath}/images/${databaseName}`;
+  await mkdir(folder);
+  return {
+    read: name => readFile(`${folder}/${name}`, 'base64'),
+    // A name is its content's hash, so a file that exists is right, provided that it only ever appears whole.
+    async write(name, base64) {
+      const path = `${folder}/${name}`;
+      if (await exists(path)) return;
+      const partial = `${CachesDirectoryPath}/${newId()}`;
+      await writeFile(partial, base64, 'base64');
+      await moveFile(partial, path).catch(async (error: unknown) => {
+        if (!(await exists(path))) throw error;
+      });
+    },
+    list: () => readdir(folder),
+    remove: name => unlink(`${folder}/${name}`),
+  };
+}
