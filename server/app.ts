@@ -6,6 +6,7 @@ import { exchange } from '../src/domain/sync/exchange';
 import {
   MAX_BODY_BYTES,
   signInRequestSchema,
+  signOutRequestSchema,
   syncRequestSchema,
 } from '../src/domain/sync/protocol';
 import { normalEmail } from './accounts';
@@ -13,11 +14,11 @@ import type { Config } from './config';
 import type { Db } from './database';
 import { AccountGone, accountLedger } from './ledger';
 import { logFailure } from './log';
-import { authenticate, refresh, signIn } from './sessions';
+import { authenticate, refresh, signIn, signOut } from './sessions';
 import { ATTEMPT_WINDOW_MS, forgetAttempts, mayAttempt } from './signInAttempts';
 
 const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
-const SIGN_INS_PER_MINUTE = 60;
+const AUTH_LIMITS = { bodyLimit: 16_000, config: { rateLimit: { max: 60, timeWindow: 60_000 } } };
 
 const refuse = (reply: FastifyReply, status: number, error: string) =>
   reply.code(status).send({ error });
@@ -65,26 +66,27 @@ export async function createApp(
     return { status: 'ok' };
   });
 
-  app.post(
-    '/auth/sign-in',
-    { bodyLimit: 16_000, config: { rateLimit: { max: SIGN_INS_PER_MINUTE, timeWindow: 60_000 } } },
-    async (request, reply) => {
-      const body = signInRequestSchema.parse(request.body);
-      if ('refreshToken' in body)
-        return (await refresh(db, body.refreshToken, now())) ?? unauthorized(reply);
-      const email = normalEmail(body.email);
-      if (!(await mayAttempt(db, email, now())))
-        return refuse(
-          reply.header('retry-after', ATTEMPT_WINDOW_MS / 1000),
-          429,
-          'Too many attempts',
-        );
-      const tokens = await signIn(db, email, body.password, now());
-      if (!tokens) return unauthorized(reply);
-      await forgetAttempts(db, email);
-      return tokens;
-    },
-  );
+  app.post('/auth/sign-in', AUTH_LIMITS, async (request, reply) => {
+    const body = signInRequestSchema.parse(request.body);
+    if ('refreshToken' in body)
+      return (await refresh(db, body.refreshToken, now())) ?? unauthorized(reply);
+    const email = normalEmail(body.email);
+    if (!(await mayAttempt(db, email, now())))
+      return refuse(
+        reply.header('retry-after', ATTEMPT_WINDOW_MS / 1000),
+        429,
+        'Too many attempts',
+      );
+    const tokens = await signIn(db, email, body.password, now());
+    if (!tokens) return unauthorized(reply);
+    await forgetAttempts(db, email);
+    return tokens;
+  });
+
+  app.post('/auth/sign-out', AUTH_LIMITS, async (request, reply) => {
+    await signOut(db, signOutRequestSchema.parse(request.body).refreshToken, now());
+    return reply.code(204).send();
+  });
 
   app.post(
     '/sync',

@@ -43,6 +43,7 @@ const onDatabase =
     return {
       backend: {
         signIn: request => next().signIn(request),
+        signOut: request => next().signOut(request),
         sync: (token, request) => next().sync(token, request),
       },
       addUser: email => addUser(db, email, PASSWORD),
@@ -121,6 +122,19 @@ function contract(start) {
     expect((await target.backend.signIn({ refreshToken: fresh.refreshToken })).userId).toBe(
       tokens.userId,
     );
+  });
+
+  test("signing out ends a session's tokens, also those of a lost refresh, and no other session", async () => {
+    const { email, tokens, sync } = await newUser();
+    const other = await target.backend.signIn({ email, password: PASSWORD });
+    const { refreshToken } = tokens;
+    const lost = await target.backend.signIn({ refreshToken });
+    await target.backend.signOut({ refreshToken });
+    await target.backend.signOut({ refreshToken });
+    await unauthorized(sync());
+    await unauthorized(target.backend.sync(lost.accessToken, {}));
+    await unauthorized(target.backend.signIn({ refreshToken }));
+    expect((await target.backend.sync(other.accessToken, {})).more).toBe(false);
   });
 
   test('all six kinds come back with their images, odd characters and unknown fields', async () => {

@@ -93,6 +93,20 @@ export async function refresh(db: Db, token: string, now: number): Promise<Token
   });
 }
 
+/** Ends every pair of the token's session. A token that has ended already is no mistake. */
+export async function signOut(db: Db, token: string, now: number): Promise<void> {
+  const pair = await findPair(db, 'refresh', token, now);
+  if (!pair) return;
+  // Under the lock, so that a refresh at the same moment leaves no pair behind.
+  await withAccount(db, pair.user_id, tx =>
+    tx
+      .deleteFrom('tokens')
+      .where('user_id', '=', pair.user_id)
+      .where('session', '=', pair.session)
+      .execute(),
+  );
+}
+
 /** The user that an access token belongs to. */
 export async function authenticate(
   db: Db,

@@ -1,8 +1,16 @@
-import type { SignInRequest, SyncReply, SyncRequest, Tokens } from '../domain/sync/protocol';
+import type {
+  SignInRequest,
+  SignOutRequest,
+  SyncReply,
+  SyncRequest,
+  Tokens,
+} from '../domain/sync/protocol';
 
-/** The two calls. Both reject with a `BackendError`. */
+/** Each call rejects with a `BackendError`. */
 export interface Backend {
   signIn(request: SignInRequest, signal?: AbortSignal): Promise<Tokens>;
+  /** Ends the session that the token belongs to. A 1.0.0 server answers 404. */
+  signOut(request: SignOutRequest, signal?: AbortSignal): Promise<void>;
   sync(accessToken: string, request: SyncRequest, signal?: AbortSignal): Promise<SyncReply>;
 }
 

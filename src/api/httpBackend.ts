@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { syncReplySchema, tokensSchema } from '../domain/sync/protocol';
 import { BackendError, TIMEOUT_MS, type Backend, type Failure } from './backend';
 
@@ -39,6 +39,9 @@ export function httpBackend(serverUrl: string, timeout = TIMEOUT_MS): Backend {
 
   return {
     signIn: (request, signal) => post('/auth/sign-in', request, tokensSchema, { signal }),
+    async signOut(request, signal) {
+      await post('/auth/sign-out', request, z.unknown(), { signal });
+    },
     sync: (accessToken, request, signal) =>
       post('/sync', request, syncReplySchema, {
         signal,

@@ -6,9 +6,12 @@ export const PAGE_RECORDS = 1000;
 export const MAX_RECORD_BYTES = 15_000_000;
 export const MAX_BODY_BYTES = 16_000_000;
 
+export const signOutRequestSchema = z.object({ refreshToken: z.string().max(200) });
+export type SignOutRequest = z.infer<typeof signOutRequestSchema>;
+
 export const signInRequestSchema = z.union([
   z.object({ email: z.string().max(320), password: z.string().max(1024) }),
-  z.object({ refreshToken: z.string().max(200) }),
+  signOutRequestSchema,
 ]);
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
