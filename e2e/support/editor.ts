@@ -42,6 +42,7 @@ export const LOOK = {
   },
   roleLabels: { recipient: 'Recipient', subject: 'Subject' },
   notice: 'Page {page} is a scan',
+  pageBreak: 'Page break',
 };
 
 /**

@@ -13,7 +13,8 @@ export interface Margins {
 export interface PrintPart {
   /**
    * Markup of top-level elements, in reading order. One that does not fit is split between lines,
-   * list items or table rows. An element with `data-keep` stays with the start of what follows it.
+   * list items or table rows. An element with `data-keep` stays with the start of what follows it,
+   * one with `data-keep-lines` with the two lines before it, and `data-page-break` ends its page.
    */
   blocks: string[];
   /** Markup laid over the whole first page, outside the flow: bands, fold marks, an address window. */

@@ -63,6 +63,8 @@ function block(node: RichNode): Html {
   switch (node.type) {
     case 'notice':
       return html``;
+    case 'pageBreak':
+      return html`<div data-page-break></div>`;
     case 'horizontalRule':
       return html`<hr class="rt">`;
     case 'table':
@@ -81,7 +83,8 @@ function block(node: RichNode): Html {
 /** One element for each top-level block that prints. Empty lines at the end would only add a blank page. */
 export function richTextBlocks(doc: RichNode | undefined): RichBlock[] {
   const nodes = (tidyRichText(doc).content ?? []).filter(node => node.type !== 'notice');
-  while (isEmptyLine(nodes[nodes.length - 1])) nodes.pop();
+  const isSpace = (node?: RichNode) => isEmptyLine(node) || node?.type === 'pageBreak';
+  while (isSpace(nodes[nodes.length - 1])) nodes.pop();
   return nodes.map(node => ({ markup: block(node), role: node.attrs?.role as string | undefined }));
 }
 

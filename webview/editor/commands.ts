@@ -1,6 +1,6 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
 import { closeHistory, redoDepth, undoDepth } from '@tiptap/pm/history';
-import type { Transaction } from '@tiptap/pm/state';
+import { Selection, type Transaction } from '@tiptap/pm/state';
 import { findTable, mergeCells, splitCell } from '@tiptap/pm/tables';
 import {
   takesFocus,
@@ -39,6 +39,22 @@ function insertField(tr: Transaction, field: TemplateField) {
   else tr.replaceSelectionWith(node, false);
 }
 
+/** Divides the paragraph at the caret; from a list or a table the break goes behind it. */
+function insertPageBreak(tr: Transaction) {
+  const { $to } = tr.selection;
+  const inParagraph = $to.depth === 1;
+  let at = $to.depth === 0 ? $to.pos : $to.after(1);
+  if (inParagraph && $to.parentOffset === 0) at = $to.before(1);
+  else if (inParagraph && $to.parentOffset < $to.parent.content.size) {
+    tr.split($to.pos);
+    at = $to.pos + 1;
+  }
+  const { schema } = tr.doc.type;
+  const line = at === tr.doc.content.size ? [schema.node('paragraph')] : [];
+  tr.insert(at, [schema.node('pageBreak'), ...line]);
+  tr.setSelection(Selection.near(tr.doc.resolve(at + 1)));
+}
+
 function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
   const chain = editor.chain();
   const edit = (change: (tr: Transaction) => unknown) =>
@@ -74,6 +90,8 @@ function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
       return chain.unsetLink();
     case 'field':
       return edit(tr => insertField(tr, command.field));
+    case 'pageBreak':
+      return edit(insertPageBreak);
     case 'insertTable':
       return chain
         .setTextSelection(editor.state.selection.to)

@@ -133,6 +133,20 @@ hr {
   color: var(--quiet);
   font-size: 0.9em;
 }
+.rt-page-break {
+  display: flex;
+  margin: 0 0 0.6em;
+  padding: 10px 0;
+  color: var(--quiet);
+  font-size: 0.8rem;
+  background: linear-gradient(var(--hairline), var(--hairline)) center / 100% 2px no-repeat;
+}
+.rt-page-break::before {
+  content: var(--page-break);
+  margin: auto;
+  padding: 0 8px;
+  background: var(--card);
+}
 .ProseMirror-selectednode {
   outline: 2px solid var(--brand);
 }

@@ -38,6 +38,16 @@ const notice = (text: string) =>
     ],
   });
 
+/** It is of no group, so only the document itself can hold one. */
+const PageBreak = Node.create({
+  name: 'pageBreak',
+  atom: true,
+  parseHTML: () => [{ tag: 'div.rt-page-break' }],
+  renderHTML: () => ['div', { class: 'rt-page-break', role: 'separator' }],
+});
+
+const Document = Node.create({ name: 'doc', topNode: true, content: '(block | pageBreak)+' });
+
 const ONE_LINE_ROLES: unknown[] = ['date', 'subject', 'closing'];
 
 /** Enter carries an address on to its next line; on an empty line, or after a one-line part, it ends the part. */
@@ -82,6 +92,7 @@ export function extensionsFor(kind: EditorKind, noticeText: string): Extensions 
   return [
     StarterKit.configure({
       heading: { levels: [...HEADING_LEVELS] },
+      document: false,
       blockquote: false,
       code: false,
       codeBlock: false,
@@ -94,6 +105,8 @@ export function extensionsFor(kind: EditorKind, noticeText: string): Extensions 
     OrderedList.extend({ addProseMirrorPlugins: () => [] }),
     SafeLink,
     TextAlign.configure({ types: ['paragraph', 'heading'] }),
+    Document,
+    PageBreak,
     ...tables,
     Field,
     Literal,

@@ -24,6 +24,7 @@ export function showLook(kind: EditorKind, look: EditorLook): void {
   root.className = kind;
   root.style.setProperty('--scale', String(look.fontScale));
   root.style.setProperty('--placeholder', quoted(look.placeholder));
+  root.style.setProperty('--page-break', quoted(look.pageBreak));
   for (const [name, color] of Object.entries(look.colors))
     root.style.setProperty(`--${name}`, color);
   changing.textContent = Object.entries(look.roleLabels).map(roleTag).join('\n');

@@ -36,7 +36,7 @@ function sliceOf(blocks: RichNode[], $at: ResolvedPos): Slice {
 function holdsLetterBlock(slice: Slice): boolean {
   let found = false;
   slice.content.descendants(({ type }) => {
-    found ||= /^(table|heading|notice|horizontalRule)/.test(type.name);
+    found ||= /^(table|heading|notice|horizontalRule|pageBreak)/.test(type.name);
   });
   return found;
 }

@@ -25,7 +25,7 @@ export function treeOf(node: Node): RichNode {
 
 /** Whether a finger could not put the caret after this last block. */
 export const needsLineAfter = (type: string | undefined) =>
-  type === 'table' || type === 'notice' || type === 'horizontalRule';
+  ['table', 'notice', 'horizontalRule', 'pageBreak'].includes(type ?? '');
 
 /** Any stored tree as a valid document. */
 export function documentOf(schema: Schema, stored: RichText | undefined, kind: EditorKind): Node {

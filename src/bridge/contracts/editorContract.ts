@@ -18,6 +18,7 @@ export interface EditorLook {
   roleLabels: Record<string, string>;
   /** The scanned-page notice, with `{page}` for its number. */
   notice: string;
+  pageBreak: string;
 }
 
 export type Spelling = { by: 'browser' | 'nobody' } | { by: 'device'; language: Language };
@@ -37,6 +38,7 @@ export type TableAction =
 
 export type EditorCommand =
   | { name: Toggle | TableAction | 'focus' | 'undo' | 'redo' | 'insertTable' | 'unlink' }
+  | { name: 'pageBreak' }
   /** Level 0 is a paragraph. */
   | { name: 'heading'; level: 0 | 1 | 2 | 3 }
   | { name: 'align'; alignment: Alignment }

@@ -3,12 +3,13 @@ import { languageOf, type Language } from '../../domain/language';
 import { roleOf } from '../../domain/letters/letterRoles';
 import type { Paper } from '../../domain/paper';
 import type { LetterPage } from '../../domain/records/letter';
-import { isEmptyLine, type RichNode, type RichText } from '../../domain/richText/richText';
-import { html, type Html } from '../html';
+import { isEmptyLine, type RichText } from '../../domain/richText/richText';
+import { html } from '../html';
 import type { PrintDocument, PrintPart } from '../printDocument';
-import { RICH_TEXT_CSS, richTextBlocks } from '../richTextHtml';
+import { RICH_TEXT_CSS } from '../richTextHtml';
 import type { Layout } from './layout';
 import { LAYOUTS } from './layouts';
+import { signedBlocks } from './signedBlocks';
 
 export interface LetterContent extends LetterPage {
   title: string;
@@ -17,29 +18,6 @@ export interface LetterContent extends LetterPage {
   /** A language tag. */
   language: string | undefined;
   paper: Paper;
-}
-
-const kept = (block: Html) => html`<div data-keep>${block}</div>`;
-
-/** The body's blocks, with the signature image, or room to sign by hand, above the signer's name. */
-function signedBlocks(content: RichNode[], signatureUri: string | undefined): Html[] {
-  const blocks = richTextBlocks({ type: 'doc', content });
-  const roles = blocks.map(({ role }) => role);
-  const markup = blocks.map(block =>
-    block.role === 'closing' || block.role === 'subject' ? kept(block.markup) : block.markup,
-  );
-  const name = roles.indexOf('signature');
-  const closing = roles.lastIndexOf('closing');
-  if (name < 0 && !signatureUri) return markup;
-  const beside = content.find(block => roleOf(block) === (name < 0 ? 'closing' : 'signature'));
-  const side = ['center', 'right'].find(align => align === beside?.attrs?.textAlign) ?? '';
-  const signature = signatureUri
-    ? html`<div class="signature ${side}" data-keep>
-        <img data-image="${signatureUri}" alt="" />
-      </div>`
-    : html`<div class="signature blank" data-keep></div>`;
-  markup.splice(name >= 0 ? name : closing >= 0 ? closing + 1 : markup.length, 0, signature);
-  return markup;
 }
 
 const PAGE_NUMBER = html`<div class="page-number">

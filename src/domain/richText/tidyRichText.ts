@@ -32,6 +32,7 @@ const BLOCKS = new Set([
   ...LISTS,
   ...CELLS,
   ...['paragraph', 'heading', 'notice', 'horizontalRule', 'listItem', 'table', 'tableRow'],
+  'pageBreak',
 ]);
 const EMPTY: RichNode = { type: 'paragraph' };
 
@@ -129,6 +130,8 @@ function block(node: RichNode, depth: number): RichNode[] {
   if (type === 'notice' && !node.content?.length)
     return [{ type, attrs: { page: Number(node.attrs?.page) || null } }];
   if (type === 'horizontalRule' && !node.content?.length) return [{ type }];
+  // A page cannot end inside a list or a table by request.
+  if (type === 'pageBreak' && !node.content?.length) return depth === 0 ? [{ type }] : [];
   if (type === 'paragraph' || type === 'heading') {
     if (node.content?.some(holdsBlock)) return blocks(node.content, depth, node);
     return [textBlock(node, (node.content ?? []).flatMap(inlines))];

@@ -32,8 +32,8 @@ function moveRest(element: Element, { shared, start, withinText }: Cut): Documen
 
 function continuation(element: HTMLElement, cut: Cut): HTMLElement {
   const rest = element.cloneNode() as HTMLElement;
-  if (!element.hasChildNodes()) {
-    // An image or a rule beside divided text: its copy only holds the column open.
+  if (!element.hasChildNodes() && !(element instanceof HTMLTableCellElement)) {
+    // An image or a rule beside divided text: its copy only holds the column open. A cell still draws its borders.
     rest.style.visibility = 'hidden';
     rest.style.height = '0';
   }

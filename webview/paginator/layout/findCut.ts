@@ -140,21 +140,45 @@ function cutBand(parent: Element, band: Band, limit: number, rules: Rules): Verd
   return { shared, start: { node, offset: offset + 1 } };
 }
 
+const has = ({ blocks }: Band, attribute: string) =>
+  blocks.some(block => block.hasAttribute(attribute));
+
+const cutBefore = ({ nodes: [node] }: Band): Verdict =>
+  node ? { shared: [], start: positionBefore(node) } : 'moves';
+
+/** The last cut that sends `band` to the next page with all that must stay with it. */
+function cutAbove(parent: Element, before: Band[], band: Band, rules: Rules): Verdict {
+  if (rules.forced) return before.length > 0 ? cutBefore(band) : 'moves';
+  let first = band;
+  let owedLines = 0;
+  for (let previous; (previous = before.pop()); first = previous) {
+    if (has(first, 'data-keep-lines')) owedLines = MIN_LINES;
+    if (keepsWithNext(previous)) continue;
+    if (owedLines <= 0) return cutBefore(first);
+    if (!previous.nodes.some(node => node.textContent?.trim())) continue;
+    const lines = linesOf(previous.nodes);
+    const lastOwed = lines[lines.length - owedLines];
+    const verdict = lastOwed && cutBand(parent, previous, lastOwed.bottom - 2 * TOLERANCE, rules);
+    if (typeof verdict === 'object') return verdict;
+    owedLines -= lines.length;
+  }
+  return 'moves';
+}
+
 /** Decides, by measuring only, how much of an element's content ends above `limit`. */
 export function findCut(parent: Element, limit: number, rules: Rules): Verdict {
   const bands = bandsOf(parent);
   for (const [index, band] of bands.entries()) {
+    const next = bands[index + 1];
+    if (has(band, 'data-page-break')) return next ? cutBefore(next) : 'stays';
     const verdict = cutBand(parent, band, limit, rules);
     if (verdict === 'stays') continue;
-    if (verdict !== 'moves') return verdict;
-    const before = bands.slice(0, index);
-    let first = band;
-    for (let previous; (previous = before.pop()); first = previous) {
-      const [node] = first.nodes;
-      if (node && (rules.forced || !keepsWithNext(previous)))
-        return { shared: [], start: positionBefore(node) };
+    if (next && !rules.forced && has(next, 'data-keep-lines')) {
+      const overflowing = linesOf(band.nodes).filter(({ bottom }) => bottom > limit);
+      if (overflowing.length < MIN_LINES)
+        return cutAbove(parent, bands.slice(0, index + 1), next, rules);
     }
-    return 'moves';
+    return verdict === 'moves' ? cutAbove(parent, bands.slice(0, index), band, rules) : verdict;
   }
   return 'stays';
 }

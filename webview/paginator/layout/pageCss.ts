@@ -31,6 +31,7 @@ export function pageCss(document: PrintDocument, fontVariables: string, step = '
   return `${BEFORE}
 .page { ${fontVariables} width: ${width}px; height: ${height}px; padding: ${top}px ${right}px ${bottom}px ${left}px; }
 .page:where([data-first]) { padding-top: ${firstTop}px; }
+.flow > [data-page-break] { margin-bottom: ${height}px; }
 :where(.flow img) { max-width: 100%; max-height: ${height - Math.max(top, firstTop) - bottom}px; }
 ${document.css}${step}${AFTER}`;
 }

@@ -59,6 +59,11 @@ export const LetterToolbar = memo(function Tools({ status, control, onOpen }: Pr
     sign: { letters: '{ }' },
     onPress: () => onOpen('field'),
   };
+  const pageBreak: ToolProps = {
+    label: t('editor.pageBreak'),
+    sign: { icon: 'documents-outline' },
+    onPress: () => control.run({ name: 'pageBreak' }),
+  };
   return (
     <Toolbar
       rows={[
@@ -67,7 +72,7 @@ export const LetterToolbar = memo(function Tools({ status, control, onOpen }: Pr
           ...(['bold', 'italic', 'underline', 'bulletList', 'orderedList'] as const).map(toggle),
           align,
         ],
-        [field, table, link(() => onOpen('link')), part, undo, redo],
+        [field, table, link(() => onOpen('link')), part, pageBreak, undo, redo],
       ]}
     />
   );

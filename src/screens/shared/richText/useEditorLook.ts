@@ -27,6 +27,7 @@ export function useEditorLook({ label, placeholder = '', language }: LookProps):
       fontScale,
       colors: { card, text, quiet, brand: brandText, tinted, hairline, error },
       roleLabels: Object.fromEntries(LETTER_ROLES.map(role => [role, t(`editor.role.${role}`)])),
+      pageBreak: t('editor.pageBreak'),
       notice: t('editor.scannedPage', { page: '{page}' }),
     };
   }, [label, placeholder, language, fontScale, colors, t, i18n]);
