@@ -1,4 +1,4 @@
-import { KINDS } from '../domain/records/kinds';
+import { STORED_KINDS } from '../domain/records/kinds';
 import type { Change } from './change';
 import { readMeta, writeMeta } from './meta';
 import { purgeBeforeFirstSync } from './purge';
@@ -19,7 +19,7 @@ export async function linkedAccount(sql: Sql): Promise<Account | undefined> {
 
 /** Makes the next sync send and fetch everything. */
 export async function startOver({ sql }: Change): Promise<void> {
-  for (const kind of KINDS) {
+  for (const kind of STORED_KINDS) {
     await anyKind(sql)
       .updateTable(tableOf(kind))
       .set({ dirty: 1, deletionSyncedAt: null })

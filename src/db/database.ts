@@ -30,7 +30,7 @@ export async function createDatabase(
 ): Promise<Database> {
   const sql = new Kysely<Tables>({ dialect });
   try {
-    await migrate(sql);
+    await migrate(sql, author);
   } catch (error) {
     await sql.destroy();
     throw error;

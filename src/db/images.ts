@@ -3,18 +3,26 @@ import {
   dataUriOf,
   imageOf,
   isImageName,
+  isIntact,
   withinLimit,
   type ScaleImage,
   type StoredImage,
 } from '../domain/images/storedImage';
-import { IMAGE_FIELDS, KINDS, type Kind } from '../domain/records/kinds';
+import { IMAGE_FIELDS, STORED_KINDS, type Kind } from '../domain/records/kinds';
 import type { Database } from './database';
 
-/** Images stored or read since the database opened. Their records may not be saved yet, or may get them back by Undo. */
-const recent = new WeakMap<Database, Set<string>>();
+const SPARED_MS = 7 * 24 * 60 * 60_000;
 
-const spare = (database: Database, name: string) =>
-  recent.set(database, (recent.get(database) ?? new Set<string>()).add(name));
+/** When each image was last stored or read. Its record may not be saved yet, or may get it back by Undo. */
+const lastUse = new WeakMap<Database, Map<string, number>>();
+
+function spare(database: Database, name: string) {
+  const times = lastUse.get(database) ?? new Map<string, number>();
+  lastUse.set(database, times.set(name, database.author.now()));
+}
+
+const isSpared = (database: Database, name: string) =>
+  database.author.now() - (lastUse.get(database)?.get(name) ?? -Infinity) < SPARED_MS;
 
 /** Stores an image, and gives the name that records refer to it by. */
 export async function keepImage(
@@ -35,6 +43,18 @@ export async function imageDataUri(database: Database, name: string): Promise<st
   if (!isImageName(name)) throw new Error('Not the name of a stored image');
   spare(database, name);
   return dataUriOf({ name, base64: await database.images.read(name) });
+}
+
+/** The `data:` URI of an image, or nothing when its file is lost or damaged. */
+export async function readImage(database: Database, name: string): Promise<string | undefined> {
+  spare(database, name);
+  try {
+    const image = { name, base64: await database.images.read(name) };
+    return isIntact(image) ? dataUriOf(image) : undefined;
+  } catch (error) {
+    if ((await database.images.list()).includes(name)) throw error;
+    return undefined;
+  }
 }
 
 async function mapImages<T extends object>(
@@ -78,16 +98,19 @@ export function storeInlinedImages<T extends object>(
   );
 }
 
-async function usedImages(database: Database): Promise<Set<string | null>> {
-  const fields = [...new Set(Object.values(IMAGE_FIELDS).flat())];
-  const places = [
-    ...KINDS.flatMap(kind => IMAGE_FIELDS[kind].map(field => [kind, field] as const)),
-    ...['drafts', 'snapshot'].flatMap(table => fields.map(field => [table, field] as const)),
-  ];
-  const selects = places.map(
-    ([table, field]) => sql`SELECT data ->> ${field} AS name FROM ${sql.table(table)}`,
-  );
-  const { rows } = await sql<{ name: string | null }>`${sql.join(selects, sql` UNION `)}`.execute(
+const TEXTS_WITH_IMAGES = [
+  ...[...STORED_KINDS, 'drafts', 'snapshot'].map(table => [table, 'data'] as const),
+  ['drafts', 'shown'] as const,
+];
+
+/** Looks at every value, since a later release can name an image in a field that this one does not know. */
+export async function usedImages(database: Database): Promise<Set<string>> {
+  const selects = TEXTS_WITH_IMAGES.map(([table, column]) => {
+    const text = sql.ref(`${table}.${column}`);
+    return sql`SELECT atom AS name FROM ${sql.table(table)}, json_tree(${text})
+      WHERE (instr(${text}, '.jpg"') OR instr(${text}, '.png"')) AND atom LIKE '%.__g'`;
+  });
+  const { rows } = await sql<{ name: string }>`${sql.join(selects, sql` UNION `)}`.execute(
     database.sql,
   );
   return new Set(rows.map(row => row.name));
@@ -99,6 +122,6 @@ export async function removeUnusedImages(database: Database): Promise<void> {
   if (names.length === 0) return;
   const used = await usedImages(database);
   for (const name of names.filter(isImageName)) {
-    if (!used.has(name) && !recent.get(database)?.has(name)) await database.images.remove(name);
+    if (!used.has(name) && !isSpared(database, name)) await database.images.remove(name);
   }
 }

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { merge } from '../domain/sync/merge';
-import { KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
+import { STORED_KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
 import { isSameVersion } from '../domain/sync/stamp';
 import type { Change } from './change';
 import { orphanedProse, takeOrphanedDrafts } from './orphans';
@@ -100,7 +100,7 @@ async function mergeAll(
   counts: MergeCounts,
 ) {
   const copies: Tagged[][] = [];
-  for (const kind of KINDS) {
+  for (const kind of STORED_KINDS) {
     const ofKind = records.filter(tagged => tagged.kind === kind).map(({ record }) => record);
     if (ofKind.length > 0) copies.push(await mergeKind(change, kind, ofKind, fromServer, counts));
   }

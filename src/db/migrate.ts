@@ -1,18 +1,37 @@
 import { sql, type Kysely } from 'kysely';
+import { isLaterKind, SCHEMAS, type Kind } from '../domain/records/kinds';
+import { fromLater } from '../domain/records/laterKinds';
+import type { Author } from '../domain/sync/stamp';
 import { UserError } from '../domain/userError';
+import { Change } from './change';
 import { first } from './migrations/first';
+import { second } from './migrations/second';
+import { parseRecord } from './records';
 import type { Tables } from './tables';
 
 /** A released step never changes; a new format adds a step. */
-const MIGRATIONS = [first];
+const MIGRATIONS = [first, second];
 
-export async function migrate(db: Kysely<Tables>): Promise<void> {
+/** Moves the records of kinds that have become known into their own tables. */
+export async function adoptLaterRecords(change: Change): Promise<void> {
+  const db = change.sql;
+  for (const row of await db.selectFrom('later').select(['id', 'dirty', 'data']).execute()) {
+    const [name, value] = fromLater(parseRecord('later', row));
+    const record = isLaterKind(name) ? undefined : SCHEMAS[name as Kind].safeParse(value).data;
+    if (!record) continue;
+    await change.put(name as Kind, [record], { dirty: row.dirty === 1 });
+    await db.deleteFrom('later').where('id', '=', row.id).execute();
+  }
+}
+
+export async function migrate(db: Kysely<Tables>, author: Author): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
   const version = rows[0]?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new UserError('error.databaseNewer');
   if (version === MIGRATIONS.length) return;
   await db.transaction().execute(async tx => {
     for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(tx);
+    await adoptLaterRecords(new Change(tx, author));
     await sql.raw(`PRAGMA user_version = ${MIGRATIONS.length}`).execute(tx);
   });
 }

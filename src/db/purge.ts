@@ -1,5 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
-import { KINDS, type Kind } from '../domain/records/kinds';
+import { STORED_KINDS, type Kind } from '../domain/records/kinds';
 import type { Change } from './change';
 import { FAMILIES } from './tombstones';
 
@@ -36,7 +36,7 @@ async function dropChildrenOfTombstones(change: Change, condition: RawBuilder<un
 /** Replaces records whose deletion synced 30 days ago with tombstones, and drops their children. */
 export async function purge(change: Change): Promise<void> {
   const cutoff = new Date(change.author.now() - KEEP_MS).toISOString();
-  for (const kind of KINDS) {
+  for (const kind of STORED_KINDS) {
     const due = sql`deletionSyncedAt <= ${cutoff} AND NOT ${hasUnsentChild(kind)}`;
     await replaceWithTombstones(change, kind, due);
   }
@@ -45,6 +45,6 @@ export async function purge(change: Change): Promise<void> {
 
 /** Keeps what was deleted from ever being uploaded. Should the server have it too, its tombstone deletes it there. */
 export async function purgeBeforeFirstSync(change: Change): Promise<void> {
-  for (const kind of KINDS) await replaceWithTombstones(change, kind, sql`deleted = 1`);
+  for (const kind of STORED_KINDS) await replaceWithTombstones(change, kind, sql`deleted = 1`);
   await dropChildrenOfTombstones(change, sql`TRUE`);
 }

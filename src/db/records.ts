@@ -4,7 +4,7 @@ import type { RecordRow, Tables } from './tables';
 
 export type Sql = Kysely<Tables>;
 
-/** The same handle, typed for queries that work on any of the six record tables. */
+/** The same handle, typed for queries that work on any record table. */
 export function anyKind(sql: Sql): Kysely<{ records: RecordRow }> {
   return sql as unknown as Kysely<{ records: RecordRow }>;
 }

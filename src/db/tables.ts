@@ -16,7 +16,7 @@ export interface RecordRow {
 
 type Derived<Columns> = RecordRow & { [Name in keyof Columns]: GeneratedAlways<Columns[Name]> };
 
-export interface Tables {
+export interface Tables extends Record<Kind, RecordRow> {
   resumes: Derived<{
     title: string;
     targetPosition: string;

@@ -1,15 +1,12 @@
-import { PARENTS } from '../domain/backup/format';
-import type { Kind } from '../domain/records/kinds';
+import { PARENTS, type Kind } from '../domain/records/kinds';
 import type { Version } from '../domain/sync/stamp';
 import { writeMeta } from './meta';
 import { batches, type Sql } from './records';
 
 /** The kinds whose children are purged with them. */
-export const FAMILIES = Object.entries(PARENTS).map(([child, { kind, field }]) => ({
-  parent: kind,
-  child,
-  link: field,
-}));
+export const FAMILIES = Object.entries(PARENTS).flatMap(([child, parent]) =>
+  parent ? [{ parent: parent.kind, child, link: parent.field }] : [],
+);
 
 /** The deletions that these ids had when they were purged. */
 export async function findTombstones(

@@ -216,7 +216,7 @@ test('a record from a newer release is skipped, and fetched again on request', a
   await a.save('letters', 'l', 'Plain');
   await a.sync();
   const newer = async request =>
-    JSON.parse(JSON.stringify(await b.send(request)).replace('"classic"', '"neon"'));
+    JSON.parse(JSON.stringify(await b.send(request)).replace('"classic"', '{"name":"neon"}'));
   expect((await b.sync(newer)).unreadable).toBe(1);
   expect(await b.visible()).toMatchObject({ resumes: [], letters: [{ id: 'l' }] });
   await retrySkipped(b.database);

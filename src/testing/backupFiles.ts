@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { crc32, deflateSync } from 'node:zlib';
 import { exportBackup } from '../db/backup/exportBackup';
-import { readBackup } from '../domain/backup/readBackup';
-import { parseJsonFile } from '../domain/jsonFile';
+import { readBackupFile } from '../domain/backup/readBackup';
 import { STATUSES } from '../domain/records/application';
 import { SECTIONS } from '../domain/records/entry';
 import { KINDS } from '../domain/records/kinds';
@@ -89,13 +88,17 @@ export const fullFile = (prefix, shade = 0) =>
 
 /** Reads a file, given as an object, text or bytes, as Settings does. */
 export const read = file =>
-  readBackup(
-    parseJsonFile(
-      Buffer.from(typeof file === 'string' || Buffer.isBuffer(file) ? file : JSON.stringify(file)),
-    ),
+  readBackupFile(
+    Buffer.from(typeof file === 'string' || Buffer.isBuffer(file) ? file : JSON.stringify(file)),
   );
 
-export const exported = async database => JSON.parse((await exportBackup(database)).text);
+export async function exportedText(database) {
+  const pieces = [];
+  const report = await exportBackup(database, async bytes => void pieces.push(bytes));
+  return { ...report, text: Buffer.concat(pieces).toString() };
+}
+
+export const exported = async database => JSON.parse((await exportedText(database)).text);
 
 /** The rows of these tables, in a fixed order. */
 export async function dump(database, tables = [...KINDS, 'drafts']) {

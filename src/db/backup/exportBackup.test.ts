@@ -1,6 +1,7 @@
 import {
   application,
   exported,
+  exportedText,
   fileOf,
   fullFile,
   greyPixel,
@@ -11,8 +12,7 @@ import {
 import { testDatabase } from '../../testing/testDatabase';
 import { saveEdit } from '../drafts';
 import { newApplication } from '../repositories/applications';
-import { exportBackup } from './exportBackup';
-import { replaceWithBackup } from './importBackup';
+import { mergeBackup, replaceWithBackup } from './importBackup';
 
 async function holding(file) {
   const database = await testDatabase();
@@ -41,7 +41,7 @@ test('deleted records and their children are left out', async () => {
   });
 });
 
-test('a logo in many letters is written once, and photos always in place', async () => {
+test('an image that several records use is written once', async () => {
   const [logoUri, photoUri] = [greyPixel(1), greyPixel(2)];
   const database = await holding(
     fileOf({
@@ -49,8 +49,8 @@ test('a logo in many letters is written once, and photos always in place', async
       letters: ['a', 'b', 'c'].map(id => letter(id, { logoUri })),
     }),
   );
-  const { text } = await exportBackup(database);
-  expect([logoUri, photoUri].map(image => text.split(image).length - 1)).toEqual([1, 2]);
+  const { text } = await exportedText(database);
+  expect([logoUri, photoUri].map(image => text.split(image).length - 1)).toEqual([1, 1]);
   expect(read(text).records.letters.map(record => record.logoUri)).toEqual(
     Array(3).fill(read(fileOf({ letters: [letter('a', { logoUri })] })).images[0].name),
   );
@@ -61,20 +61,47 @@ test('drafts are counted, not exported', async () => {
   await database.write(change =>
     saveEdit(change, 'applications', { value: { ...newApplication('a', 0), company: 'Acme' } }),
   );
-  const { text, draftCount } = await exportBackup(database);
+  const { text, draftCount } = await exportedText(database);
   expect([JSON.parse(text).applications, draftCount]).toEqual([[], 1]);
 });
 
-test('a photo whose file is gone is left out, and a damaged one is named', async () => {
-  const database = await holding(fullFile(''));
-  const [name] = await database.images.list();
-  await database.images.write(name, 'AAAA');
-  await expect(exportBackup(database)).rejects.toMatchObject({
-    key: 'error.backupImage',
-    values: { record: 'resumes[0] (r)' },
+test('a repeated photo of an older backup is stored once, and deleted users of it do not count', async () => {
+  const photoUri = greyPixel(1);
+  const ids = Array.from({ length: 300 }, (_, index) => `r${index}`);
+  const database = await holding(fileOf({ resumes: ids.map(id => resume(id, { photoUri })) }));
+  const file = await exported(database);
+  expect(file.sharedImages).toEqual([photoUri]);
+  expect(file.resumes.map(record => record.photoUri)).toEqual(ids.map(() => '#/sharedImages/0'));
+  await database.write(change => change.remove('resumes', ids.slice(1)));
+  expect((await exported(database)).resumes).toMatchObject([{ photoUri }]);
+});
+
+test.each([
+  ['gone', (images, name) => images.remove(name)],
+  ['cut short', async (images, name) => images.write(name, (await images.read(name)).slice(0, 40))],
+  ['changed inside', (images, name) => images.write(name, greyPixel(9).split(',')[1])],
+])('when an image file is %s, the backup goes on and names its users', async (_how, harm) => {
+  const [photoUri, logoUri] = [greyPixel(1), greyPixel(2)];
+  const file = fileOf({
+    resumes: [resume('CV', { photoUri })],
+    letters: ['a', 'b'].map(id => letter(id, { logoUri })),
   });
-  await database.images.remove(name);
-  expect((await exported(database)).resumes[0]).not.toHaveProperty('photoUri');
+  const database = await holding(file);
+  for (const name of await database.images.list()) await harm(database.images, name);
+  const { text, withoutImage } = await exportedText(database);
+  expect(withoutImage).toEqual(['CV', 'a', 'b']);
+  expect(read(text)).toMatchObject({ images: [], records: { resumes: [{ title: 'CV' }] } });
+  await mergeBackup(database, read(file));
+  expect((await exportedText(database)).withoutImage).toEqual([]);
+});
+
+test('records keep their order across pages', async () => {
+  const applications = Array.from('qwertyuiop', id =>
+    application(id, { notes: id.repeat(90_000) }),
+  );
+  expect((await exported(await holding(fileOf({ applications })))).applications).toMatchObject(
+    applications,
+  );
 });
 
 test('the limit is in bytes, not characters', async () => {
@@ -86,7 +113,7 @@ test('the limit is in bytes, not characters', async () => {
       Array.from('0123456789', id => application(id, { notes })),
     ),
   );
-  await expect(exportBackup(database)).rejects.toMatchObject({
+  await expect(exportedText(database)).rejects.toMatchObject({
     key: 'error.backupWouldBeTooLarge',
   });
 }, 60_000);

@@ -1,100 +1,105 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
-import {
-  BACKUP_FORMAT,
-  BACKUP_LIMIT,
-  BACKUP_VERSION,
-  SHARED_IMAGE,
-  type RecordLists,
-} from '../../domain/backup/format';
-import { liveRecords } from '../../domain/backup/liveRecords';
-import { readBackup } from '../../domain/backup/readBackup';
-import { IMAGE_FIELDS, KINDS } from '../../domain/records/kinds';
+import { sql } from 'kysely';
+import { BACKUP_FORMAT, BACKUP_VERSION, SHARED_IMAGE } from '../../domain/backup/format';
+import { BackupWriter, type WriteBytes } from '../../domain/backup/backupWriter';
+import { describeRecord, parseWithoutImages } from '../../domain/backup/readBackup';
+import { isImageName } from '../../domain/images/storedImage';
+import { imageFieldsOf } from '../../domain/records/imageFields';
+import { PARENTS, recordName, STORED_KINDS, type Kind } from '../../domain/records/kinds';
+import { fromLater } from '../../domain/records/laterKinds';
 import { UserError } from '../../domain/userError';
 import type { Database } from '../database';
-import { imageDataUri } from '../images';
-import { anyKind, tableOf } from '../records';
-import { storedRecords } from './storedRecords';
+import { readImage } from '../images';
+import { parseRecord, type Sql } from '../records';
 
-type ImageUse = { record: Record<string, unknown>; field: string };
+const PAGE_BYTES = 250_000;
 
-function imageUses(records: RecordLists): Map<string, ImageUse[]> {
-  const uses = new Map<string, ImageUse[]>();
-  for (const kind of KINDS) {
-    for (const field of IMAGE_FIELDS[kind]) {
-      for (const record of records[kind] as ImageUse['record'][]) {
-        const name = record[field];
-        if (typeof name !== 'string') continue;
-        const others = uses.get(name) ?? [];
-        others.push({ record, field });
-        uses.set(name, others);
+export interface ExportReport {
+  /** Drafts are not in the file. */
+  draftCount: number;
+  /** The names of the records that are in the file without an image, since its file is lost or damaged. */
+  withoutImage: string[];
+}
+
+function liveRows(kind: Kind) {
+  const parent = PARENTS[kind];
+  const hasParent = parent
+    ? sql`${sql.ref(parent.field)} IN (SELECT id FROM ${sql.table(parent.kind)} WHERE deleted = 0)`
+    : sql`TRUE`;
+  return sql`FROM ${sql.table(kind)} WHERE deleted = 0 AND ${hasParent}`;
+}
+
+async function repeatedImages(db: Sql): Promise<string[]> {
+  const uses = STORED_KINDS.map(
+    kind => sql`SELECT atom AS name FROM (SELECT data ${liveRows(kind)} AND instr(data, 'Uri":')), json_each(data)
+      WHERE key GLOB '*Uri'`,
+  );
+  const { rows } = await sql<{ name: string }>`
+    SELECT name FROM (${sql.join(uses, sql` UNION ALL `)})
+    GROUP BY name HAVING count(*) > 1`.execute(db);
+  return rows.map(({ name }) => name).filter(isImageName);
+}
+
+/** Gives each live record of a kind to `take`, with only a page of them in memory. */
+async function eachLive(db: Sql, kind: Kind, take: (record: { id: string }) => Promise<void>) {
+  // Later kinds share a table, and each has to come out in one piece.
+  const order = sql.raw(kind === 'later' ? 'id' : 'rowid');
+  const { rows: pages } = await sql<{ rowids: string }>`
+    SELECT json_group_array(rowid) AS rowids FROM (
+      SELECT rowid, sum(octet_length(data)) OVER (ORDER BY ${order}) / ${sql.lit(PAGE_BYTES)} AS page
+      ${liveRows(kind)}
+    ) GROUP BY page ORDER BY page`.execute(db);
+  for (const { rowids } of pages) {
+    const { rows } = await sql<{ data: string }>`SELECT data FROM ${sql.table(kind)}
+      WHERE rowid IN (SELECT value FROM json_each(${rowids})) ORDER BY ${order}`.execute(db);
+    for (const row of rows) await take(parseRecord(kind, row));
+  }
+}
+
+async function writeRecords(database: Database, db: Sql, file: BackupWriter): Promise<string[]> {
+  const references = new Map<string, string | undefined>();
+  for (const name of await repeatedImages(db)) {
+    const dataUri = await readImage(database, name);
+    references.set(name, dataUri && SHARED_IMAGE + (await file.add('sharedImages', dataUri)));
+  }
+  const withoutImage: string[] = [];
+  for (const kind of STORED_KINDS) {
+    if (kind !== 'later') file.open(kind);
+    await eachLive(db, kind, async stored => {
+      const { problem } = parseWithoutImages(kind, stored);
+      const [list, record] = kind === 'later' ? fromLater(stored) : [kind, stored];
+      const fields: Record<string, unknown> = record;
+      for (const field of imageFieldsOf(kind, record)) {
+        const name = fields[field] as string;
+        if (!isImageName(name)) continue;
+        fields[field] = references.has(name)
+          ? references.get(name)
+          : await readImage(database, name);
+        if (!fields[field]) withoutImage.push(recordName(record));
       }
-    }
+      const index = await file.add(list, record);
+      // A file that import would refuse is refused now, while the data can still be mended.
+      if (problem)
+        throw new UserError('error.backupRecord', {
+          record: describeRecord(list, index, record),
+          field: problem.field,
+        });
+    });
   }
-  return uses;
+  return [...new Set(withoutImage)];
 }
 
-const tooLarge = () =>
-  new UserError('error.backupWouldBeTooLarge', { limit: BACKUP_LIMIT.megabytes });
-
-/**
- * Puts each image into the records that use it, and leaves out one whose file is gone. A logo repeated
- * in every letter would fill the file, so such images are given back, and the records point to them.
- */
-async function inlineAll(database: Database, records: RecordLists): Promise<string[]> {
-  const stored = new Set(await database.images.list());
-  const shared: string[] = [];
-  let size = 0;
-  for (const [name, uses] of imageUses(records)) {
-    const dataUri = stored.has(name) ? await imageDataUri(database, name) : undefined;
-    size += dataUri?.length ?? 0;
-    if (size > BACKUP_LIMIT.maxBytes) throw tooLarge();
-    const repeated = dataUri && uses.filter(({ field }) => field !== 'photoUri').length > 1;
-    const artwork = repeated ? `${SHARED_IMAGE}${shared.push(dataUri) - 1}` : dataUri;
-    for (const { record, field } of uses) record[field] = field === 'photoUri' ? dataUri : artwork;
-  }
-  return shared;
-}
-
-/** JSON with one record on each line. Stops as soon as it passes the limit. */
-function textOf(file: object): string {
-  const pieces: string[] = [];
-  let size = 0;
-  const add = (piece: string) => {
-    size += utf8fromString(piece).length;
-    if (size > BACKUP_LIMIT.maxBytes) throw tooLarge();
-    pieces.push(piece);
-  };
-  Object.entries(file).forEach(([key, value], position) => {
-    add(`${position === 0 ? '{' : ','}\n"${key}": `);
-    if (!Array.isArray(value) || value.length === 0) return add(JSON.stringify(value));
-    value.forEach((item, index) => add(`${index === 0 ? '[' : ','}\n${JSON.stringify(item)}`));
-    return add('\n]');
-  });
-  add('\n}\n');
-  return pieces.join('');
-}
-
-/** The text of a backup file, and the number of drafts, which are not in it. */
-export async function exportBackup(
-  database: Database,
-): Promise<{ text: string; draftCount: number }> {
+/** Writes a backup file piece by piece. After a failure, what was written is of no use. */
+export function exportBackup(database: Database, write: WriteBytes): Promise<ExportReport> {
   // One transaction, so that a sync cannot land between two tables.
-  const { stored, drafts } = await database.write(async ({ sql }) => ({
-    stored: await storedRecords(kind =>
-      anyKind(sql).selectFrom(tableOf(kind)).select('data').where('deleted', '=', 0).execute(),
-    ),
-    drafts: await sql.selectFrom('drafts').select('id').execute(),
-  }));
-  const records = liveRecords(stored);
-  const sharedImages = await inlineAll(database, records);
-  const file = {
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    exportedAt: new Date(database.author.now()).toISOString(),
-    ...records,
-    ...(sharedImages.length > 0 && { sharedImages }),
-  };
-  // A file that import would refuse is refused now, while the data can still be mended.
-  readBackup(file);
-  return { text: textOf(file), draftCount: drafts.length };
+  return database.write(async ({ sql: db }) => {
+    const exportedAt = new Date(database.author.now()).toISOString();
+    const file = new BackupWriter(
+      { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt },
+      write,
+    );
+    const withoutImage = await writeRecords(database, db, file);
+    await file.end();
+    const drafts = await db.selectFrom('drafts').select('id').execute();
+    return { draftCount: drafts.length, withoutImage };
+  });
 }

@@ -13,6 +13,7 @@ import {
   dump,
   entry,
   exported,
+  exportedText,
   fileOf,
   fullFile,
   greyPixel,
@@ -27,7 +28,6 @@ import { createDatabase } from '../database';
 import { saveEdit } from '../drafts';
 import { removeUnusedImages, storeImage } from '../images';
 import { findRecord } from '../records';
-import { exportBackup } from './exportBackup';
 import { mergeBackup, replaceWithBackup, restoreSnapshot } from './importBackup';
 
 const NOW = '2025-01-01T00:00:00.000Z';
@@ -53,10 +53,10 @@ describe('Replace all', () => {
   test('gives back exactly what was exported, whatever was there', () =>
     fc.assert(
       fc.asyncProperty(anyFile, anyFile, async (mine, other) => {
-        const { text } = await exportBackup(await holding(mine));
+        const { text } = await exportedText(await holding(mine));
         const target = await holding(other, { writer: 'device-b' });
         await replaceWithBackup(target, read(text));
-        expect((await exportBackup(target)).text).toBe(text);
+        expect((await exportedText(target)).text).toBe(text);
       }),
       { numRuns: 50 },
     ));

@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
-import { PARENTS, type Backup, type RecordLists } from '../../domain/backup/format';
+import type { Backup, RecordLists } from '../../domain/backup/format';
 import { liveRecords } from '../../domain/backup/liveRecords';
-import { contentOf, KINDS, type Kind, type Tagged } from '../../domain/records/kinds';
+import {
+  contentOf,
+  PARENTS,
+  STORED_KINDS,
+  type Kind,
+  type Tagged,
+} from '../../domain/records/kinds';
 import { linkedAccount } from '../account';
 import type { Change } from '../change';
 import type { Database } from '../database';
@@ -11,7 +17,7 @@ import { anyKind, tableOf } from '../records';
 import { readSnapshot, replaceDrafts, snapshotTime, takeSnapshot } from './snapshot';
 
 async function swapRecords(change: Change, records: RecordLists) {
-  for (const kind of KINDS) {
+  for (const kind of STORED_KINDS) {
     await anyKind(change.sql).deleteFrom(tableOf(kind)).execute();
     await change.put(kind, records[kind], { dirty: true });
     change.topics.add(kind);
@@ -35,7 +41,7 @@ async function unwantedIds(change: Change, kind: Kind, wanted: RecordLists): Pro
 
 /** With the file's own stamps, the next sync would undo the import, so these are ordinary edits. */
 async function editInto(change: Change, wanted: RecordLists) {
-  for (const kind of KINDS) {
+  for (const kind of STORED_KINDS) {
     await change.remove(kind, await unwantedIds(change, kind, wanted));
     await change.save(kind, wanted[kind].map(contentOf));
   }
@@ -69,7 +75,7 @@ export function replaceWithBackup(database: Database, backup: Backup): Promise<n
 }
 
 export function mergeBackup(database: Database, backup: Backup): Promise<MergeCounts> {
-  const tagged = KINDS.flatMap(kind =>
+  const tagged = STORED_KINDS.flatMap(kind =>
     backup.records[kind].map(record => ({ kind, record }) as Tagged),
   );
   return importWith(database, backup, change => mergeIn(change, tagged, { dirty: true }));

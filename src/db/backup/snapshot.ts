@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { RecordLists } from '../../domain/backup/format';
-import { KINDS } from '../../domain/records/kinds';
+import { STORED_KINDS } from '../../domain/records/kinds';
 import type { Change } from '../change';
 import { readMeta, writeMeta } from '../meta';
 import { batches, type Sql } from '../records';
@@ -17,7 +17,7 @@ export const snapshotTime = (db: Sql) => readMeta(db, 'snapshotAt');
 /** Replaces the snapshot with the present records and drafts. */
 export async function takeSnapshot({ sql: db, author, topics }: Change): Promise<void> {
   await db.deleteFrom('snapshot').execute();
-  for (const kind of KINDS)
+  for (const kind of STORED_KINDS)
     await sql`INSERT INTO snapshot SELECT ${kind}, id, data FROM ${sql.table(kind)}`.execute(db);
   // A draft's own fields stay at the top of `data`, where the image clean-up looks for names.
   await sql`

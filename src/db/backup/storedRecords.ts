@@ -1,5 +1,5 @@
 import type { RecordLists } from '../../domain/backup/format';
-import { KINDS, type Kind } from '../../domain/records/kinds';
+import { STORED_KINDS, type Kind } from '../../domain/records/kinds';
 import { parseRecord } from '../records';
 
 /** Gathers the records of every kind from a query for each. */
@@ -7,6 +7,7 @@ export async function storedRecords(
   rowsOf: (kind: Kind) => Promise<{ data: string }[]>,
 ): Promise<RecordLists> {
   const lists: Partial<Record<Kind, unknown[]>> = {};
-  for (const kind of KINDS) lists[kind] = (await rowsOf(kind)).map(row => parseRecord(kind, row));
+  for (const kind of STORED_KINDS)
+    lists[kind] = (await rowsOf(kind)).map(row => parseRecord(kind, row));
   return lists as RecordLists;
 }

@@ -1,7 +1,7 @@
 import { splitWhere } from '../../utils/collections';
 import type { Language } from '../../domain/language';
 import type { Section } from '../../domain/records/entry';
-import type { Content } from '../../domain/records/kinds';
+import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
 import { clean } from '../../domain/text';
 import { isOpenEnded } from '../resume/dates';
@@ -173,10 +173,11 @@ function renamedHeadings({ sections, summaryHeading, personal, language }: Visib
 
 /** What is visible, as the text of a JSON Resume file. The résumé's photo must be a `data:` URI. */
 export function exportJsonResume(
-  resume: Content<'resumes'>,
+  stored: Content<'resumes'>,
   entries: readonly Entry[],
   fallbackLanguage: Language,
 ): string {
+  const resume = withKnownValues('resumes', stored);
   const visible = visibleResume(resume, entries, fallbackLanguage);
   const { language, personal, photo, sections } = visible;
   const { theme, paperSize, density, fitOnePage } = resume;

@@ -1,3 +1,4 @@
+import { withKnownValues } from '../../domain/records/kinds';
 import { withFieldsAsText } from '../../domain/letters/fields';
 import { languageOf, type Language } from '../../domain/language';
 import { roleOf } from '../../domain/letters/letterRoles';
@@ -70,7 +71,8 @@ const LANGUAGE_CSS: Partial<Record<Language, string>> = { ja: OPEN_LINES, zh: OP
 const FRENCH_ADDRESS = `.page [data-role='recipient'], .page [data-role='date'] { margin-left: 55%; }`;
 
 /** One letter, or one for each row of a mail merge. */
-export function letterDocument(letter: LetterContent): PrintDocument {
+export function letterDocument(stored: LetterContent): PrintDocument {
+  const letter = withKnownValues('letters', stored);
   const { title, bodies, paper, typeface = 'sans', logoUri, signatureUri } = letter;
   const language = languageOf(letter.language);
   const layout = LAYOUTS[letter.layout ?? 'plain'];

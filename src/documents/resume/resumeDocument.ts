@@ -1,5 +1,5 @@
 import type { Language } from '../../domain/language';
-import type { Content } from '../../domain/records/kinds';
+import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { ResumeTheme } from '../../domain/records/resume';
 import { fold, joined } from '../../domain/text';
 import type { PrintDocument } from '../printDocument';
@@ -23,10 +23,8 @@ const THEMES: Record<ResumeTheme, Theme> = { classic, modern, minimalist, skin, 
  * What an employer sees as the file's name. The résumé's title is the user's own note, such as
  * "Copy of Acme", so it serves only when there is no name to print, and gives no hidden name away.
  */
-export function documentTitle(
-  { title, personal, hiddenFields, language }: Content<'resumes'>,
-  fallbackLanguage: Language,
-): string {
+export function documentTitle(resume: Content<'resumes'>, fallbackLanguage: Language): string {
+  const { title, personal, hiddenFields, language } = withKnownValues('resumes', resume);
   const { documentName } = WORDING[language ?? fallbackLanguage];
   const name = personal.fullName.trim();
   if (name && !hiddenFields?.includes('fullName')) return joined([name, documentName], ' - ');
@@ -36,10 +34,11 @@ export function documentTitle(
 }
 
 export function resumeDocument(
-  resume: Content<'resumes'>,
+  stored: Content<'resumes'>,
   entries: readonly Content<'entries'>[],
   fallbackLanguage: Language,
 ): PrintDocument {
+  const resume = withKnownValues('resumes', stored);
   const outline = outlineOf(visibleResume(resume, entries, fallbackLanguage));
   const { language, photo } = outline;
   const theme = THEMES[resume.theme];

@@ -1,6 +1,6 @@
 import type { Language } from '../../domain/language';
 import type { Section } from '../../domain/records/entry';
-import type { Content } from '../../domain/records/kinds';
+import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
 import type { NewEntry } from '../../domain/resume/content';
 import { byOrder, printedSections } from '../../domain/resume/order';
@@ -34,10 +34,12 @@ export function saysSomething(entry: NewEntry): boolean {
 }
 
 export function visibleResume(
-  resume: Content<'resumes'>,
-  entries: readonly Content<'entries'>[],
+  stored: Content<'resumes'>,
+  storedEntries: readonly Content<'entries'>[],
   fallbackLanguage: Language,
 ): VisibleResume {
+  const resume = withKnownValues('resumes', stored);
+  const entries = storedEntries.map(entry => withKnownValues('entries', entry));
   const language = resume.language ?? fallbackLanguage;
   const headingOf = (heading: Heading) =>
     resume.headings?.[heading]?.trim() || defaultHeading(heading, language);

@@ -5,9 +5,19 @@ import { sizeLimit } from '../sizeLimit';
 export const BACKUP_FORMAT = 'app-backup';
 export const BACKUP_VERSION = 1;
 
+/** The lists of any other kind are optional. */
+export const REQUIRED_LISTS: Kind[] = [
+  'resumes',
+  'entries',
+  'applications',
+  'statusEvents',
+  'letters',
+  'templates',
+];
+
 export const BACKUP_LIMIT = sizeLimit(100, 'error.backupTooLarge');
 
-/** Followed by an index, stands for a logo or signature that several letters or templates use. */
+/** Followed by an index, stands for an image that several records use. */
 export const SHARED_IMAGE = '#/sharedImages/';
 
 export type RecordLists = { [K in Kind]: Records[K][] };
@@ -17,9 +27,3 @@ export interface Backup {
   records: RecordLists;
   images: StoredImage[];
 }
-
-/** The record that a child belongs to, and is left out with. */
-export const PARENTS: Partial<Record<Kind, { kind: Kind; field: string }>> = {
-  entries: { kind: 'resumes', field: 'resumeId' },
-  statusEvents: { kind: 'applications', field: 'applicationId' },
-};

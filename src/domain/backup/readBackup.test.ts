@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   application,
   entry,
@@ -12,6 +13,7 @@ import {
   TIME,
 } from '../../testing/backupFiles';
 import { richTextOf } from '../richText/richText';
+import { LazyList, splitJson } from './splitJson';
 
 function refusalOf(file) {
   try {
@@ -58,6 +60,34 @@ test('a byte order mark, indentation and Windows line ends change nothing', () =
   );
 });
 
+test('any JSON reads the same in pieces as whole', () => {
+  const whole = value =>
+    value instanceof LazyList ? Array.from(value, (_, index) => value.at(index)) : value;
+  const tricky = fc.constantFrom('\\', '"],[{', '\\"');
+  const lists = fc.dictionary(
+    fc.string(),
+    fc.oneof(fc.jsonValue(), fc.array(fc.oneof(tricky, fc.jsonValue()))),
+  );
+  fc.assert(
+    fc.property(lists, fc.nat(2), (file, indent) => {
+      const text = JSON.stringify(file, null, indent);
+      const parts = Object.entries(splitJson(Buffer.from(text)));
+      expect(parts.map(([name, value]) => [name, whole(value)])).toEqual(
+        Object.entries(JSON.parse(text)),
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a slip inside a list is placed', () => {
+  const text = JSON.stringify(fullFile('')).replace('"role":', '"role"');
+  expect(refusalOf(text)).toEqual({
+    key: 'error.jsonDamaged',
+    cause: expect.stringMatching(/^applications\[0]/),
+  });
+});
+
 test('a file cut anywhere is called cut short', () => {
   const bytes = Buffer.from(
     JSON.stringify(fileOf({ applications: [application('Müller "髙橋"')] })),
@@ -88,8 +118,8 @@ test.each([
     { key: 'error.backupRecord', record: 'letters[0]', field: 'id' },
   ],
   [
-    'an unknown status',
-    fileOf({ applications: [application('a'), application('Acme', { status: 'ghosted' })] }),
+    'a status that is no name',
+    fileOf({ applications: [application('a'), application('Acme', { status: { name: 'sent' } })] }),
     { key: 'error.backupRecord', record: 'applications[1] (Acme)', field: 'status' },
   ],
   [

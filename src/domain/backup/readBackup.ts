@@ -1,108 +1,112 @@
-import { imageOf, type StoredImage } from '../images/storedImage';
-import { IMAGE_FIELDS, KINDS, recordName, type Kind, type Records } from '../records/kinds';
+import { imageFieldsOf } from '../records/imageFields';
+import {
+  IMAGE_FIELDS,
+  isLaterKind,
+  KINDS,
+  PARENTS,
+  recordName,
+  STORED_KINDS,
+  type Kind,
+  type Records,
+} from '../records/kinds';
+import { asLater } from '../records/laterKinds';
 import { parseWireRecord } from '../records/wire';
 import { truncate } from '../text';
 import { UserError, type ErrorKey } from '../userError';
+import { BackupImages, type List } from './backupImages';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
-  PARENTS,
-  SHARED_IMAGE,
+  REQUIRED_LISTS,
   type Backup,
   type RecordLists,
 } from './format';
+import { LazyList, splitJson } from './splitJson';
 
 type Fields = Record<string, unknown>;
-type ById<K extends Kind> = Map<unknown, Records[K]>;
+type ByKind = Map<Kind, Map<unknown, Records[Kind]>>;
 
 const NAME_LENGTH = 40;
+const LONG_AGO = new Date(0).toISOString();
 
 const fieldsOf = (value: unknown) =>
   (typeof value === 'object' && value !== null ? value : {}) as Fields;
+
+const isList = (value: unknown): value is List => Array.isArray(value) || value instanceof LazyList;
+const listOf = (value: unknown): List => (isList(value) ? value : []);
 
 function checkForm(file: Fields) {
   const { format, version } = file;
   if (format !== BACKUP_FORMAT) throw new UserError('error.backupForeign');
   if (typeof version === 'number' && version > BACKUP_VERSION)
     throw new UserError('error.backupNewer', { version });
-  const field =
-    version === BACKUP_VERSION ? KINDS.find(kind => !Array.isArray(file[kind])) : 'version';
+  const isFaulty = (kind: Kind) =>
+    !isList(file[kind] ?? (REQUIRED_LISTS.includes(kind) ? undefined : []));
+  const field = version === BACKUP_VERSION ? KINDS.find(isFaulty) : 'version';
   if (field) throw new UserError('error.backupPart', { field });
 }
 
 /** Where a record is in the file, and what the user calls it: `applications[3] (Acme)`. */
-function describeRecord(kind: Kind, index: number, fields: Fields): string {
+export function describeRecord(list: string, index: number, fields: object): string {
   const name = truncate(recordName(fields), NAME_LENGTH);
-  return `${kind}[${index}]${name && ` (${name})`}`;
+  return `${list}[${index}]${name && ` (${name})`}`;
 }
 
-function withSharedImages(kind: Kind, fields: Fields, shared: Fields): Fields {
-  return IMAGE_FIELDS[kind].reduce((record, field) => {
-    const value = record[field];
-    if (typeof value !== 'string' || !value.startsWith(SHARED_IMAGE)) return record;
-    return { ...record, [field]: shared[Number(value.slice(SHARED_IMAGE.length))] || value };
-  }, fields);
+/** Checks all but a record's images, which are left out of the result. */
+export function parseWithoutImages(kind: Kind, fields: Fields, inheritedTime?: string) {
+  const rest = { ...fields };
+  for (const field of IMAGE_FIELDS[kind]) delete rest[field];
+  return parseWireRecord(kind, rest, inheritedTime);
 }
 
-/** Puts names in place of a record's `data:` URIs. Gives the field whose image cannot be read, if any. */
-function takeImages(kind: Kind, record: Fields, images: Map<string, StoredImage>) {
-  for (const field of IMAGE_FIELDS[kind]) {
-    const dataUri = record[field] as string | undefined;
-    if (!dataUri) {
-      delete record[field];
-      continue;
-    }
-    try {
-      const image = images.get(dataUri) ?? imageOf(dataUri);
-      images.set(dataUri, image);
-      record[field] = image.name;
-    } catch {
-      return field;
-    }
-  }
-  return undefined;
-}
+/** Outside `readList`, so that the function that it gives holds on to no record. */
+const fieldSource = (list: List, index: number, field: string) => () =>
+  fieldsOf(list.at(index))[field];
 
-function readKind<K extends Kind>(
-  file: Fields,
-  kind: K,
-  parents: ById<Kind> | undefined,
-  images: Map<string, StoredImage>,
-): ById<K> {
-  const link = PARENTS[kind]?.field;
-  const records: ById<K> = new Map();
-  (file[kind] as unknown[]).forEach((value, index) => {
-    const fields = withSharedImages(kind, fieldsOf(value), fieldsOf(file.sharedImages));
+function readList(name: string, list: List, read: ByKind, images: BackupImages) {
+  const kind = isLaterKind(name) ? 'later' : (name as Kind);
+  const link = PARENTS[kind];
+  const records = read.get(kind);
+  for (let index = 0; index < list.length; index++) {
+    const value = kind === 'later' ? asLater(name, list.at(index)) : list.at(index);
+    // Another program's list, such as of tags, whose items are no records.
+    if (value === undefined) continue;
+    const fields = fieldsOf(value);
     const refusal = (key: ErrorKey, values: Record<string, string>) =>
-      new UserError(key, { record: describeRecord(kind, index, fields), ...values });
-    const parent = link ? parents?.get(fields[link]) : undefined;
-    if (link && !parent) throw refusal('error.backupOrphan', { field: link });
-    const inherited = kind === 'entries' ? parent?.updatedAt : undefined;
-    const { record, problem } = parseWireRecord(kind, fields, inherited);
-    if (problem) {
-      const isImage = IMAGE_FIELDS[kind].includes(problem.field);
-      throw refusal(isImage ? 'error.backupImage' : 'error.backupRecord', {
-        field: problem.field || 'id',
-      });
+      new UserError(key, { record: describeRecord(name, index, fields), ...values });
+    const parent = link && read.get(link.kind)?.get(fields[link.field]);
+    if (link && !parent) throw refusal('error.backupOrphan', { field: link.field });
+    const inherited =
+      kind === 'entries' ? parent?.updatedAt : kind === 'later' ? LONG_AGO : undefined;
+    const { record, problem } = parseWithoutImages(kind, fields, inherited);
+    if (problem) throw refusal('error.backupRecord', { field: problem.field || 'id' });
+    if (records?.has(record.id)) throw refusal('error.backupDuplicate', { id: String(fields.id) });
+    for (const field of imageFieldsOf(kind, fields)) {
+      try {
+        (record as Fields)[field] = images.nameOf(fields[field], fieldSource(list, index, field));
+      } catch {
+        if (IMAGE_FIELDS[kind].includes(field)) throw refusal('error.backupImage', { field });
+      }
     }
-    if (records.has(record.id)) throw refusal('error.backupDuplicate', { id: record.id });
-    const field = takeImages(kind, record, images);
-    if (field) throw refusal('error.backupImage', { field });
-    records.set(record.id, record);
-  });
-  return records;
+    images.inlineUnknown(
+      record,
+      field => field.endsWith('Uri') || (kind === 'later' && field !== 'text'),
+    );
+    records?.set(record.id, record);
+  }
 }
 
 /** Checks the whole of a parsed file, and refuses it with the first cause found. */
 export function readBackup(value: unknown): Backup {
   const file = fieldsOf(value);
   checkForm(file);
-  const images = new Map<string, StoredImage>();
-  const read = new Map<Kind | undefined, ById<Kind>>();
-  const lists = KINDS.map(kind => {
-    const records = readKind(file, kind, read.get(PARENTS[kind]?.kind), images);
-    read.set(kind, records);
-    return [kind, [...records.values()]];
-  });
-  return { records: Object.fromEntries(lists) as RecordLists, images: [...images.values()] };
+  const { sharedImages, ...lists } = file;
+  const images = new BackupImages(listOf(sharedImages));
+  const read: ByKind = new Map(STORED_KINDS.map(kind => [kind, new Map<unknown, Records[Kind]>()]));
+  for (const name of [...KINDS, ...Object.keys(lists).filter(isLaterKind)])
+    readList(name, listOf(lists[name]), read, images);
+  const records = [...read].map(([kind, byId]) => [kind, [...byId.values()]]);
+  return { records: Object.fromEntries(records) as RecordLists, images: images.all };
 }
+
+export const readBackupFile = (bytes: Uint8Array): Backup => readBackup(splitJson(bytes));

@@ -1,5 +1,6 @@
 import { withinLimit, type ScaleImage, type StoredImage } from '../images/storedImage';
-import { IMAGE_FIELDS, KINDS } from '../records/kinds';
+import { imageFieldsOf } from '../records/imageFields';
+import { STORED_KINDS } from '../records/kinds';
 import type { Backup, RecordLists } from './format';
 
 /** The backup with every image that is over the limit scaled down, and so renamed. */
@@ -7,10 +8,10 @@ export async function withSmallImages(backup: Backup, scale: ScaleImage): Promis
   const images = new Map<unknown, StoredImage>();
   // One at a time: a camera's picture takes tens of megabytes once decoded.
   for (const image of backup.images) images.set(image.name, await withinLimit(image, scale));
-  const lists = KINDS.map(kind => [
+  const lists = STORED_KINDS.map(kind => [
     kind,
     backup.records[kind].map((record: Record<string, unknown>) =>
-      IMAGE_FIELDS[kind].reduce((renamed, field) => {
+      imageFieldsOf(kind, record).reduce((renamed, field) => {
         const image = images.get(record[field]);
         return image ? { ...renamed, [field]: image.name } : renamed;
       }, record),

@@ -17,6 +17,10 @@ export function dataUriOf({ name, base64 }: StoredImage): string {
   return `data:image/${name.endsWith('.png') ? 'png' : 'jpeg'};base64,${base64}`;
 }
 
+/** Whether a file still holds what its name is the hash of. */
+export const isIntact = ({ name, base64 }: StoredImage) =>
+  name.startsWith(toHex(sha256(fromBase64(base64))));
+
 type Format = 'jpg' | 'png';
 
 function partsOf(readBytes: () => Uint8Array): { parts: Uint8Array[]; format: Format } {
@@ -36,15 +40,20 @@ function joined(parts: Uint8Array[], format: Format): StoredImage {
   return { name: `${toHex(sha256(bytes))}.${format}`, base64: toBase64(bytes) };
 }
 
-/** A JPEG or PNG as it is stored: without metadata, and named by the hash of its content. */
-export function imageOf(dataUri: string): StoredImage {
+function partsOfUri(dataUri: string) {
   const header = /^data:[^,]{0,100};base64,/i.exec(dataUri)?.[0];
   if (!header) throw new UserError('error.imageUnreadable');
-  const { parts, format } = partsOf(() =>
-    fromBase64(dataUri.slice(header.length).replace(/\s/g, '')),
-  );
+  return partsOf(() => fromBase64(dataUri.slice(header.length).replace(/\s/g, '')));
+}
+
+/** A JPEG or PNG as it is stored: without metadata, and named by the hash of its content. */
+export function imageOf(dataUri: string): StoredImage {
+  const { parts, format } = partsOfUri(dataUri);
   return joined(parts, format);
 }
+
+/** The same content without its name, which is slow to work out. */
+export const base64Of = (dataUri: string) => toBase64(concatBytes(...partsOfUri(dataUri).parts));
 
 /** Redraws a JPEG or PNG with this many pixels, or fewer. */
 export type ScaleImage = (

@@ -43,7 +43,7 @@ export const stampShape = {
 export type Stamp = z.infer<z.ZodObject<typeof stampShape>>;
 
 /** On a conflict copy: the record and the field whose losing text it holds. */
-export const conflictSchema = z.object({
+export const conflictSchema = openObject({
   id: idSchema,
   field: z.enum(['body', 'description', 'summary', 'jobDescription', 'notes']),
 });

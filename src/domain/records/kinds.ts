@@ -1,58 +1,75 @@
+import { mapValues } from 'es-toolkit/object';
 import type { z } from 'zod';
-import {
-  applicationSchema,
-  statusEventSchema,
-  type Application,
-  type StatusEvent,
-} from './application';
+import { applicationSchema, statusEventSchema } from './application';
 import type { Stamp } from './common';
-import { entrySchema, type Entry } from './entry';
-import { letterSchema, templateSchema, type Letter, type Template } from './letter';
-import { resumeSchema, type Resume } from './resume';
+import { entrySchema } from './entry';
+import { KIND_NAME, laterSchema } from './laterKinds';
+import {
+  holdsLaterValues,
+  keepingLaterValues,
+  withoutLaterValues,
+  type RecordSchema,
+} from './laterValues';
+import { letterSchema, templateSchema } from './letter';
+import { resumeSchema } from './resume';
 
-export interface Records {
-  resumes: Resume;
-  entries: Entry;
-  applications: Application;
-  statusEvents: StatusEvent;
-  letters: Letter;
-  templates: Template;
+const ARTWORK = ['logoUri', 'signatureUri'];
+
+/** Every kind of record, parents before their children. A new one is a row here and a table in a migration. */
+const KIND_TABLE = {
+  resumes: { schema: resumeSchema, images: ['photoUri'] },
+  entries: { schema: entrySchema, parent: { kind: 'resumes', field: 'resumeId' } },
+  applications: { schema: applicationSchema },
+  statusEvents: {
+    schema: statusEventSchema,
+    parent: { kind: 'applications', field: 'applicationId' },
+  },
+  letters: { schema: letterSchema, images: ARTWORK },
+  templates: { schema: templateSchema, images: ARTWORK },
+  later: { schema: laterSchema },
+} as const;
+
+export type Kind = keyof typeof KIND_TABLE;
+export type Records = { [K in Kind]: z.infer<(typeof KIND_TABLE)[K]['schema']> };
+
+interface Traits {
+  schema: z.ZodObject;
+  images?: readonly string[];
+  parent?: { kind: Kind; field: string };
 }
 
-/** Parents come before their children. */
-export const KINDS = [
-  'resumes',
-  'entries',
-  'applications',
-  'statusEvents',
-  'letters',
-  'templates',
-] as const;
-export type Kind = (typeof KINDS)[number];
+const TRAITS: Record<Kind, Traits> = KIND_TABLE;
 
-export const SCHEMAS: { [K in Kind]: z.ZodType<Records[K]> } = {
-  resumes: resumeSchema,
-  entries: entrySchema,
-  applications: applicationSchema,
-  statusEvents: statusEventSchema,
-  letters: letterSchema,
-  templates: templateSchema,
+/** The kinds that have a table on the device. */
+export const STORED_KINDS = Object.keys(KIND_TABLE) as Kind[];
+
+/** The kinds that this release knows, by the names of their lists in backups and sync. */
+export const KINDS: Kind[] = STORED_KINDS.filter(kind => kind !== 'later');
+
+/** Whether a list of this name holds records of a later release. */
+export const isLaterKind = (name: string) => KIND_NAME.test(name) && !KINDS.includes(name as Kind);
+
+export const SCHEMAS = mapValues(TRAITS, ({ schema }) => keepingLaterValues(schema)) as {
+  [K in Kind]: RecordSchema<Records[K]>;
 };
+
+/** The fields that name a stored image. */
+export const IMAGE_FIELDS = mapValues(TRAITS, ({ images = [] }) => images);
+
+/** The record that a child belongs to, and is left out and purged with. */
+export const PARENTS = mapValues(TRAITS, ({ parent }) => parent);
+
+/** For showing and printing, never for saving: without the choices that only a later release knows. */
+export const withKnownValues = <T extends object>(kind: Kind, content: T): T =>
+  withoutLaterValues(TRAITS[kind].schema, content);
+
+export const needsLaterRelease = (kind: Kind, content: object) =>
+  kind === 'later' || holdsLaterValues(TRAITS[kind].schema, content);
 
 /** A record as the user sees it, without the stamps that a write adds. */
 export type Content<K extends Kind> = Omit<Records[K], Exclude<keyof Stamp, 'id'>> & { id: string };
 
 export type Tagged = { [K in Kind]: { kind: K; record: Records[K] } }[Kind];
-
-/** The fields that name a stored image. */
-export const IMAGE_FIELDS: Record<Kind, readonly string[]> = {
-  resumes: ['photoUri'],
-  entries: [],
-  applications: [],
-  statusEvents: [],
-  letters: ['logoUri', 'signatureUri'],
-  templates: ['logoUri', 'signatureUri'],
-};
 
 export function contentOf<K extends Kind>(record: Records[K] | Content<K>): Content<K> {
   const {

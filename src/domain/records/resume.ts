@@ -60,6 +60,6 @@ export const resumeSchema = openObject({
   hiddenFields: z.array(z.string()).optional(),
   hiddenSections: z.array(z.enum(SECTIONS)).optional(),
   sectionOrder: z.array(z.enum(SECTIONS)).optional(),
-  headings: z.partialRecord(z.enum([...SECTIONS, 'summary']), z.string()).optional(),
+  headings: z.record(z.string(), z.string()).optional(),
 });
 export type Resume = z.infer<typeof resumeSchema>;

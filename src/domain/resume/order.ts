@@ -15,7 +15,7 @@ export function byOrder(a: Placed, b: Placed): number {
 
 /** All six sections in their printed order, hidden ones included. */
 export function printedSections({ sectionOrder = [] }: Pick<Resume, 'sectionOrder'>): Section[] {
-  return [...new Set([...sectionOrder, ...SECTIONS])];
+  return [...new Set([...sectionOrder, ...SECTIONS])].filter(section => SECTIONS.includes(section));
 }
 
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {

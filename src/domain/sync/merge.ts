@@ -18,14 +18,13 @@ export interface Merged<K extends Kind> {
   copies: Tagged[];
 }
 
-const PROSE: { [K in Kind]: (content: Content<K>) => Partial<Record<Field, RichText>> } = {
+const PROSE: { [K in Kind]?: (content: Content<K>) => Partial<Record<Field, RichText>> } = {
   resumes: ({ personal }) => ({ summary: personal.summary }),
   entries: ({ description }) => ({ description }),
   applications: ({ jobDescription, notes }) => ({
     jobDescription: richTextOf(jobDescription),
     notes: richTextOf(notes),
   }),
-  statusEvents: () => ({}),
   letters: ({ body }) => ({ body }),
   templates: ({ body }) => ({ body }),
 };
@@ -66,8 +65,8 @@ const COPY: { [K in Kind]?: (loser: Records[K], field: Field, text: RichText) =>
 };
 
 function proseMissingFrom<K extends Kind>(kind: K, content: Content<K>, other?: Content<K>) {
-  const kept = other ? PROSE[kind](other) : {};
-  return (Object.entries(PROSE[kind](content)) as [Field, RichText][]).filter(
+  const kept = (other && PROSE[kind]?.(other)) ?? {};
+  return (Object.entries(PROSE[kind]?.(content) ?? {}) as [Field, RichText][]).filter(
     ([field, text]) => !dequal(text, kept[field]) && !isBlank(text),
   );
 }

@@ -3,14 +3,14 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { useRef } from 'react';
 import type { Topic } from '../../db/change';
 import type { Database } from '../../db/database';
-import { KINDS } from '../../domain/records/kinds';
+import { STORED_KINDS } from '../../domain/records/kinds';
 import type { Settings } from '../../domain/settings';
 import { databaseNamed } from '../databases';
 
 export const queryCache = createApi({
   reducerPath: 'queries',
   baseQuery: fakeBaseQuery<unknown>(),
-  tagTypes: [...KINDS, 'drafts', 'meta'],
+  tagTypes: [...STORED_KINDS, 'drafts', 'meta'],
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

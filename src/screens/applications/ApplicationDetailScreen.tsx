@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
+import { LaterNotice } from '../../components/feedback/LaterNotice';
 import { ChipField } from '../../components/controls/ChipField';
 import { DraftFallback } from '../../components/feedback/LoadState';
 import { showNotice } from '../../components/feedback/notices';
@@ -87,6 +88,7 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
         value={value.status}
         onChange={status => whenValid(() => setStatus(status))}
       />
+      <LaterNotice contents={{ applications: [value] }} />
       <DateField
         dayOnly
         label={t('application.appliedAt')}

@@ -8,7 +8,7 @@ export function shownName(title: string, conflictField?: string | null): string 
   if (!conflictField) return name;
   const field = conflictField as Conflict['field'];
   return t('common.conflictCopy', {
-    name: field === 'body' ? name : t(`letters.copyOf.${field}`, { name }),
+    name: field === 'body' ? name : t(`letters.copyOf.${field}`, { name, defaultValue: name }),
   });
 }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../domain/language';
 import { choose, type Choice } from '../../components/overlays/prompts';
 import { useAction } from '../../hooks/useAction';
 import type { Database } from '../../db/database';
@@ -59,7 +60,7 @@ export function useCoverLetterStart(): (applicationId: string) => void {
   return applicationId =>
     run(async database => {
       const { application, resume } = await fillSources(database, { applicationId });
-      const language = resume?.language ?? uiLanguage;
+      const language = LANGUAGES.find(known => known === resume?.language) ?? uiLanguage;
       const source = await chooseSource(database, language);
       if (source === 'blank') {
         const title = [application?.company, application?.role].filter(Boolean).join(' – ');

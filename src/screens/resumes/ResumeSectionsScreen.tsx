@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LaterNotice } from '../../components/feedback/LaterNotice';
 import { Button } from '../../components/controls/Button';
 import { AboveKeyboard } from '../../components/layout/keyboard';
 import { DraftFallback, QueryState } from '../../components/feedback/LoadState';
@@ -66,6 +67,9 @@ function Sections({ draft, language, entries }: Props) {
         <ProfileHeader draft={draft} />
         <View style={sides}>
           <View style={[column, styles.cards]}>
+            <LaterNotice
+              contents={{ resumes: [draft.value], entries: entries.map(({ value }) => value) }}
+            />
             <DetailsSection draft={draft} language={language} />
             <CompletenessCard
               personal={personal}

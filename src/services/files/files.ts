@@ -42,11 +42,15 @@ export async function readBytes(path: string, size: number): Promise<Uint8Array>
   return bytes;
 }
 
-export async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
-  await writeFile(path, '', 'base64');
+async function appendBytes(path: string, bytes: Uint8Array): Promise<void> {
   for (let at = 0; at < bytes.length; at += SLICE) {
     await appendFile(path, toBase64(bytes.subarray(at, at + SLICE)), 'base64');
   }
+}
+
+export async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await writeFile(path, '', 'base64');
+  await appendBytes(path, bytes);
 }
 
 /** Lets the user choose a file of any type, since Android's labels cannot be trusted. Nothing means cancelled. */
@@ -79,17 +83,25 @@ export async function pickFile({
   }
 }
 
-/** Offers text as a file in the share sheet. `name` comes from `fileName`. */
-export async function shareFile({
-  name,
-  type,
-  text,
-}: {
-  name: string;
-  type: string;
-  text: string;
-}): Promise<void> {
+/** `name` comes from `fileName`. */
+type Shared = { name: string; type: string };
+
+/** Offers a file in the share sheet once `produce` has written it, piece by piece. */
+export async function shareWritten<T>(
+  { name, type }: Shared,
+  produce: (write: (bytes: Uint8Array) => Promise<void>) => Promise<T>,
+): Promise<T> {
   const path = await sharingPath('outbox', name);
-  await writeBytes(path, utf8fromStringLoose(text));
+  await writeFile(path, '', 'base64');
+  const result = await produce(bytes => appendBytes(path, bytes)).catch(async (error: unknown) => {
+    await unlink(path);
+    throw error;
+  });
   await openShareSheet(path, type);
+  return result;
+}
+
+/** Offers text as a file in the share sheet. */
+export function shareFile({ text, ...file }: Shared & { text: string }): Promise<void> {
+  return shareWritten(file, write => write(utf8fromStringLoose(text)));
 }

@@ -36,3 +36,12 @@ export const shareFile: typeof Phone.shareFile = ({ name, type, text }) => {
   downloadBlob(name, new Blob([text], { type }));
   return Promise.resolve();
 };
+
+export const shareWritten: typeof Phone.shareWritten = async ({ name, type }, produce) => {
+  const pieces: Blob[] = [];
+  const result = await produce(async bytes => {
+    pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+  });
+  downloadBlob(name, new Blob(pieces, { type }));
+  return result;
+};

@@ -17,10 +17,13 @@ export async function openImageFolder(databaseName: string): Promise<ImageFolder
   await mkdir(folder);
   return {
     read: name => readFile(`${folder}/${name}`, 'base64'),
-    // A name is its content's hash, so a file that exists is right, provided that it only ever appears whole.
+    // A file only ever appears whole. One that was damaged since is replaced.
     async write(name, base64) {
       const path = `${folder}/${name}`;
-      if (await exists(path)) return;
+      if (await exists(path)) {
+        if ((await readFile(path, 'base64')) === base64) return;
+        await unlink(path);
+      }
       const partial = `${CachesDirectoryPath}/${newId()}`;
       await writeFile(partial, base64, 'base64');
       await moveFile(partial, path).catch(async (error: unknown) => {

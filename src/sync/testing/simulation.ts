@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { BackendError } from '../../api/backend';
 import { StandIn } from '../../api/standIn';
-import { exportBackup } from '../../db/backup/exportBackup';
+import { exported } from '../../testing/backupFiles';
 import { mergeBackup, replaceWithBackup } from '../../db/backup/importBackup';
 import { storeImage } from '../../db/images';
 import { OpenDraft } from '../../db/openDraft';
@@ -241,7 +241,7 @@ class World {
   }
 
   async backUp(device) {
-    const file = JSON.parse((await exportBackup(await this.open(device))).text);
+    const file = await exported(await this.open(device));
     if (this.random() < 0.3) {
       for (const record of KINDS.flatMap(kind => file[kind]))
         Object.assign(record, { writer: undefined, seen: undefined });

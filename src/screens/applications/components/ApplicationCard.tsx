@@ -12,6 +12,7 @@ import type { ApplicationFilter, ApplicationSummary } from '../../../db/reposito
 import type { Navigation } from '../../../navigation/types';
 import { space, useColors } from '../../../theme';
 import { confirmDeletion } from '../../shared/confirmDeletion';
+import { statusName } from '../statusLook';
 import { StatusBadge } from './StatusBadge';
 
 type Props = ApplicationSummary & Pick<ApplicationFilter, 'sort'>;
@@ -42,7 +43,7 @@ export const ApplicationCard = memo(function Card(application: Props) {
   return (
     <ListCard
       label={name}
-      hint={[role, t(`status.${status}`), note, resumeTitle].filter(Boolean).join(', ')}
+      hint={[role, statusName(t, status), note, resumeTitle].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ApplicationDetail', { id })}
       actions={
         <IconButton

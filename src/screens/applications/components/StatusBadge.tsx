@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/layout/Text';
 import type { Status } from '../../../domain/records/application';
 import { radius, space, useColors } from '../../../theme';
+import { statusName, statusTone } from '../statusLook';
 
 export function StatusBadge({ status }: { status: Status }) {
   const { t } = useTranslation();
-  const { text, fill } = useColors().status[status];
+  const { text, fill } = useColors().status[statusTone(status)];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
       <Text variant="badge" style={{ color: text }}>
-        {t(`status.${status}`)}
+        {statusName(t, status)}
       </Text>
     </View>
   );

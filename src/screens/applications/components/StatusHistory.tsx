@@ -6,6 +6,7 @@ import { Text } from '../../../components/layout/Text';
 import { useDates } from '../../../hooks/useDates';
 import { useStatusHistory } from '../../../redux/queries/applications';
 import { space, useColors } from '../../../theme';
+import { statusName, statusTone } from '../statusLook';
 
 export function StatusHistory({ applicationId }: { applicationId: string }) {
   const { t } = useTranslation();
@@ -22,10 +23,10 @@ export function StatusHistory({ applicationId }: { applicationId: string }) {
       )}
       {query.data?.map(({ id, from, to, at }) => (
         <View key={id} accessible style={styles.event}>
-          <View style={[styles.dot, { backgroundColor: colors.status[to].text }]} />
+          <View style={[styles.dot, { backgroundColor: colors.status[statusTone(to)].text }]} />
           <View style={styles.texts}>
             <Text variant="label">
-              {[from, to].flatMap(status => (status ? t(`status.${status}`) : [])).join(' → ')}
+              {[from, to].flatMap(status => (status ? statusName(t, status) : [])).join(' → ')}
             </Text>
             <Text variant="meta" tone="quiet">
               {dates.dayAndTime(at)}

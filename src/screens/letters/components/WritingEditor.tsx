@@ -5,6 +5,7 @@ import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipRow } from '../../../components/controls/ChipGroup';
 import { useKeyboardTop } from '../../../components/layout/keyboard';
+import { LaterNotice } from '../../../components/feedback/LaterNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { TextField, type TextFieldProps } from '../../../components/controls/TextField';
 import { knownFields } from '../../../domain/letters/fields/knownFields';
@@ -57,6 +58,7 @@ export function WritingEditor(props: Props) {
             <Button kind="tinted" label={t('letters.keepCopy')} onPress={onKeepCopy} />
           </Notice>
         )}
+        <LaterNotice contents={{ letters: [value] }} />
         {children}
       </ScrollView>
       <LetterBodyEditor

@@ -17,7 +17,7 @@ export function ResumeCard({ resume, onOpen, onMenu }: Props) {
   const dates = useDates();
   const { title, targetPosition, theme, photoUri, updatedAt } = resume;
   const photo = useStoredImage(photoUri);
-  const facts = `${t(`theme.${theme}`)} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
+  const facts = `${t(`theme.${theme}`, { defaultValue: theme })} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
   return (
     <ListCard
       label={title}

@@ -15,7 +15,9 @@ export function SectionOrder({ draft }: { draft: ReadyResume }) {
   const { t } = useTranslation();
   const [visible, setVisible] = useState(false);
   const order = printedSections(draft.value);
-  const move = (from: number, to: number) => draft.update({ sectionOrder: moved(order, from, to) });
+  const later = draft.value.sectionOrder?.filter(section => !order.includes(section)) ?? [];
+  const move = (from: number, to: number) =>
+    draft.update({ sectionOrder: [...moved(order, from, to), ...later] });
   const onClose = () => setVisible(false);
   return (
     <>

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../../domain/language';
 import { useDraft, type Draft } from '../../../hooks/useDraft';
 import { useSetting } from '../../../redux/settings';
 import { useResumeEditor } from './editorContext';
@@ -8,5 +9,8 @@ export type ReadyResume = Draft<'resumes'> & { status: 'ready' };
 export function useResumeDraft() {
   const draft = useDraft('resumes', useResumeEditor().resumeId);
   const uiLanguage = useSetting('uiLanguage');
-  return { draft, language: draft.value?.language ?? uiLanguage };
+  return {
+    draft,
+    language: LANGUAGES.find(known => known === draft.value?.language) ?? uiLanguage,
+  };
 }

@@ -7,19 +7,16 @@ import { Row, RowGroup } from '../../../components/controls/Row';
 import { useAction } from '../../../hooks/useAction';
 import { useDates } from '../../../hooks/useDates';
 import { linkedAccount } from '../../../db/account';
-import { exportBackup } from '../../../db/backup/exportBackup';
 import { mergeBackup, replaceWithBackup, restoreSnapshot } from '../../../db/backup/importBackup';
 import type { Database } from '../../../db/database';
 import { BACKUP_LIMIT, type Backup } from '../../../domain/backup/format';
-import { readBackup } from '../../../domain/backup/readBackup';
+import { readBackupFile } from '../../../domain/backup/readBackup';
 import { withSmallImages } from '../../../domain/backup/smallImages';
-import { calendarDay } from '../../../domain/dates/calendarDate';
-import { fileName } from '../../../domain/fileName';
-import { parseJsonFile } from '../../../domain/jsonFile';
 import { describeError } from '../../../i18n/describeError';
 import { useSnapshotTime } from '../../../redux/queries/backup';
-import { pickFile, shareFile } from '../../../services/files/files';
+import { pickFile } from '../../../services/files/files';
 import { scaleImage } from '../../../services/photo/scaleImage';
+import { shareBackup } from '../shareBackup';
 import { ImportDialog } from './ImportDialog';
 
 type Job = 'export' | 'import' | 'restore';
@@ -52,18 +49,15 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
 
   const exportFile = () =>
     start('export', async database => {
-      const { text, draftCount } = await exportBackup(database);
-      const name = fileName(`${t('app.name')} ${calendarDay(Date.now())}`, 'json');
-      await shareFile({ name, type: 'application/json', text });
-      if (draftCount === 0) return undefined;
-      return { kind: 'warning', message: t('backup.draftsLeftOut', { count: draftCount }) };
+      const message = await shareBackup(database);
+      return message ? { kind: 'warning', message } : undefined;
     });
 
   const chooseFile = () =>
     start('import', async database => {
       const file = await pickFile(BACKUP_LIMIT);
       if (!file) return undefined;
-      const backup = await withSmallImages(readBackup(parseJsonFile(file.bytes)), scaleImage);
+      const backup = await withSmallImages(readBackupFile(file.bytes), scaleImage);
       setOffer({ backup, linked: !!(await linkedAccount(database.sql)) });
       return undefined;
     });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Dialog } from '../../../components/overlays/Dialog';
+import { LaterNotice } from '../../../components/feedback/LaterNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/layout/Text';
 import type { Backup } from '../../../domain/backup/format';
@@ -46,6 +47,7 @@ export function ImportDialog({ backup, linked, onAnswer }: Props) {
           </View>
         ))}
       </View>
+      <LaterNotice contents={backup.records} />
       {linked && <Notice kind="warning" message={t('backup.willSync')} />}
       <Button label={t('backup.merge')} onPress={() => setAnswer({ mode: 'merge' })} />
       <Button

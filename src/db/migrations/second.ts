@@ -1,0 +1,3 @@
+import { recordTable } from './recordTable';
+
+export const second = [...recordTable('later', {})];
