@@ -49,7 +49,7 @@ test('a wrong file says why, a linked photo is not fetched, and closing the revi
   page,
 }) => {
   for (const [content, reason] of [
-    ['%PDF-1.7', 'This is not a JSON file.'],
+    ['%PDF-1.7', 'This is a PDF, not a JSON file.'],
     [{ name: 'a-package' }, 'This is not a JSON Resume file'],
     [JSON.stringify(official).slice(0, 900), 'This file is cut short'],
     [' '.repeat(10 * 1024 * 1024 + 1), 'at most 10 MB'],
@@ -61,4 +61,35 @@ test('a wrong file says why, a linked photo is not fetched, and closing the revi
   await expect(page.getByRole('dialog')).toContainText('only links to the photo');
   await button(page.getByRole('dialog'), 'Close').click();
   expect((await exportedBackup(page)).resumes).toEqual([]);
+});
+
+test('the review shows each guess, and what is changed there prints', async ({ page }) => {
+  await choose(page, {
+    basics: { name: 'Eva Roth' },
+    work: [
+      {
+        name: 'Acme',
+        startDate: '2021',
+        team: 'Zahlungen',
+        highlights: ['**Neu** für Kund*innen'],
+      },
+    ],
+    education: [{ institution: 'Uni Bonn', startDate: '2015' }],
+    languages: [{ language: 'Englisch', fluency: 'Verhandlungssicher' }],
+  });
+  const review = page.getByRole('dialog');
+  await expect(review).toContainText('Taken as ongoing');
+  await expect(review).not.toContainText('Everything in this file');
+  for (const name of ['Deutsch', 'As written', 'Add to its description'])
+    await button(review, name).click();
+  const { text } = await importAndExport(page);
+  for (const words of [
+    'Berufserfahrung',
+    '2021 – heute',
+    '**Neu** für Kund*innen',
+    'Zahlungen',
+    'Verhandlungssicher',
+  ])
+    expect(text.toLowerCase()).toContain(words.toLowerCase());
+  expect(text).not.toContain('2015 –');
 });

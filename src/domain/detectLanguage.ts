@@ -14,6 +14,11 @@ const TELLING_WORDS: Partial<Record<Language, string>> = {
     prezado prezada atenciosamente obrigado fatura anos experiência desenvolvimento português inglês`,
 };
 
+/** Character forms and words that tell Japanese without kana from Chinese. */
+const JAPANESE =
+  /[々〆円込働営経発歴験駅県様実広関総検続権価択沢浜辺桜斎栄]|会社|学部|卒業|担当|東京|大阪|京都|[太一次二三]郎/g;
+const CHINESE = /[们这说负责经验项开发业务计师东华张刘陈软术设统语专电员]|公司|本科|北京|上海/g;
+
 const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;
 
 /** The language of a text, where the text leaves little doubt. */
@@ -21,7 +26,8 @@ export function detectLanguage(text: string): Language | undefined {
   const kana = count(text, /[ぁ-ゖァ-ヺ]/g);
   const han = count(text, /[\u4E00-\u9FFF]/g);
   const words = text.toLowerCase().match(/[a-zà-ÿß]+(?:[.@][a-z]+)*/g) ?? [];
-  if (kana + han > words.length) return kana > han * 0.05 ? 'ja' : 'zh';
+  if (kana + han > words.length)
+    return kana > han * 0.05 || count(text, JAPANESE) > count(text, CHINESE) ? 'ja' : 'zh';
   const [best, second] = LANGUAGES.map(language => {
     const telling = new Set(TELLING_WORDS[language]?.split(/\s+/));
     const found = words.filter(word => telling.has(word));

@@ -1,4 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { binaryKind } from './fileKind';
 import { UserError } from './userError';
 
 function decode(bytes: Uint8Array): string {
@@ -12,6 +13,8 @@ function decode(bytes: Uint8Array): string {
 
 /** The value in a JSON file, or a refusal that says what the file is instead. */
 export function parseJsonFile(bytes: Uint8Array): unknown {
+  const kind = binaryKind(bytes);
+  if (kind) throw new UserError(`error.jsonIs.${kind}`);
   const text = decode(bytes).trim();
   if (text === '') throw new UserError('error.fileEmpty');
   if (!/^[[{]/.test(text)) throw new UserError('error.jsonNotJson');

@@ -7,6 +7,7 @@ import { arbitraryResume, WORD } from '../resume/testing/arbitraryResume';
 import { chinese, english, german, japanese, records } from '../resume/testing/resumes';
 import { exportJsonResume } from './exportJsonResume';
 import { importJsonResume } from '../../importers/jsonResume/importJsonResume';
+import { reviewed } from '../../importers/resume/reviewed';
 import { mergedRuns } from './readMarkdown';
 
 const exported = ([resume, entries]) => JSON.parse(exportJsonResume(resume, entries, 'en'));
@@ -14,8 +15,10 @@ const exported = ([resume, entries]) => JSON.parse(exportJsonResume(resume, entr
 function backAgain(original) {
   const file = exported(original);
   expect(validate(file, errors => errors?.map(String))).toBeUndefined();
-  const { resume, entries, leftovers } = importJsonResume(file);
-  expect(leftovers).toEqual([]);
+  const imported = importJsonResume(file);
+  expect([imported.leftovers, imported.remarks]).toEqual([[], []]);
+  const { language } = imported.resume;
+  const { resume, entries } = reviewed(imported, { language, readings: new Map(), kept: [] });
   return records(resume, entries);
 }
 

@@ -9,8 +9,7 @@ import { fluencyText, levelName, skillGroups } from '../resume/sectionOutline';
 import { visibleResume, type VisibleResume } from '../resume/visible';
 import { defaultHeading, WORDING, type Wording } from '../resume/wording';
 import { asDate, asEmail, asUri, SETTINGS_KEY, typedKey, type Format } from './formats';
-import { SECTION_KEYS } from './parts';
-import { isObject } from './source';
+import { isObject, SECTION_KEYS } from './parts';
 import { summaryAndHighlights, writeMarkdown } from './writeMarkdown';
 
 type Entry = Content<'entries'>;
@@ -40,11 +39,10 @@ function formatted(key: string, text: string | undefined, format: Format): Json 
 function period(entry: Entry): Json {
   const { startDate, current, endExpected } = entry;
   const endDate = isOpenEnded(entry) ? undefined : entry.endDate;
-  const implied = !!startDate && !endDate;
   return {
     ...formatted('startDate', startDate, asDate),
     ...formatted('endDate', endDate, asDate),
-    current: current === implied ? undefined : current,
+    current: current || (startDate && !endDate) ? current : undefined,
     endExpected: (endExpected && !!endDate) || undefined,
   };
 }
@@ -55,6 +53,10 @@ function prose({ description }: Entry, textKey: string, listKey: string): Json {
 }
 
 const url = (entry: Entry) => formatted('url', entry.url, asUri);
+
+/** The person's own word stands in the format's key, so what it replaces travels beside it. */
+const ownLevel = ({ levelText, level, cefr }: Entry): Json =>
+  clean(levelText) ? { ownLevel: { text: clean(levelText), level, cefr } } : {};
 
 const background = (entry: Entry): Json => ({
   organization: entry.organisation,
@@ -69,10 +71,15 @@ function skills(entries: Entry[], words: Wording): Json[] {
   return skillGroups(entries).flatMap(([group, members]) =>
     splitWhere(
       members,
-      (skill, before) => !group || skill.level !== before.level || hasDetails(skill),
+      (skill, before) =>
+        !group ||
+        skill.level !== before.level ||
+        clean(skill.levelText) !== clean(before.levelText) ||
+        hasDetails(skill),
     ).map(run => ({
       name: group || run[0].title,
       level: levelName(run[0], words),
+      ...ownLevel(run[0]),
       keywords: group ? run.map(skill => skill.title) : [],
       summary: writeMarkdown(run[0].description),
       ...background(run[0]),
@@ -108,6 +115,7 @@ const WRITERS: Record<Section, (entries: Entry[], words: Wording) => Json[]> = {
   language: each((entry, words) => ({
     language: entry.title,
     fluency: fluencyText(entry, words),
+    ...ownLevel(entry),
     test: clean(entry.test),
     score: clean(entry.score),
     summary: writeMarkdown(entry.description),

@@ -10,11 +10,5 @@ export const SECTION_KEYS: Record<Section, string> = {
   certification: 'certificates',
 };
 
-/** The sections of the format that a résumé here does not have. */
-export const OTHER_SECTIONS = [
-  'volunteer',
-  'awards',
-  'publications',
-  'interests',
-  'references',
-] as const;
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -3,9 +3,22 @@ import { bulletPattern } from '../../domain/richText/bullets';
 import { safeHref } from '../../domain/links';
 import type { RichMark, RichNode } from '../../domain/richText/richText';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
+import {
+  markupAmong,
+  startsWithAmount,
+  tagName,
+  usesTag,
+  withoutLeadingMarker,
+  withPlainMarkers,
+} from './plainMarkup';
+
+/** In this app's own export, backslashes escape and every list marker is meant. */
+export type Origin = 'own' | 'foreign';
 
 // What a description cannot hold stays as typed: "> 50 %" is no quotation.
-const parser = new MarkdownIt({ html: true }).disable([
+const UNUSED_RULES = [
+  'autolink',
+  'backticks',
   'blockquote',
   'code',
   'fence',
@@ -16,10 +29,19 @@ const parser = new MarkdownIt({ html: true }).disable([
   'reference',
   'strikethrough',
   'table',
-]);
-parser.normalizeLink = address => address;
-parser.normalizeLinkText = address => address;
-parser.validateLink = address => safeHref(address) !== undefined;
+];
+
+function parserWithout(rules: string[]) {
+  const parser = new MarkdownIt({ html: true }).disable(rules);
+  parser.normalizeLink = address => address;
+  parser.validateLink = address => safeHref(address) !== undefined;
+  return parser;
+}
+
+const PARSERS = {
+  own: parserWithout(UNUSED_RULES),
+  foreign: parserWithout([...UNUSED_RULES, 'escape']),
+};
 
 const MARKS = new Map([
   ['strong', 'bold'],
@@ -38,41 +60,51 @@ const CONTAINERS = new Map([
 ]);
 
 /** Markdown's own marks and their HTML spellings, as one kind of token. */
-function tagOf({ type, tag, nesting, content }: Token, href: unknown) {
-  if (type !== 'html_inline') return { name: nesting === 0 ? '' : tag, opens: nesting > 0, href };
-  const [, slash, name = ''] = /^<(\/?)(\w+)/.exec(content) ?? [];
-  const address = /\shref=(?:"([^"]*)"|'([^']*)')/i.exec(content);
+function tagOf(token: Token) {
+  const name = tagName(token);
+  if (!name) return { name: token.tag, opens: token.nesting > 0, href: token.attrGet('href') };
+  const address = /\shref=(?:"([^"]*)"|'([^']*)')/i.exec(token.content);
   return {
-    name: name.toLowerCase(),
-    opens: !slash,
-    href: parser.utils.unescapeAll(address?.[1] ?? address?.[2] ?? ''),
+    name,
+    opens: !token.content.startsWith('</'),
+    href: PARSERS.own.utils.unescapeAll(address?.[1] ?? address?.[2] ?? ''),
   };
 }
 
 function inlines(tokens: readonly Token[], bold: boolean): RichNode[] {
   const nodes: RichNode[] = [];
   const open = new Map<string, RichMark>(bold ? [['bold', { type: 'bold' }]] : []);
+  const markup = markupAmong(tokens);
   for (const token of tokens) {
-    const { name, opens, href } = tagOf(token, token.attrGet('href'));
+    const { name = '', opens, href } = markup.has(token) ? tagOf(token) : {};
     const type = MARKS.get(name);
+    const text = token.nesting === 0 ? token.content : token.markup;
     if (name === 'br' || token.type.endsWith('break')) nodes.push({ type: 'hardBreak' });
-    else if (!type) nodes.push({ type: 'text', text: token.content, marks: [...open.values()] });
+    else if (!type) nodes.push({ type: 'text', text, marks: [...open.values()] });
     else if (opens) open.set(type, { type, attrs: { href } });
     else open.delete(type);
   }
   return nodes;
 }
 
-const BULLETED_LINES = new RegExp(`^([ \\t]*)(?:${bulletPattern()}[ \\t]*|·[ \\t]+)`, 'gm');
-const ITEM_BULLET = new RegExp(`^(?:[-*]\\s+|${bulletPattern()}\\s*)`);
+const BULLETED_LINES = new RegExp(`^([ \\t]*)(?:${bulletPattern()}[ \\t]*|·[ \\t]+)(.*)`, 'gm');
+const ITEM_BULLET = new RegExp(`^${bulletPattern()}\\s*`);
 
 /** Typed bullets and HTML's blocks, as Markdown writes them. */
 function asMarkdown(text: string): string {
-  return text
-    .replace(/<li\b[^<>]{0,200}>\s*(<p>)?/gi, '\n- ')
-    .replace(/(<\/p>)?<\/li>/gi, '')
-    .replace(/<\/?(p|div|ul|ol)(\s[^<>]{0,200})?>/gi, '\n\n')
-    .replace(BULLETED_LINES, '$1- ');
+  const blocks = ['p', 'div', 'ul', 'ol'].filter(name => usesTag(text, name));
+  const hasItems = blocks.includes('ul') || blocks.includes('ol') || usesTag(text, 'li');
+  const listed = hasItems
+    ? text.replace(/<li\b[^<>]{0,200}>\s*(<p>)?/gi, '\n• ').replace(/(<\/p>)?<\/li>/gi, '')
+    : text;
+  return listed
+    .replace(/<\/?(\w+)(\s[^<>]{0,200})?>/g, (tag, name: string) =>
+      blocks.includes(name.toLowerCase()) ? '\n\n' : tag,
+    )
+    .replace(
+      BULLETED_LINES,
+      (_, indent: string, rest: string) => `${indent}- ${withoutLeadingMarker(rest)}`,
+    );
 }
 
 /** Joins neighbouring runs that look the same. */
@@ -87,13 +119,15 @@ export function mergedRuns(content: readonly RichNode[]): RichNode[] {
   return runs;
 }
 
-/** The blocks of a text that may hold Markdown or simple HTML. Any other markup stays text. */
-export function readMarkdown(text: string): RichNode[] {
+/** The blocks of a text. It stays as written, but for what is plainly Markdown or simple HTML. */
+export function readMarkdown(text: string, origin: Origin = 'foreign'): RichNode[] {
   if (text.trim() === '') return [];
+  const lines = text.replace(/\r\n?/g, '\n');
+  const markdown = asMarkdown(origin === 'own' ? lines : withPlainMarkers(lines));
   const root: RichNode[] = [];
   const stack = [root];
   let inHeading = false;
-  for (const token of parser.parse(asMarkdown(text), {})) {
+  for (const token of PARSERS[origin].parse(markdown, {})) {
     const into = stack[stack.length - 1] ?? root;
     const container = CONTAINERS.get(token.tag);
     if (token.type === 'inline') {
@@ -109,10 +143,10 @@ export function readMarkdown(text: string): RichNode[] {
 }
 
 /** One item of a list. A bullet typed before it is not a list of its own, nor is "1. Platz". */
-export function readListItem(text: string): RichNode {
+export function readListItem(text: string, origin: Origin): RichNode {
   const line = text
     .trim()
     .replace(ITEM_BULLET, '')
-    .replace(/^(\d*)([.)#+])(?=\s)/, '$1\\$2');
-  return { type: 'listItem', content: readMarkdown(line) };
+    .replace(/^[-*]\s+(?=(.{1,3}))/, (sign, next: string) => (startsWithAmount(next) ? sign : ''));
+  return { type: 'listItem', content: readMarkdown(withoutLeadingMarker(line), origin) };
 }

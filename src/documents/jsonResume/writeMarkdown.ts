@@ -49,7 +49,7 @@ function paragraph({ content = [] }: RichNode): string {
   const wanted = [{ type: 'paragraph', content: runs }];
   const written = (spell: Spelling) => runs.map(spell).join('').trim();
   return (
-    SPELLINGS.map(written).find(text => dequal(readMarkdown(text), wanted)) ??
+    SPELLINGS.map(written).find(text => dequal(readMarkdown(text, 'own'), wanted)) ??
     written(SURE_SPELLING)
   );
 }

@@ -48,8 +48,11 @@ export type OutlineItem = Post | Employer | Listing | { shape: 'text'; text: Ric
 
 const descriptionOf = ({ description }: Entry) => (isBlank(description) ? undefined : description);
 
-export function levelName({ level }: Pick<Entry, 'level'>, words: Wording): string {
-  if (level === undefined) return '';
+export function levelName(
+  { level, levelText }: Pick<Entry, 'level' | 'levelText'>,
+  words: Wording,
+): string {
+  if (clean(levelText) || level === undefined) return clean(levelText);
   return typeof level === 'number' ? words.skillLevels[level] : words.languageLevels[level];
 }
 

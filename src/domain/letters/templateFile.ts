@@ -8,7 +8,7 @@ import { sizeLimit } from '../sizeLimit';
 import { tidyRichText } from '../richText/tidyRichText';
 import { UserError } from '../userError';
 
-const FORMAT = 'letter-template';
+export const TEMPLATE_FORMAT = 'letter-template';
 const VERSION = 1;
 
 export const TEMPLATE_LIMIT = sizeLimit(20, 'error.templateTooLarge');
@@ -32,7 +32,7 @@ export function templateFileText(
 ) {
   const signatureUri = withSignature ? template.signatureUri : undefined;
   return JSON.stringify({
-    format: FORMAT,
+    format: TEMPLATE_FORMAT,
     version: VERSION,
     template: { ...sharedPart(template), signatureUri },
   });
@@ -42,7 +42,7 @@ export function templateFileText(
 export function parseTemplateFile(bytes: Uint8Array): SharedTemplate {
   const { format, version, template } = fileSchema.safeParse(parseJsonFile(bytes)).data ?? {};
   if (format === BACKUP_FORMAT) throw new UserError('error.templateIsBackup');
-  if (format !== FORMAT) throw new UserError('error.templateNotTemplate');
+  if (format !== TEMPLATE_FORMAT) throw new UserError('error.templateNotTemplate');
   if (typeof version === 'number' && version > VERSION) throw new UserError('error.templateNewer');
   if (version !== VERSION) throw new UserError('error.templateField', { field: 'version' });
   if (typeof template !== 'object' || !template)

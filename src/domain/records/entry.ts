@@ -51,6 +51,8 @@ export const entrySchema = openObject({
       z.string().transform(Number).pipe(z.literal(SKILL_LEVELS)),
     ])
     .optional(),
+  /** The person's own word for the level, which prints in its place. */
+  levelText: optionalText,
   url: optionalText,
   hidden: z.boolean().optional(),
   location: optionalText,

@@ -1,4 +1,3 @@
-import { BACKUP_FORMAT } from '../../domain/backup/format';
 import { detectLanguage } from '../../domain/detectLanguage';
 import { imageOf } from '../../domain/images/storedImage';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
@@ -11,41 +10,17 @@ import {
   RESUME_THEMES,
   type Personal,
 } from '../../domain/records/resume';
-import type { NewEntry } from '../../domain/resume/content';
+import { isFilled } from '../../domain/resume/content';
 import { clean, fold, truncate } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { asEmail, SETTINGS_KEY } from '../../documents/jsonResume/formats';
-import { OTHER_SECTIONS } from '../../documents/jsonResume/parts';
+import { isObject } from '../../documents/jsonResume/parts';
 import { LISTS, readEntries } from './readEntries';
 import { readDate, readFormatted, readProse, readUrl } from './readFields';
-import { isObject, Source, textsIn, type Leftover } from '../../documents/jsonResume/source';
-
-export const MAX_ENTRIES = 5000;
-
-export interface ImportedResume {
-  /** Its photo is still a `data:` URI. Without a name or a headline, its title is empty. */
-  resume: Pick<Content<'resumes'>, 'title' | 'personal'> &
-    Partial<Omit<Content<'resumes'>, 'id' | 'createdAt'>>;
-  entries: NewEntry[];
-  leftovers: Leftover[];
-}
-
-function checkKind(file: unknown): asserts file is Record<string, unknown> {
-  if (!isObject(file)) throw new UserError('error.notJsonResume');
-  if (file.format === BACKUP_FORMAT) throw new UserError('error.jsonResumeIsBackup');
-  const keys = ['basics', ...LISTS.map(([key]) => key), ...OTHER_SECTIONS];
-  // Many other kinds of file have a `meta`.
-  const onlyMeta =
-    'meta' in file && Object.keys(file).every(key => key === 'meta' || key === '$schema');
-  if (!onlyMeta && !keys.some(key => key in file)) throw new UserError('error.notJsonResume');
-  const count = LISTS.flatMap(([key]) => file[key]).reduce<number>(
-    (sum, item) =>
-      sum +
-      (isObject(item) && Array.isArray(item.keywords) ? item.keywords.length || 1 : Number(!!item)),
-    0,
-  );
-  if (count > MAX_ENTRIES) throw new UserError('error.jsonResumeTooLong', { limit: MAX_ENTRIES });
-}
+import type { ImportedResume } from '../resume/importedResume';
+import { checkKind } from './checkKind';
+import { forReview } from './forReview';
+import { Source, textsIn, type Findings } from './source';
 
 function readAddress(location: Source): Partial<Personal> & { city: string } {
   return {
@@ -91,10 +66,10 @@ function readBasics(basics: Source): { personal: Personal; photoUri?: string } {
       website: readUrl(basics) ?? '',
       ...basics.object('location', readAddress, 'city'),
       links: links.length > 0 ? links : undefined,
-      birthDate: readDate(basics, 'birthDate', 'dateOfBirth', 'birthday'),
+      birthDate: readDate(basics, 'birthDate', 'birthDate', 'dateOfBirth', 'birthday'),
       birthPlace: basics.text('birthPlace', 'placeOfBirth'),
       nationality: basics.text('nationality'),
-      summary: readProse(basics, ['summary'], ['highlights']),
+      summary: readProse(basics, ['summary'], ['highlights'], 'summary'),
     },
   };
 }
@@ -142,18 +117,20 @@ function readMeta(meta: Source): Partial<Content<'resumes'>> {
   };
 }
 
-/** Reads a parsed JSON Resume file. Everything in it ends up in the résumé or among the leftovers. */
+/** Reads a parsed JSON Resume file. Everything in it ends up in the résumé or in the review. */
 export function importJsonResume(file: unknown): ImportedResume {
   checkKind(file);
-  const leftovers: Leftover[] = [];
-  const source = new Source(file, leftovers);
+  const origin = isObject(file.meta) && SETTINGS_KEY in file.meta ? 'own' : 'foreign';
+  const findings: Findings = { origin, leftovers: [], remarks: [] };
+  const source = new Source(file, findings);
   source.take('$schema');
   const { personal, photoUri } = source.object('basics', readBasics);
   const entries = readEntries(source);
   const meta = source.object('meta', readMeta);
   const stated = source.parsed(['language', 'lang', 'locale'], languageNamed) ?? meta.language;
-  const read = leftovers.splice(0);
   source.finish();
+  if (origin === 'foreign' && entries.length === 0 && !photoUri && !isFilled(personal))
+    throw new UserError('error.jsonResumeEmpty');
   const { image: _image, ...basics } = isObject(file.basics) ? file.basics : {};
   return {
     resume: {
@@ -164,8 +141,10 @@ export function importJsonResume(file: unknown): ImportedResume {
       personal,
       photoUri,
     },
-    entries,
-    // Whole sections first: they matter more than single fields.
-    leftovers: [...leftovers, ...read],
+    entries: entries.map(({ entry }) => entry),
+    ...forReview(
+      findings,
+      entries.map(({ path }) => path),
+    ),
   };
 }

@@ -2,10 +2,10 @@ import type { Section } from '../../domain/records/entry';
 import type { NewEntry } from '../../domain/resume/content';
 import { joined } from '../../domain/text';
 import { saysSomething } from '../../documents/resume/visible';
-import { employmentTypeOf, fluencyOf, skillLevelOf } from '../../documents/jsonResume/levels';
+import { readEmploymentType, readFluency, readSkillLevel } from './readLevels';
 import { SECTION_KEYS } from '../../documents/jsonResume/parts';
 import { readDate, readEnd, readPeriod, readProse, readUrl } from './readFields';
-import type { Source } from '../../documents/jsonResume/source';
+import type { Path, Source } from './source';
 
 type Fields = Partial<NewEntry>;
 
@@ -24,17 +24,20 @@ const readPlace = (source: Source) =>
     'city',
   ) || undefined;
 
-const job = (source: Source): Fields[] => [
-  {
-    title: source.text('position', 'title', 'role'),
-    organisation: source.text('name', 'company', 'organization', 'employer'),
-    location: readPlace(source),
-    employmentType: source.parsed(['employmentType', 'type'], employmentTypeOf),
-    url: readUrl(source),
-    ...readPeriod(source),
-    description: describe(source),
-  },
-];
+function job(source: Source): Fields[] {
+  const title = source.text('position', 'title', 'role');
+  return [
+    {
+      title,
+      organisation: source.text('name', 'company', 'organization', 'employer'),
+      location: readPlace(source),
+      employmentType: readEmploymentType(source, title),
+      url: readUrl(source),
+      ...readPeriod(source, 'experience'),
+      description: describe(source),
+    },
+  ];
+}
 
 const course = (source: Source): Fields[] => [
   {
@@ -61,13 +64,13 @@ function skills(source: Source): Fields[] {
   const name = source.text('name', 'category');
   const keywords = source.texts('keywords');
   const named = !!name || keywords.length > 0;
-  const level = named ? source.parsed(['level'], skillLevelOf) : undefined;
+  const level = named ? readSkillLevel(source) : {};
   const first = details(source);
-  if (keywords.length === 0) return [{ title: name, level, ...first }];
+  if (keywords.length === 0) return [{ title: name, ...level, ...first }];
   return keywords.map((title, index) => ({
     title,
     group: name,
-    level,
+    ...level,
     ...(index === 0 && first),
   }));
 }
@@ -76,15 +79,7 @@ function language(source: Source): Fields[] {
   const title = source.text('language', 'name');
   const [test, score] = [source.text('test'), source.text('score')];
   if (!title && !test) return [{ title: joined([source.text('fluency', 'level'), score], ' ') }];
-  // Our export names the test in `fluency` too, for programs that know no other key.
-  const text = source.text('fluency', 'level') ?? '';
-  const named = joined([test, score], ' ');
-  const { rest, ...fluency } = fluencyOf(
-    text.endsWith(named) ? text.slice(0, text.length - named.length) : text,
-  );
-  source.leave('fluency', rest, 'unreadable');
-  if (named) source.leave('fluency', [fluency.test, fluency.score], 'noPlace');
-  return [{ title, ...fluency, ...(named && { test, score }), ...details(source) }];
+  return [{ title, ...readFluency(source, test, score), ...details(source) }];
 }
 
 function project(source: Source): Fields[] {
@@ -103,7 +98,7 @@ function project(source: Source): Fields[] {
 }
 
 function certificate(source: Source): Fields[] {
-  const startDate = readDate(source, 'date', 'startDate');
+  const startDate = readDate(source, 'startDate', 'date', 'startDate');
   return [
     {
       title: source.text('name', 'title'),
@@ -128,7 +123,8 @@ export const LISTS: [key: string, Section, textKey: string, (source: Source) => 
   ['certifications', 'certification', 'name', certificate],
 ];
 
-export function readEntries(file: Source): NewEntry[] {
+/** Each entry, with the place of the object that it came from. */
+export function readEntries(file: Source): { entry: NewEntry; path: Path }[] {
   return LISTS.flatMap(([key, section, textKey, read]) =>
     file.objects(key, textKey, source =>
       read(source)
@@ -138,7 +134,8 @@ export function readEntries(file: Source): NewEntry[] {
           title: fields.title ?? '',
           current: fields.current ?? false,
         }))
-        .filter(saysSomething),
+        .filter(saysSomething)
+        .map(entry => ({ entry, path: source.path })),
     ),
   );
 }

@@ -1,12 +1,20 @@
 import { dateParts, isBefore, type CalendarDate } from '../../domain/dates/calendarDate';
-import type { RichNode, RichText } from '../../domain/richText/richText';
+import {
+  plainText,
+  richTextOf,
+  type RichNode,
+  type RichText,
+} from '../../domain/richText/richText';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { parseTypedDate } from '../../domain/dates/typedDate';
 import type { Period } from '../../documents/resume/dates';
 import { asDate, asUri, typedKey, type Format } from '../../documents/jsonResume/formats';
-import { meansPresent } from '../../documents/jsonResume/levels';
+import { meansPresent } from './levels';
 import { readListItem, readMarkdown } from '../../documents/jsonResume/readMarkdown';
-import type { Source } from '../../documents/jsonResume/source';
+import { writeMarkdown } from '../../documents/jsonResume/writeMarkdown';
+import type { Section } from '../../domain/records/entry';
+import type { Reading } from '../resume/importedResume';
+import type { Source } from './source';
 
 /** A field whose form the schema fixes. What our export noted as typed wins while the two still agree. */
 export function readFormatted(
@@ -22,21 +30,30 @@ export function readFormatted(
 
 export const readUrl = (source: Source) => readFormatted(source, asUri, 'url', 'website', 'link');
 
+type DateField = 'startDate' | 'endDate' | 'birthDate';
+
 /** A date such as 01/02/2020 does not say which number is the month, so only its year is sure. */
 export function readDate(
   source: Source,
-  key: string,
+  field: DateField,
+  key: string = field,
   ...olderKeys: string[]
 ): CalendarDate | undefined {
   const text = readFormatted(source, asDate, key, ...olderKeys);
   if (!text) return undefined;
-  const day = text.replace(/^(\d{4}-\d\d-\d\d)[T ]\d\d:.*$/, '$1');
+  const day = text.replace(/^(\d{4}-\d\d-\d\d)[T ]\d\d:[\d:.+Z -]*$/, '$1');
   if (dateParts(day)) return day;
   const dayFirst = parseTypedDate(day, 'dd.MM.yyyy');
   if (!dayFirst) return source.leave(key, text, 'unreadable');
-  if (day.includes('.') || dayFirst === parseTypedDate(day, 'MM/dd/yyyy')) return dayFirst;
-  source.leave(key, text, 'ambiguous');
-  return dayFirst.slice(0, 4);
+  const monthFirst = day.includes('.') ? dayFirst : (parseTypedDate(day, 'MM/dd/yyyy') ?? dayFirst);
+  const as = (date: string): Reading => ({ name: 'date', date, values: { [field]: date } });
+  if (dayFirst !== monthFirst)
+    return source.guess('date', text, as(dayFirst.slice(0, 4)), as(dayFirst), as(monthFirst))[
+      field
+    ];
+  if (!/\d{4}|年/.test(day))
+    source.guess('date', text, as(dayFirst), { name: 'noDate', values: { [field]: undefined } });
+  return dayFirst;
 }
 
 /** An end date, unless it lies before the start. */
@@ -46,13 +63,16 @@ export function readEnd(
   key: string,
   ...olderKeys: string[]
 ) {
-  const end = readDate(source, key, ...olderKeys);
+  const end = readDate(source, 'endDate', key, ...olderKeys);
   return end && startDate && isBefore(end, startDate) ? source.leave(key, end, 'beforeStart') : end;
 }
 
-/** By the format's convention, what has a start and no end is still going on. */
-export function readPeriod(source: Source): Period {
-  const startDate = readDate(source, 'startDate', 'start');
+const ONGOING: Reading = { name: 'ongoing', values: { current: true } };
+const LONE_DATE: Reading = { name: 'loneDate', values: { current: false } };
+
+/** A job with only a start is taken as ongoing; a degree or a project is often dated by one day or year. */
+export function readPeriod(source: Source, section?: Section): Period {
+  const startDate = readDate(source, 'startDate', 'startDate', 'start');
   const stated = source.flag('current', 'isCurrentRole', 'isCurrent');
   const endExpected = source.flag('endExpected');
   const endKey = ['endDate', typedKey('endDate'), 'end'].find(key => source.peek(key));
@@ -61,23 +81,55 @@ export function readPeriod(source: Source): Period {
     source.take(endKey);
     return { startDate, current: true };
   }
-  return {
-    startDate,
-    endDate: readEnd(source, startDate, 'endDate', 'end'),
-    endExpected,
-    current: stated ?? (!!startDate && !(typeof end === 'string' ? end.trim() : end)),
-  };
+  const period = { startDate, endDate: readEnd(source, startDate, 'endDate', 'end'), endExpected };
+  if (stated !== undefined || !startDate || (typeof end === 'string' ? end.trim() : end))
+    return { ...period, current: stated ?? false };
+  // Version 1.0.0 exported whatever was ongoing as a start alone.
+  const current = section === 'experience' || source.origin === 'own';
+  if (current) source.guess('ongoing', '', ONGOING, LONE_DATE);
+  else source.guess('loneDate', '', LONE_DATE, ONGOING);
+  return { ...period, current };
 }
+
+function proseOf(paragraphs: RichNode[], items: RichNode[]): RichText {
+  const list = items.length > 0 ? [{ type: 'bulletList', content: items }] : [];
+  return tidyRichText({ type: 'doc', content: [...paragraphs, ...list] });
+}
+
+const linesAsWritten = (text: string) => richTextOf(text).content ?? [];
+const signsOf = (text: string) => text.replace(/\s/g, '');
 
 /** The paragraphs under `textKeys`, then one list of the items under `listKeys`. */
 export function readProse(
   source: Source,
   textKeys: string[],
   listKeys: string[],
+  field: 'description' | 'summary' = 'description',
 ): RichText | undefined {
-  const paragraphs = textKeys.flatMap(key => source.texts(key)).flatMap(readMarkdown);
-  const items = listKeys.flatMap(key => source.texts(key)).map(readListItem);
-  const content: RichNode[] =
-    items.length > 0 ? [...paragraphs, { type: 'bulletList', content: items }] : paragraphs;
-  return content.length > 0 ? tidyRichText({ type: 'doc', content }) : undefined;
+  const { origin } = source;
+  const texts = textKeys.flatMap(key => source.texts(key));
+  const items = listKeys.flatMap(key => source.texts(key));
+  if (texts.length + items.length === 0) return undefined;
+  const reinterpreted: string[] = [];
+  const noted = (text: string, content: RichNode[] = []) => {
+    const doc = { type: 'doc', content };
+    const asExported = origin === 'own' && writeMarkdown(doc) === text;
+    if (!asExported && signsOf(plainText(doc)) !== signsOf(text)) reinterpreted.push(text);
+    return content;
+  };
+  const item = (content: RichNode[]) => ({ type: 'listItem', content });
+  const formatted = proseOf(
+    texts.flatMap(text => noted(text, readMarkdown(text, origin))),
+    items.map(text => item(noted(text, readListItem(text, origin).content))),
+  );
+  if (reinterpreted.length > 0) {
+    const asWritten = proseOf(texts.flatMap(linesAsWritten), items.map(linesAsWritten).map(item));
+    source.guess(
+      'formatting',
+      reinterpreted.join('\n'),
+      { name: 'formatted', values: { [field]: formatted } },
+      { name: 'asWritten', values: { [field]: asWritten } },
+    );
+  }
+  return formatted;
 }

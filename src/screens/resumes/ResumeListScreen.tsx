@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useResumeList } from '../../redux/queries/resumes';
 import { useSetting } from '../../redux/settings';
 import { confirmDeletion } from '../shared/confirmDeletion';
-import { ImportJsonResume } from './components/ImportJsonResume';
+import { ImportJsonResume } from './import/ImportJsonResume';
 import { ResumeCard } from './components/ResumeCard';
 
 export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList'>) {

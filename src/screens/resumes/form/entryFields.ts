@@ -35,6 +35,14 @@ const LOCATION: Field = {
 
 const NOTES: Field = { name: 'description', kind: 'rich', label: 'entry.description', more: true };
 
+const OWN_LEVEL: Field = {
+  name: 'levelText',
+  kind: 'text',
+  label: 'entry.levelText',
+  hint: 'entry.levelTextHint',
+  listed: true,
+};
+
 const ONGOING: Field[] = [
   ...PERIOD.map(field => ({ ...field, more: true })),
   { name: 'current', kind: 'toggle', label: 'entry.currentProject', more: true },
@@ -76,12 +84,14 @@ export const ENTRY_FIELDS: Record<Section, readonly Field[]> = {
     { name: 'title', kind: 'text', label: 'entry.skill', keyboard: 'name' },
     { name: 'group', kind: 'group', label: 'entry.group', hint: 'entry.groupHint', listed: true },
     { name: 'level', kind: 'choice', label: 'entry.level', hint: 'entry.skillLevelHint', choices: valuesOnly(SKILL_LEVELS), listed: true },
+    { ...OWN_LEVEL, more: true },
     NOTES,
     ...BACKGROUND,
   ],
   language: [
     { name: 'title', kind: 'text', label: 'entry.language' },
     { name: 'level', kind: 'choice', label: 'entry.level', choices: languageLevels, listed: true },
+    OWN_LEVEL,
     { name: 'cefr', kind: 'choice', label: 'entry.cefr', choices: valuesOnly(CEFR_LEVELS), listed: true },
     { name: 'test', kind: 'text', label: 'entry.test', hint: 'entry.testHint', keyboard: 'code', half: true, more: true, commonIn: ['ja', 'zh'], listed: true },
     { name: 'score', kind: 'text', label: 'entry.score', keyboard: 'code', half: true, more: true, commonIn: ['ja', 'zh'] },

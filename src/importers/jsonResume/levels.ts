@@ -7,7 +7,7 @@ import {
   type Entry,
 } from '../../domain/records/entry';
 import { fold } from '../../domain/text';
-import { WORDING, type Wording } from '../resume/wording';
+import { WORDING, type Wording } from '../../documents/resume/wording';
 
 const FILLERS =
   /\b(speaker|proficiency|level|knowledge|skills?|niveau|nivel|hablante|falante)\b|レベル|水平|程度|级别/g;
@@ -64,6 +64,12 @@ export const employmentTypeOf = vocabulary(EMPLOYMENT_TYPES, words => words.empl
   workingStudent: 'Werkstudent, Werkstudentin',
 });
 
+/** Whether one of the languages prints exactly this for an employment type. */
+export const isEmploymentWord = (text: string) =>
+  LANGUAGES.some(language =>
+    Object.values(WORDING[language].employment).some(word => wordKey(word) === wordKey(text)),
+  );
+
 const PRESENT = new Set(
   `present, current, currently, now, today, ongoing, to date, till date, in progress, heute, bis heute, aktuell, jetzt, laufend, Gegenwart,
   actualidad, la actualidad, actual, actualmente, presente, hoy, en curso, aujourd’hui, actuel, actuellement, en cours, à ce jour, maintenant,
@@ -89,27 +95,24 @@ export function skillLevelOf(text: string): Entry['level'] {
 const TEST =
   /^([A-Z]{3,}(?: (?:iBT|L&R))?|TestDaF|Goethe|telc|Cambridge|英検|雅思|托福)[\s:：-]*(.*)$/;
 
-export type Fluency = Pick<Entry, 'level' | 'cefr' | 'test' | 'score'> & { rest: string[] };
+export type Fluency = Pick<Entry, 'level' | 'levelText' | 'cefr' | 'test' | 'score'>;
 
-/** Reads text such as "Fluent (C1), IELTS 8.0". What it cannot place is in `rest`. */
+const CEFR = /\b[ABC][12]\b(?![+.])/i;
+const NAMES_SCALE = /^(CEFR|GER|MCER|CECRL?)$/;
+
+/** Takes text such as "Fluent (C1), IELTS 8.0" apart. Text that says anything more stays whole. */
 export function fluencyOf(text: string): Fluency {
-  const fluency: Fluency = { rest: [] };
-  const withoutCefr = text.replace(
-    /\b(?:CEFR |GER |MCER |CECRL? )?([ABC][12])\b(?!\+)/i,
-    (_, level: string) => {
-      fluency.cefr = CEFR_LEVELS.find(cefr => cefr === level.toUpperCase());
-      return ',';
-    },
-  );
-  for (const part of withoutCefr
+  const cefr = CEFR_LEVELS.find(level => level === CEFR.exec(text)?.[0].toUpperCase());
+  const parts = text
+    .replace(CEFR, ',')
     .split(/,(?!\d)|[;()（）、，|]|\/(?!\d)| [-–—] /)
-    .map(piece => piece.trim())) {
-    const level = languageLevelOf(part);
-    const [, test, score] = TEST.exec(part) ?? [];
-    if (level && (fluency.level ?? level) === level) fluency.level = level;
-    else if (test && !level && !fluency.test)
-      Object.assign(fluency, { test, score: score || undefined });
-    else if (wordKey(part)) fluency.rest.push(part);
-  }
-  return fluency;
+    .map(part => part.trim())
+    .filter(Boolean);
+  const levelText = parts.find(languageLevelOf);
+  const level = languageLevelOf(levelText ?? '');
+  const [other, ...more] = parts.filter(part => part !== levelText);
+  const [, test, score] = TEST.exec(other ?? '') ?? [];
+  if (more.length > 0 || (other && (!test || NAMES_SCALE.test(test) || languageLevelOf(other))))
+    return { level, levelText: text };
+  return { level, levelText, cefr, test, score: score || undefined };
 }

@@ -1,21 +1,19 @@
-import { truncate } from '../../domain/text';
+import { isObject } from '../../documents/jsonResume/parts';
+import type { Origin } from '../../documents/jsonResume/readMarkdown';
+import type { Leftover, Reading, Remark } from '../resume/importedResume';
 
-/** Something in the file that the new résumé does not hold. */
-export interface Leftover {
-  /** Keys, and positions counted from 1. */
-  path: (string | number)[];
-  reason: 'noPlace' | 'unreadable' | 'ambiguous' | 'beforeStart' | 'notFetched';
-  /** The start of what it says. */
-  text: string;
+/** Keys, and positions counted from 1. */
+export type Path = (string | number)[];
+
+/** What reading a file has found for the review, by its place in the file. */
+export interface Findings {
+  origin: Origin;
+  leftovers: (Pick<Leftover, 'reason' | 'text'> & { path: Path })[];
+  remarks: (Omit<Remark, 'entries'> & { path: Path })[];
 }
 
-const EXCERPT_LENGTH = 160;
-
-export const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
-
 /** The texts in a value, in the file's order, until there are `room` characters. */
-export function textsIn(value: unknown, room: number): string[] {
+export function textsIn(value: unknown, room = Infinity): string[] {
   const texts: string[] = [];
   const waiting = [value];
   for (let left = room; waiting.length > 0 && left > 0;) {
@@ -30,17 +28,17 @@ export function textsIn(value: unknown, room: number): string[] {
   return texts;
 }
 
-const NAMING_KEYS = ['name', 'title', 'organization', 'position'];
-const nameOf = (item: unknown) =>
-  (isObject(item) &&
-    NAMING_KEYS.map(key => item[key]).find(name => typeof name === 'string' && name.trim())) ||
-  item;
-
-function excerptOf(value: unknown): string {
-  const texts = textsIn(Array.isArray(value) ? value.map(nameOf) : value, EXCERPT_LENGTH * 2);
-  const whole = texts.join(' · ').replace(/\s+/g, ' ');
-  const start = truncate(whole, EXCERPT_LENGTH);
-  return start === whole ? whole : `${start}…`;
+/** All that a value says, with a line for each object of a list. */
+function wholeText(value: unknown): string {
+  const lines = Array.isArray(value) && value.some(isObject) ? value : [value];
+  return (
+    textOf(
+      lines
+        .map(line => textsIn(line).join(' · '))
+        .filter(Boolean)
+        .join('\n'),
+    ) ?? ''
+  );
 }
 
 const CONTROL_CHARACTERS = /(?![\t\r\n])\p{Cc}/gu;
@@ -56,10 +54,14 @@ export class Source {
 
   constructor(
     value: Record<string, unknown>,
-    private readonly leftovers: Leftover[],
-    private readonly path: Leftover['path'] = [],
+    private readonly findings: Findings,
+    readonly path: Path = [],
   ) {
     this.unread = new Map(Object.entries(value));
+  }
+
+  get origin(): Origin {
+    return this.findings.origin;
   }
 
   take(key: string): unknown {
@@ -73,10 +75,16 @@ export class Source {
   }
 
   /** Lists a value for the review, unless it says nothing. */
-  leave(key: string | Leftover['path'], value: unknown, reason: Leftover['reason']): undefined {
-    const text = excerptOf(value);
-    if (text) this.leftovers.push({ path: this.path.concat(key), reason, text });
+  leave(key: string | Path, value: unknown, reason: Leftover['reason']): undefined {
+    const text = wholeText(value);
+    if (text) this.findings.leftovers.push({ path: this.path.concat(key), reason, text });
     return undefined;
+  }
+
+  /** Notes a guess for the review, and gives the values of its first reading. */
+  guess(kind: Remark['kind'], written: string, ...readings: [Reading, ...Reading[]]) {
+    this.findings.remarks.push({ path: this.path, kind, written, readings });
+    return readings[0].values;
   }
 
   /** The first of these keys that has text. A later key is used up only if it says the same. */
@@ -114,12 +122,8 @@ export class Source {
     });
   }
 
-  private within<T>(
-    path: Leftover['path'],
-    value: Record<string, unknown>,
-    read: (source: Source) => T,
-  ): T {
-    const source = new Source(value, this.leftovers, [...this.path, ...path]);
+  private within<T>(path: Path, value: Record<string, unknown>, read: (source: Source) => T): T {
+    const source = new Source(value, this.findings, [...this.path, ...path]);
     const result = read(source);
     source.finish();
     return result;
