@@ -71,7 +71,7 @@ test('an untouched form leaves nothing, and a half-filled one is kept', async ({
   await button(page, 'Sent').click();
   await expect(page.getByText('This is required.')).toBeVisible();
   await goBack(page);
-  await expect(button(page, 'Acme')).toContainText('Unfinished');
+  await expect(button(page, 'Acme')).toContainText('Needs attention');
   await page.reload();
   await openTab(page, 'Applications');
   await button(page, 'Acme').click();

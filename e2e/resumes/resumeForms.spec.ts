@@ -158,7 +158,7 @@ test('an invalid entry is marked, survives a restart and reopens with its error'
   expect(entries).toMatchObject([{ title: 'Engineer', organisation: 'Acme', current: true }]);
 });
 
-test('a title needs 1 to 80 characters, and other edits wait for it', async ({ page }) => {
+test('a title needs 1 to 80 characters, and holds back no other edit', async ({ page }) => {
   await openResume(page);
   await button(page, 'Title and language').click();
   await fillIn(page, { Title: 'x'.repeat(81) });

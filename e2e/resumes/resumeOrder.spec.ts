@@ -60,6 +60,27 @@ test('a mouse drags entries, and the order survives a restart', async ({ page })
   await expectOrder(page, ['D', 'B', 'C', 'C', 'A']);
 });
 
+test('a list that another section has pushed down still drags to the right place, with Undo', async ({
+  page,
+}) => {
+  const names = Array.from({ length: 10 }, (_, index) => `Skill ${index + 1}`);
+  const skills = names.map(title => ({ section: 'skill', title }));
+  await openResume(page, {}, [...jobs(...numbered(6)), ...skills]);
+  await button(page, 'Skills').click();
+  // The list measures its place 100 ms after it is drawn.
+  await page.waitForTimeout(500);
+  await button(page, 'Experience').click();
+  await button(page, 'Skill 6').evaluate(row => row.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(500);
+  await drag(page, mouse(page), await handle(page, 10), (await handle(page, 12)).y);
+  await expectOrder(page, [
+    ...numbered(6),
+    ...[1, 2, 3, 4, 6, 7, 5, 8, 9, 10].map(n => `Skill ${n}`),
+  ]);
+  await button(page, 'Undo').click();
+  await expectOrder(page, [...numbered(6), ...names]);
+});
+
 test.describe('with a finger', () => {
   test.use({ hasTouch: true, isMobile: true });
 

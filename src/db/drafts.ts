@@ -1,19 +1,14 @@
 import { dequal } from 'dequal';
 import { conflictCopies } from '../domain/sync/merge';
 import { rebase } from '../domain/sync/rebase';
-import {
-  contentOf,
-  fieldErrors,
-  type Content,
-  type Kind,
-  type Records,
-} from '../domain/records/kinds';
+import { finishedContent, isBlankEntry, isValid, type Edit } from '../domain/records/finished';
+import { contentOf, type Content, type Kind, type Records } from '../domain/records/kinds';
 import { asStored } from './asStored';
 import type { Change } from './change';
 import { keepCopies } from './mergeRecords';
-import { findLive, findRecord, findRecords, parseDraft, type Edit, type Sql } from './records';
+import { findLive, findRecord, findRecords, parseDraft, type Sql } from './records';
 
-/** The record with any edits that were not valid yet on top. */
+/** The record with its wrong or half-typed fields on top. */
 export async function loadEdit<K extends Kind>(
   sql: Sql,
   kind: K,
@@ -25,10 +20,20 @@ export async function loadEdit<K extends Kind>(
     .where('kind', '=', kind)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (row) return parseDraft(row);
   const record = await findLive(sql, kind, id);
-  const value = record && contentOf<K>(record);
-  return value && { shown: value, value };
+  const stored = record && contentOf<K>(record);
+  if (!row) return stored && { shown: stored, value: stored };
+  const edit = parseDraft<K>(row);
+  if (!stored || !edit.shown) return edit;
+  const { value } = rebase(edit.shown, edit.value, stored);
+  // The drafted fields keep their old base, so that the next save still notices a collision.
+  return { ...edit, value, shown: rebase(edit.value, edit.shown, value).value };
+}
+
+/** The records of a kind that have a wrong or half-typed field. */
+export async function draftedIds(sql: Sql, kind: Kind): Promise<Set<string>> {
+  const rows = await sql.selectFrom('drafts').select('id').where('kind', '=', kind).execute();
+  return new Set(rows.map(({ id }) => id));
 }
 
 /** Drafts of records that were never valid, so that a list can still offer them. */
@@ -46,9 +51,6 @@ export async function unsavedDrafts<K extends Kind>(
   return rows.map(row => ({ savedAt: row.savedAt, value: parseDraft<K>(row).value }));
 }
 
-const isValid = <K extends Kind>(kind: K, content: Content<K>) =>
-  Object.keys(fieldErrors(kind, content)).length === 0;
-
 /** Prose that arrived while the editor was open, and that its edits replace, becomes a conflict copy. */
 async function keepReplaced<K extends Kind>(
   change: Change,
@@ -63,27 +65,13 @@ async function keepReplaced<K extends Kind>(
   await keepCopies(change, conflictCopies(kind, loser, saved));
 }
 
-/** Saves a valid edit as the record and keeps an invalid one as a draft. Returns whether it was valid. */
-export async function saveEdit<K extends Kind>(
+async function saveRecord<K extends Kind>(
   change: Change,
   kind: K,
-  edit: Edit<K>,
-): Promise<boolean> {
-  const { shown, value: edited } = asStored(edit);
+  shown: Content<K> | undefined,
+  edited: Content<K>,
+) {
   const { id } = edited;
-  if (!isValid(kind, edited)) {
-    const savedAt = new Date(change.author.now()).toISOString();
-    const row = {
-      kind,
-      id,
-      savedAt,
-      shown: shown ? JSON.stringify(shown) : null,
-      data: JSON.stringify(edited),
-    };
-    await change.sql.replaceInto('drafts').values(row).execute();
-    change.topics.add('drafts');
-    return false;
-  }
   const found = await findRecords(change.sql, kind, [id]);
   const stored = found.get(id);
   if (stored && shown) {
@@ -99,13 +87,46 @@ export async function saveEdit<K extends Kind>(
   } else {
     await change.saveOver(kind, [edited], found);
   }
+}
+
+export async function dropDraft(change: Change, kind: Kind, id: string): Promise<void> {
   const dropped = await change.sql
     .deleteFrom('drafts')
     .where('kind', '=', kind)
     .where('id', '=', id)
     .executeTakeFirst();
   if (dropped.numDeletedRows > 0) change.topics.add('drafts');
-  return true;
+}
+
+/**
+ * Saves the finished fields of an edit as the record, and keeps a draft while there are others. In a
+ * new record those stand at their `first` values. Gives what was saved, if anything could be.
+ */
+export async function saveEdit<K extends Kind>(
+  change: Change,
+  kind: K,
+  unsaved: Edit<K>,
+  first?: Content<K>,
+): Promise<Content<K> | undefined> {
+  const edit = asStored(unsaved);
+  const { shown, value, typing } = edit;
+  const finished = finishedContent(kind, edit, shown ?? first);
+  if (finished) await saveRecord(change, kind, shown, finished);
+  if (finished === value || (!shown && isBlankEntry(kind, value))) {
+    await dropDraft(change, kind, value.id);
+    return finished;
+  }
+  const base = finished ?? shown;
+  const row = {
+    kind,
+    id: value.id,
+    savedAt: new Date(change.author.now()).toISOString(),
+    shown: base ? JSON.stringify(base) : null,
+    data: JSON.stringify({ ...value, stillTyping: typing?.length ? typing : undefined }),
+  };
+  await change.sql.replaceInto('drafts').values(row).execute();
+  change.topics.add('drafts');
+  return finished;
 }
 
 /** Changes some fields of a record, and of its draft alike. */
@@ -122,6 +143,7 @@ export async function updateWithDraft<K extends Kind>(
   await saveEdit(change, kind, {
     shown: edit.shown && { ...edit.shown, ...fields },
     value: { ...edit.value, ...fields },
+    typing: edit.typing?.filter(path => !(path in fields)),
   });
 }
 

@@ -6,10 +6,10 @@ import { findRecord } from './records';
 
 const letter = { id: 'l', title: 'Offer', body: richTextOf('First'), language: 'en' };
 
-async function openOn(database, kind, id, create?) {
+async function openOn(database, kind, id, first?) {
   const errors = [];
   const draft = new OpenDraft(database, kind, id, {
-    create,
+    first,
     onError: error => errors.push(error),
     onOpen() {},
     onClose() {},
@@ -39,14 +39,14 @@ test('each write moves the stamp on, and a save that changes nothing writes noth
 
 test('an invalid draft is kept apart, reopens, and becomes the record once valid', async () => {
   const database = await testDatabase();
-  const create = () => ({
+  const first = {
     id: 'a',
     company: '',
     role: '',
     status: 'draft',
     createdAt: '2027-01-01T00:00:00Z',
-  });
-  const { draft } = await openOn(database, 'applications', 'a', create);
+  };
+  const { draft } = await openOn(database, 'applications', 'a', first);
   expect(await unsavedDrafts(database.sql, 'applications')).toEqual([]);
   draft.update({ company: 'Acme' });
   await draft.flush();
@@ -95,31 +95,65 @@ test('a failed write is reported and the text is saved later', async () => {
   expect((await findRecord(database.sql, 'letters', 'l')).title).toBe('Typed');
 });
 
-test('sync does not overwrite an open editor, and its replaced text becomes one conflict copy', async () => {
+async function arrive(database, kind, id, fields) {
+  const stored = await findRecord(database.sql, kind, id);
+  const remote = { ...stored, ...fields, writer: 'b', updatedAt: '2037-01-01T00:00:00.000Z' };
+  await database.write(change => change.put(kind, [remote], { dirty: false }), 'sync');
+}
+
+const bodies = async ({ sql }) =>
+  (await sql.selectFrom('letters').select('data').execute())
+    .map(row => plainText(JSON.parse(row.data).body))
+    .sort();
+
+test('an editor without unsaved edits follows sync, and its next key builds on that', async () => {
   const { database, draft } = await openLetter();
-  const stored = await findRecord(database.sql, 'letters', 'l');
-  const remote = {
-    ...stored,
-    language: 'de',
-    body: richTextOf('Remote'),
-    writer: 'b',
-    updatedAt: '2027-01-01T00:00:00.000Z',
-  };
-  await database.write(change => change.put('letters', [remote], { dirty: false }), 'sync');
-  for (const patch of [
-    { title: 'Mine' },
-    { body: richTextOf('Local') },
-    { body: richTextOf('Local, more') },
-  ]) {
-    draft.update(patch);
-    await draft.flush();
-    expect(plainText(draft.state.value.body)).not.toBe('Remote');
-  }
-  const all = (await database.sql.selectFrom('letters').select('data').execute()).map(row =>
-    JSON.parse(row.data),
-  );
-  expect(all.map(({ body }) => plainText(body)).sort()).toEqual(['Local, more', 'Remote']);
-  expect(all.find(({ id }) => id === 'l')).toMatchObject({ title: 'Mine', language: 'de' });
+  await arrive(database, 'letters', 'l', { body: richTextOf('Remote') });
+  await draft.flush();
+  draft.update(({ body }) => ({ body: richTextOf(`${plainText(body)}!`) }));
+  await draft.flush();
+  expect(await bodies(database)).toEqual(['Remote!']);
+});
+
+test('sync does not overwrite unsaved text, and the replaced text becomes one conflict copy', async () => {
+  const { database, draft } = await openLetter();
+  draft.update({ body: richTextOf('Local') });
+  await arrive(database, 'letters', 'l', { language: 'de', body: richTextOf('Remote') });
+  await draft.flush();
+  expect(plainText(draft.state.value.body)).toBe('Local');
+  draft.update({ body: richTextOf('Local, more') });
+  await draft.flush();
+  expect(await bodies(database)).toEqual(['Local, more', 'Remote']);
+  expect(draft.state.value.language).toBe('de');
+});
+
+test.each([
+  ['applications', { company: 'Acme', role: 'Lead', status: 'draft' }, 'role', { notes: 'Call' }],
+  ['templates', { name: 'Offer', body: richTextOf('A') }, 'name', { body: richTextOf('B') }],
+  ['resumes', { title: 'Backend' }, 'title', { targetPosition: 'Lead' }],
+])('one of the %s follows sync around a field that is wrong', async (kind, fields, path, news) => {
+  const database = await testDatabase();
+  const createdAt = '2027-01-01T00:00:00Z';
+  await database.write(change => change.save(kind, { id: 'x', createdAt, ...fields }));
+  const { draft } = await openOn(database, kind, 'x');
+  draft.type(path, '');
+  draft.finish(path);
+  await draft.flush();
+  await arrive(database, kind, 'x', news);
+  await draft.flush();
+  expect(draft.state.value).toMatchObject({ ...news, [path]: '' });
+  draft.update({ [path]: 'Mended' });
+  await draft.flush();
+  expect(await findRecord(database.sql, kind, 'x')).toMatchObject({ ...news, [path]: 'Mended' });
+});
+
+test('a change through an editor that was closed reaches the one that is open now', async () => {
+  const { database, draft: earlier } = await openLetter();
+  const { draft } = await openOn(database, 'letters', 'l');
+  earlier.update({ title: 'Undone' });
+  await earlier.flush();
+  await draft.flush();
+  expect(draft.state.value.title).toBe('Undone');
 });
 
 test("an action's change reaches an open editor without undoing what was just typed", async () => {
@@ -138,8 +172,8 @@ test('a reload between typing and saving does not drop what sync brought', async
   const { database, draft } = await openLetter();
   const stored = await findRecord(database.sql, 'letters', 'l');
   const remote = { ...stored, body: richTextOf('Remote'), writer: 'b' };
-  await database.write(change => change.put('letters', [remote], { dirty: false }), 'sync');
   draft.update({ body: richTextOf('Local') });
+  await database.write(change => change.put('letters', [remote], { dirty: false }), 'sync');
   await draft.reload();
   await draft.flush();
   const rows = await database.sql.selectFrom('letters').select('data').execute();
@@ -154,8 +188,8 @@ test.each([
   const { database, draft } = await openLetter();
   const stored = await findRecord(database.sql, 'letters', 'l');
   const deletion = { ...stored, deleted: true, writer };
-  await database.write(change => change.put('letters', [deletion], { dirty: false }), 'sync');
   draft.update({ title: 'Local' });
+  await database.write(change => change.put('letters', [deletion], { dirty: false }), 'sync');
   await draft.reload();
   await draft.flush();
   expect((await loadEdit(database.sql, 'letters', 'l'))?.value.title).toBe(expected);

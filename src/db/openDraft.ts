@@ -1,12 +1,12 @@
 import { dequal } from 'dequal';
 import { rebase } from '../domain/sync/rebase';
-import type { Content, Kind } from '../domain/records/kinds';
+import { editErrors, fieldAt, finishedContent, withField } from '../domain/records/finished';
+import type { Content, FieldErrors, Kind } from '../domain/records/kinds';
+import { PACE, SAVE_DELAY_MS } from '../utils/pace';
+import { asStored } from './asStored';
 import type { Database } from './database';
-import { loadEdit, saveEdit } from './drafts';
+import { dropDraft, loadEdit, saveEdit } from './drafts';
 import { findRecord } from './records';
-
-const SAVE_DELAY_MS = 300;
-const TYPING_PAUSE_MS = 300;
 
 export type DraftState<K extends Kind> =
   | { status: 'loading' | 'missing'; value?: undefined; error?: undefined }
@@ -22,6 +22,11 @@ export class OpenDraft<K extends Kind> {
   state: DraftState<K> = { status: 'loading' };
   private shown?: Content<K>;
   private written?: Content<K>;
+  /** The unfinished fields, and the one of them that has the cursor. A restart leaves only the list. */
+  private typing: readonly string[] = [];
+  private cursor?: string;
+  private kept = false;
+  private saving = false;
   private timer?: ReturnType<typeof setTimeout>;
   private pause?: ReturnType<typeof setTimeout>;
   private queue = Promise.resolve();
@@ -33,7 +38,9 @@ export class OpenDraft<K extends Kind> {
     private readonly kind: K,
     private readonly id: string,
     private readonly hooks: {
-      create?: () => Content<K>;
+      /** The value of a record that is not stored yet. */
+      first?: Content<K>;
+      beforeSave?: (value: Content<K>) => Promise<void> | undefined;
       onError: (error: unknown) => void;
       onOpen: () => void;
       onClose: () => void;
@@ -59,11 +66,47 @@ export class OpenDraft<K extends Kind> {
     this.notify();
   };
 
+  /** Keeps text as a draft of the field at `path`, whose stored value stays until `finish`. */
+  type = (path: string, text: string) => {
+    if (!this.state.value) return;
+    this.typing = [...this.typing.filter(other => other !== path), path];
+    this.cursor = path;
+    this.change(withField(this.state.value, path, text));
+    this.notify();
+  };
+
+  /** The field at `path` was left or confirmed, perhaps with a last change. */
+  finish = (path: string, patch: Patch<K> = {}) => {
+    if (this.state.value && this.typing.includes(path)) {
+      this.typing = this.typing.filter(other => other !== path);
+      this.change({ ...this.state.value });
+    }
+    this.update(patch);
+  };
+
+  /** Stores a new record though it was not edited, for something that builds on it. */
+  keep = (): Promise<void> => {
+    if (this.shown || !this.state.value) return Promise.resolve();
+    this.kept = true;
+    this.change({ ...this.state.value });
+    return this.flush();
+  };
+
+  errorsOf({ value }: DraftState<K>): FieldErrors {
+    const typing = this.typing.filter(path => path !== this.cursor);
+    return value ? editErrors(this.kind, { value, typing }) : {};
+  }
+
+  finishedOf({ value }: DraftState<K>): Content<K> | undefined {
+    const { kind, shown, typing, hooks } = this;
+    return value && finishedContent(kind, { shown, value, typing }, shown ?? hooks.first);
+  }
+
   /** For keys that their editor shows by itself: saved like any change, but screens hear of them when typing pauses. */
   updateQuietly = (patch: Patch<K>) => {
     this.apply(patch);
     clearTimeout(this.pause);
-    this.pause = setTimeout(() => this.notify(), TYPING_PAUSE_MS);
+    this.pause = setTimeout(() => this.notify(), PACE.surroundings.pause);
   };
 
   flush = (): Promise<void> => {
@@ -80,10 +123,9 @@ export class OpenDraft<K extends Kind> {
   private watch() {
     this.hooks.onOpen();
     void this.reload();
-    // What sync brings is not shown under the user's fingers; the next save rebases onto it.
     return this.database.onCommit(({ topics, origin }) => {
-      if (origin === 'user' && (topics.includes(this.kind) || topics.includes('drafts')))
-        void this.reload();
+      const own = origin === 'editor' && this.saving;
+      if (!own && (topics.includes(this.kind) || topics.includes('drafts'))) void this.reload();
     });
   }
 
@@ -93,10 +135,16 @@ export class OpenDraft<K extends Kind> {
   }
 
   private apply(patch: Patch<K>) {
-    const { value, error } = this.state;
+    const { value } = this.state;
     if (!value) return;
-    const fields = typeof patch === 'function' ? patch(value) : patch;
-    this.state = { status: 'ready', error, value: { ...value, ...fields } };
+    const next = { ...value, ...(typeof patch === 'function' ? patch(value) : patch) };
+    if (dequal(asStored(next), asStored(value))) return;
+    this.typing = this.typing.filter(path => fieldAt(next, path) === fieldAt(value, path));
+    this.change(next);
+  }
+
+  private change(value: Content<K>) {
+    this.state = { status: 'ready', error: this.state.error, value };
     // Not restarted by later changes, so that steady typing is saved too.
     this.timer ??= setTimeout(() => void this.flush(), SAVE_DELAY_MS);
   }
@@ -118,10 +166,10 @@ export class OpenDraft<K extends Kind> {
       const { value: current, error } = this.state;
       const unsaved = current && this.unsaved;
       if (unsaved && deletedElsewhere) return await this.saveAndLoad();
-      const loaded =
-        edit?.value ?? (this.shown ? undefined : (this.written ?? this.hooks.create?.()));
+      const loaded = edit?.value ?? (this.shown ? undefined : (this.written ?? this.hooks.first));
       if (!loaded) return this.publish({ status: 'missing' });
-      if (current && dequal(loaded, this.written)) return;
+      if (!unsaved) this.typing = edit?.typing ?? [];
+      if (current && dequal(asStored(loaded), asStored(this.written))) return;
       const { value, replaced } = unsaved
         ? rebase(this.written as Content<K>, current, loaded)
         : { value: loaded, replaced: loaded };
@@ -150,18 +198,24 @@ export class OpenDraft<K extends Kind> {
   private async save() {
     const { value } = this.state;
     if (!value || value === this.written) return;
+    const { kind, id, shown, typing, hooks } = this;
+    const untouched = !shown && !this.kept && dequal(asStored(value), asStored(hooks.first));
     let error: unknown;
     try {
-      const valid = await this.database.write(
-        change => saveEdit(change, this.kind, { shown: this.shown, value }),
-        'editor',
-      );
-      if (valid) this.shown = value;
+      if (!untouched) await hooks.beforeSave?.(value);
+      this.saving = true;
+      const finished = await this.database.write(async change => {
+        if (!untouched) return saveEdit(change, kind, { shown, value, typing }, hooks.first);
+        await dropDraft(change, kind, id);
+        return undefined;
+      }, 'editor');
+      this.shown = finished ?? shown;
       this.written = value;
     } catch (failure) {
       error = failure;
       this.hooks.onError(failure);
     }
+    this.saving = false;
     if (this.state.status === 'ready' && error !== this.state.error)
       this.publish({ ...this.state, error });
   }

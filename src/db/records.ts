@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely';
+import type { Edit } from '../domain/records/finished';
 import { type Content, type Kind, type Records } from '../domain/records/kinds';
 import type { RecordRow, Tables } from './tables';
 
@@ -15,16 +16,12 @@ export function parseRecord<K extends Kind>(_kind: K, row: { data: string }): Re
   return JSON.parse(row.data) as Records[K];
 }
 
-export interface Edit<K extends Kind> {
-  /** What the editor showed before these edits; absent for a record never saved. */
-  shown?: Content<K>;
-  value: Content<K>;
-}
-
 export function parseDraft<K extends Kind>(row: { shown: string | null; data: string }): Edit<K> {
+  const { stillTyping, ...value } = JSON.parse(row.data) as { stillTyping?: string[] };
   return {
     shown: row.shown === null ? undefined : (JSON.parse(row.shown) as Content<K>),
-    value: JSON.parse(row.data) as Content<K>,
+    value: value as Content<K>,
+    typing: stillTyping,
   };
 }
 

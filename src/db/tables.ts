@@ -42,7 +42,7 @@ export interface Tables extends Record<Kind, RecordRow> {
     defaultSince: string | null;
     conflictField: string | null;
   }>;
-  /** Edits that are not valid yet. `shown` is the content they started from; null for a record never saved. */
+  /** Edits with a wrong or half-typed field. `shown` is their finished part; null for a record never saved. */
   drafts: { kind: Kind; id: string; savedAt: string; shown: string | null; data: string };
   /** The records as they were before the last backup import. */
   snapshot: { kind: Kind; id: string; data: string };

@@ -31,3 +31,13 @@ test('any title makes a safe file name', () => {
     }),
   );
 });
+
+test.each([
+  ['McDonald’s', "McDonald's"],
+  ['L´Oréal', "L'Oreal"],
+  ['„Zum Löwen“', '"Zum Lowen"'],
+  ['Rolls‑Royce – UK…', 'Rolls-Royce - UK...'],
+  ['Ver\u00adsicherung', 'Versicherung'],
+])('%s is found as %s', (typographic, plain) => {
+  expect(fold(typographic)).toBe(fold(plain));
+});

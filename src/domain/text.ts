@@ -1,10 +1,15 @@
-/** Text as search compares it: without case, accents or width variants. */
+/** Text as search compares it: without case, accents, width variants or the typographic forms of punctuation. */
 export function fold(text: string): string {
   return text
+    .replace(/´/g, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßøłđæœıς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[‘’‚‛‹›′ʼ`]/g, "'")
+    .replace(/[“”„‟«»]/g, '"')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u00ad\u200b]/g, '')
     .normalize('NFC');
 }
 

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { finishTyping } from '../components/controls/finishing';
 import { hideError, showError } from '../components/feedback/notices';
 import type { Database } from '../db/database';
 import { useDatabase } from './useDatabase';
@@ -10,6 +11,7 @@ export function useAction(): (action: (database: Database) => unknown) => void {
   return useCallback(
     action => {
       hideError();
+      finishTyping();
       flushDrafts()
         .then(() => action(database))
         .catch((error: unknown) => showError(error));

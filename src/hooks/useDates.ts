@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dateParts, localNoon, type CalendarDate } from '../domain/dates/calendarDate';
+import { regionPattern } from '../domain/dates/typedDate';
+import { deviceLocale } from '../services/platform/deviceLocale';
 import { dateLocale } from '../i18n';
 import { useSetting } from '../redux/settings';
 
@@ -17,6 +19,8 @@ export function useDates() {
     return {
       locale: options.locale,
       dayPattern,
+      /** How typed digits are read: as dates are shown, or else, where those spell the month, as the region does. */
+      typedPattern: /MMM|月/.test(dayPattern) ? regionPattern(deviceLocale()) : dayPattern,
       /** Text that is not a date is given back as it is. */
       calendar(date: CalendarDate) {
         const parts = dateParts(date);

@@ -1,13 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useSyncExternalStore } from 'react';
 import { showError } from '../components/feedback/notices';
 import type { Database } from '../db/database';
-import { OpenDraft, type DraftState, type Patch } from '../db/openDraft';
-import { fieldErrors, type Content, type FieldErrors, type Kind } from '../domain/records/kinds';
+import { OpenDraft, type DraftState } from '../db/openDraft';
+import { newId } from '../domain/ids';
+import type { Content, FieldErrors, Kind } from '../domain/records/kinds';
 import { useDatabase } from './useDatabase';
 
-type AnyDraft = Pick<OpenDraft<Kind>, 'flush' | 'unsaved'>;
+type AnyDraft = Pick<OpenDraft<Kind>, 'flush' | 'unsaved' | 'keep'>;
 
 const open = new Set<{ database: Database; key: string; draft: AnyDraft }>();
+
+/** The latest new record of each kind, as its editor first shows it. */
+const started = new Map<Kind, { id: string }>();
+
+/** Gives the id under which an editor opens a new record. Nothing is stored until its first edit. */
+export function startDraft<K extends Kind>(kind: K, content: Omit<Content<K>, 'id'>): string {
+  const id = newId();
+  started.set(kind, { ...content, id });
+  return id;
+}
 
 export const hasUnsavedDrafts = () => [...open].some(({ draft }) => draft.unsaved);
 
@@ -16,17 +28,21 @@ export async function flushDrafts(): Promise<void> {
   await Promise.all([...open].map(({ draft }) => draft.flush()));
 }
 
-function draftOf<K extends Kind>(
-  database: Database,
-  kind: K,
-  id: string,
-  create?: () => Content<K>,
-): OpenDraft<K> {
+const findOpen = (database: Database, key: string) =>
+  [...open].find(item => item.database === database && item.key === key)?.draft;
+
+function draftOf<K extends Kind>(database: Database, kind: K, id: string): OpenDraft<K> {
   const key = `${kind}/${id}`;
-  const shared = [...open].find(item => item.database === database && item.key === key);
-  if (shared) return shared.draft as OpenDraft<K>;
-  const draft = new OpenDraft(database, kind, id, {
-    create,
+  const shared = findOpen(database, key);
+  if (shared) return shared as OpenDraft<K>;
+  const first = started.get(kind);
+  const draft: OpenDraft<K> = new OpenDraft(database, kind, id, {
+    first: first?.id === id ? (first as Content<K>) : undefined,
+    // The first edit of a new résumé can be one of its entries.
+    beforeSave: value =>
+      kind === 'entries' && 'resumeId' in value
+        ? findOpen(database, `resumes/${String(value.resumeId)}`)?.keep()
+        : undefined,
     onError: error => showError(error, 'error.saveFailed'),
     onOpen: () => open.add(item),
     onClose: () => open.delete(item),
@@ -36,36 +52,59 @@ function draftOf<K extends Kind>(
   return draft;
 }
 
-export type Draft<K extends Kind> = DraftState<K> & {
-  errors: FieldErrors;
-  update: (patch: Patch<K>) => void;
-  updateQuietly: (patch: Patch<K>) => void;
-  flush: () => Promise<void>;
-  reload: () => Promise<void>;
-};
-
-/**
- * A record under edit, saved shortly after each change and on leaving. When it does not exist yet,
- * `create` gives its first value, and nothing is stored until the first change.
- */
-export function useDraft<K extends Kind>(kind: K, id: string, create?: () => Content<K>): Draft<K> {
+/** The draft itself, to change or read in a handler. It draws nothing again. */
+export function useOpenDraft<K extends Kind>(kind: K, id: string): OpenDraft<K> {
   const database = useDatabase();
-  const first = useRef(create);
-  first.current = create;
-  const draft = useMemo(() => draftOf(database, kind, id, first.current), [database, kind, id]);
-  const state = useSyncExternalStore(draft.subscribe, () => draft.state);
+  return useMemo(() => draftOf(database, kind, id), [database, kind, id]);
+}
+
+/** One fact about a record under edit. The component is drawn again only when that changes. */
+export function useDraftSelector<K extends Kind, Fact>(
+  kind: K,
+  id: string,
+  select: (value: Content<K>) => Fact,
+): Fact | undefined {
+  const draft = useOpenDraft(kind, id);
+  return useSyncExternalStore(
+    draft.subscribe,
+    () => draft.state.value && select(draft.state.value),
+  );
+}
+
+type Actions = 'update' | 'updateQuietly' | 'type' | 'finish' | 'keep' | 'flush' | 'reload';
+
+export type Draft<K extends Kind> = DraftState<K> &
+  Pick<OpenDraft<K>, Actions> & {
+    errors: FieldErrors;
+    /** The value as it is stored and printed, without its wrong or half-typed fields. */
+    finished: Content<K> | undefined;
+  };
+
+/** A record under edit, saved shortly after each change and on leaving. A screen out of sight catches up when it returns. */
+export function useDraft<K extends Kind>(kind: K, id: string): Draft<K> {
+  const draft = useOpenDraft(kind, id);
+  const focused = useIsFocused();
+  const drawn = useRef<{ draft: OpenDraft<K>; state: DraftState<K> }>(undefined);
+  const state = useSyncExternalStore(draft.subscribe, () =>
+    !focused && drawn.current?.draft === draft && drawn.current.state.value
+      ? drawn.current.state
+      : draft.state,
+  );
+  drawn.current = { draft, state };
   return useMemo(() => {
+    const { update, updateQuietly, type, finish, keep, flush, reload } = draft;
     let errors: FieldErrors | undefined;
+    let finished: Content<K> | undefined;
     return {
       ...state,
-      // Most readers of a draft show no errors, and need not validate it on each key.
+      ...{ update, updateQuietly, type, finish, keep, flush, reload },
+      // Most readers of a draft need neither, and so do not validate it on each key.
       get errors() {
-        return (errors ??= state.value ? fieldErrors(kind, state.value) : {});
+        return (errors ??= draft.errorsOf(state));
       },
-      update: draft.update,
-      updateQuietly: draft.updateQuietly,
-      flush: draft.flush,
-      reload: draft.reload,
+      get finished() {
+        return (finished ??= draft.finishedOf(state));
+      },
     };
-  }, [draft, kind, state]);
+  }, [draft, state]);
 }

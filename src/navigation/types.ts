@@ -14,16 +14,16 @@ export type Routes = {
   // Inside the résumé editor, beside its live preview.
   ResumeSections: undefined;
   PersonalForm: { focus?: string };
-  /** `order` is given for an entry that does not exist yet. */
-  EntryForm: { section: Section; id: string; order?: number; focus?: string };
-  SkillsForm: undefined;
+  /** `isNew` offers to add another. */
+  EntryForm: { section: Section; id: string; isNew?: boolean; focus?: string };
+  /** `id` is the draft that holds the text not added yet. */
+  SkillsForm: { id: string };
 
   ApplicationList: undefined;
   ApplicationDetail: { id: string; isNew?: boolean };
 
   LetterList: undefined;
-  /** With `fresh`, nothing is stored until the first change. */
-  LetterEditor: { id: string; fresh?: boolean };
+  LetterEditor: { id: string };
   LetterPreview: { id: string };
   LetterFill: { id: string };
   TemplateManager: undefined;

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, MAX_FONT_SCALE, space, useColors } from '../../theme';
+import { useFinishing } from './finishing';
 import { Field, useFieldBox, type FieldProps } from './Field';
 
 export type TextFieldProps = FieldProps &
@@ -8,6 +9,8 @@ export type TextFieldProps = FieldProps &
     ref?: Ref<TextInput>;
     /** A button inside the box, after the text. */
     trailing?: ReactNode;
+    /** The user has left or confirmed the field. */
+    onFinish?: () => void;
   };
 
 export function TextField({
@@ -18,11 +21,15 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  onChangeText,
+  onSubmitEditing,
+  onFinish,
   style,
   ...input
 }: TextFieldProps) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const finishing = useFinishing(onFinish);
   const box = useFieldBox({ focused, error });
   return (
     <Field label={label} hint={hint} error={error} accessory={accessory}>
@@ -34,11 +41,21 @@ export function TextField({
           placeholderTextColor={colors.quiet}
           onFocus={event => {
             setFocused(true);
+            finishing.begin();
             onFocus?.(event);
           }}
           onBlur={event => {
             setFocused(false);
+            finishing.end(event);
             onBlur?.(event);
+          }}
+          onChangeText={text => {
+            finishing.begin();
+            onChangeText?.(text);
+          }}
+          onSubmitEditing={event => {
+            finishing.end();
+            onSubmitEditing?.(event);
           }}
           style={[
             inputStyle,

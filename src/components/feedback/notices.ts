@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { ErrorKey } from '../../domain/userError';
@@ -34,6 +35,26 @@ function show(type: Message['type'], text1: string, action?: ToastAction) {
 
 export function showNotice(message: string, action?: ToastAction): void {
   show('info', message, action);
+}
+
+let lastUndo: { action: ToastAction; offer: () => void } | undefined;
+
+/** A notice with Undo. If it replaces another, that one is offered again once this one is undone. */
+export function offerUndo(message: string, undo: () => void): void {
+  const replacing = current && current.until > Date.now() && current.message.props.action;
+  const earlier = replacing === lastUndo?.action ? lastUndo : undefined;
+  const action = {
+    label: t('common.undo'),
+    onPress() {
+      undo();
+      earlier?.offer();
+    },
+  };
+  function offer() {
+    lastUndo = { action, offer };
+    showNotice(message, action);
+  }
+  offer();
 }
 
 export function showError(error: unknown, fallback?: ErrorKey): void {

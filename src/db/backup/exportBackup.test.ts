@@ -59,7 +59,7 @@ test('an image that several records use is written once', async () => {
 test('drafts are counted, not exported', async () => {
   const database = await testDatabase();
   await database.write(change =>
-    saveEdit(change, 'applications', { value: { ...newApplication('a', 0), company: 'Acme' } }),
+    saveEdit(change, 'applications', { value: { ...newApplication(0), id: 'a', company: 'Acme' } }),
   );
   const { text, draftCount } = await exportedText(database);
   expect([JSON.parse(text).applications, draftCount]).toEqual([[], 1]);

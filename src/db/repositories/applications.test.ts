@@ -58,7 +58,7 @@ test('half-filled applications are offered, and can be deleted', async () => {
   const database = await holding(saved);
   await database.write(async change => {
     await saveEdit(change, 'applications', {
-      value: { ...newApplication('half', 0), company: 'Hälfte' },
+      value: { ...newApplication(0), id: 'half', company: 'Hälfte' },
     });
     await saveEdit(change, 'applications', { shown: saved, value: { ...saved, role: '' } });
   });

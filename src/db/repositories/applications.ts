@@ -24,13 +24,13 @@ export interface ApplicationSummary {
   updatedAt: string;
   appliedAt: CalendarDate | null;
   resumeTitle: string | null;
-  /** It has edits that are not valid yet. */
+  /** It has a wrong or half-typed field. */
   unfinished: boolean;
 }
 
-export function newApplication(id: string, now: number): Content<'applications'> {
+export function newApplication(now: number): Omit<Content<'applications'>, 'id'> {
   const createdAt = new Date(now).toISOString();
-  return { id, company: '', role: '', jobDescription: '', status: 'draft', notes: '', createdAt };
+  return { company: '', role: '', jobDescription: '', status: 'draft', notes: '', createdAt };
 }
 
 async function neverSaved(

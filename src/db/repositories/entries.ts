@@ -1,6 +1,5 @@
 import { sql as raw } from 'kysely';
 import { newId } from '../../domain/ids';
-import { rebase } from '../../domain/sync/rebase';
 import type { Section } from '../../domain/records/entry';
 import { contentOf, type Content } from '../../domain/records/kinds';
 import { groupKey, isEmptyEntry } from '../../domain/resume/content';
@@ -14,7 +13,7 @@ import {
   renumbered,
   type Placed,
 } from '../../domain/resume/order';
-import { newItems } from '../../domain/resume/typedList';
+import { comparable, newItems } from '../../domain/resume/typedList';
 import type { Change } from '../change';
 import { loadEdit, saveEdit, updateWithDraft } from '../drafts';
 import { parseRecord, type Sql } from '../records';
@@ -26,8 +25,9 @@ export interface EditedEntry {
   value: EntryContent;
   /** What prints and syncs; absent while the entry has never been valid. */
   saved?: EntryContent;
-  /** Whether `value` holds edits that are not valid yet. */
+  /** Whether `value` has a wrong or half-typed field. */
   unfinished: boolean;
+  typing?: readonly string[];
 }
 
 /** A résumé's live entries of all sections, in order, hidden ones included. */
@@ -57,8 +57,7 @@ export async function editedEntries(sql: Sql, resumeId: string): Promise<EditedE
     const edit = await loadEdit(sql, 'entries', id);
     if (!edit) continue;
     const saved = entries.get(id)?.saved;
-    const value = saved && edit.shown ? rebase(edit.shown, edit.value, saved).value : edit.value;
-    entries.set(id, { value, saved, unfinished: true });
+    entries.set(id, { value: edit.value, saved, unfinished: true, typing: edit.typing });
   }
   return [...entries.values()].sort((a, b) => byOrder(a.value, b.value));
 }
@@ -72,17 +71,18 @@ async function saveOrders(change: Change, orders: readonly Placed[]) {
   for (const { id, order } of orders) await updateWithDraft(change, 'entries', id, { order });
 }
 
-/** Moves an entry to position `to` of its section. */
+/** Moves an entry to position `to` of its section. Gives what undoes it. */
 export async function moveEntry(
   change: Change,
   { id, resumeId, section }: EntryContent,
   to: number,
-): Promise<void> {
+) {
   const entries = await sectionEntries(change.sql, resumeId, section);
   const from = entries.findIndex(entry => entry.id === id);
   const target = Math.max(0, Math.min(to, entries.length - 1));
   if (from >= 0 && from !== target)
     await saveOrders(change, placed(moved(entries, from, target), target));
+  return (later: Change) => saveOrders(later, entries);
 }
 
 /** Puts a section's newest entry first. Gives what undoes it. */
@@ -102,9 +102,9 @@ export async function copyEntries(
 ): Promise<string[]> {
   const existing = await editedEntries(change.sql, resumeId);
   const first = orderAfter(existing.map(({ value }) => value));
-  const copies = originals.map(({ value, saved, unfinished }, index) => {
+  const copies = originals.map(({ value, saved, ...marks }, index) => {
     const own = { id: newId(), resumeId, order: first + index * ORDER_GAP };
-    return { value: { ...value, ...own }, shown: saved && { ...saved, ...own }, unfinished };
+    return { value: { ...value, ...own }, shown: saved && { ...saved, ...own }, ...marks };
   });
   await change.save(
     'entries',
@@ -112,6 +112,35 @@ export async function copyEntries(
   );
   for (const copy of copies) if (copy.unfinished) await saveEdit(change, 'entries', copy);
   return copies.map(({ value }) => value.id);
+}
+
+/** What makes two skills, or two languages, the same. Other entries can share a title. */
+function repeatKey({ section, group, title }: EntryContent): string | undefined {
+  if ((section !== 'skill' && section !== 'language') || !title.trim()) return undefined;
+  return [section, groupKey(group), comparable(title.trim())].join('\n');
+}
+
+/** Copies entries of another résumé, but no skill or language that this one has. Gives how many were skipped. */
+export async function copyMissingEntries(
+  change: Change,
+  originals: readonly EditedEntry[],
+  resumeId: string,
+): Promise<number> {
+  const existing = await editedEntries(change.sql, resumeId);
+  const known = new Set(existing.map(({ value }) => repeatKey(value)));
+  const visible = ({ hidden, ...entry }: EntryContent) => entry;
+  const missing = originals
+    .filter(({ value }) => {
+      const key = repeatKey(value);
+      return key === undefined || (!known.has(key) && known.add(key));
+    })
+    .map(entry => ({
+      ...entry,
+      value: visible(entry.value),
+      saved: entry.saved && visible(entry.saved),
+    }));
+  await copyEntries(change, missing, resumeId);
+  return originals.length - missing.length;
 }
 
 /** Puts a copy right after its original. */
@@ -158,7 +187,8 @@ export async function addSkills(
   titles: readonly string[],
   group?: string,
 ): Promise<void> {
-  const skills = await sectionEntries(change.sql, resumeId, 'skill');
+  const entries = await resumeEntries(change.sql, resumeId);
+  const skills = entries.filter(({ section }) => section === 'skill');
   const known = skills.filter(skill => groupKey(skill.group) === groupKey(group));
   const first = orderAfter(skills);
   await change.save(

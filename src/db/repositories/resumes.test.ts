@@ -3,6 +3,7 @@ import { loadEdit, removeWithUndo, saveEdit, updateWithDraft } from '../drafts';
 import { findRecord } from '../records';
 import {
   addSkills,
+  copyMissingEntries,
   discardIfEmpty,
   duplicateEntry,
   editedEntries,
@@ -157,4 +158,38 @@ test('a group that is spelled another way does not get a skill twice', async () 
   await write(change => addSkills(change, id, ['SQL', 'dbt'], 'data'));
   const skills = (await resumeEntries(sql, id)).filter(({ section }) => section === 'skill');
   expect(skills.map(({ title }) => title)).toEqual(['SQL', 'dbt']);
+});
+
+test('a move can be undone', async () => {
+  const last = await entry('C');
+  await write(await write(change => moveEntry(change, last, 0)));
+  expect(await titles()).toEqual(['A', 'B', 'C']);
+});
+
+test('an entry that needs correcting is copied as it is seen, and marks both cards', async () => {
+  const otherId = await write(change => createResume(change, { title: 'Other' }));
+  await spoil('B');
+  const marked = async () => (await listResumes(sql)).filter(({ unfinished }) => unfinished);
+  expect(await marked()).toMatchObject([{ id }]);
+  const originals = await editedEntries(sql, id);
+  await write(change => copyMissingEntries(change, [originals[1]], otherId));
+  const [copied] = await editedEntries(sql, otherId);
+  expect(copied).toMatchObject({ unfinished: true, value: { endDate: 'soon', location: 'Oslo' } });
+  expect(copied.saved.endDate).toBeUndefined();
+  expect(await marked()).toHaveLength(2);
+});
+
+test('copying skips the skills and languages that are there, but no job', async () => {
+  const entries = [
+    { section: 'skill', title: 'ＳＱＬ' },
+    { section: 'skill', title: 'SQL', group: 'Data' },
+    { section: 'language', title: 'French' },
+    { section: 'experience', title: 'A' },
+  ];
+  const otherId = await write(change => createResume(change, { title: 'Other' }, entries));
+  await write(change => addSkills(change, id, ['sql']));
+  const originals = await editedEntries(sql, otherId);
+  expect(await write(change => copyMissingEntries(change, originals, id))).toBe(1);
+  expect(await write(change => copyMissingEntries(change, originals, id))).toBe(3);
+  expect((await titles()).sort()).toEqual(['A', 'A', 'A', 'B', 'C', 'French', 'SQL', 'sql']);
 });

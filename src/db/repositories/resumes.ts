@@ -1,6 +1,7 @@
+import { sql as raw } from 'kysely';
 import { newId } from '../../domain/ids';
 import { contentOf, type Content } from '../../domain/records/kinds';
-import { MAX_TITLE_LENGTH, type ResumeTheme } from '../../domain/records/resume';
+import { MAX_TITLE_LENGTH, resumeSchema, type ResumeTheme } from '../../domain/records/resume';
 import type { NewEntry } from '../../domain/resume/content';
 import { ORDER_GAP } from '../../domain/resume/order';
 import { truncate } from '../../domain/text';
@@ -17,6 +18,8 @@ export interface ResumeSummary {
   photoUri: string | null;
   /** The latest change to the résumé or to one of its entries. */
   updatedAt: string;
+  /** It, or one of its entries, has a wrong or half-typed field. */
+  unfinished: boolean;
 }
 
 export type NewResume = Pick<Content<'resumes'>, 'title'> &
@@ -36,13 +39,27 @@ export async function listResumes(sql: Sql): Promise<ResumeSummary[]> {
     )
     .where('deleted', '=', 0)
     .execute();
+  const drafts = await sql
+    .selectFrom('drafts')
+    .select(raw<string>`coalesce(data ->> 'resumeId', id)`.as('resumeId'))
+    .where('kind', 'in', ['resumes', 'entries'])
+    .execute();
+  const unfinished = new Set(drafts.map(({ resumeId }) => resumeId));
   return rows
-    .map(({ entryUpdatedAt, ...row }) =>
-      entryUpdatedAt && entryUpdatedAt > row.updatedAt
-        ? { ...row, updatedAt: entryUpdatedAt }
-        : row,
-    )
+    .map(({ entryUpdatedAt, ...row }) => ({
+      ...row,
+      updatedAt: entryUpdatedAt && entryUpdatedAt > row.updatedAt ? entryUpdatedAt : row.updatedAt,
+      unfinished: unfinished.has(row.id),
+    }))
     .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+}
+
+/** A résumé that is not stored yet, with every default filled in. */
+export function newResume(resume: NewResume, now: number): Omit<Content<'resumes'>, 'id'> {
+  const createdAt = new Date(now).toISOString();
+  const record = resumeSchema.parse({ ...resume, id: 'new', createdAt, updatedAt: createdAt });
+  const { id, ...content } = contentOf<'resumes'>(record);
+  return content;
 }
 
 /** Stores a résumé with its entries in the given order, all under new ids. Gives the résumé's id. */
@@ -86,6 +103,7 @@ export async function duplicateResume(
     await saveEdit(change, 'resumes', {
       shown: copy.value,
       value: { ...edit.value, id: copyId, title, createdAt },
+      typing: edit.typing?.filter(path => path !== 'title'),
     });
   }
   await copyEntries(change, await editedEntries(change.sql, id), copyId);

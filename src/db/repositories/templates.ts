@@ -1,5 +1,5 @@
 import { sql as raw } from 'kysely';
-import { withFieldNodes } from '../../domain/letters/fields';
+import { placeholderNames, withFieldNodes } from '../../domain/letters/fields';
 import { newId } from '../../domain/ids';
 import { type Content } from '../../domain/records/kinds';
 import type { LetterLayout } from '../../domain/records/letter';
@@ -8,26 +8,23 @@ import type { RichNode } from '../../domain/richText/richText';
 import { categoryChoices, sameCategory } from '../../domain/letters/templateCategory';
 import { SKETCH_BLOCKS, sketchOf } from '../../domain/letters/templateSketch';
 import type { Database } from '../database';
-import { loadEdit } from '../drafts';
+import { draftedIds, loadEdit } from '../drafts';
 import { batches, type Sql } from '../records';
 
 export type NewTemplate = Omit<Content<'templates'>, 'id' | 'placeholders' | 'category'> & {
   category?: string;
 };
 
+/** A template as it is first shown or stored. */
+export function newTemplate({ category = 'Other', ...template }: NewTemplate) {
+  const body = withFieldNodes(template.body);
+  return { ...template, body, placeholders: placeholderNames(body), category };
+}
+
 /** Stores a new template and gives its id. */
 export async function createTemplate(database: Database, template: NewTemplate): Promise<string> {
   const id = newId();
-  const { category = 'Other', body } = template;
-  await database.write(change =>
-    change.save('templates', {
-      ...template,
-      body: withFieldNodes(body),
-      placeholders: [],
-      category,
-      id,
-    }),
-  );
+  await database.write(change => change.save('templates', { ...newTemplate(template), id }));
   return id;
 }
 
@@ -107,6 +104,7 @@ export type TemplateCardData = Awaited<ReturnType<typeof templateCards>>[number]
 export async function templateCards(database: Database, filter: TemplateFilter) {
   const templates = await listTemplates(database, filter);
   const defaultId = await defaultCoverLetterId(database);
+  const unfinished = await draftedIds(database.sql, 'templates');
   const openings = new Map<string, string>();
   for (const batch of batches(templates.map(({ id }) => id))) {
     const rows = await database.sql
@@ -125,7 +123,12 @@ export async function templateCards(database: Database, filter: TemplateFilter) 
       blocks.filter(block => block !== null),
       layout ?? 'plain',
     );
-    return { ...template, sketch, isDefault: template.id === defaultId };
+    return {
+      ...template,
+      sketch,
+      isDefault: template.id === defaultId,
+      unfinished: unfinished.has(template.id),
+    };
   });
 }
 

@@ -4,7 +4,13 @@ import fc from 'fast-check';
 import { dateParts, isBefore, localNoon } from './calendarDate';
 import { LANGUAGES } from '../language';
 import { DATE_FORMATS } from '../settings';
-import { calendarDateOf, parseTypedDate } from './typedDate';
+import {
+  calendarDateOf,
+  meansPresent,
+  parseRecentDay,
+  parseTypedDate,
+  regionPattern,
+} from './typedDate';
 
 const LOCALES = { en: enUS, de, es, fr, ja, pt: ptBR, zh: zhCN };
 const read = (text, pattern = 'dd.MM.yyyy', options = {}) =>
@@ -151,4 +157,49 @@ test('a range is backwards only if every day of its end is before every day of i
       expect(isBefore(end, start)).toBe(lastDay < firstDay);
     }),
   );
+});
+
+test.each([
+  ['en-US', '03/04/2021', '2021-03-04'],
+  ['es-US', '1/5/2027', '2027-01-05'],
+  ['en-GB', '03/04/2021', '2021-04-03'],
+  ['es-MX', '1/5/2027', '2027-05-01'],
+  ['ja-JP', '21/03/04', '2021-03-04'],
+])('on a device set to %s, %s is %s', (locale, text, date) => {
+  expect(read(text, regionPattern(locale))).toBe(date);
+});
+
+test('a date of birth with a short year lies in the past', () => {
+  const options = { thisYear: 2027, yearsAhead: 0 };
+  expect(read('18.03.40', 'dd.MM.yyyy', options)).toBe('1940-03-18');
+  expect(read('18.03.05', 'dd.MM.yyyy', options)).toBe('2005-03-18');
+});
+
+test.each([
+  ['Jan 5', '2027-01-05'],
+  ['Jan 7', '2026-01-07'],
+  ['18. März', '2026-03-18'],
+  ['12/24', '2026-12-24'],
+  ['1月5日', '2027-01-05'],
+  ['Feb 29', '2024-02-29'],
+  ['Feb 30', undefined],
+  ['Jan', undefined],
+  ['105', undefined],
+])('on 6 January 2027, the latest %s is %s', (text, date) => {
+  expect(parseRecentDay(text, 'MM/dd/yyyy', '2027-01-06')).toBe(date);
+});
+
+test('an end can be called the present in each language', () => {
+  const words = [
+    'Present',
+    'to date',
+    'bis heute',
+    'Actualidad',
+    'aujourd’hui',
+    '現在',
+    'Atual',
+    '至今',
+  ];
+  expect(words.filter(meansPresent)).toEqual(words);
+  expect(['', 'soon', 'Pres', '2021'].filter(meansPresent)).toEqual([]);
 });

@@ -75,9 +75,8 @@ function readings(numbers: string[], named: boolean, pattern: string): string[] 
   return [...(leadsWithYear ? ['ymd'] : []), ...(dayFirst ? ['dmy', 'mdy'] : ['mdy', 'dmy'])];
 }
 
-function fullYear(digits: string, thisYear: number): number {
+function fullYear(digits: string, latest: number): number {
   if (digits.length !== 2) return digits.length === 4 ? Number(digits) : NaN;
-  const latest = thisYear + YEARS_AHEAD;
   return latest - ((latest - Number(digits)) % 100);
 }
 
@@ -98,7 +97,7 @@ function splitDigits(digits: string): string[][] {
 export function parseTypedDate(
   typed: string,
   dayPattern: string,
-  { expectDay = false, thisYear = new Date().getFullYear() } = {},
+  { expectDay = false, thisYear = new Date().getFullYear(), yearsAhead = YEARS_AHEAD } = {},
 ): CalendarDate | undefined {
   if (typed.length > MAX_LENGTH) return undefined;
   const text = withWesternYear(withArabicDigits(fold(typed.trim())));
@@ -118,7 +117,7 @@ export function parseTypedDate(
         continue;
       if (year.length === 2 && !day && (expectDay || (namedMonth && /^\d/.test(text)))) continue;
       const found = {
-        year: fullYear(year, thisYear),
+        year: fullYear(year, thisYear + yearsAhead),
         month: month ? Number(month) : namedMonth,
         day: day ? Number(day) : undefined,
       };
@@ -127,4 +126,40 @@ export function parseTypedDate(
     }
   }
   return undefined;
+}
+
+/** The longest wait for a 29 February. */
+const LEAP_YEARS_APART = 8;
+
+/** A day that is typed without its year, such as `Jan 5`: the latest one up to `today`. */
+export function parseRecentDay(
+  typed: string,
+  dayPattern: string,
+  today: CalendarDate,
+): CalendarDate | undefined {
+  for (let back = 0; back <= LEAP_YEARS_APART; back++) {
+    const year = Number(today.slice(0, 4)) - back;
+    const text = typed.includes('月') ? `${year}年${typed}` : `${typed} ${year}`;
+    const date = parseTypedDate(text, dayPattern, { expectDay: true }) ?? '';
+    const parts = dateParts(date);
+    if (parts?.day && parts.year === year && date <= today) return date;
+  }
+  return undefined;
+}
+
+const PRESENT =
+  /^(?:(?:to|till|until|bis|hasta|ate|jusqu'a|a|la|o) )*(?:present|presente|current|currently|now|today|date|ongoing|heute|jetzt|aktuell|laufend|dato|actual|actualidad|actualmente|hoy|fecha|aujourd'hui|actuel|actuellement|ce jour|en cours|atual|atualmente|hoje|momento|現在|現在に至る|在職中|至今|现在|目前)\.?$/;
+
+/** Whether an end date says, in any of the seven languages, that there is no end yet. */
+export const meansPresent = (typed: string) =>
+  typed.length <= MAX_LENGTH && PRESENT.test(fold(typed).trim());
+
+const MONTH_FIRST = /^en$|[-_](US|PH|PR|PA|GU|AS|VI|MP|FM|MH)\b/;
+const YEAR_FIRST =
+  /^(ja|zh|ko|hu|lt)$|^zh-Han[st]$|[-_](JP|CN|TW|KR|HU|LT|MN|SE|ZA)\b|^(en|fr)[-_]CA\b/;
+
+/** The order of a date in digits in the device's region, as a date-fns pattern. */
+export function regionPattern(locale: string): string {
+  if (MONTH_FIRST.test(locale)) return 'MM/dd/yyyy';
+  return YEAR_FIRST.test(locale) ? 'yyyy/MM/dd' : 'dd/MM/yyyy';
 }

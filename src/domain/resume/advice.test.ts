@@ -56,7 +56,11 @@ test('an email address that cannot be written to is pointed out', () => {
 });
 
 test('only a later page can be too short', () => {
-  expect(kinds({ pages: { pageCount: 2, lastPageLines: 2 } })).toEqual(['lastPage']);
+  expect(kinds({ pages: { pageCount: 2, lastPageLines: 5 } })).toEqual(['fitOnePage']);
+  expect(kinds({ pages: { pageCount: 3, lastPageLines: 2 } })).toEqual(['lastPage']);
+  expect(
+    kinds({ resume: { fitOnePage: true }, pages: { pageCount: 2, lastPageLines: 2 } }),
+  ).toEqual(['lastPage']);
   expect(kinds({ pages: { pageCount: 2, lastPageLines: 12 } })).toEqual([]);
   expect(kinds({ pages: { pageCount: 1, lastPageLines: 2 } })).toEqual([]);
 });
@@ -68,4 +72,18 @@ test('an entry with an error comes before all other advice', () => {
     'name',
     'contact',
   ]);
+});
+
+test.each([
+  [{ resume: { wrong: ['personal.birthDate'] } }, ['wrongField']],
+  [
+    {
+      resume: { hiddenFields: ['fullName'], hiddenSections: ['experience', 'education', 'skill'] },
+    },
+    ['allHidden', 'nameHidden'],
+  ],
+  [{ entries: [{ ...job, hidden: true }] }, ['allHidden', 'experience', 'education', 'skill']],
+])('a résumé with %j is not ready to send', (input, expected) => {
+  expect(kinds(input)).toEqual(expected);
+  expect(judge(input).done).toBeLessThan(1);
 });

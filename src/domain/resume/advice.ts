@@ -6,7 +6,13 @@ import type { PersonalField } from '../records/resume';
 import { isFilled } from './content';
 
 type Entry = Content<'entries'>;
-type Advised = Pick<Content<'resumes'>, 'personal' | 'hiddenFields' | 'hiddenSections'>;
+type Advised = Pick<
+  Content<'resumes'>,
+  'personal' | 'hiddenFields' | 'hiddenSections' | 'fitOnePage'
+> & {
+  /** The dotted paths of its wrong or half-typed fields. */
+  wrong?: readonly string[];
+};
 
 export interface PageFill {
   pageCount: number;
@@ -19,16 +25,21 @@ export type Advice =
   | { kind: 'experience' | 'education' | 'skill'; section: Section }
   | { kind: 'title' | 'dates' | 'description' | 'expired'; entry: Entry; field: keyof Entry }
   | { kind: 'unfinished'; entry: Entry; field?: undefined }
-  | { kind: 'lastPage' };
+  | { kind: 'wrongField'; path: string }
+  | { kind: 'nameHidden' | 'allHidden' | 'lastPage' | 'fitOnePage' };
 
-const SHORT_PAGE_LINES = 3;
+const SHORT_PAGE_LINES = 8;
 
 const URGENCY: Partial<Record<Advice['kind'], number>> = {
   unfinished: 3,
+  wrongField: 3,
+  allHidden: 3,
+  nameHidden: 2,
   name: 2,
   contact: 2,
   email: 2,
   lastPage: 1,
+  fitOnePage: 1,
 };
 const urgency = ({ kind }: Advice) => URGENCY[kind] ?? 0;
 
@@ -50,7 +61,7 @@ function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
 
 /** Judges what prints, so hidden parts neither count nor draw advice. `done` runs from 0 to 1. */
 export function review(
-  { personal, hiddenFields, hiddenSections }: Advised,
+  { personal, hiddenFields, hiddenSections, fitOnePage, wrong = [] }: Advised,
   entries: readonly { value: Entry; unfinished: boolean }[],
   today: CalendarDate,
   pages?: PageFill,
@@ -64,7 +75,10 @@ export function review(
     !!hiddenSections?.includes(section) || printed.some(({ value }) => value.section === section);
 
   const essentials: [boolean, Advice][] = [
-    [prints('fullName') || hidden('fullName'), { kind: 'name', personal: 'fullName' }],
+    [
+      prints('fullName'),
+      hidden('fullName') ? { kind: 'nameHidden' } : { kind: 'name', personal: 'fullName' },
+    ],
     [prints('email') || prints('phone'), { kind: 'contact', personal: 'email' }],
     [
       has('experience') || printed.some(({ value }) => value.section === 'project'),
@@ -80,7 +94,10 @@ export function review(
   );
   if (prints('email') && !isEmail(personal.email)) flaws.push({ kind: 'email', personal: 'email' });
   if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
-    flaws.push({ kind: 'lastPage' });
+    flaws.push({ kind: pages.pageCount === 2 && !fitOnePage ? 'fitOnePage' : 'lastPage' });
+  if (printed.length === 0 && (entries.length > 0 || hiddenSections?.length))
+    flaws.push({ kind: 'allHidden' });
+  for (const path of wrong) flaws.push({ kind: 'wrongField', path });
 
   // All flaws together cost no more than one missing essential.
   const earned = essentials.length - missing.length;

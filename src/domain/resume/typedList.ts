@@ -1,6 +1,6 @@
 import { bulletPattern } from '../richText/bullets';
 
-const comparable = (item: string) => item.normalize('NFKC').toLowerCase();
+export const comparable = (item: string) => item.normalize('NFKC').toLowerCase();
 
 const SEPARATORS = /[,;、，；､\t]/;
 const OPENING = /[([（【]/;

@@ -2,8 +2,10 @@ import { editedEntries, resumeEntries, skillGroupNames } from '../../db/reposito
 import { listResumes } from '../../db/repositories/resumes';
 import { defineQuery } from './defineQuery';
 
-export const useResumeList = defineQuery('resumeList', ['resumes', 'entries'], ({ sql }) =>
-  listResumes(sql),
+export const useResumeList = defineQuery(
+  'resumeList',
+  ['resumes', 'entries', 'drafts'],
+  ({ sql }) => listResumes(sql),
 );
 
 export const useResumeEntries = defineQuery('resumeEntries', ['entries'], ({ sql }, id: string) =>

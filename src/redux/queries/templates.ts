@@ -10,7 +10,11 @@ export const useTemplate = defineQuery(
   ({ sql }, id: string | undefined) => findLive(sql, 'templates', id),
 );
 
-export const useTemplateCards = defineQuery('templateCards', ['templates'], templateCards);
+export const useTemplateCards = defineQuery(
+  'templateCards',
+  ['templates', 'drafts'],
+  templateCards,
+);
 
 export const useTemplateCategories = defineQuery(
   'templateCategories',

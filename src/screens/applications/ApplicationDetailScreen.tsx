@@ -9,7 +9,8 @@ import { FormScreen, Screen } from '../../components/layout/Screen';
 import { TextField } from '../../components/controls/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
-import { changeStatus, newApplication } from '../../db/repositories/applications';
+import { findLive } from '../../db/records';
+import { changeStatus } from '../../db/repositories/applications';
 import { STATUSES, type Status } from '../../domain/records/application';
 import { describeInvalid } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,11 +28,7 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
   const run = useAction();
   const startLetter = useCoverLetterStart();
   const scroller = useRef<ScrollView>(null);
-  const draft = useDraft(
-    'applications',
-    id,
-    isNew ? () => newApplication(id, Date.now()) : undefined,
-  );
+  const draft = useDraft('applications', id);
   // An empty form is not a mistake: a new one asks for a field only after something else was filled in.
   const [asking, setAsking] = useState(!isNew);
   const { value, errors, update } = draft;
@@ -44,19 +41,16 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
   }
 
   /** Status changes and letters belong to a saved application. */
-  const whenValid = (action: () => void) => {
-    if (Object.keys(errors).length === 0) return action();
-    setAsking(true);
-    scroller.current?.scrollTo({ y: 0 });
-    return showNotice(t('application.completeFirst'));
-  };
+  const whenSaved = (action: () => void) =>
+    run(async ({ sql }) => {
+      if (await findLive(sql, 'applications', id)) return action();
+      setAsking(true);
+      scroller.current?.scrollTo({ y: 0 });
+      return showNotice(t('application.completeFirst'));
+    });
 
   const setStatus = (status: Status) =>
-    run(async database => {
-      await database.write(change => changeStatus(change, id, status));
-      // Sync may have set this very status meanwhile; then no commit brings it to the screen.
-      await draft.reload();
-    });
+    run(database => database.write(change => changeStatus(change, id, status)));
 
   const edit: typeof update = patch => {
     setAsking(true);
@@ -64,7 +58,8 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
   };
   const required = (name: RequiredField) => ({
     value: value[name],
-    onChangeText: (text: string) => update({ [name]: text }),
+    onChangeText: (text: string) => draft.type(name, text),
+    onFinish: () => draft.finish(name),
     error: asking ? describeInvalid(errors[name]) : undefined,
   });
   const optional = (name: OptionalField) => ({
@@ -86,20 +81,25 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
         label={t('application.status')}
         options={STATUSES.map(status => ({ value: status, label: t(`status.${status}`) }))}
         value={value.status}
-        onChange={status => whenValid(() => setStatus(status))}
+        onChange={status => whenSaved(() => setStatus(status))}
       />
       <LaterNotice contents={{ applications: [value] }} />
       <DateField
         dayOnly
         label={t('application.appliedAt')}
         value={value.appliedAt}
-        onChange={appliedAt => edit({ appliedAt })}
+        period="recent"
+        onType={text => {
+          setAsking(true);
+          draft.type('appliedAt', text);
+        }}
+        onChange={appliedAt => draft.finish('appliedAt', { appliedAt })}
         error={describeInvalid(errors.appliedAt)}
       />
       <LinkedDocuments
         application={value}
         onResumeChange={resumeId => edit({ resumeId })}
-        onCreateLetter={() => whenValid(() => startLetter(id))}
+        onCreateLetter={() => whenSaved(() => startLetter(id))}
       />
       <TextField
         label={t('application.contact')}

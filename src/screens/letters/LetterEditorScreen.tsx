@@ -10,10 +10,8 @@ import { useAction } from '../../hooks/useAction';
 import { useDraft, type Draft } from '../../hooks/useDraft';
 import { createTemplate } from '../../db/repositories/templates';
 import { listFields } from '../../domain/letters/fields';
-import { richTextOf } from '../../domain/richText/richText';
 import { CATEGORIES } from '../../domain/letters/templateCategory';
 import type { Navigation, ScreenProps } from '../../navigation/types';
-import { useSetting } from '../../redux/settings';
 import { NameSheet, type Naming } from './templates/components/NameSheet';
 import { WritingEditor } from './components/WritingEditor';
 import { shownName } from './names';
@@ -82,13 +80,8 @@ function LetterEditor({ draft: { value: letter, update, updateQuietly } }: Edito
 
 export default function LetterEditorScreen({ navigation, route }: ScreenProps<'LetterEditor'>) {
   const { t } = useTranslation();
-  const { id, fresh } = route.params;
-  const language = useSetting('uiLanguage');
-  const draft = useDraft(
-    'letters',
-    id,
-    fresh ? () => ({ id, title: '', body: richTextOf(''), language }) : undefined,
-  );
+  const { id } = route.params;
+  const draft = useDraft('letters', id);
   const letter = draft.value;
   return (
     <Screen

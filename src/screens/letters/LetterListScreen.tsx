@@ -10,7 +10,9 @@ import { showMenu } from '../../components/overlays/prompts';
 import { Text } from '../../components/layout/Text';
 import { useDates } from '../../hooks/useDates';
 import type { LetterSummary } from '../../db/repositories/letters';
-import { newId } from '../../domain/ids';
+import { richTextOf } from '../../domain/richText/richText';
+import { startDraft } from '../../hooks/useDraft';
+import { useSetting } from '../../redux/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { useLetterList } from '../../redux/queries/letters';
 import { space } from '../../theme';
@@ -23,7 +25,11 @@ export default function LetterListScreen({ navigation }: ScreenProps<'LetterList
   const dates = useDates();
   const letters = useLetterList();
   const remove = useDeleteWithUndo('letters');
-  const create = () => navigation.navigate('LetterEditor', { id: newId(), fresh: true });
+  const language = useSetting('uiLanguage');
+  const create = () =>
+    navigation.navigate('LetterEditor', {
+      id: startDraft('letters', { title: '', body: richTextOf(''), language }),
+    });
 
   function card({ id, title, conflictField, updatedAt, application }: LetterSummary) {
     const name = shownName(title, conflictField);

@@ -1,52 +1,37 @@
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { DraftFallback } from '../../components/feedback/LoadState';
 import { Notice } from '../../components/feedback/Notice';
 import { useAction } from '../../hooks/useAction';
-import { useDraft } from '../../hooks/useDraft';
-import { useLatestCallback } from '../../hooks/useLatestCallback';
+import { useDraft, useDraftSelector } from '../../hooks/useDraft';
 import { discardIfEmpty } from '../../db/repositories/entries';
 import { isEmptyEntry } from '../../domain/resume/content';
 import type { ScreenProps } from '../../navigation/types';
 import { useResumeEditor, useOpenForm } from './editor/editorContext';
 import { newEntryRoute, useEntryActions } from './editor/useEntryActions';
-import { useResumeDraft } from './editor/useResumeDraft';
+import { useResumeLanguage } from './editor/useResumeDraft';
 import { ENTRY_FIELDS } from './form/entryFields';
 import { FieldsForm } from './form/FieldsForm';
 import { FormFrame } from './form/FormFrame';
 
 type Props = ScreenProps<'EntryForm'>;
 
-function useEntryDraft({ section, id, order }: Props['route']['params']) {
-  const { resumeId } = useResumeEditor();
-  return useDraft(
-    'entries',
-    id,
-    order === undefined
-      ? undefined
-      : () => ({ id, resumeId, section, order, title: '', current: false }),
-  );
-}
-
-const HeldIconButton = memo(IconButton);
-
 function DeleteButton({ route, navigation }: Props) {
   const { t } = useTranslation();
   const actions = useEntryActions();
-  const entry = useEntryDraft(route.params).value;
-  const remove = useLatestCallback(() => {
-    navigation.goBack();
-    if (entry) actions.remove(entry);
-  });
-  if (!entry) return null;
+  const empty = useDraftSelector('entries', route.params.id, isEmptyEntry);
+  if (empty === undefined) return null;
   return (
-    <HeldIconButton
+    <IconButton
       icon="trash-outline"
       label={t('common.delete')}
-      disabled={isEmptyEntry(entry)}
-      onPress={remove}
+      disabled={empty}
+      onPress={() => {
+        navigation.goBack();
+        actions.remove(route.params);
+      }}
     />
   );
 }
@@ -55,8 +40,8 @@ function EntryFields({ route }: Props) {
   const { section, id, focus } = route.params;
   const { t } = useTranslation();
   const run = useAction();
-  const { language } = useResumeDraft();
-  const draft = useEntryDraft(route.params);
+  const language = useResumeLanguage();
+  const draft = useDraft('entries', id);
   const entry = draft.value;
 
   const emptied = useRef(false);
@@ -87,7 +72,8 @@ function EntryFields({ route }: Props) {
         errors={draft.errors}
         language={language}
         focus={focus}
-        onChange={draft.update}
+        onType={draft.type}
+        onChange={draft.finish}
       />
     </>
   );
@@ -95,7 +81,7 @@ function EntryFields({ route }: Props) {
 
 /** Only its parts read the draft, so that a key does not draw the frame again. */
 export default function EntryFormScreen(props: Props) {
-  const { section, id, order } = props.route.params;
+  const { section, id, isNew } = props.route.params;
   const { t } = useTranslation();
   const run = useAction();
   const { resumeId } = useResumeEditor();
@@ -109,7 +95,7 @@ export default function EntryFormScreen(props: Props) {
   return (
     <FormFrame
       title={t(`section.${section}`)}
-      onAddAnother={order === undefined ? undefined : addAnother}
+      onAddAnother={isNew ? addAnother : undefined}
       actions={<DeleteButton {...props} />}
     >
       <EntryFields {...props} />

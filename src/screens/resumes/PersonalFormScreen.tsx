@@ -24,7 +24,12 @@ function PersonalFields({ focus }: { focus?: string }) {
       language={language}
       focus={focus}
       hiddenFields={draft.value.hiddenFields}
-      onChange={patch => draft.update(({ personal }) => ({ personal: { ...personal, ...patch } }))}
+      onType={(name, text) => draft.type(`personal.${name}`, text)}
+      onChange={(name, patch) =>
+        draft.finish(`personal.${name}`, ({ personal }) => ({
+          personal: { ...personal, ...patch },
+        }))
+      }
     />
   );
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -6,10 +5,11 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { showNotice } from '../../components/feedback/notices';
 import { showMenu } from '../../components/overlays/prompts';
 import { useAction } from '../../hooks/useAction';
+import { startDraft } from '../../hooks/useDraft';
 import {
-  createResume,
   deleteResume,
   duplicateResume,
+  newResume,
   type ResumeSummary,
 } from '../../db/repositories/resumes';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,18 +27,12 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
   const query = useResumeList();
   const open = (id: string) => navigation.navigate('ResumeEditor', { id });
 
-  const creating = useRef(false);
-  const create = () =>
-    run(async database => {
-      // The second half of a double tap must not make a second résumé.
-      if (creating.current || !navigation.isFocused()) return;
-      creating.current = true;
-      const resume = { title: t('resume.defaultTitle'), language, paperSize };
-      const id = await database
-        .write(change => createResume(change, resume))
-        .finally(() => (creating.current = false));
-      navigation.navigate('ResumeEditor', { id, isNew: true });
-    });
+  function create() {
+    // The second half of a double tap must not start a second résumé.
+    if (!navigation.isFocused()) return;
+    const resume = newResume({ title: t('resume.defaultTitle'), language, paperSize }, Date.now());
+    navigation.navigate('ResumeEditor', { id: startDraft('resumes', resume), isNew: true });
+  }
 
   const duplicate = ({ id }: ResumeSummary) =>
     run(async database => {

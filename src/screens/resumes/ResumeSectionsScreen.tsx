@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View, type TextInput } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LaterNotice } from '../../components/feedback/LaterNotice';
@@ -12,7 +12,6 @@ import { showNotice } from '../../components/feedback/notices';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useAction } from '../../hooks/useAction';
-import { useHeld } from '../../components/layout/useHeld';
 import type { EditedEntry } from '../../db/repositories/entries';
 import type { Language } from '../../domain/language';
 import { SECTIONS } from '../../domain/records/entry';
@@ -21,7 +20,7 @@ import { useEditedEntries } from '../../redux/queries/resumes';
 import { column, space, useColors } from '../../theme';
 import { CompletenessCard } from './editor/CompletenessCard';
 import { DetailsSection } from './editor/DetailsSection';
-import { useResumeEditor } from './editor/editorContext';
+import { PageShiftContext, useResumeEditor } from './editor/editorContext';
 import { EntrySection } from './editor/EntrySection';
 import { PersonalSection } from './editor/PersonalSection';
 import { ProfileHeader } from './editor/ProfileHeader';
@@ -31,13 +30,25 @@ import { useResumeDraft, type ReadyResume } from './editor/useResumeDraft';
 
 type Props = { draft: ReadyResume; language: Language; entries: EditedEntry[] };
 
+function ShiftingPage({ children }: { children: ReactNode }) {
+  const [shifts, setShifts] = useState(0);
+  return (
+    <ScrollViewContainer
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => setShifts(count => count + 1)}
+    >
+      <PageShiftContext value={shifts}>{children}</PageShiftContext>
+    </ScrollViewContainer>
+  );
+}
+
 function Sections({ draft, language, entries }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation<Navigation>();
   const run = useAction();
-  const { id, title, personal, headings, hiddenFields, hiddenSections } = draft.value;
+  const { id, title, headings, hiddenSections } = draft.value;
   const blocks = useMemo(
     () =>
       SECTIONS.map(section => ({
@@ -46,6 +57,7 @@ function Sections({ draft, language, entries }: Props) {
       })),
     [entries],
   );
+  const titleInput = useRef<TextInput>(null);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
   function preview() {
@@ -63,18 +75,18 @@ function Sections({ draft, language, entries }: Props) {
           actions={<ShowPagesButton color={colors.onBrand} />}
         />
       </View>
-      <ScrollViewContainer keyboardShouldPersistTaps="handled">
+      <ShiftingPage>
         <ProfileHeader draft={draft} />
         <View style={sides}>
           <View style={[column, styles.cards]}>
             <LaterNotice
               contents={{ resumes: [draft.value], entries: entries.map(({ value }) => value) }}
             />
-            <DetailsSection draft={draft} language={language} />
+            <DetailsSection titleRef={titleInput} draft={draft} language={language} />
             <CompletenessCard
-              personal={personal}
-              hiddenFields={hiddenFields}
-              hiddenSections={hiddenSections}
+              onTitle={() => titleInput.current?.focus()}
+              draft={draft}
+              language={language}
               entries={entries}
             />
             <PersonalSection draft={draft} language={language} />
@@ -90,7 +102,7 @@ function Sections({ draft, language, entries }: Props) {
             <SectionOrder draft={draft} />
           </View>
         </View>
-      </ScrollViewContainer>
+      </ShiftingPage>
       <View style={[column, styles.footer, { paddingBottom: insets.bottom + space.sm }]}>
         <Button icon="document-text-outline" label={t('common.preview')} onPress={preview} />
       </View>
@@ -98,16 +110,13 @@ function Sections({ draft, language, entries }: Props) {
   );
 }
 
-const HeldSections = memo(Sections);
-
 /** The editor's first screen. Under an open form it stands still, so typing costs the same however long the résumé is. */
 export default function ResumeSectionsScreen() {
   const { t } = useTranslation();
   const { resumeId, showPages } = useResumeEditor();
   const focused = useIsFocused();
-  const resume = useResumeDraft();
+  const { draft, language } = useResumeDraft();
   const query = useEditedEntries(resumeId);
-  const draft = useHeld(resume.draft, focused);
   const entries = query.data;
 
   if (draft.status !== 'ready' || !entries || query.error) {
@@ -120,7 +129,7 @@ export default function ResumeSectionsScreen() {
   return (
     <>
       {focused && showPages && <StatusBar barStyle="light-content" />}
-      <HeldSections draft={draft} language={resume.language} entries={entries} />
+      <Sections draft={draft} language={language} entries={entries} />
     </>
   );
 }

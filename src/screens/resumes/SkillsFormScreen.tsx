@@ -2,12 +2,15 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState, StyleSheet, type TextInput } from 'react-native';
 import { Button } from '../../components/controls/Button';
-import { showError } from '../../components/feedback/notices';
+import { DraftFallback } from '../../components/feedback/LoadState';
 import { TextField } from '../../components/controls/TextField';
-import { useDatabase } from '../../hooks/useDatabase';
+import { useAction } from '../../hooks/useAction';
+import { useDraft, useOpenDraft } from '../../hooks/useDraft';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { addSkills } from '../../db/repositories/entries';
 import { skillGroups } from '../../documents/resume/sectionOutline';
 import { splitList } from '../../domain/resume/typedList';
+import type { ScreenProps } from '../../navigation/types';
 import { useResumeEntries } from '../../redux/queries/resumes';
 import { useResumeEditor, useOpenForm } from './editor/editorContext';
 import { KEYBOARDS } from './form/fieldSpec';
@@ -16,45 +19,64 @@ import { GroupField } from './form/GroupField';
 import { SkillGroup } from './form/SkillGroup';
 import { nextKey } from './form/textFields';
 
-/** Adds many skills at once. What is still in the box on leaving is added too. */
-export default function SkillsFormScreen() {
+/** Adds many skills at once. What is still in the box on leaving is added too; until then it is a draft. */
+export default function SkillsFormScreen({ route }: ScreenProps<'SkillsForm'>) {
+  const { id } = route.params;
   const { t } = useTranslation();
-  const database = useDatabase();
+  const run = useAction();
   const { resumeId } = useResumeEditor();
   const entries = useResumeEntries(resumeId).data;
   const groups = useMemo(
     () => skillGroups(entries?.filter(({ section }) => section === 'skill') ?? []),
     [entries],
   );
-  const [group, setGroup] = useState('');
-  const [text, setText] = useState('');
+  const resume = useOpenDraft('resumes', resumeId);
+  const draft = useDraft('entries', id);
+  const [typedGroup, setTypedGroup] = useState<string>();
+  const text = draft.value?.title ?? '';
+  const group = typedGroup ?? draft.value?.group ?? '';
   const box = useRef<TextInput>(null);
   useOpenForm();
 
-  function add(typed: string) {
-    const titles = splitList(typed);
-    setText('');
-    if (titles.length === 0) return;
-    database
-      .write(change => addSkills(change, resumeId, titles, group.trim() || undefined))
-      .catch((error: unknown) => {
-        setText(later => [typed.trim(), later].filter(Boolean).join(', '));
-        showError(error);
-      });
+  function setText(typed: string, inGroup = group) {
+    setTypedGroup(inGroup);
+    // A group alone is not worth a draft.
+    draft.type('group', typed && inGroup);
+    draft.type('title', typed);
   }
 
-  const addRest = useRef(() => {});
-  addRest.current = () => add(text);
-  useEffect(() => {
-    const leaving = AppState.addEventListener('change', state => {
-      if (state === 'background') addRest.current();
+  function add(typed: string, leaving = false) {
+    const titles = splitList(typed);
+    if (!leaving) setText('');
+    run(async database => {
+      try {
+        if (titles.length > 0) await resume.keep();
+        await database.write(async change => {
+          await addSkills(change, resumeId, titles, group.trim() || undefined);
+          if (leaving) await change.remove('entries', id);
+        });
+      } catch (error) {
+        restore(typed);
+        throw error;
+      }
     });
-    return () => {
-      leaving.remove();
-      addRest.current();
-    };
-  }, []);
+  }
 
+  const restore = useLatestCallback((typed: string) =>
+    setText([...new Set([typed.trim(), text.trim()])].filter(Boolean).join(', ')),
+  );
+  // Android closes the screens of an app in the background without the user's doing.
+  const leave = useLatestCallback(() => {
+    if (draft.value && AppState.currentState !== 'background') add(text, true);
+  });
+  useEffect(() => leave, [leave]);
+
+  if (!draft.value)
+    return (
+      <FormFrame title={t('section.skill')}>
+        <DraftFallback draft={draft} />
+      </FormFrame>
+    );
   const count = splitList(text).length;
   return (
     <FormFrame title={t('section.skill')}>
@@ -63,7 +85,7 @@ export default function SkillsFormScreen() {
         label={t('entry.group')}
         hint={t('entry.groupHint')}
         value={group}
-        onChange={setGroup}
+        onChange={typed => setText(text, typed)}
       />
       <TextField
         {...KEYBOARDS.name}

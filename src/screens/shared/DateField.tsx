@@ -2,11 +2,18 @@ import { format } from 'date-fns/format';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { finishTyping } from '../../components/controls/finishing';
 import { IconButton } from '../../components/controls/IconButton';
 import { TextField, type TextFieldProps } from '../../components/controls/TextField';
 import { useDates } from '../../hooks/useDates';
-import { dateParts, localNoon, type CalendarDate } from '../../domain/dates/calendarDate';
-import { parseTypedDate } from '../../domain/dates/typedDate';
+import {
+  calendarDay,
+  dateParts,
+  isBefore,
+  localNoon,
+  type CalendarDate,
+} from '../../domain/dates/calendarDate';
+import { parseRecentDay, parseTypedDate } from '../../domain/dates/typedDate';
 import { useColors } from '../../theme';
 import type { Precision } from './DateSheet';
 
@@ -14,8 +21,12 @@ const DateSheet = lazy(() => import('./DateSheet'));
 
 type Props = Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText' | 'trailing'> & {
   value: string | undefined;
-  /** Gives the date, nothing for an empty field, or the typed text while that is not a date. */
+  /** Once the field is left or confirmed: the date, nothing for an empty field, or text that is not a date. */
   onChange: (value: CalendarDate | undefined) => void;
+  /** Takes the text after each key, for a draft. Without it, `onChange` follows the keys too. */
+  onType?: (text: string) => void;
+  /** For a date that is not expected in the future. A recent day may be typed without its year. */
+  period?: 'past' | 'recent';
   /** What the calendar offers first. */
   precision?: Precision;
   /** The calendar offers days only, and opens on this month. */
@@ -26,21 +37,36 @@ type Props = Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText' | 'trail
 export function DateField({
   value,
   onChange,
+  onType,
+  period,
   dayOnly,
   precision = dayOnly ? 'day' : 'month',
   error,
   hint,
-
-  onBlur,
   ...input
 }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const dates = useDates();
-  const [typed, setTyped] = useState<{ text: string; value: string | undefined }>();
+  const [typed, setTyped] = useState<string>();
   const [picking, setPicking] = useState(false);
-  const typing = typed !== undefined && typed.value === value;
-  const parts = dateParts(value ?? '');
+  const today = calendarDay(Date.now());
+
+  function read(text: string) {
+    const options = {
+      expectDay: precision === 'day',
+      yearsAhead: period === 'past' ? 0 : undefined,
+    };
+    return (
+      parseTypedDate(text, dates.typedPattern, options) ??
+      (period === 'recent' ? parseRecentDay(text, dates.typedPattern, today) : undefined) ??
+      (text.trim() ? text : undefined)
+    );
+  }
+
+  const typing = typed !== undefined;
+  const meant = typing || !dateParts(value ?? '') ? read(typed ?? value ?? '') : value;
+  const parts = dateParts(meant ?? '');
   const spelledOut =
     parts &&
     format(
@@ -51,26 +77,27 @@ export function DateField({
       },
     );
 
-  function type(text: string) {
-    const next =
-      parseTypedDate(text, dates.dayPattern, { expectDay: precision === 'day' }) ??
-      (text.trim() ? text : undefined);
-    setTyped({ text, value: next });
-    onChange(next);
+  const early = period && parts && isBefore(today, meant ?? '');
+  const question = early ? t('date.future', { date: spelledOut }) : undefined;
+
+  function finish(date: CalendarDate | undefined) {
+    setTyped(undefined);
+    onChange(date);
   }
 
   return (
     <>
       <TextField
         {...input}
-        value={typing ? typed.text : dates.calendar(value ?? '')}
-        onChangeText={type}
-        onBlur={event => {
-          setTyped(undefined);
-          onBlur?.(event);
+        value={typed ?? dates.calendar(value ?? '')}
+        onChangeText={text => {
+          setTyped(text);
+          if (onType) onType(text);
+          else onChange(read(text));
         }}
+        onFinish={() => finish(meant)}
         // Half a date is not a mistake yet.
-        error={typing && !parts ? undefined : error}
+        error={typing ? undefined : (error ?? question)}
         hint={
           spelledOut || (hint ?? t('date.example', { date: dates.calendar(EXAMPLES[precision]) }))
         }
@@ -84,6 +111,7 @@ export function DateField({
             label={t('date.pick', { name: input.label })}
             color={colors.brandText}
             onPress={() => {
+              finishTyping();
               Keyboard.dismiss();
               setPicking(true);
             }}
@@ -100,7 +128,7 @@ export function DateField({
             onClose={() => setPicking(false)}
             onPick={date => {
               setPicking(false);
-              onChange(date);
+              finish(date);
             }}
           />
         </Suspense>

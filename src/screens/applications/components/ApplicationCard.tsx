@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AttentionMark } from '../../../components/feedback/AttentionMark';
 import { ListCard } from '../../../components/layout/Card';
 import { Icon } from '../../../components/layout/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -32,7 +33,7 @@ export const ApplicationCard = memo(function Card(application: Props) {
         ? t('applications.applied', { date: dates.calendar(appliedAt) })
         : t('applications.notApplied')
       : t('common.updated', { date: dates.day(updatedAt) });
-  const note = unfinished ? t('applications.unfinished') : date;
+  const note = unfinished ? t('common.needsAttention') : date;
 
   const remove = () =>
     run(async database => {
@@ -69,9 +70,13 @@ export const ApplicationCard = memo(function Card(application: Props) {
         ) : null}
         <View style={styles.state}>
           <StatusBadge status={status} />
-          <Text variant="meta" tone={unfinished ? 'error' : 'quiet'} style={styles.shrink}>
-            {note}
-          </Text>
+          {unfinished ? (
+            <AttentionMark />
+          ) : (
+            <Text variant="meta" tone="quiet" style={styles.shrink}>
+              {date}
+            </Text>
+          )}
         </View>
       </View>
     </ListCard>

@@ -2,14 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsSplit } from '../../../components/layout/useIsSplit';
-import { useSettled } from '../../../hooks/useSettled';
+import { usePaced } from '../../../hooks/usePaced';
+import { PACE } from '../../../utils/pace';
 import { PagePreview } from '../../shared/PagePreview';
 import { useLetterDocument, type Writing } from '../writing';
 
-const PAUSE_MS = 150;
-
 export function LivePreview({ writing }: { writing: Writing }) {
-  return <PagePreview document={useLetterDocument('', useSettled(writing, PAUSE_MS))} />;
+  return <PagePreview document={useLetterDocument('', usePaced(writing, PACE.preview))} />;
 }
 
 /** Puts the preview beside its children where the window is wide enough. */

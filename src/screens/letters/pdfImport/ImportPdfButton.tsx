@@ -3,7 +3,9 @@ import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { useAction } from '../../../hooks/useAction';
-import { createTemplate } from '../../../db/repositories/templates';
+import { startDraft } from '../../../hooks/useDraft';
+import { createTemplate, newTemplate } from '../../../db/repositories/templates';
+import { plainText } from '../../../domain/richText/richText';
 import type { ImportedDraft } from '../../../importers/pdf/draft';
 import { checkEnds, PDF_LIMIT } from '../../../importers/pdf/refusals';
 import type { Navigation } from '../../../navigation/types';
@@ -29,7 +31,11 @@ export function ImportPdfButton({ style }: Props) {
   const store = (draft: ImportedDraft, sourcePdfName: string) =>
     run(async database => {
       const name = sourcePdfName.replace(/\.pdf$/i, '').trim() || t('common.untitled');
-      const id = await createTemplate(database, { ...draft, name, sourcePdfName });
+      const template = { ...draft, name, sourcePdfName };
+      // A scan brought no text, so there is nothing to store until the user writes some.
+      const id = plainText(draft.body).trim()
+        ? await createTemplate(database, template)
+        : startDraft('templates', newTemplate(template));
       navigation.navigate('TemplateEditor', { id, imported: true });
     });
 

@@ -7,7 +7,8 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layout/Screen';
 import { useAction } from '../../../hooks/useAction';
 import { useDraft, type Draft } from '../../../hooks/useDraft';
-import { useSettled } from '../../../hooks/useSettled';
+import { usePaced } from '../../../hooks/usePaced';
+import { PACE } from '../../../utils/pace';
 import { brokenPlaceholders } from '../../../domain/letters/fields';
 import { describeInvalid } from '../../../i18n/describeError';
 import type { ScreenProps } from '../../../navigation/types';
@@ -19,9 +20,6 @@ import { categoryLabel } from './categoryLabel';
 import { FieldsSheet } from './components/FieldsSheet';
 import { NameSheet } from './components/NameSheet';
 
-// Long enough that a placeholder which is still being typed is not called broken.
-const PAUSE_MS = 2500;
-
 type EditorProps = { draft: Draft<'templates'> & { status: 'ready' }; imported?: boolean };
 
 function TemplateEditor({ draft, imported }: EditorProps) {
@@ -29,7 +27,7 @@ function TemplateEditor({ draft, imported }: EditorProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'fields' | 'name'>();
   const writing = useWriting(template);
-  const body = useSettled(template.body, PAUSE_MS);
+  const body = usePaced(template.body, PACE.warning);
   const broken = useMemo(() => brokenPlaceholders(body), [body]);
   const [reviewing] = useState(
     !!template.sourcePdfName && (imported || template.placeholders.length === 0),
@@ -45,7 +43,8 @@ function TemplateEditor({ draft, imported }: EditorProps) {
           label: t('templates.name'),
           value: template.name,
           error: describeInvalid(errors.name),
-          onChangeText: name => update({ name }),
+          onChangeText: name => draft.type('name', name),
+          onFinish: () => draft.finish('name'),
         }}
         onKeepCopy={template.conflictOf && (() => update({ conflictOf: undefined }))}
         chips={
@@ -86,7 +85,7 @@ function TemplateEditor({ draft, imported }: EditorProps) {
         <NameSheet
           title={t('templates.template')}
           first={template}
-          onSave={update}
+          onSave={naming => draft.finish('name', naming)}
           onClose={close}
         />
       )}
@@ -101,7 +100,11 @@ export default function TemplateEditorScreen({ navigation, route }: ScreenProps<
   const draft = useDraft('templates', id);
   const template = draft.value;
   // Returns to the form that this editor was opened from, with what was typed there.
-  const use = () => run(() => navigation.popTo('TemplateFill', { source: { templateId: id } }));
+  const use = () =>
+    run(async () => {
+      await draft.keep();
+      navigation.popTo('TemplateFill', { source: { templateId: id } });
+    });
   return (
     <Screen
       wide
@@ -110,11 +113,7 @@ export default function TemplateEditorScreen({ navigation, route }: ScreenProps<
           ? shownName(template.name, template.conflictOf.field)
           : t('templates.template')
       }
-      actions={
-        template && (
-          <Button label={t('templates.use')} disabled={!!draft.errors.name} onPress={use} />
-        )
-      }
+      actions={template && <Button label={t('templates.use')} onPress={use} />}
     >
       {draft.status === 'ready' ? (
         <TemplateEditor draft={draft} imported={imported} />

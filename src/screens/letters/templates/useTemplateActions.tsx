@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showMenu } from '../../../components/overlays/prompts';
 import { useAction } from '../../../hooks/useAction';
+import { startDraft } from '../../../hooks/useDraft';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import type { Database } from '../../../db/database';
 import { updateWithDraft } from '../../../db/drafts';
 import { findLive } from '../../../db/records';
 import {
-  createTemplate,
   duplicateTemplate,
+  newTemplate,
   setDefaultCoverLetter,
   setFavourite,
   type TemplateCardData,
@@ -46,9 +47,10 @@ export function useTemplateActions() {
     run(database => database.write(change => updateWithDraft(change, 'templates', id, fields)));
 
   const createFrom = (starter: Starter | undefined, language: Language) =>
-    run(async database => {
+    run(async () => {
       const blank = { name: t('templates.new'), body: richTextOf(''), language };
-      edit(await createTemplate(database, starter ? await loadStarter(starter, language) : blank));
+      const template = starter ? await loadStarter(starter, language) : blank;
+      edit(startDraft('templates', newTemplate(template)));
     });
 
   async function share(database: Database, id: string) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { AttentionMark } from '../../../components/feedback/AttentionMark';
 import { ListCard } from '../../../components/layout/Card';
 import { Icon } from '../../../components/layout/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -15,13 +16,15 @@ export function ResumeCard({ resume, onOpen, onMenu }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const dates = useDates();
-  const { title, targetPosition, theme, photoUri, updatedAt } = resume;
+  const { title, targetPosition, theme, photoUri, updatedAt, unfinished } = resume;
   const photo = useStoredImage(photoUri);
   const facts = `${t(`theme.${theme}`, { defaultValue: theme })} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
   return (
     <ListCard
       label={title}
-      hint={[targetPosition, facts].filter(Boolean).join('. ')}
+      hint={[targetPosition, facts, unfinished && t('common.needsAttention')]
+        .filter(Boolean)
+        .join('. ')}
       onPress={onOpen}
       actions={
         <IconButton
@@ -47,6 +50,7 @@ export function ResumeCard({ resume, onOpen, onMenu }: Props) {
         <Text variant="meta" tone="quiet">
           {facts}
         </Text>
+        {unfinished && <AttentionMark />}
       </View>
     </ListCard>
   );

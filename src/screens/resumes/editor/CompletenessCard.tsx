@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useContext, useMemo, useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
@@ -9,22 +9,29 @@ import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Text } from '../../../components/layout/Text';
 import type { EditedEntry } from '../../../db/repositories/entries';
 import { calendarDay } from '../../../domain/dates/calendarDate';
-import type { Resume } from '../../../domain/records/resume';
+import type { Language } from '../../../domain/language';
+import { toggled } from '../../../domain/resume/content';
 import { review, type Advice } from '../../../domain/resume/advice';
 import type { Navigation } from '../../../navigation/types';
 import { radius, size, space, useColors } from '../../../theme';
+import { personalFields } from '../form/personalFields';
 import { PageFillContext, useResumeEditor } from './editorContext';
 import { useEntryActions } from './useEntryActions';
 import { useEntryText } from './useEntryText';
+import type { ReadyResume } from './useResumeDraft';
 
 /** The rest is a press away, so that the sections stay on the first screen. */
 const SHOWN_AT_FIRST = 2;
 
-type Props = Pick<Resume, 'personal' | 'hiddenFields' | 'hiddenSections'> & {
+type Props = {
+  draft: ReadyResume;
+  language: Language;
   entries: EditedEntry[];
+  /** Puts the cursor in the title. */
+  onTitle: () => void;
 };
 
-function Completeness({ personal, hiddenFields, hiddenSections, entries }: Props) {
+export function CompletenessCard({ draft, language, entries, onTitle }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation<Navigation>();
@@ -33,15 +40,32 @@ function Completeness({ personal, hiddenFields, hiddenSections, entries }: Props
   const { resumeId } = useResumeEditor();
   const pages = useContext(PageFillContext);
   const [all, setAll] = useState(false);
-  const { done, advice } = useMemo(() => {
-    const today = calendarDay(Date.now());
-    return review({ personal, hiddenFields, hiddenSections }, entries, today, pages);
-  }, [personal, hiddenFields, hiddenSections, entries, pages]);
+  const resume = { ...draft.value, wrong: Object.keys(draft.errors) };
+  const { done, advice } = review(resume, entries, calendarDay(Date.now()), pages);
+  const personalAt = (path: string) =>
+    personalFields(language).find(({ name }) => path === `personal.${name}`);
+
+  function nameOf(item: Advice) {
+    if ('path' in item) return t(personalAt(item.path)?.label ?? 'resume.title');
+    return 'entry' in item ? text.name(item.entry) : '';
+  }
+
+  function correct(path: string) {
+    const field = personalAt(path);
+    if (field) navigation.navigate('PersonalForm', { focus: field.name });
+    else onTitle();
+  }
 
   function follow(item: Advice) {
     if ('personal' in item) navigation.navigate('PersonalForm', { focus: item.personal });
     else if ('section' in item) actions.add(item.section);
     else if ('entry' in item) actions.open(item.entry, item.field);
+    else if ('path' in item) correct(item.path);
+    else if (item.kind === 'fitOnePage') draft.update({ fitOnePage: true });
+    else if (item.kind === 'nameHidden')
+      draft.update({ hiddenFields: toggled(resume.hiddenFields, 'fullName') });
+    else if (item.kind === 'allHidden' && resume.hiddenSections?.length)
+      draft.update({ hiddenSections: undefined });
     else navigation.navigate('ResumePreview', { id: resumeId });
   }
 
@@ -60,8 +84,7 @@ function Completeness({ personal, hiddenFields, hiddenSections, entries }: Props
         <ProgressBar label={t('advice.heading')} fraction={done} />
       </View>
       {(all || rest < 2 ? advice : advice.slice(0, SHOWN_AT_FIRST)).map((item, index) => {
-        const name = 'entry' in item ? text.name(item.entry) : '';
-        const label = t(`advice.item.${item.kind}`, { name });
+        const label = t(`advice.item.${item.kind}`, { name: nameOf(item) });
         return (
           <Pressable
             key={index}
@@ -91,8 +114,6 @@ function Completeness({ personal, hiddenFields, hiddenSections, entries }: Props
     </Card>
   );
 }
-
-export const CompletenessCard = memo(Completeness);
 
 const styles = StyleSheet.create({
   advising: { paddingBottom: space.xs },

@@ -5,11 +5,13 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryState } from '../../../components/feedback/LoadState';
 import { Row } from '../../../components/controls/Row';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { showNotice } from '../../../components/feedback/notices';
 import { useAction } from '../../../hooks/useAction';
-import { copyEntries } from '../../../db/repositories/entries';
+import { useOpenDraft } from '../../../hooks/useDraft';
+import { copyMissingEntries } from '../../../db/repositories/entries';
 import type { Section } from '../../../domain/records/entry';
 import { toggled } from '../../../domain/resume/content';
-import { useResumeEntries, useResumeList } from '../../../redux/queries/resumes';
+import { useEditedEntries, useResumeList } from '../../../redux/queries/resumes';
 import { useResumeEditor } from './editorContext';
 import { useEntryText } from './useEntryText';
 
@@ -19,19 +21,24 @@ export function CopyEntriesSheet({ section, onClose }: { section: Section; onClo
   const run = useAction();
   const text = useEntryText();
   const { resumeId } = useResumeEditor();
+  const resume = useOpenDraft('resumes', resumeId);
   const [pickedId, setPickedId] = useState<string>();
   const [checked, setChecked] = useState<string[]>([]);
   const resumes = useResumeList();
   const others = resumes.data?.filter(({ id }) => id !== resumeId);
   const source = others?.find(({ id }) => id === pickedId || others.length === 1);
-  const entries = useResumeEntries(source?.id ?? '', { skip: !source });
-  const offered = entries.data?.filter(entry => entry.section === section && !entry.conflictOf);
+  const entries = useEditedEntries(source?.id ?? '', { skip: !source });
+  const offered = entries.data?.filter(
+    ({ value }) => value.section === section && !value.conflictOf,
+  );
 
   function copy() {
-    const originals = (offered ?? [])
-      .filter(({ id }) => checked.includes(id))
-      .map(({ hidden, ...saved }) => ({ value: saved, saved, unfinished: false }));
-    run(database => database.write(change => copyEntries(change, originals, resumeId)));
+    const originals = (offered ?? []).filter(({ value }) => checked.includes(value.id));
+    run(async database => {
+      await resume.keep();
+      const count = await database.write(change => copyMissingEntries(change, originals, resumeId));
+      if (count > 0) showNotice(t('copy.skipped', { count }));
+    });
     onClose();
   }
 
@@ -56,13 +63,15 @@ export function CopyEntriesSheet({ section, onClose }: { section: Section; onClo
         key="all"
         label={t('copy.all')}
         checked={all}
-        onPress={() => setChecked(all ? [] : offered.map(({ id }) => id))}
+        onPress={() => setChecked(all ? [] : offered.map(({ value }) => value.id))}
       />,
-      ...offered.map(entry => (
+      ...offered.map(({ value: entry, unfinished }) => (
         <Row
           key={entry.id}
           label={text.name(entry)}
-          detail={text.details(entry).filter(Boolean).join(' · ')}
+          detail={[unfinished && t('entry.unfinished'), ...text.details(entry)]
+            .filter(Boolean)
+            .join(' · ')}
           checked={checked.includes(entry.id)}
           onPress={() => setChecked(toggled(checked, entry.id))}
         />

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { choose } from '../../../components/overlays/prompts';
@@ -13,13 +13,15 @@ import { useResumeEditor } from './editorContext';
 import { SectionCard } from './SectionCard';
 import type { ReadyResume } from './useResumeDraft';
 
+type Props = { draft: ReadyResume; language: Language; titleRef: Ref<TextInput> };
+
 /** What belongs to the résumé as a whole: its title, target position and language. */
-export function DetailsSection({ draft, language }: { draft: ReadyResume; language: Language }) {
+export function DetailsSection({ draft, language, titleRef }: Props) {
   const { t } = useTranslation();
   const { isNew } = useResumeEditor();
   const { title, targetPosition } = draft.value;
   const error = describeInvalid(draft.errors.title);
-  const [expanded, setExpanded] = useState(!!isNew || !!error);
+  const [expanded, setExpanded] = useState(!!isNew);
   // Once the user has moved on to a form, the sections matter more than these fields.
   useFocusEffect(useCallback(() => () => setExpanded(false), []));
   const position = useRef<TextInput>(null);
@@ -42,18 +44,21 @@ export function DetailsSection({ draft, language }: { draft: ReadyResume; langua
           : [targetPosition.trim(), LANGUAGE_NAMES[language]].filter(Boolean).join(' · ')
       }
       flawed={!!error}
-      expanded={expanded}
+      expanded={expanded || !!error}
       onToggle={() => setExpanded(!expanded)}
     >
       <View style={styles.fields}>
         <TextField
           {...nextKey(() => position.current?.focus())}
+          ref={titleRef}
+          onFocus={() => setExpanded(true)}
           label={t('resume.title')}
           hint={t('resume.titleHint')}
           error={error}
           selectTextOnFocus={title === t('resume.defaultTitle')}
           value={title}
-          onChangeText={text => draft.update({ title: text })}
+          onChangeText={text => draft.type('title', text)}
+          onFinish={() => draft.finish('title')}
         />
         <TextField
           {...nextKey(undefined)}

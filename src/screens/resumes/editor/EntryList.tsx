@@ -1,17 +1,18 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useContext, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { NestedReorderableList, useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '../../../components/layout/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
 import { showMenu } from '../../../components/overlays/prompts';
-import { useAction } from '../../../hooks/useAction';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
+import { useUndoable } from '../../../hooks/useUndoable';
 import { moveEntry, type EditedEntry } from '../../../db/repositories/entries';
 import { moved } from '../../../domain/resume/order';
 import { size, useColors } from '../../../theme';
 import { BlockRow, VisibilityButton } from './BlockRow';
+import { PageShiftContext } from './editorContext';
 import { useEntryActions } from './useEntryActions';
 import { useEntryText } from './useEntryText';
 
@@ -103,7 +104,10 @@ const FIRST_ROWS = 10;
 /** One section's entries, which are reordered by their handles. */
 export function EntryList({ entries }: { entries: EditedEntry[] }) {
   const { t } = useTranslation();
-  const run = useAction();
+  const undoable = useUndoable();
+  // The list measures its place on the page only when its own size changes, so each shift of the
+  // page resizes it by a few points, which a negative margin takes back.
+  const slack = useContext(PageShiftContext) % 4;
   // A dropped row has to stay where it fell until the database has the new order.
   const [dropped, setDropped] = useState<{ from: EditedEntry[]; list: EditedEntry[] }>();
   const list = dropped?.from === entries ? dropped.list : entries;
@@ -117,16 +121,11 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
     const entry = list[from]?.value;
     if (!entry) return;
     setDropped({ from: entries, list: moved(list, from, to) });
-    AccessibilityInfo.announceForAccessibility(
-      t('resume.movedTo', { position: to + 1, total: list.length }),
-    );
-    run(database =>
-      database
-        .write(change => moveEntry(change, entry, to))
-        .catch((error: unknown) => {
-          setDropped(undefined);
-          throw error;
-        }),
+    undoable(t('resume.movedTo', { position: to + 1, total: list.length }), change =>
+      moveEntry(change, entry, to).catch((error: unknown) => {
+        setDropped(undefined);
+        throw error;
+      }),
     );
   }
 
@@ -142,6 +141,8 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
         <EntryRow entry={item} index={index} count={list.length} onMove={onMove} />
       )}
       onReorder={({ from, to }) => move(from, to)}
+      style={{ marginBottom: -slack }}
+      contentContainerStyle={{ paddingBottom: slack }}
       panGesture={pan}
       scrollEnabled={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,3 @@
-import { useMemo, useRef } from 'react';
-import { shallowEqual } from 'react-redux';
 import { DraftFallback, QueryState } from '../../../components/feedback/LoadState';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
@@ -16,30 +14,19 @@ type Props = {
   onLayout: (fill: PageFill) => void;
 };
 
-function useUnchanged<T>(value: T): T {
-  const last = useRef(value);
-  if (!shallowEqual(last.current, value)) last.current = value;
-  return last.current;
-}
-
 export function LivePages({ resumeId, entryId = '', onLayout }: Props) {
   const draft = useDraft('resumes', resumeId);
-  const edited = useDraft('entries', entryId).value;
+  const edited = useDraft('entries', entryId).finished;
   const query = useResumeEntries(resumeId);
-  // The autosave of the open entry changes none of the others, and so lays nothing out again.
-  const others = useUnchanged(query.data?.filter(({ id }) => id !== edited?.id));
-  const entries = useMemo(
-    () => (others && edited && !isEmptyEntry(edited) ? [...others, edited] : others),
-    [others, edited],
-  );
-
+  const others = query.data?.filter(({ id }) => id !== edited?.id);
+  const entries = others && edited && !isEmptyEntry(edited) ? [...others, edited] : others;
   const changeTheme = useLatestCallback((theme: ResumeTheme) => draft.update({ theme }));
 
-  if (!draft.value) return <DraftFallback draft={draft} />;
+  if (!draft.finished) return <DraftFallback draft={draft} />;
   if (!entries) return <QueryState query={query} />;
   return (
     <ResumeLivePreview
-      resume={draft.value}
+      resume={draft.finished}
       entries={entries}
       onThemeChange={changeTheme}
       onLayout={onLayout}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageView } from '../../../bridge/PageView';
 import type {
@@ -8,14 +8,15 @@ import type {
 } from '../../../bridge/contracts/paginatorContract';
 import { useDatabase } from '../../../hooks/useDatabase';
 import { useDraft } from '../../../hooks/useDraft';
+import { usePaced } from '../../../hooks/usePaced';
+import { PACE } from '../../../utils/pace';
 import { imageDataUri } from '../../../db/images';
 import { resumeDocument } from '../../../documents/resume/resumeDocument';
 import type { PageFill } from '../../../domain/resume/advice';
 import { useResumeEntries } from '../../../redux/queries/resumes';
 import { useSetting } from '../../../redux/settings';
 import { usePaginator } from '../../shared/usePaginator';
-
-const PAUSE_MS = 700;
+import type { ResumePagesProps } from '../components/ResumePages';
 
 type Reporting = { onLayout: (fill: PageFill) => void };
 
@@ -42,16 +43,18 @@ type Props = Reporting & { resumeId: string; resting: boolean };
 /** While no preview is on screen, lays the pages out for the advice, whenever editing pauses. */
 export function PageGauge({ resumeId, resting, onLayout }: Props) {
   const interfaceLanguage = useSetting('uiLanguage');
-  const resume = useDraft('resumes', resumeId).value;
+  const draft = useDraft('resumes', resumeId);
   const entries = useResumeEntries(resumeId, { skip: resting }).data;
-  const [request, setRequest] = useState<Typesetting>();
-  useEffect(() => {
-    if (resting || !resume || !entries) return;
-    const timer = setTimeout(() => {
-      const document = resumeDocument(resume, entries, interfaceLanguage);
-      setRequest({ document, interfaceLanguage });
-    }, PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [resting, resume, entries, interfaceLanguage]);
+  const last = useRef<Pick<ResumePagesProps, 'resume' | 'entries'>>(undefined);
+  if (!resting && entries && draft.finished) last.current = { resume: draft.finished, entries };
+  const shown = usePaced(last.current, PACE.pageCount);
+  const request = useMemo(
+    () =>
+      shown && {
+        document: resumeDocument(shown.resume, shown.entries, interfaceLanguage),
+        interfaceLanguage,
+      },
+    [shown, interfaceLanguage],
+  );
   return request ? <HiddenPages request={request} onLayout={onLayout} /> : null;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/layout/Icon';
-import { showNotice } from '../../../components/feedback/notices';
+import { offerUndo } from '../../../components/feedback/notices';
 import { showMenu } from '../../../components/overlays/prompts';
 import type { RowProps } from '../../../components/controls/Row';
 import { Text } from '../../../components/layout/Text';
@@ -29,8 +29,7 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
 
   function remove() {
     draft.update({ photoUri: undefined, photoHidden: undefined });
-    const restore = () => draft.update({ photoUri, photoHidden });
-    showNotice(t('resume.photo.removed'), { label: t('common.undo'), onPress: restore });
+    offerUndo(t('resume.photo.removed'), () => draft.update({ photoUri, photoHidden }));
   }
 
   const ofPhoto: RowProps[] = [

@@ -16,6 +16,8 @@ export interface Editor {
 
 export const EditorContext = createContext<Editor | undefined>(undefined);
 export const PageFillContext = createContext<PageFill | undefined>(undefined);
+/** Counts the changes of the page's height, each of which can move the lists on it. */
+export const PageShiftContext = createContext(0);
 
 export function useResumeEditor(): Editor {
   const editor = useContext(EditorContext);

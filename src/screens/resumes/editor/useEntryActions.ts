@@ -2,20 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/useAction';
+import { startDraft } from '../../../hooks/useDraft';
 import { useUndoable, type Write } from '../../../hooks/useUndoable';
 import type { Database } from '../../../db/database';
-import { updateWithDraft, removeWithUndo } from '../../../db/drafts';
-import { duplicateEntry, nextOrder, sortEntriesByDate } from '../../../db/repositories/entries';
-import { newId } from '../../../domain/ids';
+import { loadEdit, removeWithUndo, updateWithDraft } from '../../../db/drafts';
+import {
+  duplicateEntry,
+  editedEntries,
+  nextOrder,
+  sortEntriesByDate,
+} from '../../../db/repositories/entries';
 import type { Section } from '../../../domain/records/entry';
-import { fieldErrors, type Content } from '../../../domain/records/kinds';
+import { editErrors } from '../../../domain/records/finished';
+import type { Content } from '../../../domain/records/kinds';
 import type { Navigation } from '../../../navigation/types';
 import { useResumeEditor } from './editorContext';
 
 type Entry = Content<'entries'>;
 
 export async function newEntryRoute({ sql }: Database, resumeId: string, section: Section) {
-  return { section, id: newId(), order: await nextOrder(sql, resumeId, section), focus: 'title' };
+  const order = await nextOrder(sql, resumeId, section);
+  const id = startDraft('entries', { resumeId, section, order, title: '', current: false });
+  return { section, id, isNew: true, focus: 'title' };
+}
+
+/** Text that was left in "New skills" waits there again. */
+async function newSkillsRoute(database: Database, resumeId: string) {
+  const entries = await editedEntries(database.sql, resumeId);
+  const waiting = entries.find(({ value, saved }) => value.section === 'skill' && !saved);
+  return { id: (waiting?.value ?? (await newEntryRoute(database, resumeId, 'skill'))).id };
 }
 
 export function useEntryActions() {
@@ -28,20 +43,26 @@ export function useEntryActions() {
     const write = (work: Write) => run(database => database.write(work));
     return {
       add: (section: Section) =>
-        section === 'skill'
-          ? navigation.navigate('SkillsForm')
-          : run(async database =>
-              navigation.navigate('EntryForm', await newEntryRoute(database, resumeId, section)),
-            ),
+        run(async database =>
+          section === 'skill'
+            ? navigation.navigate('SkillsForm', await newSkillsRoute(database, resumeId))
+            : navigation.navigate('EntryForm', await newEntryRoute(database, resumeId, section)),
+        ),
       /** Opens at the given field, else at the first one with an error. */
-      open: (entry: Entry, focus = Object.keys(fieldErrors('entries', entry))[0]) =>
-        navigation.navigate('EntryForm', { section: entry.section, id: entry.id, focus }),
+      open: ({ id, section }: Entry, focus?: string) =>
+        run(async ({ sql }) => {
+          const edit = await loadEdit(sql, 'entries', id);
+          if (section === 'skill' && edit && !edit.shown)
+            return navigation.navigate('SkillsForm', { id });
+          const [wrong] = Object.keys(edit ? editErrors('entries', edit) : {});
+          return navigation.navigate('EntryForm', { section, id, focus: focus ?? wrong });
+        }),
       duplicate: (entry: Entry) => write(change => duplicateEntry(change, entry)),
       toggleHidden: ({ id, hidden }: Entry) =>
         write(change =>
           updateWithDraft(change, 'entries', id, { hidden: hidden ? undefined : true }),
         ),
-      remove: ({ id }: Entry) =>
+      remove: ({ id }: { id: string }) =>
         undoable(t('entry.deleted'), change => removeWithUndo(change, 'entries', id)),
       sortByDate: (section: Section) =>
         undoable(t('resume.sorted'), change => sortEntriesByDate(change, resumeId, section)),

@@ -2,6 +2,7 @@ import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ChipField } from '../../../components/controls/ChipField';
+import { finishTyping } from '../../../components/controls/finishing';
 import { Row } from '../../../components/controls/Row';
 import type { Language } from '../../../domain/language';
 import type { Personal } from '../../../domain/records/resume';
@@ -31,7 +32,8 @@ type Props<Values> = {
   autoFocus: boolean;
   /** The field that the return key leads to. */
   next?: string;
-  onChange: (name: keyof Values, value: unknown) => void;
+  onChange: (name: keyof Values & string, value: unknown) => void;
+  onType: (name: string, text: string) => void;
   onLayout?: ViewProps['onLayout'];
 };
 
@@ -69,7 +71,13 @@ function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>
       return <ListField {...line} value={value as string[] | undefined} />;
     case 'date':
       return (
-        <DateField {...line} value={value as string | undefined} precision={field.precision} />
+        <DateField
+          {...line}
+          value={value as string | undefined}
+          precision={field.precision}
+          period={field.period}
+          onType={text => props.onType(field.name, text)}
+        />
       );
     case 'rich':
       return (
@@ -88,7 +96,14 @@ function Control<Values>({ inputs, field, value, next, ...props }: Props<Values>
         <View
           style={[styles.toggle, { backgroundColor: colors.card, borderColor: colors.hairline }]}
         >
-          <Row label={label} checked={!!value} onPress={() => onChange(!value)} />
+          <Row
+            label={label}
+            checked={!!value}
+            onPress={() => {
+              finishTyping();
+              onChange(!value);
+            }}
+          />
         </View>
       );
     case 'choice':

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../../components/controls/Button';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { dateParts } from '../../../domain/dates/calendarDate';
+import { meansPresent } from '../../../domain/dates/typedDate';
 import type { Language } from '../../../domain/language';
 import type { FieldErrors } from '../../../domain/records/kinds';
 import { isFilled } from '../../../domain/resume/content';
@@ -23,7 +24,10 @@ type Props<Values> = {
   /** The field that has the cursor at first. */
   focus?: string;
   hiddenFields?: readonly string[];
-  onChange: (patch: Partial<Values>) => void;
+  /** The field called `name` has a finished value. */
+  onChange: (name: string, patch: Partial<Values>) => void;
+  /** A date is being typed. */
+  onType: (name: string, text: string) => void;
 };
 
 const TYPED = new Set(['text', 'group', 'date', 'list', 'rich']);
@@ -60,16 +64,19 @@ export function FieldsForm<Values>(props: Props<Values>) {
   const rare = fields.filter(field => applies(field) && isRare(field));
   const typed = [...common, ...(expanded ? rare : [])].filter(({ kind }) => TYPED.has(kind));
 
-  const change = useLatestCallback((name: keyof Values, value: unknown) => {
-    const patch: Partial<Values> = {};
-    patch[name] = value as Values[keyof Values];
+  const type = useLatestCallback(props.onType);
+  const change = useLatestCallback((name: keyof Values & string, value: unknown) => {
+    const { ongoing } = fields.find(field => field.name === name) ?? {};
+    const present = !!ongoing && typeof value === 'string' && meansPresent(value);
+    const patch: Partial<Values> = present ? { ...ongoing } : {};
+    patch[name] = (present ? undefined : value) as Values[typeof name];
     const next = { ...values, ...patch };
     // Half a date must not keep the record invalid from a field that is going out of sight.
     for (const other of fields) {
       if (other.kind === 'date' && other.unless?.(next) && !dateParts(String(next[other.name])))
         patch[other.name] = undefined;
     }
-    onChange(patch);
+    onChange(name, patch);
   });
 
   const scroll = useContext(FormScrollContext);
@@ -98,6 +105,7 @@ export function FieldsForm<Values>(props: Props<Values>) {
         language={language}
         autoFocus={name === focus}
         onChange={change}
+        onType={type}
         onLayout={field === rare[0] ? reveal : undefined}
         next={next?.name}
       />

@@ -5,8 +5,11 @@ import { Button } from '../../../components/controls/Button';
 import { Card } from '../../../components/layout/Card';
 import { Field, type FieldProps } from '../../../components/controls/Field';
 import { IconButton } from '../../../components/controls/IconButton';
+import { offerUndo } from '../../../components/feedback/notices';
+import { useOpenDraft } from '../../../hooks/useDraft';
 import type { Personal } from '../../../domain/records/resume';
 import { space, useColors } from '../../../theme';
+import { useResumeEditor } from '../editor/editorContext';
 import { LineField, nextKey } from './textFields';
 
 type Link = NonNullable<Personal['links']>[number];
@@ -58,6 +61,7 @@ type Props = FieldProps & { value: Link[] | undefined; onChange: (links: Link[])
 
 export function LinksField({ value = [], onChange, ...field }: Props) {
   const { t } = useTranslation();
+  const draft = useOpenDraft('resumes', useResumeEditor().resumeId);
   const [adding, setAdding] = useState(false);
   // A new link is stored with its first letter, so an untouched one leaves nothing behind.
   const shown = adding ? [...value, { label: '', url: '' }] : value;
@@ -65,6 +69,18 @@ export function LinksField({ value = [], onChange, ...field }: Props) {
   function replace(index: number, ...links: Link[]) {
     if (index === value.length) setAdding(false);
     onChange([...value.slice(0, index), ...links, ...value.slice(index + 1)]);
+  }
+
+  function remove(index: number) {
+    const link = value[index];
+    if (!link) return setAdding(false);
+    replace(index);
+    // Through the draft, since the form may be closed by then.
+    return offerUndo(t('personal.linkRemoved'), () =>
+      draft.update(({ personal: { links = [], ...personal } }) => ({
+        personal: { ...personal, links: [...links.slice(0, index), link, ...links.slice(index)] },
+      })),
+    );
   }
 
   return (
@@ -77,7 +93,7 @@ export function LinksField({ value = [], onChange, ...field }: Props) {
             number={index + 1}
             autoFocus={index === value.length}
             onChange={changed => replace(index, changed)}
-            onRemove={() => replace(index)}
+            onRemove={() => remove(index)}
           />
         ))}
         <Button

@@ -7,7 +7,7 @@ import { Field } from '../../../components/controls/Field';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { TextField } from '../../../components/controls/TextField';
-import { useAction } from '../../../hooks/useAction';
+import { useUndoable } from '../../../hooks/useUndoable';
 import { updateWithDraft } from '../../../db/drafts';
 import type { Content } from '../../../domain/records/kinds';
 import { useColors } from '../../../theme';
@@ -16,7 +16,7 @@ import { useEntryActions } from '../editor/useEntryActions';
 function Group({ name, skills }: { name: string; skills: Content<'entries'>[] }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const run = useAction();
+  const undoable = useUndoable();
   const actions = useEntryActions();
   const [typed, setTyped] = useState<string>();
   const label = name || t('skills.ungrouped');
@@ -24,11 +24,14 @@ function Group({ name, skills }: { name: string; skills: Content<'entries'>[] })
   function rename() {
     const group = typed?.trim() || undefined;
     setTyped(undefined);
-    run(database =>
-      database.write(async change => {
-        for (const { id } of skills) await updateWithDraft(change, 'entries', id, { group });
-      }),
-    );
+    if ((group ?? '') === name) return;
+    undoable(t('skills.renamed'), async change => {
+      for (const { id } of skills) await updateWithDraft(change, 'entries', id, { group });
+      return async later => {
+        for (const skill of skills)
+          await updateWithDraft(later, 'entries', skill.id, { group: skill.group });
+      };
+    });
   }
 
   return (
@@ -58,7 +61,7 @@ function Group({ name, skills }: { name: string; skills: Content<'entries'>[] })
         <Sheet
           visible
           title={t('skills.rename', { name: label })}
-          onClose={rename}
+          onClose={() => setTyped(undefined)}
           footer={<Button label={t('common.done')} onPress={rename} />}
         >
           <TextField

@@ -21,7 +21,14 @@ const valuesOnly = (values: readonly (string | number)[]) => values.map(value =>
 
 const PERIOD: Field[] = [
   { name: 'startDate', kind: 'date', label: 'entry.startDate', half: true },
-  { name: 'endDate', kind: 'date', label: 'entry.endDate', half: true, unless: isOpenEnded },
+  {
+    name: 'endDate',
+    kind: 'date',
+    label: 'entry.endDate',
+    half: true,
+    unless: isOpenEnded,
+    ongoing: { current: true, endExpected: undefined },
+  },
 ];
 
 const LOCATION: Field = {

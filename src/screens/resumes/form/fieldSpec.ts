@@ -15,7 +15,7 @@ type Autofill = TextInputProps['autoComplete'] | 'city' | 'region';
 
 type Control =
   | { kind: 'text'; keyboard?: keyof typeof KEYBOARDS; autofill?: Autofill }
-  | { kind: 'date'; precision?: Precision }
+  | { kind: 'date'; precision?: Precision; period?: 'past' }
   | { kind: 'choice'; choices: readonly Choice[] }
   | { kind: 'toggle' | 'group' | 'list' | 'rich' | 'links' };
 
@@ -31,6 +31,8 @@ export type FieldSpec<Values> = Control & {
   half?: boolean;
   /** Appears under the title in the section's block. */
   listed?: boolean;
+  /** What typing "Present" into this date sets in its place. */
+  ongoing?: Partial<Values>;
   /** Whether the other fields leave this one without meaning. */
   unless?: (values: Values) => boolean;
 };

@@ -15,7 +15,7 @@ const PERSONAL_FIELDS: readonly FieldSpec<Personal>[] = [
   { name: 'region', kind: 'text', label: 'personal.region', keyboard: 'name', autofill: 'region', half: true, more: true, commonIn: ['en', 'ja', 'pt'] },
   { name: 'country', kind: 'text', label: 'personal.country', keyboard: 'name', autofill: 'country', half: true, more: true },
   { name: 'website', kind: 'text', label: 'personal.website', keyboard: 'url', autofill: 'url' },
-  { name: 'birthDate', kind: 'date', label: 'personal.birthDate', precision: 'day', more: true, commonIn: ['de', 'ja', 'zh'] },
+  { name: 'birthDate', kind: 'date', label: 'personal.birthDate', precision: 'day', period: 'past', more: true, commonIn: ['de', 'ja', 'zh'] },
   { name: 'birthPlace', kind: 'text', label: 'personal.birthPlace', keyboard: 'name', half: true, more: true, commonIn: ['de'] },
   { name: 'nationality', kind: 'text', label: 'personal.nationality', half: true, more: true },
   { name: 'summary', kind: 'rich', label: 'personal.summary', hint: 'personal.summaryHint' },

@@ -2,6 +2,7 @@ import { dequal } from 'dequal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AttentionMark } from '../../../../components/feedback/AttentionMark';
 import { ListCard } from '../../../../components/layout/Card';
 import { IconButton } from '../../../../components/controls/IconButton';
 import { Text } from '../../../../components/layout/Text';
@@ -27,7 +28,14 @@ function Card({ template, onCommand }: Props) {
   return (
     <ListCard
       label={name}
-      hint={[category, count, ...(template.isDefault ? [t('templates.default')] : [])].join(', ')}
+      hint={[
+        category,
+        count,
+        template.isDefault && t('templates.default'),
+        template.unfinished && t('common.needsAttention'),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onCommand('fill', template)}
       actions={
         <>
@@ -60,6 +68,7 @@ function Card({ template, onCommand }: Props) {
         <Text variant="meta" tone="quiet">
           {count}
         </Text>
+        {template.unfinished && <AttentionMark />}
         {template.isDefault && (
           <View style={[styles.badge, { backgroundColor: colors.status.sent.fill }]}>
             <Text variant="badge" style={{ color: colors.status.sent.text }}>
