@@ -79,6 +79,12 @@ test('a list that another section has pushed down still drags to the right place
   ]);
   await button(page, 'Undo').click();
   await expectOrder(page, [...numbered(6), ...names]);
+
+  await button(page, 'Experience').click();
+  await button(page, 'Skill 2').evaluate(row => row.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(500);
+  await drag(page, mouse(page), await handle(page, 1), (await handle(page, 0)).y);
+  await expectOrder(page, ['Skill 2', 'Skill 1', ...names.slice(2)]);
 });
 
 test.describe('with a finger', () => {

@@ -152,7 +152,7 @@ describe('a draft that is not valid yet', () => {
     ['templates', { name: '' }],
     ['resumes', { title: '' }],
   ])(
-    'in %s leaves what was typed as a letter when another device deletes',
+    'in %s leaves what was typed as a letter or template when another device deletes',
     async (kind, invalid) => {
       for (const id of ['typed', 'untouched']) await a.save(kind, id, 'Deleted on purpose');
       await syncAll(a, b);
@@ -160,7 +160,11 @@ describe('a draft that is not valid yet', () => {
       await draft(kind, 'untouched', 'Deleted on purpose', invalid);
       await a.remove(kind, ['typed', 'untouched']);
       await syncAll(a, b, a);
-      for (const device of [a, b]) expect(await bodies(device)).toEqual(['Only in the draft']);
+      for (const device of [a, b]) {
+        const { letters, templates } = await device.visible();
+        const texts = [...letters, ...templates].map(({ body }) => plainText(body));
+        expect(texts).toEqual(['Only in the draft']);
+      }
       expect(await rowCount(b, 'drafts')).toBe(0);
     },
   );

@@ -169,7 +169,7 @@ test('restoring brings back records, drafts and their images, and can itself be 
   const shown = contentOf(await findRecord(database.sql, 'resumes', 'oldr'));
   const photoUri = await storeImage(database, greyPixel(2));
   await database.write(change =>
-    saveEdit(change, 'resumes', { shown, value: { ...shown, title: '', photoUri } }),
+    saveEdit(change, 'resumes', { value: { ...shown, id: 'unsaved', title: '', photoUri } }),
   );
   const before = await dump(database);
   await replaceWithBackup(database, read(fullFile('new', 3)));

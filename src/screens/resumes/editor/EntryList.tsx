@@ -1,4 +1,4 @@
-import { memo, useContext, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useContext, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -149,6 +149,18 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
       initialNumToRender={list.length}
     />
   );
+}
+
+const NO_ENTRIES: EditedEntry[] = [];
+
+/**
+ * The library gives all lists of a page one gesture. A list that goes drops it for the others, which
+ * then throw, and only a list that comes restores it. So an empty one replaces each that goes.
+ */
+export function ListStandIn({ listed }: { listed: boolean }) {
+  const needed = useRef(false);
+  needed.current ||= listed;
+  return needed.current && !listed ? <EntryList entries={NO_ENTRIES} /> : null;
 }
 
 /** Browser-only styles: without the first, a finger on the handle scrolls the page. */

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import type { IconName } from '../../../components/layout/Icon';
 import { showMenu } from '../../../components/overlays/prompts';
@@ -13,7 +13,7 @@ import { toggled } from '../../../domain/resume/content';
 import { sectionColors, space } from '../../../theme';
 import { isDated } from '../form/entryFields';
 import { CopyEntriesSheet } from './CopyEntriesSheet';
-import { EntryList } from './EntryList';
+import { EntryList, ListStandIn } from './EntryList';
 import { HeadingSheet } from './HeadingSheet';
 import { SectionCard } from './SectionCard';
 import { useEntryActions } from './useEntryActions';
@@ -75,47 +75,50 @@ function Block({ section, entries, heading, hidden, update }: Props) {
     ]);
 
   return (
-    <SectionCard
-      icon={ICONS[section]}
-      color={sectionColors[section]}
-      title={title}
-      summary={
-        unfinished > 0
-          ? t('resume.unfinished', { count: unfinished })
-          : summary.filter(Boolean).join(' · ')
-      }
-      flawed={unfinished > 0}
-      expanded={expanded}
-      onToggle={() => setExpanded(!expanded)}
-      badge={{
-        icon: 'add',
-        label: t(`section.add.${section}`),
-        onPress() {
-          setExpanded(true);
-          actions.add(section);
-        },
-      }}
-    >
-      {entries.length > 0 ? (
-        <EntryList entries={entries} />
-      ) : (
-        <Text tone="quiet" style={styles.empty}>
-          {t(`section.empty.${section}`)}
-        </Text>
-      )}
-      <Button
-        kind="plain"
-        icon="options-outline"
-        label={t('resume.sectionOptions', { name: title })}
-        onPress={openMenu}
-      />
-      {sheet === 'heading' && (
-        <HeadingSheet heading={section} onClose={() => setSheet(undefined)} />
-      )}
-      {sheet === 'copy' && (
-        <CopyEntriesSheet section={section} onClose={() => setSheet(undefined)} />
-      )}
-    </SectionCard>
+    <View>
+      <SectionCard
+        icon={ICONS[section]}
+        color={sectionColors[section]}
+        title={title}
+        summary={
+          unfinished > 0
+            ? t('resume.unfinished', { count: unfinished })
+            : summary.filter(Boolean).join(' · ')
+        }
+        flawed={unfinished > 0}
+        expanded={expanded}
+        onToggle={() => setExpanded(!expanded)}
+        badge={{
+          icon: 'add',
+          label: t(`section.add.${section}`),
+          onPress() {
+            setExpanded(true);
+            actions.add(section);
+          },
+        }}
+      >
+        {entries.length > 0 ? (
+          <EntryList entries={entries} />
+        ) : (
+          <Text tone="quiet" style={styles.empty}>
+            {t(`section.empty.${section}`)}
+          </Text>
+        )}
+        <Button
+          kind="plain"
+          icon="options-outline"
+          label={t('resume.sectionOptions', { name: title })}
+          onPress={openMenu}
+        />
+        {sheet === 'heading' && (
+          <HeadingSheet heading={section} onClose={() => setSheet(undefined)} />
+        )}
+        {sheet === 'copy' && (
+          <CopyEntriesSheet section={section} onClose={() => setSheet(undefined)} />
+        )}
+      </SectionCard>
+      <ListStandIn listed={expanded && entries.length > 0} />
+    </View>
   );
 }
 
