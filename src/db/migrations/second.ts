@@ -1,3 +1,4 @@
+import { plainPunctuation } from './plainPunctuation';
 import { recordTable } from './recordTable';
 
-export const second = [...recordTable('later', {})];
+export const second = [...recordTable('later', {}), ...plainPunctuation];
