@@ -51,6 +51,43 @@ test('rebuilds a letter that a browser printed', async ({ page, browser }) => {
   ]);
 });
 
+test('reads what the page shows, and no stamp on a scan', async ({ page, browser }) => {
+  const over = look => `<span style="position: absolute; inset: 0; ${look}">`;
+  const dot =
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+  const bytes = await printPdf(
+    await (await browser.newContext()).newPage(),
+    `<style>p { position: relative; margin: 2em 0 }</style>
+    <p>Old name${over('background: white')}New name</span></p>
+    <p>Highlighted${over('background: yellow; opacity: 0.4')}</span></p>
+    <p>Multiplied${over('background: yellow; mix-blend-mode: multiply')}</span></p>
+    <p>Framed${over('inset: -9px; border: 5px solid; border-radius: 9px')}</span></p>
+    <p style="color: white">White on white</p>
+    <p style="color: white; background: linear-gradient(red, blue)">White on colour</p>
+    <p style="color: white; background: url(data:image/png;base64,${dot}) 0 0 / 100% 100%">White on a picture</p>
+    <img style="display: block; break-before: page; width: 100%; height: 880px" src="data:image/png;base64,${dot}">
+    <div>Made by Pocket Copier</div>`,
+    { printBackground: true },
+  );
+  const { draft } = await reading(page, bytes);
+  expect(outline(draft.body)).toEqual([
+    'New name',
+    'Highlighted',
+    'Multiplied',
+    '(horizontalRule)',
+    'Framed',
+    '(horizontalRule)',
+    'White on colour',
+    'White on a picture',
+    '(notice2)',
+  ]);
+  expect(draft.importReview.leftOut.map(item => [item.reason, ...outline(item.text)])).toEqual([
+    ['hidden', 'Old name'],
+    ['hidden', 'White on white'],
+    ['stamp', 'Made by Pocket Copier'],
+  ]);
+});
+
 test('reads a page that is stored on its side', async ({ page }) => {
   const bytes = await drawPdf((write, sheet) => {
     sheet.setRotation(degrees(90));

@@ -27,7 +27,7 @@ export type Routes = {
   LetterPreview: { id: string };
   LetterFill: { id: string };
   TemplateManager: undefined;
-  TemplateEditor: { id: string; imported?: boolean };
+  TemplateEditor: { id: string };
   TemplateFill: { source: LetterSource; applicationId?: string };
   MailMerge: { templateId?: string } | undefined;
 

@@ -32,10 +32,14 @@ const SERIF =
   /serif|times|roman|georgia|garamond|cambria|palatino|pagella|termes|minion|baskerville|book ?antiqua|bookman|century(?!.?gothic)|charter|libertine|merriweather|nimbusrom|mincho|song|simsun|^(cm|sf)(r|bx|ti)/i;
 const SANS = /sans|helvetica|arial|gothic/i;
 
+/** In ems: the width of a usual letter, and the widths that no font at its ordinary scale has. */
+const LETTER_WIDTH = { usual: 0.52, least: 0.15, most: 2 };
+
 /** A letter is about half an em wide, so widths far from that show a font with a scale of its own. */
 function heightByWidths({ widths = {} }: PdfFont, unit: number): number {
   const usual = Math.abs(median(Object.values(widths).filter(Boolean)) * unit);
-  return usual > 2 || (usual > 0 && usual < 0.15) ? usual / 0.52 : 1;
+  const odd = usual > LETTER_WIDTH.most || (usual > 0 && usual < LETTER_WIDTH.least);
+  return odd ? usual / LETTER_WIDTH.usual : 1;
 }
 
 export function fontOf(font: PdfFont): Font {

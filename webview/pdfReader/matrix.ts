@@ -1,3 +1,6 @@
+import { boundsOf } from '../../src/importers/pdf/geometry';
+import type { Box } from '../../src/importers/pdf/page';
+
 export type Matrix = readonly [number, number, number, number, number, number];
 
 export const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
@@ -19,3 +22,14 @@ export const pointAt = (matrix: Matrix, x: number, y: number): [x: number, y: nu
   matrix[0] * x + matrix[2] * y + matrix[4],
   matrix[1] * x + matrix[3] * y + matrix[5],
 ];
+
+export type Rectangle = readonly [x1: number, y1: number, x2: number, y2: number];
+
+export function dotAt(matrix: Matrix, x: number, y: number): Box {
+  const [left, top] = pointAt(matrix, x, y);
+  return { left, right: left, top, bottom: top };
+}
+
+/** The box around a rectangle once it is transformed. */
+export const boxAt = (matrix: Matrix, [x1, y1, x2, y2]: Rectangle) =>
+  boundsOf([x1, x2].flatMap(x => [y1, y2].map(y => dotAt(matrix, x, y))));

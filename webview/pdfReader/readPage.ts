@@ -1,9 +1,10 @@
 import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { boundsOf } from '../../src/importers/pdf/geometry';
+
 import type { Link, PageContent } from '../../src/importers/pdf/page';
 import { fontOf, type Font, type PdfFont } from './fonts';
-import { compose, IDENTITY, pointAt, type Matrix } from './matrix';
-import { newPen } from './pen';
+import { boxAt, compose, IDENTITY, type Matrix, type Rectangle } from './matrix';
+import { newPen, opacityOf, seesThrough } from './pen';
+import { clipTo, traceFill } from './traceFill';
 import { tracePath } from './tracePath';
 import { traceText, type Shown } from './traceText';
 
@@ -12,15 +13,11 @@ type Operators = Record<number, ((...args: never[]) => unknown) | undefined>;
 async function linksOf(source: PDFPageProxy, view: Matrix): Promise<Link[]> {
   const annotations = (await source.getAnnotations()) as {
     url?: string;
-    rect: [number, number, number, number] | null;
+    rect: Rectangle | null;
   }[];
-  return annotations.flatMap(({ url, rect }) => {
-    if (!url || !rect) return [];
-    const [x1, y1, x2, y2] = rect;
-    const corners = [pointAt(view, x1, y1), pointAt(view, x2, y2)];
-    const box = boundsOf(corners.map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })));
-    return [{ ...box, href: url }];
-  });
+  return annotations.flatMap(({ url, rect }) =>
+    url && rect ? [{ ...boxAt(view, rect), href: url }] : [],
+  );
 }
 
 async function fontsOf(source: PDFPageProxy, ids: Set<string>): Promise<Map<string, Font>> {
@@ -50,21 +47,30 @@ export async function readPage(
     height,
     glyphs: [],
     rules: [],
+    fills: [],
     dots: [],
     links: await linksOf(source, view),
   };
-  const unseen: PageContent = { ...page, glyphs: [], rules: [], dots: [] };
+  const unseen: PageContent = { ...page, glyphs: [], rules: [], fills: [], dots: [] };
 
   let pen = newPen(view);
-  let inAnnotation = false;
+  let annotation = false;
+  let clips = false;
   const saved: (typeof pen)[] = [];
   const layers: boolean[] = [];
   const target = () => (layers.includes(false) ? unseen : page);
-  const save = () => saved.push({ ...pen });
-  const restore = () => (pen = saved.pop() ?? pen);
+  const save = () => {
+    pen.justMoved = false;
+    saved.push({ ...pen });
+  };
+  const restore = () => {
+    // pdf.js is told to skip pictures. It leaves the matrix that placed one, with nothing drawn.
+    if (pen.justMoved) traceFill('picture', boxAt(pen.matrix, [0, 0, 1, 1]), pen, target());
+    pen = saved.pop() ?? pen;
+  };
   const concat = (matrix: Matrix | null) => (pen.matrix = compose(pen.matrix, matrix ?? IDENTITY));
   const startText = (textMatrix: Matrix) =>
-    Object.assign(pen, { textMatrix, x: 0, y: 0, lineX: 0, lineY: 0 });
+    Object.assign(pen, { textMatrix, justMoved: false, x: 0, y: 0, lineX: 0, lineY: 0 });
   const moveText = (x: number, y: number) => {
     pen.x = pen.lineX += x;
     pen.y = pen.lineY += y;
@@ -75,14 +81,26 @@ export async function readPage(
   const operators: Operators = {
     [OPS.save]: save,
     [OPS.restore]: restore,
-    [OPS.transform]: (...matrix: number[]) => concat(matrix as unknown as Matrix),
-    [OPS.paintFormXObjectBegin]: (matrix: Matrix | null) => {
+    [OPS.transform]: (...matrix: number[]) => {
+      concat(matrix as unknown as Matrix);
+      pen.justMoved = true;
+    },
+    [OPS.paintFormXObjectBegin]: (matrix: Matrix | null, box: Rectangle | null) => {
       save();
       concat(matrix);
+      if (box) clipTo(pen, boxAt(pen.matrix, box), true);
     },
+    [OPS.beginGroup]: ({ smask }: { smask?: unknown }) => {
+      save();
+      const groupBlends = seesThrough(pen) || !!smask;
+      Object.assign(pen, { groupAlpha: opacityOf(pen), alpha: 1, groupBlends });
+    },
+    [OPS.endGroup]: restore,
+    [OPS.clip]: () => (clips = true),
+    [OPS.eoClip]: () => (clips = true),
     [OPS.paintFormXObjectEnd]: restore,
     [OPS.beginAnnotation]: (_id: string, _box: unknown, placement: Matrix, matrix: Matrix) => {
-      inAnnotation = true;
+      annotation = true;
       pen = newPen(compose(compose(view, placement), matrix));
     },
     [OPS.beginMarkedContent]: () => layers.push(true),
@@ -93,15 +111,25 @@ export async function readPage(
       for (const [key, value] of entries) {
         if (key === 'Font') setFont(...(value as [string, number]));
         if (key === 'LW') pen.lineWidth = value as number;
+        if (key === 'ca') pen.alpha = value as number;
+        if (key === 'BM') pen.blends = value !== 'source-over';
+        if (key === 'SMask') pen.masked = !!value;
       }
     },
     [OPS.setLineWidth]: (value: number) => (pen.lineWidth = value),
     [OPS.setDash]: (pattern: number[]) => (pen.dashed = pattern.length > 0),
     [OPS.setStrokeRGBColor]: (color: string) => (pen.strokeColor = color),
     [OPS.setFillRGBColor]: (color: string) => (pen.fillColor = color),
+    [OPS.setFillColorN]: () => (pen.fillColor = ''),
+    [OPS.setFillTransparent]: () => (pen.fillColor = ''),
+    [OPS.shadingFill]: () => {
+      pen.justMoved = false;
+      traceFill('gradient', pen.clip, pen, target());
+    },
     [OPS.constructPath]: (paint: number, path: [ArrayLike<number> | null] | null) => {
       const steps = path?.[0];
-      if (steps && !inAnnotation) tracePath(paint, steps, pen, target());
+      if (steps) tracePath({ paint, steps, clips, annotation }, pen, target());
+      clips = pen.justMoved = false;
     },
     [OPS.beginText]: () => startText(IDENTITY),
     [OPS.setTextMatrix]: startText,

@@ -1,6 +1,7 @@
 import type { PdfReaderApp, Reading } from '../../src/bridge/contracts/pdfReaderContract';
-import { sheetOf, type Sheet } from '../../src/importers/pdf/pageLayout';
-import { rebuild } from '../../src/importers/pdf/rebuild';
+import { letterDraft } from '../../src/importers/letter/letterDraft';
+import { readSource } from '../../src/importers/pdf/readSource';
+import { sheetOf, type Sheet } from '../../src/importers/pdf/sheet';
 import { MAX_PAGES, type Refusal } from '../../src/importers/pdf/refusals';
 import { watchForLoss } from './lossWatch';
 import { openPdf } from './openPdf';
@@ -42,5 +43,5 @@ async function readSheets(
 
 export async function readPdf(...args: Parameters<typeof readSheets>): Promise<Reading> {
   const sheets = await readSheets(...args);
-  return Array.isArray(sheets) ? { draft: rebuild(sheets) } : { refusal: sheets };
+  return Array.isArray(sheets) ? { draft: letterDraft(readSource(sheets)) } : { refusal: sheets };
 }

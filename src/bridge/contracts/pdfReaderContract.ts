@@ -1,4 +1,4 @@
-import type { ImportedDraft } from '../../importers/pdf/draft';
+import type { ImportedDraft } from '../../importers/letter/letterDraft';
 import type { Refusal } from '../../importers/pdf/refusals';
 
 export type Reading = { draft: ImportedDraft } | { refusal: Refusal };

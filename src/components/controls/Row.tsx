@@ -10,6 +10,8 @@ import { Text } from '../layout/Text';
 export type RowProps = {
   label: string;
   onPress: () => void;
+  /** Drawn in place of the label, which stays the accessible name. */
+  shown?: ReactNode;
   detail?: string;
   icon?: IconName;
   danger?: boolean;
@@ -33,6 +35,7 @@ const onSpace = (press: () => void) => ({
 
 export function Row({
   label,
+  shown,
   onPress,
   detail,
   icon,
@@ -63,9 +66,11 @@ export function Row({
         />
       )}
       <View style={styles.texts}>
-        <Text variant="label" tone={disabled ? 'quiet' : danger ? 'error' : 'text'}>
-          {label}
-        </Text>
+        {shown ?? (
+          <Text variant="label" tone={disabled ? 'quiet' : danger ? 'error' : 'text'}>
+            {label}
+          </Text>
+        )}
         {detail ? (
           <Text variant="meta" tone="quiet">
             {detail}

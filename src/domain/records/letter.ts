@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { placeholderNames } from '../letters/fields';
+import { importReviewSchema } from '../letters/importReview';
 import { richTextSchema } from '../richText/richText';
 import {
   conflictSchema,
@@ -43,6 +44,7 @@ export const templateSchema = openObject({
   category: z.string().default('Other'),
   placeholders: z.array(z.string()).default([]),
   sourcePdfName: z.string().optional(),
+  importReview: importReviewSchema.optional(),
   language: z.string().optional(),
   favourite: z.boolean().optional(),
   /** The template with the latest value is the default cover letter. */

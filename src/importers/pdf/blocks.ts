@@ -1,3 +1,5 @@
+// The layout's working shapes. `sourceBlocks.ts` turns them into what consumers get.
+import type { Align, Numbering } from '../source';
 import type { Span } from './geometry';
 import type { Box, Face, Rule } from './page';
 
@@ -11,6 +13,10 @@ export interface Run extends Box, Face {
   order: number;
   /** Whether a space parts it from the run that was drawn before it. */
   spaced: boolean;
+  /** Set once the pages are put together. */
+  page?: number;
+  /** Pale or translucent. */
+  faint?: boolean;
   underline?: boolean;
   href?: string;
   /** Set on the textless run that stands for a ruled table while the page is arranged. */
@@ -29,8 +35,6 @@ export interface Line extends Box {
 export interface Row extends Line {
   pieces: Line[];
 }
-
-export type Align = 'left' | 'center' | 'right' | 'justify';
 
 /** The room that text has. */
 export interface Frame extends Span {
@@ -57,12 +61,23 @@ export interface Grid<Content = Region> extends Box {
 }
 
 export interface Marker {
-  /** The numbering as HTML names it; none for a bullet. */
-  numbering?: '1' | 'a' | 'A' | 'i' | 'I';
+  /** None for a bullet. */
+  numbering?: Numbering;
   value: number;
 }
 
-export interface Paragraph extends Box {
+/** One of the columns that share a `set`. */
+export interface Column {
+  set: symbol;
+}
+
+interface Located extends Box {
+  page?: number;
+  /** The columns that it stands in, from the outermost. */
+  columns?: Column[];
+}
+
+export interface Paragraph extends Located {
   kind: 'paragraph';
   /** Each entry is a stretch of wrapped lines; a line break parts it from the next. */
   stretches: Line[][];
@@ -73,8 +88,8 @@ export interface Paragraph extends Box {
   open: boolean;
 }
 
-export interface Table extends Grid<Block[]> {
+export interface Table extends Grid<Block[]>, Located {
   kind: 'table';
 }
 
-export type Block = Paragraph | Table | (Box & { kind: 'divider' });
+export type Block = Paragraph | Table | (Located & { kind: 'divider' | 'pageBreak' | 'emptyPage' });

@@ -3,9 +3,13 @@ import type { Box } from './page';
 export type Span = Pick<Box, 'left' | 'right'>;
 
 export const widthOf = (span: Span) => span.right - span.left;
+export const heightOf = (box: Box) => box.bottom - box.top;
 export const centreOf = (span: Span) => (span.left + span.right) / 2;
 export const middleOf = (box: Box) => (box.top + box.bottom) / 2;
 export const near = (a: number, b: number, tolerance: number) => Math.abs(a - b) <= tolerance;
+
+export const within = (value: number, least: number, most: number) =>
+  value >= least && value <= most;
 
 /** The width that two spans share; negative for the gap between them. */
 export const overlap = (a: Span, b: Span) => Math.min(a.right, b.right) - Math.max(a.left, b.left);

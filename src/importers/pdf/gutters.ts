@@ -3,6 +3,11 @@ import type { Line, Row } from './blocks';
 import { boundsOf, near } from './geometry';
 import { COLUMN_GAP, spaceBelow } from './text/rows';
 
+/** The ems that a gutter needs beside one row and beside two. Beside more, any gap between pieces will do. */
+const LEAST_WIDTH = [Infinity, 2.2, 1.1];
+/** Lines with less white space than this between them, in ems, are in one paragraph. */
+const LINE_SPACE = 0.8;
+
 /** A row as a gutter divides it. */
 export interface Divided {
   row: Row;
@@ -47,7 +52,7 @@ function isStretched(row: Row, rows: Row[]): boolean {
       other =>
         other?.pieces.length === 1 &&
         near(other.right, row.right, 1) &&
-        Math.max(spaceBelow(other, row), spaceBelow(row, other)) < 0.8,
+        Math.max(spaceBelow(other, row), spaceBelow(row, other)) < LINE_SPACE,
     )
   );
 }
@@ -73,9 +78,10 @@ export function findGutter(rows: Row[]): Divided[] | undefined {
         boundsOf(paired.flatMap(entry => entry.right)).left -
         boundsOf(paired.flatMap(entry => entry.left)).right;
       const width = gap / median(paired.map(entry => entry.row.size));
-      const needed = [Infinity, 2.2, 1.1][paired.length] ?? 0;
+      const needed = LEAST_WIDTH[paired.length] ?? 0;
       if (!(width >= needed) || paired.length === 0) continue;
-      if (paired.length < 3 && paired.every(entry => isStretched(entry.row, rows))) continue;
+      if (paired.length < LEAST_WIDTH.length && paired.every(entry => isStretched(entry.row, rows)))
+        continue;
       // Among equally long gutters the widest wins.
       const score = paired.length + width / (width + 1);
       if (score > bestScore) [best, bestScore] = [divided, score];

@@ -1,7 +1,15 @@
 import { sortedBy, splitWhere } from '../../utils/collections';
 import type { Block, Paragraph } from './blocks';
 import { isBold } from './text/rows';
-import { isCapitals, isFigure, isLabel } from './text/wording';
+import { isCapitals, isFigure, isLabel } from '../wording';
+
+/** In characters: the most in a heading, and the least in a paragraph that a bold line heads. */
+const [LONGEST_HEADING, SHORTEST_SECTION] = [120, 60];
+/** Multiples of the body's size that a heading needs. */
+const SIZE = { boldAlone: 0.85, bold: 1.12, plain: 1.22, sentence: 1.4, title: 1.45 };
+/** A heading that is smaller than this share of another has a lower level. */
+const SAME_LEVEL = 0.94;
+const LOWEST_LEVEL = 3;
 
 const linesOf = (paragraph: Paragraph) => paragraph.stretches.flat();
 const textOf = (paragraph: Paragraph) =>
@@ -12,7 +20,12 @@ const textOf = (paragraph: Paragraph) =>
 function isShort(block: Block): block is Paragraph {
   if (block.kind !== 'paragraph' || block.marker || block.stretches.length > 2) return false;
   const text = textOf(block);
-  return text.length < 120 && /\p{L}/u.test(text) && !/[,;，、]$/.test(text) && !isFigure(text);
+  return (
+    text.length < LONGEST_HEADING &&
+    /\p{L}/u.test(text) &&
+    !/[,;，、]$/.test(text) &&
+    !isFigure(text)
+  );
 }
 
 /** Bold text of body size is a heading when it stands alone above what it heads. */
@@ -22,7 +35,7 @@ function headsSection(paragraph: Paragraph, next: Block | undefined): boolean {
   if (/[.!。]$/.test(text)) return false;
   if (next.kind !== 'paragraph' || next.marker) return true;
   if (isCapitals(text) && !isLabel(text)) return true;
-  return !linesOf(next).every(isBold) && textOf(next).length > 60;
+  return !linesOf(next).every(isBold) && textOf(next).length > SHORTEST_SECTION;
 }
 
 /** The level of each heading: the largest type is 1, and from the third size down all are 3. */
@@ -34,20 +47,22 @@ export function findHeadings(blocks: readonly Block[], bodySize: number): Map<Bl
   );
   const large = all
     .filter(isShort)
-    .filter(block => !/[.。]$/.test(textOf(block)) || block.size > bodySize * 1.4)
-    .filter(block => block.size > bodySize * (linesOf(block).every(isBold) ? 1.12 : 1.22));
+    .filter(block => !/[.。]$/.test(textOf(block)) || block.size > bodySize * SIZE.sentence)
+    .filter(
+      block => block.size > bodySize * (linesOf(block).every(isBold) ? SIZE.bold : SIZE.plain),
+    );
   const sizes = splitWhere(
     sortedBy(large, block => -block.size),
-    (block, _, [first]) => block.size < first.size * 0.94,
+    (block, _, [first]) => block.size < first.size * SAME_LEVEL,
   );
-  const highest = (sizes[0]?.[0].size ?? 0) > bodySize * 1.45 ? 1 : 2;
+  const highest = (sizes[0]?.[0].size ?? 0) > bodySize * SIZE.title ? 1 : 2;
   const levels = new Map<Block, number>();
   sizes.forEach((group, rank) =>
-    group.forEach(block => levels.set(block, Math.min(3, highest + rank))),
+    group.forEach(block => levels.set(block, Math.min(LOWEST_LEVEL, highest + rank))),
   );
   blocks.forEach((block, index) => {
-    if (levels.has(block) || !isShort(block) || block.size < bodySize * 0.85) return;
-    if (headsSection(block, blocks[index + 1])) levels.set(block, 3);
+    if (levels.has(block) || !isShort(block) || block.size < bodySize * SIZE.boldAlone) return;
+    if (headsSection(block, blocks[index + 1])) levels.set(block, LOWEST_LEVEL);
   });
   return levels;
 }

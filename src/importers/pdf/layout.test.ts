@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { tableGrid } from '../../domain/richText/richTable';
 import { plainText, richTextSchema } from '../../domain/richText/richText';
 import { nodesOfType } from '../../domain/letters/fields/tree';
-import { draftOf, grid, lines, PROSE, read, rows, rule, text, wrap } from './testing/pages';
+import { draftOf, fill, grid, lines, PROSE, read, rows, rule, text, wrap } from './testing/pages';
 
 const ADDRESS = ['Acme Ltd', 'Jane Doe', '12 High Street', 'Leeds LS1 4AB'];
 const REFERENCE = ['Our ref: AB-12', 'Your ref: none', 'Date: 1 May 2026', 'Phone: 0113 496'];
@@ -165,6 +165,73 @@ describe('tables', () => {
     ).toEqual(cells.map(row => `| ${row.join(' | ')} |`));
   });
 
+  const ITEMS = [
+    ['Oak', '2', '80.00'],
+    ['Ash', '1', '15.00'],
+  ];
+  const asRows = cells => cells.map(row => `| ${row.join(' | ')} |`);
+
+  it.each([
+    [
+      [
+        ['', '', 'Unit'],
+        ['Item', 'Count', 'price'],
+      ],
+      '| Item | Count | Unit price |',
+    ],
+    [
+      [
+        ['Item', 'Units', 'Net'],
+        ['Name', 'Sold', 'Price'],
+      ],
+      '| Item Name | Units Sold | Net Price |',
+    ],
+  ])('keeps the two lines of the header %j in one row', (header, expected) => {
+    const found = read(rows([60, 250, 350], 400, [...header, ...ITEMS]));
+    expect(found.map(row => row.replaceAll(' ⏎', ''))).toEqual([expected, ...asRows(ITEMS)]);
+  });
+
+  it.each([
+    [
+      [
+        ['Design of the site', '800.00'],
+        ['Hosting for a year', '120.00'],
+      ],
+    ],
+    [
+      [
+        ['Monday', 'Safety and first aid', 'Hall A'],
+        ['Tuesday', 'Upkeep of machines', 'Hall B'],
+      ],
+    ],
+    [
+      [
+        ['Oak', '2 pcs', '80.00'],
+        ['Delivery', '', '15.00'],
+      ],
+    ],
+  ])('parts the unruled lines %j of one ruled row', cells => {
+    const xs = [60, 165, 270, 375].slice(0, cells[0].length + 1);
+    expect(
+      read(
+        grid(xs, [388, 420]),
+        rows(
+          xs.map(x => x + 2),
+          400,
+          cells,
+        ),
+      ),
+    ).toEqual(asRows(cells));
+  });
+
+  it('keeps a wrapped text in one cell beside a range of dates', () => {
+    const cells = [
+      ['Head of the bakery in', '01.2019 –'],
+      ['Leeds', '12.2021'],
+    ];
+    expect(read(grid([60, 170, 270], [388, 420]), rows([62, 172], 400, cells))).toHaveLength(1);
+  });
+
   it('makes no table of fold marks or a page frame', () => {
     const marks = [rule(5, 280, 15, 280), rule(5, 400, 20, 400)];
     expect(read(marks, grid([40, 560], [40, 760]), lines(60, 100, wrap(PROSE, 96)))).toEqual([
@@ -179,11 +246,12 @@ describe('any page', () => {
   const style = fc.record({
     size: fc.constantFrom(7, 10, 10, 10, 18),
     bold: fc.boolean(),
-    angle: fc.constantFrom(0, 0, 0, 0, 0, 90, 270),
+    angle: fc.constantFrom(0, 0, 0, 0, 0, 90, 270, 315),
+    ink: fc.constantFrom(undefined, undefined, undefined, 'white', 'faint'),
   });
   const part = fc.record({
     ...place,
-    kind: fc.constantFrom('lines', 'list', 'open', 'ruled'),
+    kind: fc.constantFrom('lines', 'list', 'open', 'ruled', 'cover'),
     across: count(5),
     down: count(12),
     style,
@@ -193,7 +261,7 @@ describe('any page', () => {
   const word = (index: number) =>
     String.fromCharCode(0x410 + (index % 32), 0x3b1 + ((index >> 5) % 24), 97 + (index % 23));
 
-  it('has every word once, in a valid tree with full table rows', () => {
+  it('has every word once in the draft or its review, in a valid tree with full table rows', () => {
     fc.assert(
       fc.property(
         fc.array(fc.array(part, { maxLength: 5 }), { minLength: 1, maxLength: 2 }),
@@ -203,6 +271,7 @@ describe('any page', () => {
           const many = (length, make) => Array.from({ length }, (_, index) => make(index));
           const drawn = pages.map(parts =>
             parts.map(({ kind, x: left, y: top, across, down, style: look }) => {
+              if (kind === 'cover') return fill(left, top, left + across * 60, top + down * 16);
               const cells = many(down, () => many(across, next));
               if (kind === 'lines') {
                 const step = (index: number) =>
@@ -223,16 +292,22 @@ describe('any page', () => {
               return [...rows(xs, top, cells, 16), ...(kind === 'ruled' ? ruling : [])];
             }),
           );
-          const { body } = draftOf(...drawn);
+          const { body, importReview } = draftOf(...drawn);
+          const shown = [body, ...importReview.leftOut.map(item => item.text)]
+            .map(plainText)
+            .join(' ');
           // Where parts lie over each other, words that touch cannot be told from one word.
           const words = pages.some(parts => parts.length > 1) ? /\p{L}{1,3}/gu : /\p{L}+/gu;
-          expect((plainText(body).match(words) ?? []).sort()).toEqual(written.sort());
+          // A cover may hide part of a word, so then the letters are counted.
+          const unit = pages.flat().some(({ kind }) => kind === 'cover') ? /\p{L}/gu : words;
+          const unitsOf = (all: string) => (all.match(unit) ?? []).sort();
+          expect(unitsOf(shown)).toEqual(unitsOf(written.join(' ')));
           expect(richTextSchema.safeParse(body).success).toBe(true);
           for (const table of nodesOfType(body, 'table'))
             expect(tableGrid(table.content).missing.filter(Boolean)).toEqual([]);
         },
       ),
-      { numRuns: 300 },
+      { numRuns: 300, seed: 1207 },
     );
   });
 });

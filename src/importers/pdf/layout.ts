@@ -12,6 +12,8 @@ import { areLabelled, arrange, proseShare, sideOf, type Arrangement } from './si
 
 /** Tables inside tables stop here; deeper text is read line by line. */
 const MAX_DEPTH = 3;
+/** A column in which fewer lines than this run on is a list of short lines, such as a sidebar. */
+const WRAPPED_SHARE = 0.15;
 
 interface Surroundings {
   rules: readonly Rule[];
@@ -64,15 +66,24 @@ function readAcross({ kind, entries }: Arrangement, frame: Frame, around: Surrou
   }
   const column = (runs: Run[]) => {
     const rows = rowsOf(runs);
-    // A sidebar lists short lines, and its longest line is not wrapped for being the longest.
-    return arrangeRows(rows, { ...boundsOf(runs), walled: proseShare(rows) > 0.15 }, around);
+
+    return arrangeRows(
+      rows,
+      { ...boundsOf(runs), walled: proseShare(rows) > WRAPPED_SHARE },
+      around,
+    );
   };
   const [first, second] = [column(left), column(right)];
   carryOver(first, second);
+  const set = Symbol();
+  for (const blocks of [first, second]) {
+    const own = { set };
+    for (const block of blocks) block.columns = [own, ...(block.columns ?? [])];
+  }
   return [...first, ...second];
 }
 
-/** Three blocks beside each other are found as one beside a pair. */
+/** Three blocks beside each other are first found as one block and a nested pair. This puts them in one row. */
 function withNeighboursInOneRow(table: Table): Table {
   const parts = (table.rows[0] ?? []).flatMap((cell, index) => {
     const width = table.widths[index] ?? 0;

@@ -2,7 +2,12 @@ import type { Line, Marker } from './blocks';
 import { near } from './geometry';
 import { markerIn } from './text/markers';
 import { isBold, lineOf } from './text/rows';
-import { endsSentence } from './text/wording';
+import { endsSentence } from '../wording';
+
+/** A gap of this many ems after a marker is a tab. */
+const TAB = 0.65;
+/** How many lines away a dash may have its sibling. */
+const SIBLING_REACH = 6;
 
 export interface MarkedLine extends Line {
   marker?: Marker;
@@ -27,14 +32,15 @@ export function markListLines(lines: readonly Line[]): MarkedLine[] {
     const hasSibling = ({ numbering, value }: Marker) =>
       lines.some((other, at) => {
         if (at === index || !near(other.left, line.left, line.size)) return false;
-        if (!numbering) return other.runs[0]?.text === word && word !== 'o' && near(at, index, 6);
+        if (!numbering)
+          return other.runs[0]?.text === word && word !== 'o' && near(at, index, SIBLING_REACH);
         return written[at]?.readings.some(
           reading =>
             reading.numbering === numbering && reading.value === value + Math.sign(at - index),
         );
       });
     const above = lines[index - 1];
-    const tabbed = rest.left - (line.runs[0]?.right ?? 0) > line.size * 0.65;
+    const tabbed = rest.left - (line.runs[0]?.right ?? 0) > line.size * TAB;
     const midSentence =
       !!above &&
       near(above.left, line.left, 1) &&

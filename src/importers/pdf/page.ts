@@ -23,6 +23,18 @@ export interface Glyph {
   /** The direction of writing in degrees, clockwise; vertical text has 90. */
   angle: number;
   face: Face;
+  /** Set where it is not drawn in a plain, dark or full colour. */
+  ink?: 'white' | 'faint';
+}
+
+/** An area that is painted, or a picture. */
+export interface Fill extends Box {
+  white: boolean;
+  /** Whether it is known to hide all that lies under its box. */
+  covers: boolean;
+  picture?: boolean;
+  /** How many of the page's glyphs were drawn before it. */
+  glyphsBefore: number;
 }
 
 /** A horizontal or vertical line; one side of its box has no length. */
@@ -42,6 +54,7 @@ export interface PageContent {
   /** In the order in which the file draws them. */
   glyphs: Glyph[];
   rules: Rule[];
+  fills: Fill[];
   /** Small round or square shapes, which is how browsers draw bullets. */
   dots: Box[];
   links: Link[];

@@ -13,15 +13,18 @@ export function refusalError(refusal: Refusal): UserError {
   return new UserError(refusal.cause === 'protected' ? 'error.pdfProtected' : 'error.pdfDamaged');
 }
 
+/** How many bytes from its start and end a PDF has its header and its closing marks. */
+const [HEAD, TAIL] = [1024, 16_384];
+
 const ascii = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
 /** Refuses what the two ends of the file give away. pdf.js would read part of a cut-off file without a word. */
 export function checkEnds(bytes: Uint8Array): void {
   if (bytes.length === 0) throw new UserError('error.pdfFileEmpty');
-  if (!ascii(bytes.subarray(0, 1024)).includes('%PDF-')) throw new UserError('error.notPdf');
+  if (!ascii(bytes.subarray(0, HEAD)).includes('%PDF-')) throw new UserError('error.notPdf');
   let end = bytes.length;
   while (bytes[end - 1] === 0) end--;
-  const tail = ascii(bytes.subarray(Math.max(0, end - 16_384), end));
+  const tail = ascii(bytes.subarray(Math.max(0, end - TAIL), end));
   const closing = Math.max(tail.lastIndexOf('startxref'), tail.lastIndexOf('%%EOF'));
   if (closing < 0 || /\d obj\b/.test(tail.slice(closing))) throw refusalError({ cause: 'damaged' });
 }

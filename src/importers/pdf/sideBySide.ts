@@ -1,9 +1,13 @@
 import { median, shareOf, sortedBy, splitWhere } from '../../utils/collections';
 import type { Line, Row } from './blocks';
 import { hasCjk } from './text/characters';
-import { boundsOf, holds, overlap, widthOf } from './geometry';
+import { boundsOf, holds, overlap, widthOf, within } from './geometry';
 import type { Divided } from './gutters';
 import { markerIn } from './text/markers';
+import { areParallelLists } from './tables/items';
+import { CELL_SPACE, ROW_SPACE } from './tables/openTables';
+import { FEW_WORDS } from './text/wrapping';
+import { sameSize } from './paragraphs';
 import type { Box } from './page';
 import { isBold, rowsOf, runsIn, spaceBelow } from './text/rows';
 import {
@@ -14,7 +18,30 @@ import {
   isLabel,
   startsLower,
   startsWithLabel,
-} from './text/wording';
+} from '../wording';
+
+/** A line runs on if it has this share of its column's width, and at most so many ems below it. */
+const RUNS_ON = { width: 0.7, space: 1.2, cjkWidth: 0.95, cjkLength: 10 };
+/** More rows than this, this share of them with more cells than this, make a table. */
+const PLAIN_TABLE = { rows: 12, share: 0.8, cells: 3 };
+/** Text that changes sides more often than this was drawn row by row. */
+const FEW_CROSSINGS = 3;
+/** Columns of prose have so many rows, and this share of them runs on; more if they are drawn row by row. */
+const PROSE = { rows: 3, share: 0.2, shareRowByRow: 0.35 };
+/** A sidebar and its main column have so many rows at least, and less than this share of them is level. */
+const SIDEBAR = { rows: 6, mainRows: 15, level: 0.9 };
+/** The share of rows that must be labels or figures to mark a side as such. */
+const MOST = 0.6;
+/** Shares of level rows: prices have more than the first, unrelated blocks less than the second. */
+const LEVEL = { prices: 0.7, unrelated: 0.3 };
+/** The rows of a block in a letterhead. */
+const BLOCK_ROWS = { least: 3, most: 8 };
+/** White space, in ems, across which a row still belongs to its neighbours. */
+const REACH = { block: 0.8, band: 1.25, aboveColumns: 2, airyBand: 3, belowColumns: 5, item: 5 };
+/** A space of this many times the usual one ends a band. */
+const BAND_BREAK = 1.8;
+/** A row of this many times the usual size is a title. */
+const TITLE_SIZE = 1.3;
 
 /** Text on both sides of a gutter: columns to be read in turn, blocks that stay beside each other, or a table. */
 export interface Arrangement {
@@ -40,18 +67,23 @@ export function proseShare(rows: Row[]): number {
   const width = widthOf(boundsOf(rows));
   return shareOf(rows, (row, index) => {
     const next = rows[index + 1];
-    if (!next || widthOf(row) < width * 0.7 || spaceBelow(row, next) > 1.2) return false;
+    if (!next || widthOf(row) < width * RUNS_ON.width || spaceBelow(row, next) > RUNS_ON.space)
+      return false;
     if (hasCjk(row.text)) {
-      return row.text.length > 10 && widthOf(row) > width * 0.95 && !endsSentence(row.text);
+      return (
+        row.text.length > RUNS_ON.cjkLength &&
+        widthOf(row) > width * RUNS_ON.cjkWidth &&
+        !endsSentence(row.text)
+      );
     }
-    return row.runs.length > 3 && startsLower(next.text);
+    return row.runs.length > FEW_WORDS && startsLower(next.text);
   });
 }
 
 /** Many rows of many cells, drawn row by row. */
 const isPlainlyTable = (entries: Divided[]) =>
-  entries.length > 12 &&
-  shareOf(entries, ({ row }) => row.pieces.length > 3) > 0.8 &&
+  entries.length > PLAIN_TABLE.rows &&
+  shareOf(entries, ({ row }) => row.pieces.length > PLAIN_TABLE.cells) > PLAIN_TABLE.share &&
   timesCrossed(entries) > entries.length;
 
 const alignedShare = (entries: Divided[]) =>
@@ -63,9 +95,13 @@ function areColumns(entries: Divided[]): boolean {
   const fewer = Math.min(left.length, right.length);
   const prose = Math.min(proseShare(left), proseShare(right));
   const crossed = timesCrossed(entries);
-  if (crossed > 3) return prose > 0.35 && crossed >= fewer;
-  if (fewer >= 3 && prose > 0.2) return true;
-  return fewer >= 6 && Math.max(left.length, right.length) >= 15 && alignedShare(entries) < 0.9;
+  if (crossed > FEW_CROSSINGS) return prose > PROSE.shareRowByRow && crossed >= fewer;
+  if (fewer >= PROSE.rows && prose > PROSE.share) return true;
+  return (
+    fewer >= SIDEBAR.rows &&
+    Math.max(left.length, right.length) >= SIDEBAR.mainRows &&
+    alignedShare(entries) < SIDEBAR.level
+  );
 }
 
 export const areLabelled = (entries: Divided[]) =>
@@ -78,22 +114,27 @@ function areBlocks(entries: Divided[], letterhead: Box | undefined): boolean {
   if (isPlainlyTable(entries)) return false;
   const [left, right] = [rowsOf(sideOf(entries, 'left')), rowsOf(sideOf(entries, 'right'))];
   if ([...left, ...right].some(row => row.runs[0]?.grid)) return true;
+  const pieces = entries.map(({ row }) => row.pieces);
+  const lists = (pieces[0] ?? []).map((_, column) => pieces.flatMap(row => row[column] ?? []));
+  if (areParallelLists(lists) && lists[0]?.length === entries.length) return false;
   const texts = (lines: Line[]) => lines.map(line => line.text);
-  const labelled = shareOf(left, row => isLabel(row.text)) > 0.6;
-  const priced = shareOf(right, row => isFigure(row.text)) > 0.6 && alignedShare(entries) > 0.7;
+  const labelled = shareOf(left, row => isLabel(row.text)) > MOST;
+  const priced =
+    shareOf(right, row => isFigure(row.text)) > MOST && alignedShare(entries) > LEVEL.prices;
   if (labelled || (priced && right.length > 1 && !texts(left).some(hasPostcode))) return false;
   const isPlainAddress = (rows: Row[]) =>
     isAddress(texts(rows)) && rows.every(row => row.pieces.length === 1);
   if (isPlainAddress(left)) return true;
   if (left.length < 2 || right.length < 2) return false;
-  if (shareOf(right, row => startsWithLabel(row.text)) > 0.6) return true;
+  if (shareOf(right, row => startsWithLabel(row.text)) > MOST) return true;
   const { left: x, top } = boundsOf(right);
   const isPlain = (rows: Row[]) =>
-    rows.length > 2 && rows.length < 9 && rows.every(row => row.pieces.length === 1);
+    within(rows.length, BLOCK_ROWS.least, BLOCK_ROWS.most) &&
+    rows.every(row => row.pieces.length === 1);
   const hasHeader = [left[0], right[0]].every(row => row && isBold(row));
   if (letterhead && holds(letterhead, x, top) && isPlain(left) && isPlain(right) && !hasHeader)
     return true;
-  return timesCrossed(entries) <= (alignedShare(entries) < 0.3 ? 2 : 1);
+  return timesCrossed(entries) <= (alignedShare(entries) < LEVEL.unrelated ? 2 : 1);
 }
 
 /** The paired rows, with the rows above and below that are closer than `reach` ems. */
@@ -122,17 +163,34 @@ function firstBand(entries: Divided[]): Divided[] {
     bottom = Math.max(bottom, row.bottom);
     return space;
   });
-  const limit = Math.min(3, Math.max(1.25, median(spaces.slice(1)) * 1.8));
+  const limit = Math.min(
+    REACH.airyBand,
+    Math.max(REACH.band, median(spaces.slice(1)) * BAND_BREAK),
+  );
   const bands = splitWhere(entries, ({ row }, _, band, index) => {
     const space = spaces[index] ?? 0;
-    return space > limit && !(space < 5 && band.some(above => isNextItem(above.row, row)));
+    return space > limit && !(space < REACH.item && band.some(above => isNextItem(above.row, row)));
   });
   return bands.find(band => band.some(entry => entry.paired)) ?? entries;
 }
 
+/** Whether a line is the upper part of some of the headings in the row below it. */
+function startsHeader(above: Row | undefined, header: Row | undefined): boolean {
+  if (!above || !header || header.pieces.length < 3 || !sameSize(above, header)) return false;
+  if (spaceBelow(above, header) > CELL_SPACE || isBold(above) !== isBold(header)) return false;
+  return above.pieces.every(piece => {
+    const [heading, second] = header.pieces.filter(below => overlap(below, piece) > 0);
+    if (!heading || second || endsSentence(piece.text)) return false;
+    // Above the first column, the line may as well be the table's title.
+    return heading !== header.pieces[0] || startsLower(heading.text);
+  });
+}
+
 /** Ends a table before the first line that stands on the left only and continues no cell. */
 function tableRows(band: Divided[]): Divided[] {
-  const entries = band.slice(band.findIndex(entry => entry.paired));
+  let start = band.findIndex(entry => entry.paired);
+  if (startsHeader(band[start - 1]?.row, band[start]?.row)) start--;
+  const entries = band.slice(start);
   const wide = entries.some(({ row }) => row.pieces.length > 2);
   const lastPaired = entries.findLastIndex(entry => entry.paired);
   const end = entries.findIndex(({ row, right, paired }, index) => {
@@ -141,7 +199,7 @@ function tableRows(band: Divided[]): Divided[] {
     if (markerIn(row.runs[0]?.text ?? '')) return true;
     const inner = row.left > (entries[0]?.row.pieces[0]?.right ?? 0);
     if (inner || row.pieces.length > 1) return false;
-    return spaceBelow(above, row) > 0.6 || !startsLower(row.text);
+    return spaceBelow(above, row) > ROW_SPACE || !startsLower(row.text);
   });
   return end < 0 ? entries : entries.slice(0, end);
 }
@@ -150,10 +208,14 @@ function tableRows(band: Divided[]): Divided[] {
 export function arrange(gutter: Divided[], letterhead: Box | undefined): Arrangement {
   const em = median(gutter.map(({ row }) => row.size));
   // A title above the columns belongs to neither.
-  const columns = trimmed(gutter, ({ row }, below) => (below ? 5 : row.size > em * 1.3 ? 0 : 2));
+  const columns = trimmed(gutter, ({ row }, below) =>
+    below ? REACH.belowColumns : row.size > em * TITLE_SIZE ? 0 : REACH.aboveColumns,
+  );
   if (areColumns(columns)) return { kind: 'columns', entries: columns };
-  const band = firstBand(trimmed(gutter, () => 1.25));
-  const entries = trimmed(band, ({ left }, below) => (below && left.length === 0 ? 1.25 : 0.8));
+  const band = firstBand(trimmed(gutter, () => REACH.band));
+  const entries = trimmed(band, ({ left }, below) =>
+    below && left.length === 0 ? REACH.band : REACH.block,
+  );
   return areBlocks(entries, letterhead)
     ? { kind: 'blocks', entries }
     : { kind: 'table', entries: tableRows(band) };

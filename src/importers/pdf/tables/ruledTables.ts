@@ -13,11 +13,19 @@ import {
 import type { Box, Rule } from '../page';
 import { rowsOf } from '../text/rows';
 import { isHorizontal, SNAP, transposed } from './rules';
-import { isFigure } from '../text/wording';
+import { itemTops } from './items';
 
 /** More lines or cells than this make a drawing. */
 const MAX_RULES = 1500;
 const MAX_CELLS = 5000;
+/** The share of a cell's side that a rule must cover to be its border. */
+const DRAWN_SHARE = 0.6;
+/** In points. */
+const MOST_PADDING = 8;
+/** Words that are closer than this many ems belong to one phrase. */
+const PHRASE_GAP = 0.35;
+/** A grid with fewer words than this may be boxes that only happen to touch. */
+const FEW_WORDS = 8;
 
 const touch = (a: Box, b: Box) =>
   overlap(a, b) >= -SNAP && Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) >= -SNAP;
@@ -46,7 +54,8 @@ const distinct = (positions: number[]) =>
 /** Whether horizontal rules at `y` cover most of the way from `left` to `right`. */
 const isDrawn = (rules: Rule[], y: number, left: number, right: number) =>
   rules.some(
-    rule => near(rule.top, y, SNAP + 1) && overlap(rule, { left, right }) > (right - left) * 0.6,
+    rule =>
+      near(rule.top, y, SNAP + 1) && overlap(rule, { left, right }) > (right - left) * DRAWN_SHARE,
   );
 
 interface Placed {
@@ -55,21 +64,14 @@ interface Placed {
   y: number;
 }
 
-/** Invoices often rule their columns but not their items. Gives the tops of the items after the first. */
+/** The tops of the items, after the first, that share the room between two horizontal rules. */
 function unruledRowTops(placed: Placed[], xs: number[], top: number, bottom: number): number[] {
   const inBand = placed.filter(({ y }) => y > top && y < bottom);
   const columns = xs.slice(1).map((right, index) => {
     const inColumn = inBand.filter(({ x }) => x >= (xs[index] ?? 0) && x < right);
     return rowsOf(inColumn.map(({ run }) => run));
   });
-  const figures = columns.findLast(
-    rows => rows.length > 1 && rows.every(row => isFigure(row.text)),
-  );
-  const filled = columns.filter(rows => rows.length > 0);
-  const shared = figures?.every(row =>
-    filled.every(rows => rows.some(other => near(other.baseline, row.baseline, 2))),
-  );
-  return figures && shared && filled.length > 2 ? figures.slice(1).map(row => row.top) : [];
+  return itemTops(columns.filter(rows => rows.length > 0));
 }
 
 function cellOf(box: Box, placed: Placed[], colspan: number, rowspan: number): Cell<Region> {
@@ -77,7 +79,7 @@ function cellOf(box: Box, placed: Placed[], colspan: number, rowspan: number): C
     .filter(({ x, y }) => x >= box.left && x < box.right && y >= box.top && y < box.bottom)
     .map(({ run }) => run);
   const text = boundsOf(runs);
-  const padding = Math.max(0, Math.min(8, text.left - box.left, box.right - text.right));
+  const padding = Math.max(0, Math.min(MOST_PADDING, text.left - box.left, box.right - text.right));
   const frame = { left: box.left + padding, right: box.right - padding, walled: true };
   return { content: { runs, frame }, colspan, rowspan };
 }
@@ -89,7 +91,7 @@ const cutsPhrase = (bounds: Box, placed: Placed[]) =>
     return (
       !!before &&
       near(before.y, next.y, 1) &&
-      near(before.run.right, next.run.left, next.run.size * 0.35) &&
+      near(before.run.right, next.run.left, next.run.size * PHRASE_GAP) &&
       holds(bounds, before.x, before.y) !== holds(bounds, next.x, next.y)
     );
   });
@@ -102,7 +104,7 @@ function gridOf(lattice: Rule[], everything: Placed[]): Grid | undefined {
   const ruled = distinct([bounds.top, bounds.bottom, ...across.map(rule => rule.top)]);
   if (xs.length < 3 || across.length < 2 || xs.length * ruled.length > MAX_CELLS) return undefined;
   const placed = everything.filter(({ x, y }) => holds(bounds, x, y));
-  if (placed.length < 8 && cutsPhrase(bounds, everything)) return undefined;
+  if (placed.length < FEW_WORDS && cutsPhrase(bounds, everything)) return undefined;
   const unruled = ruled.flatMap((top, index) =>
     unruledRowTops(placed, xs, top, ruled[index + 1] ?? top),
   );

@@ -9,6 +9,14 @@ export const SNAP = 3;
 
 /** A shorter piece is a dash. */
 const DASH = 10;
+/** In points: the widest gap between two dashes, and the shortest line that counts. */
+const [DASH_GAP, SHORTEST] = [6, 5];
+/** An underline: its least and most ems below the baseline, and the ems by which its ends may miss. */
+const UNDERLINE = { highest: -0.05, lowest: 0.33, overhang: 0.6 };
+/** The share of a word that its underline spans, and the share of an underline that has words on it. */
+const [WORD_UNDERLINED, LINE_USED] = [0.6, 0.7];
+/** A drawn bullet, in ems: the room before it, and its greatest distance from the text, shift and width. */
+const BULLET = { clear: 0.8, gap: 2, shift: 0.3, width: 0.55 };
 
 export const isHorizontal = (rule: Rule) => widthOf(rule) > rule.bottom - rule.top;
 
@@ -29,13 +37,13 @@ function joinHorizontal(rules: Rule[]): Rule[] {
     const joined: Rule[] = [];
     for (const rule of sortedBy(level, ({ left }) => left)) {
       const last = joined[joined.length - 1];
-      const reach = widthOf(rule) < DASH ? DASH * 0.6 : SNAP;
+      const reach = widthOf(rule) < DASH ? DASH_GAP : SNAP;
       if (last && rule.left <= last.right + reach) {
         last.dashed ||= widthOf(rule) < DASH && rule.left > last.right + 1;
         last.right = Math.max(last.right, rule.right);
       } else joined.push({ ...rule });
     }
-    return joined.filter(rule => widthOf(rule) > 5);
+    return joined.filter(rule => widthOf(rule) > SHORTEST);
   });
 }
 
@@ -50,21 +58,22 @@ export function joinRules(rules: readonly Rule[]): Rule[] {
 
 function underlinedBy(rule: Rule, row: Row): Run[] {
   const drop = (rule.top - row.baseline) / row.size;
-  if (drop < -0.05 || drop > 0.33) return [];
-  const runs = row.runs.filter(run => overlap(run, rule) > widthOf(run) * 0.6);
+  if (drop < UNDERLINE.highest || drop > UNDERLINE.lowest) return [];
+  const runs = row.runs.filter(run => overlap(run, rule) > widthOf(run) * WORD_UNDERLINED);
   const covered = runs.reduce((sum, run) => sum + widthOf(run), 0);
   const fits =
-    near(runs[0]?.left ?? Infinity, rule.left, row.size * 0.6) &&
-    near(runs[runs.length - 1]?.right ?? Infinity, rule.right, row.size * 0.6);
-  return fits && covered > widthOf(rule) * 0.7 ? runs : [];
+    near(runs[0]?.left ?? Infinity, rule.left, row.size * UNDERLINE.overhang) &&
+    near(runs[runs.length - 1]?.right ?? Infinity, rule.right, row.size * UNDERLINE.overhang);
+  return fits && covered > widthOf(rule) * LINE_USED ? runs : [];
 }
 
 function bulletBefore(dot: Box, row: Row): Run | undefined {
   if (middleOf(dot) < row.top || middleOf(dot) > row.bottom) return undefined;
-  const next = row.runs.find(run => run.right > dot.left - run.size * 0.8);
-  if (!next || next.left < dot.right || next.left > dot.right + next.size * 2) return undefined;
-  if (!near(middleOf(dot), middleOf(next), next.size * 0.3)) return undefined;
-  if (widthOf(dot) > next.size * 0.55) return undefined;
+  const next = row.runs.find(run => run.right > dot.left - run.size * BULLET.clear);
+  if (!next || next.left < dot.right || next.left > dot.right + next.size * BULLET.gap)
+    return undefined;
+  if (!near(middleOf(dot), middleOf(next), next.size * BULLET.shift)) return undefined;
+  if (widthOf(dot) > next.size * BULLET.width) return undefined;
   const { left, right } = dot;
   return { ...next, text: '•', left, right, order: next.order - 0.5, href: undefined };
 }

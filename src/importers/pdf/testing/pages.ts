@@ -1,11 +1,12 @@
 import { hasCjk } from '../text/characters';
-import { sheetOf } from '../pageLayout';
-import { rebuild } from '../rebuild';
+import { letterDraft } from '../../letter/letterDraft';
+import { readSource } from '../readSource';
+import { sheetOf } from '../sheet';
 import { outline } from './outline';
 
 // Pages of 600 by 800 points in a face whose letters are half an em wide: at size 10, 96 fill the line from 60 to 540.
 
-export function text(x, y, string, { size = 10, angle = 0, ...face } = {}) {
+export function text(x, y, string, { size = 10, angle = 0, ink = undefined, ...face } = {}) {
   const [cos, sin] = [Math.cos((angle * Math.PI) / 180), Math.sin((angle * Math.PI) / 180)];
   let along = 0;
   const glyphs = Array.from(string, (character: string) => {
@@ -18,6 +19,7 @@ export function text(x, y, string, { size = 10, angle = 0, ...face } = {}) {
       width,
       size,
       angle,
+      ink,
       face: { bold: false, italic: false, serif: false, ...face },
     };
   });
@@ -37,6 +39,11 @@ export const rule = (left, top, right, bottom) => ({
   rules: [{ left, top, right, bottom, thickness: 1, color: '#000000', dashed: false }],
 });
 
+/** Opaque white, unless `look` says otherwise. */
+export const fill = (left, top, right, bottom, look = {}) => ({
+  fill: { left, top, right, bottom, white: true, covers: true, ...look },
+});
+
 export const grid = (xs, ys) => [
   ...xs.map(x => rule(x, ys[0], x, ys.at(-1))),
   ...ys.map(y => rule(xs[0], y, xs.at(-1), y)),
@@ -54,17 +61,25 @@ export function wrap(string, columns) {
 
 function pageOf(parts) {
   const all = name => parts.flat(2).flatMap(part => part[name] ?? []);
+  let glyphsBefore = 0;
+  const fills = parts.flat(2).flatMap(part => {
+    glyphsBefore += part.glyphs?.length ?? 0;
+    return part.fill ? [{ ...part.fill, glyphsBefore }] : [];
+  });
   return {
     width: 600,
     height: 800,
     glyphs: all('glyphs'),
     rules: all('rules'),
+    fills,
     dots: all('dots'),
     links: all('links'),
   };
 }
 
-export const draftOf = (...pages) => rebuild(pages.map(parts => sheetOf(pageOf(parts))));
+export const sourceOf = (...pages) => readSource(pages.map(parts => sheetOf(pageOf(parts))));
+
+export const draftOf = (...pages) => letterDraft(sourceOf(...pages));
 
 /** The outline of one page. */
 export const read = (...parts) => outline(draftOf(parts).body);

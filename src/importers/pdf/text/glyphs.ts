@@ -3,13 +3,27 @@ import { combiningAccent, hasCjk, mendGlyph } from './characters';
 import { near, turnPoint } from '../geometry';
 import type { Glyph } from '../page';
 
+/** Glyphs are looked up in bands of this many points. */
 const BAND = 8;
+/** A copy lies within these shares of the glyph's size and width. */
+const COPY_SHIFT = { ofSize: 0.1, ofWidth: 0.4 };
+/** How far from its letter's baseline an accent may be drawn, in ems. */
+const ACCENT_REACH = 0.6;
+/** In ems, between the glyphs of vertical text: the most sideways, and the least, usual and most downwards. */
+const STACK = { sideways: 0.7, leastDrop: 0.3, usualDrop: 1.15, mostDrop: 1.7 };
+/** In ems, for an ideograph: from its centre to its baseline, and from its top. */
+export const CENTRE_TO_BASELINE = 0.38;
+const TOP_TO_BASELINE = 0.88;
 
 /** For each glyph, the earlier one of the same text that it is printed over. */
 function twinsOf(glyphs: Glyph[]): (Glyph | undefined)[] {
   const seen = new Map<number, Glyph[]>();
   return glyphs.map(glyph => {
-    const reach = Math.min(glyph.size * 0.1, glyph.width * 0.4, BAND / 2);
+    const reach = Math.min(
+      glyph.size * COPY_SHIFT.ofSize,
+      glyph.width * COPY_SHIFT.ofWidth,
+      BAND / 2,
+    );
     if (reach <= 0) return undefined;
     const keyAt = (y: number) => Math.floor(y / BAND) * 0x10000 + glyph.text.charCodeAt(0);
     const isTwin = (other: Glyph) =>
@@ -50,7 +64,7 @@ function withAccentsAttached(glyphs: Glyph[]): Glyph[] {
       if (!letter || !/^\p{L}/u.test(letter.text) || combiningAccent(letter.text)) return false;
       const [along, across] = turnPoint(glyph.x - letter.x, glyph.y - letter.y, glyph.angle);
       const centre = along + glyph.width / 2;
-      return centre > 0 && centre < letter.width && near(across, 0, letter.size * 0.6);
+      return centre > 0 && centre < letter.width && near(across, 0, letter.size * ACCENT_REACH);
     };
     const combines = accent === glyph.text;
     const letter = combines && glyph.width === 0 ? before : [after, before].find(carries);
@@ -65,17 +79,23 @@ function turnStacks(glyphs: Glyph[]): void {
   const upright = glyphs.filter(glyph => glyph.angle === 0);
   const stacks = splitWhere(upright, (glyph, above) => {
     const drop = (glyph.y - above.y) / glyph.size;
-    return !near(glyph.x, above.x, glyph.size * 0.7) || drop < 0.3 || drop > 1.7;
+    return (
+      !near(glyph.x, above.x, glyph.size * STACK.sideways) ||
+      drop < STACK.leastDrop ||
+      drop > STACK.mostDrop
+    );
   }).filter(stack => stack.some(glyph => hasCjk(glyph.text)));
   const tall = stacks.filter(
     stack =>
       stack.length > 2 &&
-      stack.some((glyph, index) => near(stack[index + 1]?.y ?? 0, glyph.y, glyph.size * 1.15)),
+      stack.some((glyph, index) =>
+        near(stack[index + 1]?.y ?? 0, glyph.y, glyph.size * STACK.usualDrop),
+      ),
   );
   const verticalPage = tall.flat().length > upright.length / 2;
   for (const glyph of (verticalPage ? stacks : tall).flat()) {
-    glyph.x += glyph.width / 2 - glyph.size * 0.38;
-    glyph.y -= glyph.size * 0.88;
+    glyph.x += glyph.width / 2 - glyph.size * CENTRE_TO_BASELINE;
+    glyph.y -= glyph.size * TOP_TO_BASELINE;
     glyph.width = glyph.size;
     glyph.angle = 90;
   }

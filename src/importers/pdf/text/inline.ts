@@ -1,12 +1,15 @@
-import { shareOf, splitWhere } from '../../../utils/collections';
-import type { RichMark, RichNode } from '../../../domain/richText/richText';
-import type { Line, Paragraph, Run } from '../blocks';
+import { lastOf, shareOf, splitWhere } from '../../../utils/collections';
+import { sameStyle, textOfRuns, type SourceRun } from '../../source';
+import type { Line, Run } from '../blocks';
+import { boundsOf, near } from '../geometry';
 import { reversed, RIGHT_TO_LEFT, SOFT_HYPHEN } from './characters';
-import { jointOf } from './hyphens';
-import { spaceBetween } from './rows';
+import { jointOf, type Spelling } from './hyphens';
+import { COLUMN_GAP, spaceBetween } from './rows';
+import { SAME_SIZE } from './runs';
 
-interface Piece extends Partial<Pick<Run, 'bold' | 'italic' | 'underline' | 'href'>> {
-  text: string;
+/** A word, or the space between two. */
+interface Piece extends SourceRun {
+  word?: Run;
 }
 
 /** A space has the styles that both of its neighbours have. */
@@ -40,59 +43,65 @@ function piecesOfLine({ runs, text }: Line): Piece[] {
   const pieces = runs.flatMap((run, index): Piece[] => {
     const before = runs[index - 1];
     const { bold, italic, underline, href } = run;
-    const piece = { text: run.text, bold, italic, underline, href };
+    const piece = { text: run.text, bold, italic, underline, href, word: run };
     return before && spaceBetween(before, run) ? [gapPiece(' ', before, run), piece] : [piece];
   });
   return RIGHT_TO_LEFT.test(text) ? inWritingOrder(pieces) : pieces;
 }
 
-function piecesOf(lines: Line[], vocabulary: ReadonlySet<string>): Piece[] {
+function piecesOf(lines: Line[], spelling: Spelling): Piece[] {
   const pieces: Piece[] = [];
   lines.forEach((line, index) => {
     const next = piecesOfLine(line);
     const [above, last, first] = [lines[index - 1], pieces[pieces.length - 1], next[0]];
     if (above && last && first) {
-      const { between, dropsHyphen } = jointOf(above.text, line.text, vocabulary);
+      const { between, hyphen } = jointOf(above.text, line.text, spelling);
       const brokenAddress =
         !!last.href && last.href === first.href && last.href.includes(last.text + first.text);
-      if (dropsHyphen && !brokenAddress) last.text = last.text.slice(0, -1);
-      if (!brokenAddress) pieces.push(gapPiece(between, last, first));
+      if (!brokenAddress) {
+        last.hyphen = hyphen;
+        if (hyphen === 'dropped') last.text = last.text.slice(0, -1);
+        if (between) pieces.push(gapPiece(between, last, first));
+      }
     }
     pieces.push(...next);
   });
-  // A soft hyphen that is drawn inside a line is a hyphen.
-  return pieces.map(piece => ({ ...piece, text: piece.text.replaceAll(SOFT_HYPHEN, '-') }));
+  return pieces;
 }
 
-function marksOf({ bold, italic, underline, href }: Piece): RichMark[] {
-  const marks: RichMark[] = [];
-  if (href) marks.push({ type: 'link', attrs: { href } });
-  if (bold) marks.push({ type: 'bold' });
-  if (italic) marks.push({ type: 'italic' });
-  if (underline && !href) marks.push({ type: 'underline' });
-  return marks;
-}
+/** Whether a word follows another on the same printed line, in the same size and after no wide gap. */
+const goesOn = (before: Run, word: Run) =>
+  near(word.baseline, before.baseline, word.size / 2) &&
+  near(word.size, before.size, SAME_SIZE) &&
+  word.left - before.right < word.size * COLUMN_GAP;
 
-const sameStyle = (a: Piece, b: Piece) =>
-  !a.bold === !b.bold &&
-  !a.italic === !b.italic &&
-  a.href === b.href &&
-  (!!a.href || !a.underline === !b.underline);
-
-/** A paragraph's text nodes and line breaks. A heading is bold by itself. */
-export function inlineNodes(
-  { stretches }: Paragraph,
-  vocabulary: ReadonlySet<string>,
-  isHeading: boolean,
-): RichNode[] {
-  return stretches.flatMap((lines, index) => {
-    const pieces = piecesOf(lines, vocabulary).filter(piece => piece.text);
-    if (isHeading) for (const piece of pieces) piece.bold = false;
-    const nodes = splitWhere(pieces, (a, b) => !sameStyle(a, b)).map((group): RichNode => {
-      const marks = marksOf(group[0]);
-      const text = group.map(piece => piece.text).join('');
-      return marks.length > 0 ? { type: 'text', text, marks } : { type: 'text', text };
-    });
-    return index > 0 ? [{ type: 'hardBreak' }, ...nodes] : nodes;
+/** The text of wrapped lines, cut where its style changes, at a wide gap and at the end of each printed line. */
+export function sourceRuns(lines: Line[], spelling: Spelling): SourceRun[] {
+  const groups = splitWhere(piecesOf(lines, spelling), (piece, before, group) => {
+    const wordBefore = before.word ?? group[group.length - 2]?.word;
+    const apart = !!piece.word && !!wordBefore && !goesOn(wordBefore, piece.word);
+    return apart || !!before.hyphen || !sameStyle(piece, before);
+  });
+  const runs = groups.map((group): SourceRun => {
+    const words = group.flatMap(piece => piece.word ?? []);
+    const [first] = words;
+    const { bold, italic, underline, href } = group[0];
+    return {
+      // A soft hyphen that is drawn inside a line is a hyphen.
+      text: textOfRuns(group).replaceAll(SOFT_HYPHEN, '-'),
+      bold,
+      italic,
+      underline,
+      href,
+      size: first?.size,
+      position: first && { ...boundsOf(words), page: first.page ?? 1 },
+      hyphen: lastOf(group).hyphen,
+    };
+  });
+  // A dropped hyphen that had a style of its own leaves an empty run.
+  return runs.filter((run, index) => {
+    const before = runs[index - 1];
+    if (!run.text && before) before.hyphen = run.hyphen;
+    return run.text;
   });
 }

@@ -1,11 +1,17 @@
 import { prevailing, sortedBy, splitWhere } from '../../../utils/collections';
 import type { Line, Row, Run } from '../blocks';
-import { boundsOf, near } from '../geometry';
+import { boundsOf, near, within } from '../geometry';
 import { isLoneMarker } from './markers';
-import { isWordGap } from './runs';
+import { isWordGap, SAME_SIZE } from './runs';
 
 /** The narrowest gap, in ems, that may part two columns. */
 export const COLUMN_GAP = 0.8;
+/** The widest tab between a list marker and its text, in ems. */
+const MARKER_GAP = 3.5;
+/** The most that two words of a phrase overlap, in ems. */
+const PHRASE_OVERLAP = 0.6;
+/** How far baselines differ, in ems: within one word, within one row, and for raised or lowered text. */
+const SHIFT = { word: 0.1, row: 0.4, raised: 0.55 };
 
 const gapBetween = (before: Run, after: Run) =>
   (after.left - before.right) / Math.max(before.size, after.size);
@@ -17,7 +23,7 @@ export function spaceBetween(before: Run | undefined, run: Run): string {
   const spaced =
     run.order === before.order + 1
       ? run.spaced
-      : !near(run.baseline, before.baseline, run.size * 0.1) ||
+      : !near(run.baseline, before.baseline, run.size * SHIFT.word) ||
         isWordGap(Math.abs(gap), before.text, run.text);
   return spaced ? ' ' : '';
 }
@@ -40,7 +46,9 @@ export function lineOf(runs: Run[]): Line {
 function rowOf(runs: Run[]): Row {
   const pieces = splitWhere(runs, (run, before, piece) => {
     const gap = gapBetween(before, run);
-    return gap >= COLUMN_GAP && !(gap < 3.5 && piece.length === 1 && isLoneMarker(before.text));
+    return (
+      gap >= COLUMN_GAP && !(gap < MARKER_GAP && piece.length === 1 && isLoneMarker(before.text))
+    );
   });
   const line = lineOf(runs);
   return { ...line, pieces: pieces.length === 1 ? [line] : pieces.map(lineOf) };
@@ -52,17 +60,17 @@ export function rowsOf(runs: readonly Run[]): Row[] {
     sortedBy(runs, run => run.order),
     (run, before) =>
       !!(run.grid ?? before.grid) ||
-      !near(gapBetween(before, run), 0.1, 0.7) ||
-      !near(run.baseline, before.baseline, Math.max(run.size, before.size) * 0.55),
+      !within(gapBetween(before, run), -PHRASE_OVERLAP, COLUMN_GAP) ||
+      !near(run.baseline, before.baseline, Math.max(run.size, before.size) * SHIFT.raised),
   ).map(phrase => {
-    const { baseline, size, grid } = phrase.reduce((a, b) => (b.size > a.size + 0.5 ? b : a));
+    const { baseline, size, grid } = phrase.reduce((a, b) => (b.size > a.size + SAME_SIZE ? b : a));
     return { phrase, baseline, size, grid };
   });
   return splitWhere(
     sortedBy(phrases, phrase => phrase.baseline),
     (phrase, _, [first]) =>
       !!(phrase.grid ?? first.grid) ||
-      phrase.baseline - first.baseline > Math.min(phrase.size, first.size) * 0.4,
+      phrase.baseline - first.baseline > Math.min(phrase.size, first.size) * SHIFT.row,
   ).map(row =>
     rowOf(
       sortedBy(

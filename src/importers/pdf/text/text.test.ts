@@ -70,17 +70,52 @@ describe('paragraphs', () => {
   });
 
   it.each([
-    ['Stellenaus-', 'schreibung', 'Stellenausschreibung'],
+    [
+      'Stellenaus-',
+      'schreibung für die Werkstatt und ich danke Ihnen',
+      'Stellenausschreibung für die Werkstatt und ich danke Ihnen',
+    ],
     ['Zuk\u00AD', 'Ker', 'ZukKer'],
     ['Baden-', 'Württemberg', 'Baden-Württemberg'],
     ['well-', 'known', 'well-known'],
     ['Ein-', 'und Ausgang', 'Ein- und Ausgang'],
     ['2020-', '2024', '2020-2024'],
     ['walk-', 'in and walk-in', 'walk-in and walk-in'],
+    ['part-', 'time', 'part-time'],
+    ['state-of-', 'the-art', 'state-of-the-art'],
+    ['meyer-', 'schmidt@example.com', 'meyer-schmidt@example.com'],
+    ['www.oak-', 'shelves.example', 'www.oak-shelves.example'],
+    ['re-', 'sign', 're-sign'],
+    ['research-', 'and-development', 'research-and-development'],
+    ['applica-', 'tion', 'application'],
+    ['work-', 'shop and workshop', 'workshop and workshop'],
   ])('joins %s and %s', (end, start, joined) => {
     expect(read(lines(60, 100, [fullLine(end), start]))).toEqual([
       expect.stringMatching(` ${joined}$`),
     ]);
+  });
+
+  it('joins cut words where the document hyphenates, but not its compounds and addresses', () => {
+    const ends = [
+      'applica-',
+      'tion ' + fullLine('work-').slice(5),
+      'shop ' + fullLine('state-of-').slice(5),
+      'the-art ' + fullLine('meyer-').slice(10),
+      'schmidt@example.com',
+    ];
+    const [joined] = read(lines(60, 100, [fullLine(ends[0]), ...ends.slice(1)]));
+    expect(joined.split(' ').filter(word => !'word'.startsWith(word))).toEqual([
+      'application',
+      'workshop',
+      'state-of-the-art',
+      'meyer-schmidt@example.com',
+    ]);
+  });
+
+  it('does not trust soft hyphens in a file that has them inside its lines', () => {
+    expect(read(lines(60, 100, [fullLine('check\u00AD'), 'in and sign\u00ADup']))[0]).toMatch(
+      / check-in and sign-up$/,
+    );
   });
 
   it('puts no space into Japanese, across or down the page', () => {
@@ -130,16 +165,12 @@ describe('paragraphs', () => {
       [text(60, 720, first), text(297.5, 770, '1')],
       [lines(60, 70, rest), text(297.5, 770, '2')],
     );
-    expect(outline(body).map(line => line.replace('^ ', ''))).toEqual([
-      `${PROSE} ${PROSE}`,
-      '1',
-      '2',
-    ]);
+    expect(outline(body)).toEqual([`${PROSE} ${PROSE}`]);
   });
 
   it('gives a page without text a notice and an empty block, in its place', () => {
     const { body } = draftOf([text(60, 100, 'One')], [], [text(60, 100, 'Three')]);
-    expect(outline(body)).toEqual(['One', '(notice2)', 'Three']);
+    expect(outline(body)).toEqual(['One', '(notice2)', '(pageBreak)', 'Three']);
     expect(body.content[2]).toEqual({ type: 'paragraph' });
   });
 });

@@ -64,6 +64,7 @@ export function WritingEditor(props: Props) {
       <LetterBodyEditor
         value={value.body}
         onChange={body => onType({ body })}
+        onRewrite={body => onChange({ body })}
         language={value.language}
         suggestedFields={suggestedFields}
       />

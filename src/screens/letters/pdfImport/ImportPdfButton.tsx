@@ -6,7 +6,7 @@ import { useAction } from '../../../hooks/useAction';
 import { startDraft } from '../../../hooks/useDraft';
 import { createTemplate, newTemplate } from '../../../db/repositories/templates';
 import { plainText } from '../../../domain/richText/richText';
-import type { ImportedDraft } from '../../../importers/pdf/draft';
+import type { ImportedDraft } from '../../../importers/letter/letterDraft';
 import { checkEnds, PDF_LIMIT } from '../../../importers/pdf/refusals';
 import type { Navigation } from '../../../navigation/types';
 import { pickFile, type PickedFile } from '../../../services/files/files';
@@ -36,7 +36,7 @@ export function ImportPdfButton({ style }: Props) {
       const id = plainText(draft.body).trim()
         ? await createTemplate(database, template)
         : startDraft('templates', newTemplate(template));
-      navigation.navigate('TemplateEditor', { id, imported: true });
+      navigation.navigate('TemplateEditor', { id });
     });
 
   return (

@@ -9,7 +9,7 @@ import { Dialog } from '../../../components/overlays/Dialog';
 import { showError } from '../../../components/feedback/notices';
 import { ProgressBar } from '../../../components/feedback/ProgressBar';
 import { Text } from '../../../components/layout/Text';
-import type { ImportedDraft } from '../../../importers/pdf/draft';
+import type { ImportedDraft } from '../../../importers/letter/letterDraft';
 import { refusalError } from '../../../importers/pdf/refusals';
 import { UserError } from '../../../domain/userError';
 import type { PickedFile } from '../../../services/files/files';

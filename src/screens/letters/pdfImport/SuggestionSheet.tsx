@@ -1,90 +1,115 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { Notice } from '../../../components/feedback/Notice';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { Text } from '../../../components/layout/Text';
 import { TextField } from '../../../components/controls/TextField';
-import { acceptSuggestion, type Suggestion } from '../../../importers/pdf/fields/suggestions';
-import type { RichText } from '../../../domain/richText/richText';
-import { fonts, radius, space, useColors } from '../../../theme';
+import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/layout/Text';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { acceptSuggestion, type Suggestion } from '../../../importers/letter/suggestions';
+import { restoreFocus } from '../../../services/platform/keyboardFocus';
+import { space } from '../../../theme';
+import { Places, ticked } from './Places';
+import type { Reviewed, ReviewProps } from './review';
 
-type Props = {
-  visible: boolean;
-  body: RichText;
-  suggestions: Suggestion[];
-  onChange: (body: RichText) => void;
-  onDecline: (key: string) => void;
-  onClose: () => void;
-};
+type Props = ReviewProps & { suggestions: Suggestion[]; onClose: () => void };
 
-function Excerpt({ suggestion: { before, text, after } }: { suggestion: Suggestion }) {
-  const colors = useColors();
-  return (
-    <View style={[styles.excerpt, { backgroundColor: colors.recessed }]}>
-      <Text aria-live="polite" tone="quietOnFill">
-        {before}
-        <Text style={styles.found}>{text}</Text>
-        {after}
-      </Text>
-    </View>
-  );
-}
+type Choice = { label: string; unticked: number[] };
+
+/** The second tap of a double tap would answer a question that the user has not seen yet. */
+const DOUBLE_TAP_MS = 400;
 
 /** Asks about one likely field after the other. */
-export function SuggestionSheet({
-  visible,
-  body,
-  suggestions,
-  onChange,
-  onDecline,
-  onClose,
-}: Props) {
+export function SuggestionSheet({ template, suggestions, onChange, onClose }: Props) {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState<{ key: string; label: string }>();
+  const { body, importReview } = template;
+  const [edited, setEdited] = useState<Partial<Choice>>({});
+  const [history, setHistory] = useState<{ before: Reviewed; choice: Choice }[]>([]);
+  const [justAnswered, setJustAnswered] = useState(false);
+  useEffect(() => {
+    if (!justAnswered) return restoreFocus();
+    const timer = setTimeout(() => setJustAnswered(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justAnswered]);
+
   const [current] = suggestions;
-  const label = current && typed?.key === current.key ? typed.label : (current?.label ?? '');
-  const valid = label.trim() !== '';
+  const { label = current?.label ?? '', unticked = [] } = edited;
+  const places = ticked(current?.places ?? [], unticked);
+  const named = label.trim() !== '';
+  const acceptable = named && places.length > 0 && !justAnswered;
+
+  const answer = (patch: Partial<Reviewed>) => {
+    setHistory([...history, { before: { body, importReview }, choice: { label, unticked } }]);
+    setEdited({});
+    setJustAnswered(true);
+    onChange(patch);
+  };
   const accept = () => {
-    if (current && valid) onChange(acceptSuggestion(body, current, label));
+    if (current && acceptable)
+      answer({ body: acceptSuggestion(body, { ...current, places }, label) });
+  };
+  const decline = ({ key }: Suggestion) =>
+    answer({
+      importReview: { ...importReview, declined: [...(importReview?.declined ?? []), key] },
+    });
+  const last = history[history.length - 1];
+  const undo = () => {
+    if (!last) return;
+    setHistory(history.slice(0, -1));
+    setEdited(last.choice);
+    onChange(last.before);
   };
 
   return (
     <Sheet
-      visible={visible}
+      visible
       title={t('pdfImport.likelyFields')}
       onClose={onClose}
       footer={
-        <View style={styles.buttons}>
-          {current && (
+        <>
+          {last && (
             <Button
-              kind="tinted"
-              label={t('pdfImport.keep')}
-              onPress={() => onDecline(current.key)}
-              style={styles.button}
+              kind="plain"
+              icon="arrow-undo-outline"
+              label={t('common.undo')}
+              onPress={undo}
             />
           )}
-          <Button
-            label={t(current ? 'pdfImport.accept' : 'common.done')}
-            disabled={current && !valid}
-            onPress={current ? accept : onClose}
-            style={styles.button}
-          />
-        </View>
+          <View style={styles.buttons}>
+            {current && (
+              <Button
+                kind="tinted"
+                label={t('pdfImport.keep')}
+                disabled={justAnswered}
+                onPress={() => decline(current)}
+                style={styles.button}
+              />
+            )}
+            <Button
+              label={t(current ? 'pdfImport.accept' : 'common.done')}
+              disabled={current ? !acceptable : justAnswered}
+              onPress={current ? accept : onClose}
+              style={styles.button}
+            />
+          </View>
+        </>
       }
     >
       {current ? (
         <>
           <Text tone="quiet">{t('pdfImport.question', { count: suggestions.length })}</Text>
-          <Excerpt suggestion={current} />
+          <Places
+            places={current.places}
+            unticked={unticked}
+            onChange={next => setEdited({ ...edited, unticked: next })}
+          />
           <TextField
             label={t('pdfImport.label')}
-            hint={t('pdfImport.places', { count: current.places })}
-            error={valid ? undefined : t('validation.required')}
+            hint={t('pdfImport.places', { count: places.length })}
+            error={named ? undefined : t('validation.required')}
             value={label}
             maxLength={80}
-            onChangeText={text => setTyped({ key: current.key, label: text })}
+            onChangeText={text => setEdited({ ...edited, label: text })}
             onSubmitEditing={accept}
           />
         </>
@@ -96,13 +121,6 @@ export function SuggestionSheet({
 }
 
 const styles = StyleSheet.create({
-  excerpt: {
-    minHeight: 72,
-    justifyContent: 'center',
-    padding: space.md,
-    borderRadius: radius.card,
-  },
-  found: { fontFamily: fonts.bold },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: { flex: 1 },
 });

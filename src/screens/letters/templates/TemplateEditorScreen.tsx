@@ -15,23 +15,21 @@ import type { ScreenProps } from '../../../navigation/types';
 import { WritingEditor } from '../components/WritingEditor';
 import { shownName, someOf } from '../names';
 import { useWriting } from '../writing';
-import { FieldSuggestions } from '../pdfImport/FieldSuggestions';
+import { ChangesChip } from '../pdfImport/ImportChanges';
+import { ImportNotes } from '../pdfImport/ImportNotes';
 import { categoryLabel } from './categoryLabel';
 import { FieldsSheet } from './components/FieldsSheet';
 import { NameSheet } from './components/NameSheet';
 
-type EditorProps = { draft: Draft<'templates'> & { status: 'ready' }; imported?: boolean };
+type EditorProps = { draft: Draft<'templates'> & { status: 'ready' } };
 
-function TemplateEditor({ draft, imported }: EditorProps) {
+function TemplateEditor({ draft }: EditorProps) {
   const { value: template, errors, update, updateQuietly } = draft;
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<'fields' | 'name'>();
   const writing = useWriting(template);
   const body = usePaced(template.body, PACE.warning);
   const broken = useMemo(() => brokenPlaceholders(body), [body]);
-  const [reviewing] = useState(
-    !!template.sourcePdfName && (imported || template.placeholders.length === 0),
-  );
   const close = () => setSheet(undefined);
   return (
     <>
@@ -60,15 +58,12 @@ function TemplateEditor({ draft, imported }: EditorProps) {
               name={`${t('templates.category')}: ${categoryLabel(template.category)}`}
               onPress={() => setSheet('name')}
             />
+            <ChangesChip template={template} onChange={update} />
           </>
         }
       >
-        {reviewing && (
-          <FieldSuggestions
-            body={template.body}
-            language={writing.language}
-            onChange={next => update({ body: next })}
-          />
+        {!!template.sourcePdfName && (
+          <ImportNotes template={template} language={writing.language} onChange={update} />
         )}
         {broken.length > 0 && (
           <Notice kind="warning" message={t('letters.broken', { names: someOf(broken) })} />
@@ -96,7 +91,7 @@ function TemplateEditor({ draft, imported }: EditorProps) {
 export default function TemplateEditorScreen({ navigation, route }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation();
   const run = useAction();
-  const { id, imported } = route.params;
+  const { id } = route.params;
   const draft = useDraft('templates', id);
   const template = draft.value;
   // Returns to the form that this editor was opened from, with what was typed there.
@@ -116,7 +111,7 @@ export default function TemplateEditorScreen({ navigation, route }: ScreenProps<
       actions={template && <Button label={t('templates.use')} onPress={use} />}
     >
       {draft.status === 'ready' ? (
-        <TemplateEditor draft={draft} imported={imported} />
+        <TemplateEditor draft={draft} />
       ) : (
         <DraftFallback draft={draft} />
       )}

@@ -15,21 +15,29 @@ import { FieldSheet } from './FieldSheet';
 import { LetterToolbar, type LetterSheet } from './LetterToolbar';
 import { LinkSheet } from './LinkSheet';
 import { TableSheet } from './TableSheet';
+import { useOtherPlaces } from './useOtherPlaces';
 import { useRichTextEditor, type EditorProps } from './useRichTextEditor';
 
 type Props = Pick<EditorProps, 'onChange' | 'language'> & {
   value: RichText;
+  /** Takes a text that was changed outside the editor, and passes it back as `value`. */
+  onRewrite: (value: RichText) => void;
   /** Offered in the field picker beside those that the text has. */
   suggestedFields?: readonly TemplateField[];
 };
 
 /** The text of a letter or template. It fills its parent and scrolls, with its toolbar at the foot. */
-export function LetterBodyEditor({ suggestedFields = [], ...props }: Props) {
+export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
+  const otherPlaces = useOtherPlaces(onRewrite);
   const { view, control, status, ready } = useRichTextEditor('letter', {
     ...props,
+    onChange(body) {
+      props.onChange(body);
+      otherPlaces.edited(body);
+    },
     label: t('editor.letterText'),
     placeholder: t('editor.letterPlaceholder'),
   });
@@ -40,6 +48,7 @@ export function LetterBodyEditor({ suggestedFields = [], ...props }: Props) {
   );
   const onDone = (command: EditorCommand) => {
     setSheet(undefined);
+    if (command.name === 'field') otherPlaces.expect(sheet?.selected ?? '', command.field);
     control.run(command);
   };
   return (
@@ -62,6 +71,7 @@ export function LetterBodyEditor({ suggestedFields = [], ...props }: Props) {
           onDone={onDone}
         />
       )}
+      {otherPlaces.sheet}
       {sheet?.name === 'table' && status.table && (
         <TableSheet
           table={status.table}

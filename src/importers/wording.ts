@@ -20,6 +20,9 @@ export const isContact = (text: string) => CONTACT.test(text);
 
 export const startsLower = (text: string) => /^\p{Ll}/u.test(text) && !isContact(text);
 
+/** In characters and in lines. */
+const [LONGEST_TOWN_LINE, LONGEST_ADDRESS] = [45, 10];
+
 const POSTCODES = [
   /^([A-Z]{1,2}-)?\d{4,5}(-\d{3})?,? \p{Lu}\p{L}/u,
   /\p{L},? [A-Z]{2},? \d{4,5}(-\d{4})?$/u,
@@ -28,7 +31,7 @@ const POSTCODES = [
 ];
 
 export const hasPostcode = (text: string) =>
-  text.length < 45 && POSTCODES.some(pattern => pattern.test(text));
+  text.length < LONGEST_TOWN_LINE && POSTCODES.some(pattern => pattern.test(text));
 
 const STREET =
   /\d.* (street|st|road|rd|avenue|ave|lane|drive|way|boulevard|blvd)\b|(stra(ß|ss)e|str\.|weg|platz|allee|gasse) \d|\d,? (rue|avenue|boulevard|place|chemin) |^(calle|avenida|av\.|rua|plaza) .*\d|\d丁目|[路街]\d+号/i;
@@ -37,5 +40,8 @@ const STREET =
 export function isAddress(lines: readonly string[]): boolean {
   const postcodes = lines.filter(hasPostcode).length;
   const streets = lines.filter(line => STREET.test(line)).length;
-  return lines.length >= 2 && lines.length <= 10 && Math.max(postcodes, streets) === 1;
+  return lines.length >= 2 && lines.length <= LONGEST_ADDRESS && Math.max(postcodes, streets) === 1;
 }
+
+/** Words, each with its inner hyphens. */
+export const WORDS = /[\p{L}\p{M}]+(?:-[\p{L}\p{M}]+)*/gu;

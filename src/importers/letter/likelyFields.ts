@@ -1,7 +1,7 @@
-import { knownField } from '../../../domain/letters/fields/knownFields';
-import { PLACEHOLDER } from '../../../domain/letters/fields/placeholders';
-import type { FieldKind } from '../../../domain/letters/fields/field';
-import { LANGUAGES, type Language } from '../../../domain/language';
+import { knownField } from '../../domain/letters/fields/knownFields';
+import { PLACEHOLDER } from '../../domain/letters/fields/placeholders';
+import type { FieldKind } from '../../domain/letters/fields/field';
+import { LANGUAGES, type Language } from '../../domain/language';
 
 export type LikelyKind = 'marked' | 'date' | 'amount' | 'name' | 'number' | 'address';
 

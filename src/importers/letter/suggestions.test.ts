@@ -1,10 +1,11 @@
 import fc from 'fast-check';
-import { listFields } from '../../../domain/letters/fields';
-import { plainText, richTextOf } from '../../../domain/richText/richText';
+import { listFields } from '../../domain/letters/fields';
+import { plainText, richTextOf } from '../../domain/richText/richText';
 import { findsIn } from './likelyFields';
-import { acceptSuggestion, suggestFields } from './suggestions';
-import { outline } from '../testing/outline';
-import { draftOf, grid, lines, rows, text } from '../testing/pages';
+import { placesOf, withFieldAt } from './places';
+import { acceptSuggestion, namesIn, suggestFields } from './suggestions';
+import { outline } from '../pdf/testing/outline';
+import { draftOf, grid, lines, rows, text } from '../pdf/testing/pages';
 
 const found = (line: string) => findsIn(line).map(({ start, end }) => line.slice(start, end));
 
@@ -47,7 +48,7 @@ it('labels a suggestion by the words or the cell before it, else by its kind in 
     grid([60, 160, 260], [190, 206]),
     rows([64, 164], 202, [['Summe', '12,00 €']]),
   ]);
-  expect(suggestFields(body, 'de').map(({ label, places }) => [label, places])).toEqual([
+  expect(suggestFields(body, 'de').map(({ label, places }) => [label, places.length])).toEqual([
     ['Fällig', 1],
     ['Datum', 2],
     ['Datum 2', 1],
@@ -65,21 +66,66 @@ it('offers a postal address as one field of several lines, under its caption', (
   expect(listFields(accepted)).toEqual([{ name: 'bill_to', label: 'Bill to', kind: 'lines' }]);
 });
 
-it('makes no field until it is confirmed, and then keeps the format', () => {
+it('takes a PDF’s own placeholders as fields, and makes a likely one only when confirmed, in its format', () => {
   const { body } = draftOf([
     text(60, 100, 'To {{name}} on '),
     text(135, 100, '1 May', { bold: true }),
-    text(160, 100, ' 2026.'),
+    text(160, 100, ' 2026 at {{Club house}}.'),
   ]);
-  expect(listFields(body)).toEqual([]);
-  const [name, date] = suggestFields(body, 'en');
-  const accepted = acceptSuggestion(acceptSuggestion(body, date, 'Start date'), name, name.label);
-  expect(outline(accepted)).toEqual(['To <name> on *<start_date>*.']);
-  expect(listFields(accepted)).toEqual([
-    { name: 'name' },
-    { name: 'start_date', label: 'Start date', kind: 'date' },
-  ]);
+  expect(outline(body)).toEqual(['To <name> on *1 May* 2026 at <club_house>.']);
+  const [date] = suggestFields(body, 'en');
+  const accepted = acceptSuggestion(body, date, 'Start date');
+  expect(outline(accepted)).toEqual(['To <name> on *<start_date>* at <club_house>.']);
+  expect(listFields(accepted)[1]).toEqual({
+    name: 'start_date',
+    label: 'Start date',
+    kind: 'date',
+  });
   expect(suggestFields(accepted, 'en')).toEqual([]);
+});
+
+describe('a text with several places', () => {
+  const offered = (...args) => suggestFields(...args).map(one => [one.text, one.places.length]);
+
+  it('offers a name wherever it stands, and its parts even after the salutation has gone', () => {
+    const body = richTextOf(
+      'Dear Ms Jane Smith,\nI, Jane Smith, accept.\nMs Smith’s smithy in Smithfield',
+    );
+    expect(offered(body, 'en')).toEqual([
+      ['Jane Smith', 2],
+      ['Smith', 1],
+    ]);
+    const accepted = acceptSuggestion(body, suggestFields(body, 'en')[0], 'name');
+    expect(plainText(accepted)).toMatch('Dear Ms {{name}},\nI, {{name}}, accept.');
+    expect(offered(accepted, 'en', namesIn(body))).toEqual([['Smith', 1]]);
+  });
+
+  it.each([
+    ['Invoice no. A-4711\nPlease quote A-4711, not A-47110.', 'A-4711'],
+    ['山田 様\nこのたび山田様には', '山田'],
+  ])('finds the repeat in %j', (letter, repeated) => {
+    expect(offered(richTextOf(letter), 'en')).toEqual([[repeated, 2]]);
+  });
+
+  it('makes different fields of equal amounts, and names the row of each', () => {
+    const cells = [
+      ['Oak', '1', '$5.00'],
+      ['Ash', '1', '$5.00'],
+      ['Elm', '1', '$5.00'],
+    ];
+    const { body } = draftOf(rows([60, 250, 350], 400, cells));
+    const [all] = suggestFields(body, 'en');
+    expect(all.places.map(place => place.row)).toEqual(['Oak', 'Ash', 'Elm']);
+    const one = acceptSuggestion(body, { ...all, places: [all.places[1]] }, 'ash');
+    const rest = acceptSuggestion(one, suggestFields(one, 'en')[0], 'others');
+    expect(plainText(rest).match(/{{\w+}}/g)).toEqual(['{{others}}', '{{ash}}', '{{others}}']);
+  });
+
+  it('finds whole words only', () => {
+    const body = richTextOf('Emma, Emmanuel and Gemma\nEmma’s desk');
+    const filled = withFieldAt(body, placesOf(body, 'Emma'), { name: 'who' });
+    expect(plainText(filled)).toBe('{{who}}, Emmanuel and Gemma\n{{who}}’s desk');
+  });
 });
 
 it('gives the original text back when each field is filled with what it replaced', () => {
@@ -99,7 +145,8 @@ it('gives the original text back when each field is filled with what it replaced
       const original = `Text ${parts.join(' ')}`;
       let body = richTextOf(original);
       const values = new Map();
-      suggestFields(body, 'en').forEach((suggestion, index) => {
+      suggestFields(body, 'en').forEach(({ key }, index) => {
+        const suggestion = suggestFields(body, 'en').find(other => other.key === key);
         body = acceptSuggestion(body, suggestion, `f${index}`);
         values.set(`f${index}`, suggestion.text);
       });

@@ -1,23 +1,35 @@
-import type { Block, Table } from '../blocks';
-import { widthOf } from '../geometry';
-import { hasCjk } from '../text/characters';
+import { boundsOf, widthOf } from '../pdf/geometry';
+import { hasCjk } from '../pdf/text/characters';
+import { paragraphsIn, type SourceBlock, type SourceTable } from '../source';
 
 // In the editor's pixels: the width of the page's text, an em of body text, and a cell's padding.
 const TABLE_WIDTH = 640;
 const EM = 16.5;
 const PADDING = 20;
+const NARROWEST_COLUMN = 25;
+/** The editor sets a heading about this many times as large as body text. */
+const HEADING_SCALE = 1.3;
+/** Japanese and Chinese wrap anywhere, and need only this many ems. */
+const CJK_WORD = 2;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-/** The ems that the longest word and the longest line need. Headings are set larger than the rest. */
-function needsOf(blocks: Block[], bodySize: number): { word: number; line: number } {
+/** The ems that the longest word and the longest line need. */
+function needsOf(blocks: SourceBlock[], bodySize: number): { word: number; line: number } {
   const needs = { word: 0, line: 0 };
   for (const block of blocks) {
-    const em = block.kind === 'paragraph' ? Math.min(block.size, bodySize * 1.3) : bodySize;
-    needs.line = Math.max(needs.line, widthOf(block) / em);
-    if (block.kind !== 'paragraph') continue;
-    for (const run of block.stretches.flat().flatMap(line => line.runs)) {
-      needs.word = Math.max(needs.word, hasCjk(run.text) ? 2 : widthOf(run) / em);
+    if (block.kind === 'table' && block.position)
+      needs.line = Math.max(needs.line, widthOf(block.position) / bodySize);
+  }
+  for (const runs of paragraphsIn(blocks).flatMap(paragraph => paragraph.lines)) {
+    const line = widthOf(boundsOf(runs.flatMap(run => run.position ?? [])));
+    for (const { text, position, size = bodySize } of runs) {
+      if (!position) continue;
+      const em = Math.min(size, bodySize * HEADING_SCALE);
+      const longest = Math.max(...text.split(' ').map(word => word.length));
+      const word = (widthOf(position) * longest) / (text.trim().length || 1) / em;
+      needs.word = Math.max(needs.word, hasCjk(text) ? CJK_WORD : word);
+      needs.line = Math.max(needs.line, line / em);
     }
   }
   return needs;
@@ -36,7 +48,7 @@ function meet(widths: number[], needs: number[]): number[] {
 }
 
 /** The column of each cell, row by row. */
-export function columnsOfCells({ rows, widths }: Table): number[][] {
+export function columnsOfCells({ rows, widths }: SourceTable): number[][] {
   const takenUntil = widths.map(() => 0);
   return rows.map((cells, row) =>
     cells.map(({ colspan, rowspan }) => {
@@ -48,13 +60,13 @@ export function columnsOfCells({ rows, widths }: Table): number[][] {
 }
 
 /** The original's proportions, adjusted because a letter's type is often larger than the original's. */
-export function columnWidths(table: Table, bodySize: number): number[] {
+export function columnWidths(table: SourceTable, bodySize: number): number[] {
   const columns = columnsOfCells(table);
   const needs = table.widths.map((_, column) =>
     needsOf(
       table.rows.flatMap((cells, row) =>
         cells.flatMap((cell, index) =>
-          cell.colspan === 1 && columns[row]?.[index] === column ? cell.content : [],
+          cell.colspan === 1 && columns[row]?.[index] === column ? cell.blocks : [],
         ),
       ),
       bodySize,
@@ -70,5 +82,5 @@ export function columnWidths(table: Table, bodySize: number): number[] {
   return meet(
     roomy,
     needs.map(({ word }) => pixels(word)),
-  ).map(width => Math.max(25, Math.round(width)));
+  ).map(width => Math.max(NARROWEST_COLUMN, Math.round(width)));
 }
