@@ -1,6 +1,8 @@
 import { button, expect, field, fillIn, openTab, pickFromMenu, test } from '../support/app';
 import { createApplication, goBack } from '../support/applications';
-import { exportedBackup } from '../support/backup';
+import { exportedBackup, paragraphs, seed } from '../support/backup';
+import { editorText } from '../support/editor';
+import { choosePdf, drawPdf } from '../support/pdfImport';
 import { addEntry, entryNames, openResume } from '../support/resumes';
 
 /** Long enough for the autosave to run. */
@@ -28,6 +30,7 @@ test('half-typed and wrong values stay out of the record, and hold nothing else 
   await fillIn(page, { 'Date of birth': '31.02.1990', 'Full name': 'Ada Byron' });
   await button(page, 'Done').click();
   await expect(button(page, '“Date of birth” needs correcting')).toBeVisible();
+  await expect(button(page, '“Lead” needs correcting')).toBeVisible();
   await button(page, 'Title and language').click();
   await typeSlowly(page, 'Title', 'S');
   await page.keyboard.press('Backspace');
@@ -101,10 +104,33 @@ test('a new résumé or template is stored with its first edit, and not before',
     await button(page, 'Use').waitFor();
     await button(page, 'Back').click();
   }
+  await choosePdf(page, await drawPdf(() => {}));
+  await button(page, 'Use').waitFor();
+  await button(page, 'Back').click();
   await button(page, 'Back').click();
   const { resumes, entries, templates } = await exportedBackup(page);
   expect(entries).toMatchObject([{ title: 'Lead', resumeId: resumes[0].id }]);
   expect([resumes.length, templates.length]).toEqual([1, 0]);
+});
+
+test('a template whose name is erased keeps it, takes other edits, and is marked', async ({
+  page,
+}) => {
+  await seed(page, { templates: [{ name: 'Table', body: paragraphs('Dear') }] });
+  await openTab(page, 'Letters');
+  await button(page, 'Templates').click();
+  await pickFromMenu(page, 'Actions for Table', 'Edit');
+  await typeSlowly(page, 'Name', 'Tab');
+  await field(page, 'Name').clear();
+  await editorText(page).click();
+  await editorText(page).press('End');
+  await editorText(page).pressSequentially(' Ada');
+  await pause(page);
+  await button(page, 'Back').click();
+  await expect(button(page, 'Table')).toContainText('Needs attention');
+  await button(page, 'Back').click();
+  const { templates } = await exportedBackup(page);
+  expect(templates).toMatchObject([{ name: 'Table', body: paragraphs('Dear Ada') }]);
 });
 
 test('several removals are undone in turn, and closing Rename cancels it', async ({ page }) => {

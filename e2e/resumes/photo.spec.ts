@@ -130,6 +130,17 @@ test('a file that is no picture is refused', async ({ page }) => {
   await expect(page.getByText('This picture cannot be read.')).toBeVisible();
 });
 
+test('Undo shows a removed photo again, also in an editor that was reopened', async ({ page }) => {
+  const photo = await picture(page, 30, 40, 'image/jpeg');
+  await openResume(page, { photoUri: `data:image/jpeg;base64,${photo.toString('base64')}` });
+  await pickFromMenu(page, 'Change photo', 'Remove photo');
+  await button(page, 'Back').click();
+  await button(page, 'Seeded').click();
+  await button(page, 'Add photo').waitFor();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Change photo')).toBeVisible();
+});
+
 test('a denied camera is explained; an allowed one takes a photo that can be removed', async ({
   page,
   context,
