@@ -122,7 +122,7 @@ test('each piece of advice opens its field', async ({ page }) => {
   }
 });
 
-test('a last page of two lines draws advice on a phone, where no preview is shown', async ({
+test('a last page of five lines is offered Fit to one page, also where no preview is shown', async ({
   page,
 }) => {
   const lines = count => Array.from({ length: count }, (_, index) => `Line ${index + 1}`);
@@ -133,9 +133,10 @@ test('a last page of two lines draws advice on a phone, where no preview is show
   await open(90);
   const [first] = (await savedPdf(page)).pages;
   await page.reload();
-  await open(first.text.match(/Line/g).length + 2);
-  await page.getByRole('button', { name: 'The last page is almost empty' }).click();
-  await expect(page.getByText('Page 1 of 2')).toBeVisible();
+  await open(first.text.match(/Line/g).length + 5);
+  await button(page, 'The second page is almost empty. Fit to one page').click();
+  await button(page, 'Preview').click();
+  await expect(page.getByText('Page 1 of 1')).toBeVisible();
 });
 
 test('a photo is added, duplicated, hidden, removed and brought back', async ({ page }) => {
