@@ -1,7 +1,9 @@
+import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { UsageError } from './config';
-import type { Db, Tables } from './database';
+import type { Db, Tables } from './tables';
 import { hashPassword } from './passwords';
+import { noteRemoval } from './scrub';
 import { forgetAttempts } from './signInAttempts';
 
 export const normalEmail = (email: string) => email.normalize('NFKC').trim().toLowerCase();
@@ -13,7 +15,7 @@ export const isEmail = (email: string) =>
 export function withAccount<T>(
   db: Db,
   userId: string,
-  work: (tx: Db, account: Tables['accounts']) => Promise<T>,
+  work: (tx: Db, account: Selectable<Tables['accounts']>) => Promise<T>,
 ): Promise<T | undefined> {
   return db.transaction().execute(async tx => {
     // An update takes the lock in both databases.
@@ -68,10 +70,15 @@ export async function resetPassword(db: Db, email: string, password: string): Pr
   });
 }
 
+/** Its bytes stay in the database's files until the next `scrub`. */
 export async function removeUser(db: Db, email: string): Promise<void> {
-  await db
-    .deleteFrom('accounts')
-    .where('email', '=', email)
-    .returning('user_id')
-    .executeTakeFirstOrThrow(() => noAccount(email));
+  await db.transaction().execute(async tx => {
+    await tx
+      .deleteFrom('accounts')
+      .where('email', '=', email)
+      .returning('user_id')
+      .executeTakeFirstOrThrow(() => noAccount(email));
+    await forgetAttempts(tx, email);
+    await noteRemoval(tx);
+  });
 }

@@ -5,10 +5,11 @@ import { z } from 'zod';
 /** A mistake by whoever runs the server, printed without a stack. */
 export class UsageError extends Error {}
 
-const list = z
-  .string()
-  .default('')
-  .transform(text => text.split(/[\s,]+/).filter(Boolean));
+const list = (preset = '') =>
+  z
+    .string()
+    .default(preset)
+    .transform(text => text.split(/[\s,]+/).filter(Boolean));
 
 const configSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -18,8 +19,9 @@ const configSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  TRUST_PROXY: list,
-  ALLOWED_ORIGINS: list,
+  TRUST_PROXY: list('loopback'),
+  ALLOWED_ORIGINS: list(),
+  QUOTA_MB: z.coerce.number('must be a number').positive().default(500),
 });
 export type Config = z.infer<typeof configSchema>;
 

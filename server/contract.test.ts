@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { httpBackend } from '../src/api/httpBackend';
 import { StandIn } from '../src/api/standIn';
+import { imageOf } from '../src/domain/images/storedImage';
 import { KINDS } from '../src/domain/records/kinds';
 import { plainText } from '../src/domain/richText/richText';
 import { CONTENT, TIME } from '../src/sync/testing/contents';
@@ -148,6 +149,53 @@ function contract(start) {
     expect((await sync()).records).toMatchObject(records);
   });
 
+  test('unknown kinds and choices are kept, merged by their stamps and passed on', async () => {
+    const { sync } = await newUser();
+    const sender = { id: 'a/b', updatedAt: at(2), lines: ['Ada'], logoUri: PIXELS[0] };
+    const records = {
+      senders: [sender],
+      constructor: [{ id: 'c', updatedAt: at(1) }],
+      later: [{ id: 'l', updatedAt: at(1) }],
+      resumes: [{ ...CONTENT.resumes('r'), updatedAt: TIME, theme: 'harbour' }],
+      entries: [{ ...CONTENT.entries('e'), updatedAt: TIME, section: 'award' }],
+    };
+    await sync(records);
+    const older = await sync({
+      senders: [{ ...sender, updatedAt: at(1), lines: [] }, { id: 'undated' }],
+    });
+    expect(older.refused).toEqual([{ kind: 'senders', id: 'undated', field: 'updatedAt' }]);
+    expect((await sync()).records).toMatchObject(records);
+  });
+
+  test('an image is only named to a device that understands names and has it', async () => {
+    const { sync } = await newUser();
+    const { name } = imageOf(PIXELS[0]);
+    const logos = ({ records }) => records.letters.map(({ logoUri }) => logoUri).sort();
+    const letters = [
+      letter('1', '', 0, { logoUri: name }),
+      letter('2', '', 0, { logoUri: PIXELS[0] }),
+    ];
+    const holding = { protocol: 2, held: [name.slice(0, 16)] };
+    expect(logos(await sync({ letters }, {}, holding))).toEqual([name, name]);
+    expect(logos(await sync({}, {}, { protocol: 2 }))).toEqual([name, PIXELS[0]].sort());
+    expect(logos(await sync())).toEqual([PIXELS[0], PIXELS[0]]);
+    expect((await sync({ letters })).refused).toEqual([
+      { kind: 'letters', id: '1', field: 'logoUri' },
+    ]);
+
+    const other = await newUser();
+    const borrowed = await other.sync(
+      { letters: [letters[0]] },
+      {},
+      { protocol: 2, wanted: [name] },
+    );
+    expect([logos(borrowed), borrowed.lacking]).toEqual([[name], [name]]);
+    const without = await other.sync();
+    expect(logos(without)).toEqual([undefined]);
+    await other.sync({ letters: [{ ...letters[0], logoUri: PIXELS[0] }] });
+    expect(logos(await other.sync({}, without))).toEqual([PIXELS[0]]);
+  });
+
   test('the cursor follows commits, not clocks, and a repeated request changes nothing', async () => {
     const { sync } = await newUser();
     const first = await sync({ letters: [letter('new', 'New', 100)] });
@@ -211,7 +259,7 @@ function contract(start) {
     const { sync } = await newUser();
     for (const records of [
       { letters: 'x' },
-      { notes: [] },
+      { 'no/name': [] },
       { letters: Array(1001).fill(letter('l', '')) },
     ])
       await expect(sync(records)).rejects.toMatchObject({ failure: 400 });

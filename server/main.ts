@@ -1,8 +1,11 @@
 import { addUser, normalEmail, removeUser, resetPassword } from './accounts';
 import { createApp } from './app';
 import { readConfig, UsageError, type Config } from './config';
-import { openDatabase, type Db } from './database';
+import { openDatabase } from './database';
 import { readPassword } from './readPassword';
+import { scrub } from './scrub';
+import type { Db } from './tables';
+import { startUpkeep } from './upkeep';
 
 const USAGE = `Usage: resume-job-tracker-server [COMMAND EMAIL]
 
@@ -12,7 +15,10 @@ Without a command, it serves sign-in and sync.
   reset-password EMAIL  set a new password the same way, and sign every device out
   remove-user EMAIL     delete an account and its records
 
-Settings: HOST, PORT, DATA_DIR, DATABASE_URL, TRUST_PROXY, ALLOWED_ORIGINS`;
+Settings: HOST, PORT, DATA_DIR, DATABASE_URL, TRUST_PROXY, ALLOWED_ORIGINS, QUOTA_MB`;
+
+/** How long requests in progress get to finish when the server is stopped. */
+const GRACE_MS = 5000;
 
 const COMMANDS = new Map<string, (db: Db, email: string) => Promise<string>>([
   [
@@ -24,7 +30,14 @@ const COMMANDS = new Map<string, (db: Db, email: string) => Promise<string>>([
     async (db, email) =>
       resetPassword(db, email, await readPassword()).then(() => `Reset the password of ${email}.`),
   ],
-  ['remove-user', (db, email) => removeUser(db, email).then(() => `Removed ${email}.`)],
+  [
+    'remove-user',
+    async (db, email) => {
+      await removeUser(db, email);
+      await scrub(db);
+      return `Removed ${email}.`;
+    },
+  ],
 ]);
 
 async function serve(db: Db, config: Config) {
@@ -33,8 +46,12 @@ async function serve(db: Db, config: Config) {
   console.log(
     `The sync server is at ${await app.listen({ host: config.HOST, port: config.PORT })}`,
   );
+  const stopUpkeep = startUpkeep(db);
   await stopped;
-  await app.close();
+  setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+  // A query that waits for a lock could take longer still. What it has not committed is not acknowledged.
+  setTimeout(() => process.exit(), GRACE_MS + 3000).unref();
+  await Promise.all([app.close(), stopUpkeep()]);
 }
 
 async function main([name, email, ...extra]: string[]) {

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Tokens } from '../src/domain/sync/protocol';
 import { isEmail, withAccount } from './accounts';
-import type { Db, Tables } from './database';
+import type { Db, Tables } from './tables';
 import { digest } from './digest';
 import { isPassword } from './passwords';
 

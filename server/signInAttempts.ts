@@ -1,4 +1,4 @@
-import type { Db } from './database';
+import type { Db } from './tables';
 import { digest } from './digest';
 
 const MAX_ATTEMPTS = 10;

@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -27,6 +27,11 @@ function runAs() {
   const id = flag => Number(execFileSync('id', [flag, 'postgres']));
   return { uid: id('-u'), gid: id('-g') };
 }
+
+const textOfFiles = folder =>
+  readdirSync(folder)
+    .map(name => readFileSync(join(folder, name), 'latin1'))
+    .join();
 
 /** A throwaway cluster on loopback. */
 export async function startPostgres() {
@@ -65,6 +70,16 @@ export async function startPostgres() {
   let count = 0;
   return {
     run,
+    /** All that the tables' files hold, as text. */
+    async bytes({ DATABASE_URL }) {
+      const client = new Client(DATABASE_URL);
+      await client.connect();
+      await client.query('CHECKPOINT');
+      const { rows } = await client
+        .query('SELECT oid FROM pg_database WHERE datname = current_database()')
+        .finally(() => client.end());
+      return textOfFiles(join(folder, 'base', `${rows[0].oid}`));
+    },
     /** The settings of a server on a new, empty database. */
     async newDatabase() {
       const name = `test${++count}`;
@@ -84,6 +99,20 @@ export async function startSqlite() {
   const folder = mkdtempSync(join(tmpdir(), 'sync-sqlite-'));
   return {
     newDatabase: async () => ({ DATA_DIR: mkdtempSync(join(folder, 'data-')) }),
+    bytes: async ({ DATA_DIR }) => textOfFiles(DATA_DIR),
     stop: async () => rmSync(folder, { recursive: true }),
   };
+}
+
+/** Describes the same tests on each database that is installed. `cluster()` gives the running one. */
+export function onEachDatabase(define) {
+  const starts = { SQLite: startSqlite, PostgreSQL: startPostgres };
+  for (const [name, start] of Object.entries(starts)) {
+    (name === 'SQLite' || POSTGRES_BIN ? describe : describe.skip)(`on ${name}`, () => {
+      let cluster;
+      beforeAll(async () => (cluster = await start()));
+      afterAll(() => cluster?.stop());
+      define(() => cluster);
+    });
+  }
 }

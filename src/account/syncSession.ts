@@ -13,7 +13,7 @@ import { clearSecret } from '../services/storage/keystore';
 import { watchConnection } from '../services/platform/network';
 import { isSameAccount } from '../sync/accountDatabase';
 import { authorized } from '../sync/authorized';
-import { explained } from '../sync/failures';
+import { explained, refusalMessage } from '../sync/failures';
 import { SyncClient, type SyncStatus } from '../sync/syncClient';
 import type { Report } from '../sync/syncPass';
 import { loadCredentials, saveCredentials } from '../sync/tokenStore';
@@ -46,12 +46,7 @@ function announce({ copies, refused, unreadable, timestamp }: Report, finished: 
       name: recordName(first.record) || t('common.untitled'),
       field: first.field ?? '',
     };
-    showError(
-      new UserError(
-        first.field === undefined ? 'error.recordTooLarge' : 'error.recordRefused',
-        values,
-      ),
-    );
+    showError(new UserError(refusalMessage(first), values));
   }
   if (copies > 0) showNotice(t('account.conflicts', { count: copies }));
 }

@@ -1,7 +1,14 @@
 import type { Sql } from './records';
 
 type MetaKey =
-  'account' | 'answers' | 'databases' | 'cursor' | 'pullAgain' | 'skipped' | 'snapshotAt';
+  | 'account'
+  | 'answers'
+  | 'databases'
+  | 'cursor'
+  | 'pullAgain'
+  | 'server'
+  | 'skipped'
+  | 'snapshotAt';
 
 export async function readMeta(sql: Sql, key: MetaKey): Promise<string | undefined> {
   const row = await sql

@@ -9,7 +9,15 @@ export function explained(error: unknown): unknown {
   if (failure === 'timeout') return new UserError('error.serverSlow');
   if (failure === 401) return new UserError('error.signInRefused');
   if (failure === 429) return new UserError('error.tooManyAttempts');
+  if (failure === 507) return new UserError('error.serverFull');
   if (failure === 'garbled' || failure === 404 || failure === 405)
     return new UserError('error.notSyncServer');
   return new UserError('error.serverRefused', { status: failure });
+}
+
+/** Why a record stays on this device. */
+export function refusalMessage({ field, reason }: { field?: string; reason?: string }) {
+  if (reason === 'oldServer') return 'error.serverOld';
+  if (reason === 'quota') return 'error.accountFull';
+  return field === undefined ? 'error.recordTooLarge' : 'error.recordRefused';
 }

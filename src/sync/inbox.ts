@@ -1,14 +1,22 @@
 import { dequal } from 'dequal';
 import { startOver } from '../db/account';
 import type { Database } from '../db/database';
-import { storeImage } from '../db/images';
 import { mergeIn } from '../db/mergeRecords';
 import { readMeta, writeMeta } from '../db/meta';
-import { IMAGE_FIELDS, KINDS, type Kind, type Tagged } from '../domain/records/kinds';
-import { parseWireRecord } from '../domain/records/wire';
-import { idOf, keyOf, type SyncReply, type SyncRequest } from '../domain/sync/protocol';
-import { UserError } from '../domain/userError';
+import type { Tagged } from '../domain/records/kinds';
+import { KIND_NAME } from '../domain/records/laterKinds';
+import {
+  idOf,
+  keyOf,
+  kindOf,
+  storedId,
+  type SyncReply,
+  type SyncRequest,
+} from '../domain/sync/protocol';
+import { readSynced, type CarriedImages } from '../domain/sync/wireImages';
+import { forgetLostImages, receiveImages, settleImages } from './imageRepair';
 import type { Outgoing } from './outbox';
+import { noteReply } from './serverState';
 
 export type Position = Pick<SyncRequest, 'epoch' | 'cursor'>;
 
@@ -16,30 +24,27 @@ export async function readPosition({ sql }: Database): Promise<Position> {
   return JSON.parse((await readMeta(sql, 'cursor')) ?? '{"cursor":0}') as Position;
 }
 
-/**
- * Nothing when the record cannot be read. A failure to store its image is thrown, so that it is fetched
- * again. `names` holds the images of this page, since one logo comes with many letters.
- */
-async function toStored(
-  database: Database,
-  kind: Kind,
-  value: unknown,
-  names: Map<string, string>,
-) {
-  const { record } = parseWireRecord(kind, value);
-  const fields: Record<string, unknown> = record ?? {};
-  try {
-    for (const field of IMAGE_FIELDS[kind]) {
-      const dataUri = fields[field] as string | undefined;
-      if (!dataUri) continue;
-      if (!names.has(dataUri)) names.set(dataUri, await storeImage(database, dataUri));
-      fields[field] = names.get(dataUri);
+function readRecords(reply: SyncReply, sent: Outgoing[]) {
+  const sentByKey = new Map(sent.map(item => [item.key, item]));
+  const answered = new Set<string>();
+  const unreadable = new Set<string>();
+  const records: Tagged[] = [];
+  const carried: CarriedImages = new Map();
+  for (const [list, values] of Object.entries(reply.records)) {
+    if (!KIND_NAME.test(list)) continue;
+    const kind = kindOf(list);
+    for (const value of values) {
+      const key = keyOf(kind, storedId(list, idOf(value)));
+      const own = sentByKey.get(key);
+      // An echo of what was sent needs no checking, and its images no hashing.
+      const isEcho = own && (dequal(own.stored, value) || dequal(own.wire, value));
+      const record = isEcho ? own.stored : readSynced(list, value, carried).record;
+      answered.add(key);
+      if (record) records.push({ kind, record } as Tagged);
+      else unreadable.add(key);
     }
-  } catch (error) {
-    if (error instanceof UserError) return undefined;
-    throw error;
   }
-  return record;
+  return { answered, unreadable, records, carried };
 }
 
 export interface Applied {
@@ -57,37 +62,26 @@ export async function applyReply(
   reply: SyncReply,
   sent: Outgoing[],
 ): Promise<Applied> {
-  const sentByKey = new Map(sent.map(item => [item.key, item]));
-  const answered = new Set<string>();
-  const records: Tagged[] = [];
-  const names = new Map<string, string>();
-  const unreadable = new Set<string>();
-  for (const kind of KINDS) {
-    for (const value of reply.records[kind] ?? []) {
-      const key = keyOf(kind, idOf(value));
-      const own = sentByKey.get(key);
-      // An echo of what was sent needs no checking, and its images no hashing.
-      const record =
-        own && dequal(own.wire, value) ? own.stored : await toStored(database, kind, value, names);
-      answered.add(key);
-      if (record) records.push({ kind, record } as Tagged);
-      else unreadable.add(key);
-    }
-  }
+  const { answered, unreadable, records, carried } = readRecords(reply, sent);
+  // A failure to store an image is thrown before the cursor moves, so that the page is fetched again.
+  const images = await receiveImages(database, reply, records, [...carried.values()]);
   return database.write(async change => {
     if (reply.restored) await startOver(change);
     const { copies } = await mergeIn(change, records, { dirty: false });
+    await settleImages(change, images);
+    await noteReply(change, reply, records);
     if (unreadable.size > 0) await writeMeta(change.sql, 'skipped', 'yes');
     const again = (await readMeta(change.sql, 'pullAgain')) !== undefined;
     if (again) await writeMeta(change.sql, 'pullAgain', undefined);
     const position = { epoch: reply.epoch, cursor: again ? 0 : reply.cursor };
     await writeMeta(change.sql, 'cursor', JSON.stringify(position));
-    return { position, more: reply.more || again, answered, unreadable, copies };
+    return { position, more: reply.more || again || images.more, answered, unreadable, copies };
   }, 'sync');
 }
 
-/** Records that an older release could not read are behind the cursor; this fetches them again. */
+/** Records that an older release could not read are behind the cursor; this fetches them, and lost images, again. */
 export async function retrySkipped(database: Database): Promise<void> {
+  forgetLostImages(database);
   if (!(await readMeta(database.sql, 'skipped'))) return;
   await database.write(async ({ sql }) => {
     await writeMeta(sql, 'skipped', undefined);

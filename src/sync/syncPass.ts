@@ -4,11 +4,13 @@ import {
   keyOf,
   MAX_RECORD_BYTES,
   PAGE_BYTES,
+  type Refusal,
   type SyncReply,
   type SyncRequest,
 } from '../domain/sync/protocol';
 import { applyReply, readPosition } from './inbox';
 import { listDirty, loadPage, type Dirty, type Outgoing } from './outbox';
+import { sendPage } from './sendPage';
 
 const MIN_PAGE_BYTES = 30_000;
 
@@ -29,16 +31,10 @@ export interface Report {
   copies: number;
   unreadable: number;
   /** Without a field, the record is too large. */
-  refused: { record: Outgoing['stored']; field?: string }[];
+  refused: { record: Outgoing['stored']; field?: string; reason?: string }[];
 }
 
 export const emptyReport = (): Report => ({ copies: 0, unreadable: 0, refused: [] });
-
-function byKind(page: Outgoing[]): SyncRequest['records'] {
-  const records: SyncRequest['records'] = {};
-  for (const { kind, wire } of page) (records[kind] ??= []).push(wire);
-  return records;
-}
 
 /**
  * Pushes what is dirty and pulls what is new. Each record is sent once, so that steady typing does not
@@ -56,10 +52,10 @@ export async function syncPass(
     (await listDirty(database)).filter(
       ({ kind, id, updatedAt }) => memory.refused.get(keyOf(kind, id)) !== updatedAt,
     );
-  function refuse({ key, updatedAt, stored }: Outgoing, field?: string) {
+  function refuse({ key, updatedAt, stored }: Outgoing, refusal?: Refusal) {
     done.add(key);
     memory.refused.set(key, updatedAt);
-    report.refused.push({ record: stored, field });
+    report.refused.push({ record: stored, field: refusal?.field, reason: refusal?.reason });
   }
 
   let position = await readPosition(database);
@@ -78,10 +74,10 @@ export async function syncPass(
     const [first] = page;
     const bytes = page.reduce((sum, item) => sum + item.bytes, 0);
 
-    let reply: SyncReply;
+    let reply: SyncReply | undefined;
     try {
       if (bytes > MAX_RECORD_BYTES) throw new BackendError(413);
-      reply = await send({ ...position, pageBytes: memory.pageBytes, records: byKind(page) });
+      reply = await sendPage(database, send, { ...position, pageBytes: memory.pageBytes }, page);
     } catch (error) {
       // On a slow line, only a smaller page will ever arrive in time.
       if (failureOf(error) === 'timeout')
@@ -94,6 +90,7 @@ export async function syncPass(
       }
       continue;
     }
+    if (!reply) continue;
 
     // An old reply, repeated on the way, could move the cursor past records that never came.
     if (reply.since !== position.cursor || (reply.restored && restarted))
@@ -111,7 +108,7 @@ export async function syncPass(
       continue;
     }
 
-    const refusals = new Map(reply.refused.map(({ kind, id, field }) => [keyOf(kind, id), field]));
+    const refusals = new Map(reply.refused.map(each => [keyOf(each.kind, each.id), each]));
     for (const item of page) {
       if (refusals.has(item.key)) refuse(item, refusals.get(item.key));
       else if (applied.answered.has(item.key)) done.add(item.key);

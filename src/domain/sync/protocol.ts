@@ -1,10 +1,17 @@
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
-import { KINDS, type Kind } from '../records/kinds';
+import { isLaterKind, type Kind } from '../records/kinds';
+import { KIND_NAME } from '../records/laterKinds';
+
+/** Version 2 has image references and records of any kind. A message of version 1 names no version. */
+export const PROTOCOL = 2;
 
 export const PAGE_BYTES = 1_000_000;
 export const PAGE_RECORDS = 1000;
 export const MAX_RECORD_BYTES = 15_000_000;
 export const MAX_BODY_BYTES = 16_000_000;
+export const MAX_HELD = 20_000;
+export const MAX_WANTED = 100;
 
 export const signOutRequestSchema = z.object({ refreshToken: z.string().max(200) });
 export type SignOutRequest = z.infer<typeof signOutRequestSchema>;
@@ -25,7 +32,33 @@ export type Tokens = z.infer<typeof tokensSchema>;
 /** Each record is judged on its own, so that a bad one does not block the others. */
 const recordList = z.custom<unknown[]>(Array.isArray);
 
+/** The length is checked first, so that a long list of wrong items makes one error. */
+const nameList = (max: number, name: RegExp) =>
+  z.custom<string[]>(
+    list =>
+      Array.isArray(list) &&
+      list.length <= max &&
+      list.every(item => typeof item === 'string' && name.test(item)),
+  );
+
+const MAX_KINDS = 100;
+
+function isPage(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return false;
+  const lists = Object.entries(value);
+  return (
+    lists.length <= MAX_KINDS &&
+    lists.every(([name, list]) => KIND_NAME.test(name) && Array.isArray(list)) &&
+    sumBy(lists, ([, list]) => (list as unknown[]).length) <= PAGE_RECORDS
+  );
+}
+
 export const syncRequestSchema = z.strictObject({
+  protocol: z.int().min(PROTOCOL).optional(),
+  /** The `shortName` of each image that the device has, which the reply then only names. */
+  held: nameList(MAX_HELD, /^[0-9a-f]{16}$/).optional(),
+  /** Images that the device has lost. */
+  wanted: nameList(MAX_WANTED, /^[0-9a-f]{64}\.(jpg|png)$/).optional(),
   /** From the last reply that was applied; absent at first. */
   epoch: z
     .string()
@@ -37,14 +70,21 @@ export const syncRequestSchema = z.strictObject({
     .max(2 ** 31 - 1)
     .default(0),
   pageBytes: z.int().min(1).max(PAGE_BYTES).default(PAGE_BYTES),
-  records: z
-    .partialRecord(z.enum(KINDS), recordList)
-    .refine(lists => Object.values(lists).flat().length <= PAGE_RECORDS)
-    .default({}),
+  records: z.custom<Record<string, unknown[]>>(isPage).default({}),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
+const refusalSchema = z.object({
+  kind: z.string(),
+  id: z.string(),
+  field: z.string(),
+  /** Absent when the record itself is at fault. */
+  reason: z.string().optional(),
+});
+export type Refusal = z.infer<typeof refusalSchema>;
+
 export const syncReplySchema = z.object({
+  protocol: z.int().optional(),
   /** The server no longer has the history that the request's epoch names, and did nothing. */
   restored: z.boolean(),
   epoch: z.string(),
@@ -54,11 +94,24 @@ export const syncReplySchema = z.object({
   more: z.boolean(),
   timestamp: z.iso.datetime(),
   records: z.record(z.string(), recordList),
-  refused: z.array(z.object({ kind: z.enum(KINDS), id: z.string(), field: z.string() })),
+  refused: z.array(refusalSchema),
+  /** Images that these records name and the server does not have. */
+  lacking: z.array(z.string()).optional(),
 });
 export type SyncReply = z.infer<typeof syncReplySchema>;
 
-export const keyOf = (kind: Kind, id: string) => `${kind}/${id}`;
+export const keyOf = (list: string, id: string) => `${list}/${id}`;
+
+/** The kind of the records in the list of this name. */
+export const kindOf = (list: string) => (isLaterKind(list) ? 'later' : (list as Kind));
+
+/** The id under which a device stores an item of this list. */
+export const storedId = (list: string, id: string) => (isLaterKind(list) ? keyOf(list, id) : id);
+
+export function splitKey(key: string): { list: string; kind: Kind } {
+  const list = key.slice(0, key.indexOf('/'));
+  return { list, kind: kindOf(list) };
+}
 
 /** The id of something that may not be a record at all. */
 export function idOf(value: unknown): string {
