@@ -1,9 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { bullets, doc, p, withAttrs } from '../../src/testing/richText';
+import fc from 'fast-check';
+import { bullets, doc, p, withAttrs, wordsIn } from '../../src/testing/richText';
 import { openEditor, paste } from '../support/editor';
 
-const wordItem = (marker, text, level = 1) =>
-  `<p class=MsoListParagraphCxSpMiddle style='text-indent:-18.0pt;mso-list:l0 level${level} lfo1'><![if !supportLists]><span\nstyle='font-family:Symbol'><span style='mso-list:\nIgnore'>${marker}<span style='font:7.0pt "Times New Roman"'>&nbsp;&nbsp;&nbsp; </span></span></span><![endif]>${text}<o:p></o:p></p>\n`;
+const wordItem = (marker, text, level = 1, style = '') =>
+  `<p class=MsoListParagraphCxSpMiddle style='${style}text-indent:-18.0pt;mso-list:l0 level${level} lfo1'><![if !supportLists]><span\nstyle='font-family:Symbol'><span style='mso-list:\nIgnore'>${marker}<span style='font:7.0pt "Times New Roman"'>&nbsp;&nbsp;&nbsp; </span></span></span><![endif]>${text}<o:p></o:p></p>\n`;
 const word = body =>
   `<html xmlns:o="urn:schemas-microsoft-com:office:office"><head><title>Doc</title><style><!-- p.MsoNormal {margin:0} --></style></head><body><!--StartFragment-->${body}<!--EndFragment--></body></html>`;
 const docsText = (text, style = 'font-weight:400') =>
@@ -15,6 +16,23 @@ const CASES = [
     { text: `Did:\r\n${bullet}one\r\n${bullet}two` },
     'p(Did:) ul(li(p(one)) li(p(two)))',
   ]),
+  ['a plain-text letter', { text: 'Ann\nBonn\n\nDear Bo,\n\nHi' }, 'p(Ann↵Bonn) p(Dear Bo,) p(Hi)'],
+  [
+    "Word's items of one level at two margins",
+    {
+      html: word(
+        ['.5in', '1.0in', '72pt', '.5in']
+          .map((margin, index) => wordItem('·', index, 1, `margin-left:${margin};`))
+          .join(''),
+      ),
+    },
+    'ul(li(p(0) ul(li(p(1)) li(p(2)))) li(p(3)))',
+  ],
+  [
+    "Word's clause numbers",
+    { html: word(wordItem('2.1', 'Rent') + wordItem('Article 3', 'Term')) },
+    'p(2.1 Rent) p(Article 3 Term)',
+  ],
   ['one bullet', { text: '• one' }, 'ul(li(p(one)))'],
   ['indented bullets', { text: '- a\n  - b\n- c' }, 'ul(li(p(a) ul(li(p(b)))) li(p(c)))'],
   ['numbered lines', { text: '1. a\n2. b' }, 'ol(li(p(a)) li(p(b)))'],
@@ -146,12 +164,15 @@ test('nothing pasted runs or loads', async ({ page }) => {
   expect(requests).toEqual([]);
 });
 
-test('a picture alone leaves the selection as it is', async ({ page }) => {
-  const editor = await openEditor(page, doc('kept'));
+test('a picture alone leaves the selection as it is, and is reported', async ({ page }) => {
+  let told = false;
+  const handlers = { picturesLeftOut: () => void (told = true) };
+  const editor = await openEditor(page, doc('kept'), { handlers });
   await editor.run('focus');
   await page.keyboard.press('Control+a');
   await paste(editor.box, { html: '<p><img src="missing.png"></p>' });
   await expect(editor.box).toHaveText('kept');
+  await expect.poll(() => told).toBe(true);
 });
 
 test('a field copied from another letter does not take over a name', async ({ page }) => {
@@ -176,4 +197,30 @@ test('cut and paste keep a letter as it was', async ({ page }) => {
   await editor.expectText('p()');
   await page.keyboard.press('Control+v');
   await expect.poll(() => editor.app.value).toEqual(before);
+});
+
+test('every word of pasted markup arrives, however deeply it is nested', async ({ page }) => {
+  const WRAPS = [
+    inner => `<ul><li>@${inner}</li></ul>`,
+    inner => `<ol><li><p>@</p></li>${inner}<li>@</li></ol>`,
+    inner => `<table><tr><td>@${inner}</td><td>@</td></tr></table>`,
+    inner => `<blockquote>@<br>- @<br>- @</blockquote>${inner}`,
+    inner => `<div><h4>@</h4><b>${inner}</b>@</div>`,
+    inner => wordItem('·', '@', 2) + inner,
+  ];
+  const nests = fc.sample(fc.array(fc.constantFrom(...WRAPS), { maxLength: 16, size: 'max' }), {
+    seed: 12,
+    numRuns: 25,
+  });
+  const editor = await openEditor(page);
+  await editor.run('focus');
+  let count = 0;
+  for (const nest of [Array(12).fill(WRAPS[0]), Array(10).fill(WRAPS[2]), ...nests]) {
+    const html = nest
+      .reduce((inner, wrap) => wrap(inner), '<p>@</p>')
+      .replace(/@/g, () => `w${count++} x`);
+    await page.keyboard.press('Control+a');
+    await paste(editor.box, { html });
+    await expect.poll(() => wordsIn(editor.app.value ?? '')).toEqual(wordsIn(html));
+  }
 });

@@ -61,6 +61,27 @@ for (const [name, lines] of Object.entries(ADDRESSES)) {
   });
 }
 
+test('a long return address is whole, legible and inside the window, on A4 whatever the default', async ({
+  pdfOf,
+}) => {
+  const sender = [
+    'Dr. Marie-Luise Wackernagel',
+    'c/o Familie Schmidt',
+    'Lindenallee 5',
+    '10115 Berlin',
+  ];
+  const body = doc(...part('sender', ...sender), ...part('recipient', ...ADDRESSES['nine lines']));
+  const [page] = (await pdfOf(letter({ layout: 'din5008', paper: 'letter' }, body))).pages;
+  expect(page.width).toBeCloseTo(595, -1);
+  const small = page.items.filter(({ size, text }) => size < 7.1 && text.trim());
+  expect(small.map(({ text }) => text).join(' ')).toMatch(/Wackernagel.*c\/o.*10115\s+Berlin/);
+  for (const { x, width, size } of small) {
+    expect(size).toBeGreaterThan(5.95);
+    expect((x + width) / MM).toBeLessThanOrEqual(105);
+  }
+  expect(find(page, 'GERMANY').y / MM).toBeLessThan(90);
+});
+
 for (const paper of ['a4', 'letter']) {
   test(`three one-page letters are three pages on ${paper}, in every layout`, async ({ pdfOf }) => {
     const template = doc(

@@ -105,7 +105,7 @@ test('an application’s cover letter offers the default template first, and is 
     templates: [
       {
         name: 'Mine',
-        body: paragraphs('{{Ansprechpartner}}, {{COMPANY}}, {{Job title}}, {{Your name}}'),
+        body: paragraphs('{{Hiring manager}}, {{COMPANY}}, {{Job title}}, {{Your name}}'),
       },
     ],
   });

@@ -59,6 +59,7 @@ export async function openEditor(page, doc?, { kind = 'letter', handlers = {} } 
     },
     statusChanged: status => void (app.status = status),
     measured: size => void (app.size = size),
+    picturesLeftOut: () => undefined,
     ...handlers,
   };
   const post = data =>

@@ -10,6 +10,8 @@ import { useDatabase } from './useDatabase';
 
 const CameraSheet = lazy(() => import('../components/overlays/CameraSheet'));
 
+type OnError = (error: unknown) => void;
+
 /** Gets a picture from the user and stores it. Both pickers give its name, or nothing, and show their own failures. */
 export function useImagePicker() {
   const { t } = useTranslation();
@@ -26,13 +28,13 @@ export function useImagePicker() {
     if (accepted) await openSystemSettings?.().catch(showError);
   }
 
-  async function stored(getting: Promise<string | undefined>) {
+  async function stored(getting: Promise<string | undefined>, onError: OnError = showError) {
     try {
       const dataUri = await getting;
       return dataUri && (await storeImage(database, dataUri));
     } catch (error) {
       if (error instanceof PermissionDenied) await explain(error);
-      else showError(error);
+      else onError(error);
       return undefined;
     }
   }
@@ -60,7 +62,8 @@ export function useImagePicker() {
 
   return {
     pickPhoto: (source: 'camera' | 'library') => stored(croppedPhoto(source)),
-    pickArtwork: () => stored(pickArtwork()),
+    /** `onError` is for a sheet, which would cover the usual message. */
+    pickArtwork: (onError?: OnError) => stored(pickArtwork(), onError),
     overlay: <Suspense>{camera && <CameraSheet onGone={camera.onGone} />}</Suspense>,
   };
 }

@@ -1,44 +1,10 @@
 import { borderOf, type TableBorder } from '../../src/domain/richText/richTable';
+import { pointsOf } from './cssLength';
 import { BORDER_ATTRIBUTES } from './tables';
+import { rebuildWordLists } from './wordLists';
 
 const NOT_TEXT =
   'script, style, template, iframe, object, embed, svg, math, canvas, audio, video, img, select, [hidden]';
-
-const styleOf = (element: Element) => element.getAttribute('style') ?? '';
-
-/** Word writes a list as paragraphs that name their level and start with their own marker. */
-function rebuildWordLists(page: Document) {
-  let open: HTMLElement[] = [];
-  for (const paragraph of page.querySelectorAll('p[style*="mso-list"]')) {
-    const level = Number(/mso-list:\s*l\d+\s+level(\d)/.exec(styleOf(paragraph))?.[1]);
-    if (!level) continue;
-    const marker = [...paragraph.querySelectorAll('span')].find(span =>
-      /mso-list:\s*ignore/i.test(styleOf(span)),
-    );
-    const counter = /^\(?(\w+)[.)]/.exec(marker?.textContent?.trim() ?? '')?.[1];
-    const tag = counter ? 'OL' : 'UL';
-    marker?.remove();
-    open = open[0] === paragraph.previousElementSibling ? open.slice(0, level) : [];
-    if (open.length === level && open[level - 1]?.tagName !== tag) open.pop();
-    if (open.length < level) {
-      const list = page.createElement(tag);
-      if (counter && /^\d+$/.test(counter)) list.setAttribute('start', counter);
-      else if (counter && /^[aAiI]$/.test(counter)) list.setAttribute('type', counter);
-      const parent = open[open.length - 1]?.lastElementChild;
-      if (parent) parent.append(list);
-      else paragraph.before(list);
-      open.push(list);
-    }
-    open[open.length - 1]?.appendChild(page.createElement('li')).append(paragraph);
-  }
-}
-
-const POINTS_PER_UNIT: Record<string, number> = { pt: 1, px: 0.75, in: 72, cm: 28.35, mm: 2.835 };
-
-function pointsOf(length: string | null | undefined): number {
-  const [, size, unit = 'px'] = /^([\d.]+)([a-z]+)?/.exec(length?.trim() ?? '') ?? [];
-  return Number(size) * (POINTS_PER_UNIT[unit] ?? 1) || 0;
-}
 
 function hexOf(color: string): string {
   const pen = document.createElement('canvas').getContext('2d');

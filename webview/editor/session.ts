@@ -48,7 +48,11 @@ export class Session {
       enableInputRules: ['bulletList'],
       enablePasteRules: ['link'],
       enableCoreExtensions: { delete: false },
-      editorProps: { ...pasteProps(kind), scrollMargin: 24, scrollThreshold: 8 },
+      editorProps: {
+        ...pasteProps(kind, () => void app.picturesLeftOut()),
+        scrollMargin: 24,
+        scrollThreshold: 8,
+      },
     });
     this.sync = new TextSync(this.editor.state.doc, text.revision, edit => app.edited(edit));
     this.showAttributes();

@@ -91,6 +91,7 @@ export interface EditorApp {
   statusChanged(status: EditorStatus): void;
   /** A description's height, and the bottom of its caret while it has the focus. */
   measured(size: { height: number; caret?: number }): void;
+  picturesLeftOut(): void;
   checkSpelling(texts: string[]): Misspelling[][];
   /** Answers with the chosen replacement, `ignore`, or nothing. */
   offerSuggestions(word: string): { replacement: string } | 'ignore' | undefined;

@@ -53,10 +53,10 @@ async function storedCategories(sql: Sql): Promise<string[]> {
   return rows.map(row => row.category);
 }
 
-/** The standard categories and the user's own, and whether there is any template. */
+/** The standard categories and the user's own, those in use as they are spelled, and whether there is any template. */
 export async function templateCategories({ sql }: Database) {
   const stored = await storedCategories(sql);
-  return { choices: categoryChoices(stored), any: stored.length > 0 };
+  return { choices: categoryChoices(stored), stored, any: stored.length > 0 };
 }
 
 export type TemplateSummary = Awaited<ReturnType<typeof listTemplates>>[number];

@@ -1,6 +1,7 @@
 import { plainText, type RichNode } from '../../domain/richText/richText';
 import { html } from '../html';
 import { markupOf, mm, type Layout } from './layout';
+import { returnLine, widthOf } from './returnLine';
 
 const POINTS_PER_MM = 72 / 25.4;
 const WINDOW = { top: 45, height: 45, textWidth: 80 };
@@ -9,12 +10,6 @@ const RETURN_LINE_HEIGHT = 5;
 const LINE_HEIGHT = 1.22;
 
 const linesOf = (blocks: RichNode[]) => blocks.flatMap(block => plainText(block).split('\n'));
-
-/** A generous guess at a line's width, in multiples of the font size. */
-function widthOf(line: string): number {
-  const count = (pattern: RegExp) => line.match(pattern)?.length ?? 0;
-  return line.length * 0.56 + count(/[\p{Lu}mw@]/gu) * 0.2 + count(/[\u2e80-\uffef]/g) * 0.44;
-}
 
 /** The largest font size, in points, at which the address fits the envelope's window. */
 function addressSize(lines: string[]): number {
@@ -26,18 +21,9 @@ function addressSize(lines: string[]): number {
   return [10.5, 10, 9, 8, 7].find(size => rows(size) * size * LINE_HEIGHT <= room) ?? 6;
 }
 
-const isContactDetail = (line: string) => /@|www\.|:|\{\{|^[+(\d][\d\s()./-]{6,}$/.test(line);
-
-/** The sender's postal address in one small line, where it fits. */
-function returnLine(sender: RichNode[]) {
-  const lines = linesOf(sender).filter(line => line.trim() && !isContactDetail(line));
-  const text = lines.slice(0, 3).join(' · ');
-  const size = Math.min(7, (WINDOW.textWidth * POINTS_PER_MM) / widthOf(text));
-  return (
-    lines.length > 1 &&
-    size >= 5 &&
-    html`<span style="font-size:${size.toFixed(1)}pt">${text}</span>`
-  );
+function returnAddress(sender: RichNode[]) {
+  const line = returnLine(linesOf(sender), WINDOW.textWidth * POINTS_PER_MM);
+  return line && html`<span style="font-size:${line.size.toFixed(1)}pt">${line.text}</span>`;
 }
 
 const mark = (top: number, length: number) =>
@@ -56,7 +42,7 @@ export const din5008: Layout = {
         <div class="letterhead">${logo}</div>
         <div class="addresses">
           <div class="window">
-            <div class="return">${recipient.length > 0 && returnLine(part('sender'))}</div>
+            <div class="return">${recipient.length > 0 && returnAddress(part('sender'))}</div>
             <div class="notes"></div>
             <div style="font-size:${size}pt">${markupOf(recipient)}</div>
           </div>
@@ -72,7 +58,7 @@ export const din5008: Layout = {
 .page .window { flex: none; display: flex; flex-direction: column; width: ${mm(WINDOW.textWidth) - 1}px; height: ${mm(WINDOW.height - 1)}px; line-height: ${LINE_HEIGHT}; }
 .page .window > * { flex: none; }
 .page .window .rt { margin: 0; text-align: left !important; font-size: inherit; line-height: inherit; }
-.page .return { height: ${mm(RETURN_LINE_HEIGHT)}px; line-height: ${mm(RETURN_LINE_HEIGHT)}px; white-space: nowrap; text-decoration: underline; color: #444; }
+.page .return { display: flex; align-items: center; min-height: ${mm(RETURN_LINE_HEIGHT)}px; line-height: 1.17; text-decoration: underline; color: #444; }
 .page .window > .notes { flex: 0 1 ${mm(17.7 - RETURN_LINE_HEIGHT)}px; }
 .page .information { flex: 1; min-width: 0; margin: ${mm(5)}px 0 0 ${mm(20)}px; font-size: 9.5pt; }
 .page .information .rt { margin: 0; }

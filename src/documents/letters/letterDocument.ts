@@ -1,9 +1,10 @@
 import { withKnownValues } from '../../domain/records/kinds';
 import { withFieldsAsText } from '../../domain/letters/fields';
 import { languageOf, type Language } from '../../domain/language';
+import { withEnding } from '../../domain/letters/letterParts';
 import { roleOf } from '../../domain/letters/letterRoles';
 import type { Paper } from '../../domain/paper';
-import type { LetterPage } from '../../domain/records/letter';
+import { paperOf, type LetterPage } from '../../domain/records/letter';
 import { isEmptyLine, type RichText } from '../../domain/richText/richText';
 import { html } from '../html';
 import type { PrintDocument, PrintPart } from '../printDocument';
@@ -18,6 +19,7 @@ export interface LetterContent extends LetterPage {
   bodies: RichText[];
   /** A language tag. */
   language: string | undefined;
+  /** For a letter that has none of its own. */
   paper: Paper;
 }
 
@@ -26,7 +28,8 @@ const PAGE_NUMBER = html`<div class="page-number">
 </div>`;
 
 function partOf(body: RichText, layout: Layout, { logoUri, signatureUri }: LetterPage): PrintPart {
-  const blocks = withFieldsAsText(body).content ?? [];
+  const written = withFieldsAsText(body).content ?? [];
+  const blocks = signatureUri ? withEnding(written) : written;
   const flow = blocks.filter(block => !layout.lifts.some(role => role === roleOf(block)));
   if (flow.length < blocks.length) while (isEmptyLine(flow[0])) flow.shift();
   const head = layout.head({
@@ -73,13 +76,13 @@ const FRENCH_ADDRESS = `.page [data-role='recipient'], .page [data-role='date'] 
 /** One letter, or one for each row of a mail merge. */
 export function letterDocument(stored: LetterContent): PrintDocument {
   const letter = withKnownValues('letters', stored);
-  const { title, bodies, paper, typeface = 'sans', logoUri, signatureUri } = letter;
+  const { title, bodies, typeface = 'sans', logoUri, signatureUri } = letter;
   const language = languageOf(letter.language);
   const layout = LAYOUTS[letter.layout ?? 'plain'];
   return {
     title,
     language,
-    paper,
+    paper: paperOf(letter, letter.paper),
     margins: layout.margins,
     firstPageTop: layout.firstPageTop,
     css: [

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { placeholderNames } from '../letters/fields';
 import { importReviewSchema } from '../letters/importReview';
+import { PAPERS, type Paper } from '../paper';
 import { richTextSchema } from '../richText/richText';
 import {
   conflictSchema,
@@ -21,10 +22,20 @@ const pageShape = {
   body: richTextSchema,
   layout: z.enum(LETTER_LAYOUTS).optional(),
   typeface: z.enum(TYPEFACES).optional(),
+  paperSize: z.enum(PAPERS).optional(),
   logoUri: imageSchema.optional(),
   signatureUri: imageSchema.optional(),
   conflictOf: conflictSchema.optional(),
 };
+
+/** What a letter was filled from. With its body, this tells which text came from which field. */
+const fillingSchema = openObject({
+  /** The text with its fields, also those that were left empty. */
+  source: richTextSchema,
+  /** `value` is what the form held, and `text` how it was printed. A kept placeholder has no answer. */
+  answers: z.array(openObject({ name: z.string(), value: z.string(), text: z.string() })),
+});
+export type Filling = z.infer<typeof fillingSchema>;
 
 export const letterSchema = openObject({
   ...stampShape,
@@ -32,6 +43,7 @@ export const letterSchema = openObject({
   title: z.string().default(''),
   applicationId: idSchema.optional(),
   templateId: idSchema.optional(),
+  filling: fillingSchema.optional(),
   /** A language tag; `languageOf` gives the one to print in. */
   language: z.string().default('en'),
 });
@@ -60,8 +72,25 @@ export const templateSchema = openObject({
 export type Template = z.infer<typeof templateSchema>;
 
 /** How a letter or template looks on paper. */
-export type LetterPage = Pick<Letter, 'layout' | 'typeface' | 'logoUri' | 'signatureUri'>;
+export type LetterPage = Pick<
+  Letter,
+  'layout' | 'typeface' | 'paperSize' | 'logoUri' | 'signatureUri'
+>;
 
-export function pageOf({ layout, typeface, logoUri, signatureUri }: LetterPage): LetterPage {
-  return { layout, typeface, logoUri, signatureUri };
+export function pageOf(page: LetterPage): LetterPage {
+  const { layout, typeface, paperSize, logoUri, signatureUri } = page;
+  return { layout, typeface, paperSize, logoUri, signatureUri };
+}
+
+/** The paper that each layout is made for. */
+export const LAYOUT_PAPERS: Partial<Record<LetterLayout, Paper>> = {
+  usBlock: 'letter',
+  din5008: 'a4',
+  japanese: 'a4',
+};
+
+/** DIN 5008's window and fold marks are right on A4 only. The block layout is at home on both sizes. */
+export function paperOf({ layout, paperSize }: LetterPage, defaultPaper: Paper): Paper {
+  if (layout === 'din5008') return 'a4';
+  return paperSize ?? (layout === 'japanese' ? 'a4' : defaultPaper);
 }

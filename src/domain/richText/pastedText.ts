@@ -1,15 +1,19 @@
 import { bulletPattern } from './bullets';
-import { isBlank, linesOf, type RichNode } from './richText';
+import { isBlank, linesOf, richTextOf, type RichNode } from './richText';
 
-/** Group 1 is the indent and group 2 a number. */
+/** Group 1 is the indent, group 2 a dash or star, and group 3 a number. A long dash opens speech. */
 const MARKER = new RegExp(
-  `^(\\s*)(?:${bulletPattern('■□○·')}\\s*|[-–—*－](?:\\s+|$)|o\\t\\s*|(\\d{1,3})[.)）．]\\s+)`,
+  `^(\\s*)(?:${bulletPattern('■□○·')}\\s*|([-–*－])(?:\\s+|$)|o\\t\\s*|(\\d{1,3})[.)）．]\\s+)`,
 );
+
+const AMOUNT = /^\p{Sc}?\d/u;
 
 interface Item {
   line: RichNode;
   indent: number;
   number?: number;
+  /** A dash or star is also a minus, a footnote or a signer's dash. Before an amount it is most doubtful. */
+  doubt?: 'sign' | 'amount';
 }
 
 const leadingText = ({ content = [] }: RichNode) =>
@@ -29,7 +33,7 @@ function withoutFirst(content: RichNode[], count: number): RichNode[] {
 function itemOf(block: RichNode | undefined): Item | undefined {
   const match = block?.type === 'paragraph' && MARKER.exec(leadingText(block));
   if (!match) return undefined;
-  const [marker, indent = '', number] = match;
+  const [marker, indent = '', sign, number] = match;
   const line = { type: 'paragraph', content: withoutFirst(block.content ?? [], marker.length) };
   if (isBlank(line)) return undefined;
   const hollow = /[o◦○]/.test(marker) ? 1 : 0;
@@ -37,15 +41,8 @@ function itemOf(block: RichNode | undefined): Item | undefined {
     line,
     indent: indent.replace(/\t/g, '    ').length + hollow * 2,
     number: number ? Number(number) : undefined,
+    doubt: sign ? (AMOUNT.test(leadingText(line)) ? 'amount' : 'sign') : undefined,
   };
-}
-
-/** A paragraph whose lines are bullets, as one paragraph for each line. */
-function splitLines(block: RichNode): RichNode[] {
-  if (block.type !== 'paragraph') return [block];
-  const paragraphs = linesOf(block.content ?? []).map(content => ({ ...block, content }));
-  const bulleted = paragraphs.some(line => itemOf(line) && itemOf(line)?.number === undefined);
-  return bulleted ? paragraphs.filter(line => !isBlank(line)) : [block];
 }
 
 /** A number makes an item only beside the one before or after it: "3. März" is a date. */
@@ -60,17 +57,61 @@ function countsOn(items: (Item | undefined)[], index: number): boolean {
   });
 }
 
+/** The item that each line plainly is. Dashes and stars need company, and more than amounts in it. */
+function itemsIn(lines: readonly RichNode[]): (Item | undefined)[] {
+  const items = lines.map(itemOf);
+  const counted = items.map((item, index) =>
+    item?.number === undefined || countsOn(items, index) ? item : undefined,
+  );
+  for (let start = 0, end = 0; start < counted.length; start = ++end) {
+    while (counted[end]) end++;
+    const run = counted.slice(start, end);
+    const doubtful = run.length === 1 ? run[0]?.doubt : run.every(item => item?.doubt === 'amount');
+    if (doubtful) counted.fill(undefined, start, end);
+  }
+  return counted;
+}
+
+/** A paragraph that has items among its lines, as one paragraph for each line. */
+function splitLines(block: RichNode): RichNode[] {
+  if (block.type !== 'paragraph') return [block];
+  const paragraphs = linesOf(block.content ?? [])
+    .map(content => ({ ...block, content }))
+    .filter(line => !isBlank(line));
+  return itemsIn(paragraphs).some(Boolean) ? paragraphs : [block];
+}
+
+/**
+ * Plain text as paragraphs. Where it has empty lines, they part the paragraphs, so that the lines
+ * of an address stay together; each further empty line is kept.
+ */
+export function plainTextBlocks(text: string): RichNode[] {
+  const lines = richTextOf(text.replace(/[\r\n]+$/, '')).content ?? [];
+  if (!lines.some(isBlank)) return lines;
+  const blocks: RichNode[] = [];
+  let open: RichNode[] | undefined;
+  for (const line of lines) {
+    const { content = [] } = line;
+    if (isBlank(line)) {
+      if (!open) blocks.push({ type: 'paragraph' });
+      open = undefined;
+    } else if (open) open.push({ type: 'hardBreak' }, ...content);
+    else blocks.push({ type: 'paragraph', content: (open = content) });
+  }
+  return blocks;
+}
+
 const MAX_LEVELS = 4;
 
 /** Lines that begin with a bullet or count upwards become lists; an indented one nests. */
 export function withTypedLists(blocks: readonly RichNode[]): RichNode[] {
   const lines = blocks.flatMap(splitLines);
-  const items = lines.map(itemOf);
+  const items = itemsIn(lines);
   const result: RichNode[] = [];
   let open: { type: string; indent: number; content: RichNode[] }[] = [];
   lines.forEach((block, index) => {
     const item = items[index];
-    if (!item || (item.number !== undefined && !countsOn(items, index))) {
+    if (!item) {
       open = [];
       result.push(block);
       return;

@@ -4,15 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/controls/Chip';
 import { DraftFallback } from '../../components/feedback/LoadState';
-import { showNotice } from '../../components/feedback/notices';
 import { Screen } from '../../components/layout/Screen';
-import { useAction } from '../../hooks/useAction';
 import { useDraft, type Draft } from '../../hooks/useDraft';
-import { createTemplate } from '../../db/repositories/templates';
 import { listFields } from '../../domain/letters/fields';
-import { CATEGORIES } from '../../domain/letters/templateCategory';
 import type { Navigation, ScreenProps } from '../../navigation/types';
-import { NameSheet, type Naming } from './templates/components/NameSheet';
+import { SaveAsTemplateSheet } from './components/SaveAsTemplateSheet';
 import { WritingEditor } from './components/WritingEditor';
 import { shownName } from './names';
 import { useWriting } from './writing';
@@ -22,16 +18,9 @@ type EditorProps = { draft: Draft<'letters'> & { status: 'ready' } };
 function LetterEditor({ draft: { value: letter, update, updateQuietly } }: EditorProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const run = useAction();
   const [savingTemplate, setSavingTemplate] = useState(false);
   const writing = useWriting(letter);
   const hasFields = useMemo(() => listFields(letter.body).length > 0, [letter.body]);
-
-  const saveTemplate = (naming: Naming) =>
-    run(async database => {
-      await createTemplate(database, { ...writing, ...naming });
-      showNotice(t('letters.savedAsTemplate', { name: naming.name }));
-    });
 
   return (
     <>
@@ -48,7 +37,7 @@ function LetterEditor({ draft: { value: letter, update, updateQuietly } }: Edito
         onKeepCopy={letter.conflictOf && (() => update({ conflictOf: undefined }))}
         chips={
           <>
-            {hasFields && (
+            {(hasFields || letter.filling) && (
               <Chip
                 icon="create-outline"
                 label={t('letters.fillIn')}
@@ -64,15 +53,7 @@ function LetterEditor({ draft: { value: letter, update, updateQuietly } }: Edito
         }
       />
       {savingTemplate && (
-        <NameSheet
-          title={t('letters.saveAsTemplate')}
-          first={{
-            name: letter.title,
-            category: letter.applicationId ? CATEGORIES.coverLetter : CATEGORIES.other,
-          }}
-          onSave={saveTemplate}
-          onClose={() => setSavingTemplate(false)}
-        />
+        <SaveAsTemplateSheet letter={letter} onClose={() => setSavingTemplate(false)} />
       )}
     </>
   );

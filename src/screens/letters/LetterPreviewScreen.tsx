@@ -1,6 +1,6 @@
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { DraftFallback } from '../../components/feedback/LoadState';
 import { Notice } from '../../components/feedback/Notice';
@@ -8,20 +8,26 @@ import { Screen } from '../../components/layout/Screen';
 import { useDraft } from '../../hooks/useDraft';
 import { brokenPlaceholders, labelOf, listFields } from '../../domain/letters/fields';
 import type { Content } from '../../domain/records/kinds';
+import type { RichText } from '../../domain/richText/richText';
 import type { ScreenProps } from '../../navigation/types';
 import { column, space } from '../../theme';
 import { OutputButtons } from '../shared/OutputButtons';
 import { PagePreview, type PagePreviewHandle } from '../shared/PagePreview';
+import { PartsNotice } from './components/PartsNotice';
 import { shownName, someOf } from './names';
 import { useLetterDocument, useWriting } from './writing';
 
-function LetterPreview({ letter, onFill }: { letter: Content<'letters'>; onFill: () => void }) {
+type Props = {
+  letter: Content<'letters'>;
+  onChange: (body: RichText) => void;
+  onFill: () => void;
+};
+
+function LetterPreview({ letter, onChange, onFill }: Props) {
   const { t } = useTranslation();
   const preview = useRef<PagePreviewHandle>(null);
-  const document = useLetterDocument(
-    letter.title.trim() || t('letters.letter'),
-    useWriting(letter),
-  );
+  const writing = useWriting(letter);
+  const document = useLetterDocument(letter.title.trim() || t('letters.letter'), writing);
   const { unfilled, broken } = useMemo(
     () => ({
       unfilled: listFields(letter.body)
@@ -38,21 +44,20 @@ function LetterPreview({ letter, onFill }: { letter: Content<'letters'>; onFill:
       title={shownName(letter.title, letter.conflictOf?.field)}
       footer={<OutputButtons pages={preview} />}
     >
-      {unfilled.length + broken.length > 0 && (
-        <View style={[column, styles.notices]}>
-          {unfilled.length > 0 && (
-            <Notice
-              kind="warning"
-              message={t('letters.unfilled', { count: unfilled.length, names: someOf(unfilled) })}
-            >
-              <Button label={t('letters.fillIn')} onPress={onFill} style={styles.fillIn} />
-            </Notice>
-          )}
-          {broken.length > 0 && (
-            <Notice kind="warning" message={t('letters.broken', { names: someOf(broken) })} />
-          )}
-        </View>
-      )}
+      <ScrollView style={styles.above} contentContainerStyle={[column, styles.notices]}>
+        <PartsNotice writing={writing} onChange={onChange} />
+        {unfilled.length > 0 && (
+          <Notice
+            kind="warning"
+            message={t('letters.unfilled', { count: unfilled.length, names: someOf(unfilled) })}
+          >
+            <Button label={t('letters.fillIn')} onPress={onFill} style={styles.fillIn} />
+          </Notice>
+        )}
+        {broken.length > 0 && (
+          <Notice kind="warning" message={t('letters.broken', { names: someOf(broken) })} />
+        )}
+      </ScrollView>
       <PagePreview ref={preview} document={document} />
     </Screen>
   );
@@ -66,6 +71,7 @@ export default function LetterPreviewScreen({ navigation, route }: ScreenProps<'
     return (
       <LetterPreview
         letter={draft.value}
+        onChange={body => draft.update({ body })}
         onFill={() => navigation.navigate('LetterFill', { id })}
       />
     );
@@ -77,6 +83,7 @@ export default function LetterPreviewScreen({ navigation, route }: ScreenProps<'
 }
 
 const styles = StyleSheet.create({
+  above: { flexGrow: 0, maxHeight: '50%' },
   notices: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
   fillIn: { alignSelf: 'flex-start' },
 });

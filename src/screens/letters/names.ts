@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import type { Conflict } from '../../domain/records/common';
+import type { Letter } from '../../domain/records/letter';
 import { standardCategory } from '../../domain/letters/templateCategory';
 
 /** A letter's or template's name as it is shown. A conflict copy says so, and which text it holds. */
@@ -20,6 +21,14 @@ export function letterTitle(
   const isCover = standardCategory(category) === 'coverLetter';
   const title = (isCover && name.replace(/[(（][^()（）]*[)）]$/, '').trim()) || name;
   return company ? `${title} – ${company}` : title;
+}
+
+/** A letter's title without the company that `letterTitle` added from its form. */
+export function titleWithoutAnswer({ title, filling }: Pick<Letter, 'title' | 'filling'>): string {
+  const suffix = filling?.answers
+    .map(({ value }) => ` – ${value}`)
+    .find(end => title.endsWith(end));
+  return suffix ? title.slice(0, -suffix.length) : title;
 }
 
 const NAMED = 6;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { letterDocument } from '../../documents/letters/letterDocument';
 import { withFieldNodes } from '../../domain/letters/fields';
 import { languageOf, type Language } from '../../domain/language';
-import { pageOf, type LetterPage } from '../../domain/records/letter';
+import { pageOf, paperOf, type LetterPage } from '../../domain/records/letter';
 import type { RichText } from '../../domain/richText/richText';
 import { useSetting } from '../../redux/settings';
 
@@ -25,9 +25,11 @@ export function useWriting(record: LetterPage & { body: RichText; language?: str
   );
 }
 
-/** One letter on the default paper, as the same object until something that prints changes. */
+export const usePaper = (page: LetterPage) => paperOf(page, useSetting('defaultPaper'));
+
+/** One letter, as the same object until something that prints changes. */
 export function useLetterDocument(title: string, writing: Writing) {
-  const paper = useSetting('defaultPaper');
+  const paper = usePaper(writing);
   const { body, language, layout, typeface, logoUri, signatureUri } = writing;
   return useMemo(
     () =>
@@ -36,6 +38,7 @@ export function useLetterDocument(title: string, writing: Writing) {
         bodies: [withFieldNodes(body)],
         language,
         paper,
+        paperSize: paper,
         layout,
         typeface,
         logoUri,

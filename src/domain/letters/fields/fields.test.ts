@@ -94,6 +94,10 @@ describe('filling', () => {
     ['{{title}}, {{line2}}\n\nEnd', '\nEnd'],
     ['{{zero}}\n{{unknown}}', '0\n{{unknown}}'],
     ['- {{title}}{{name}} -', '- Ada -'],
+    ['Tax number: {{title}}\n登録番号：{{title}}\nEnd', 'End'],
+    ['Tel. no.: {{title}} · Town: {{city}} · Fax: {{line2}}', 'Town: Paris'],
+    ['Note: {{title}} is late', 'Note: is late'],
+    ['Thanks for writing. Ref: {{title}}', 'Thanks for writing. Ref:'],
   ])('empty fields in %j leave %j', (text, expected) => {
     expect(
       filledText(text, { title: '', line2: '  ', name: 'Ada', city: 'Paris', zero: '0' }),
@@ -115,6 +119,29 @@ describe('filling', () => {
       'p(A↵end) ul(li(p(A))) table(tr(td(p(A)) td(p())) tr(td(p()) td(p())))',
     );
     expect(outline(fill(doc('{{none}}'), { none: '' }))).toBe('p()');
+  });
+
+  test('a row’s label goes with its value, but not a row that says more', () => {
+    const rows = [
+      ['Tax {{none}}', '', '{{none}}'],
+      ['Total', '', '{{a}}'],
+      ['Design', '2 days', '{{none}}'],
+      ['{{none}}', '', 'Free'],
+      ['Date', '', ''],
+    ];
+    const { content } = fill(doc(table(rows)), { a: '5', none: '' }).content[0];
+    expect(content.map(row => plainText(row).trim().split('\n')[0])).toEqual([
+      'Total',
+      'Design',
+      'Free',
+      'Date',
+    ]);
+  });
+
+  test('a value among right-to-left text is set apart', () => {
+    expect(outline(fill(doc('هاتف: {{a}}', '{{a}}'), { a: '+20 100' }))).toBe(
+      'p(هاتف: literal[+20 100]) p(+20 100)',
+    );
   });
 
   test('an empty value prints the fallback, in the field’s format', () => {
@@ -214,11 +241,19 @@ describe('filling', () => {
 });
 
 test.each([
-  ['en', '1 Main St\nSpringfield, IL 62701'],
-  ['de', '1 Main St\n62701 Springfield'],
-  ['ja', '〒62701\nILSpringfield1 Main St'],
-])('users’ own fields fill themselves by name or label (%s)', (language, address) => {
-  const fields = listFields(richTextOf('{{Firma}} {{job_title}} {{日付}} {{name}} {{My address}}'));
+  [
+    'en',
+    '{{Employer}} {{job_title}} {{Today}} {{name}} {{My address}}',
+    '1 Main St\nSpringfield, IL 62701',
+  ],
+  [
+    'de',
+    '{{Firma}} {{Stelle}} {{Datum}} {{name}} {{sender_address}}',
+    '1 Main St\n62701 Springfield',
+  ],
+  ['ja', '{{会社}} {{職種}} {{日付}} {{name}} {{差出人住所}}', '〒62701\nILSpringfield1 Main St'],
+])('users’ own fields fill themselves by name or label (%s)', (language, text, address) => {
+  const fields = listFields(richTextOf(text));
   const personal = {
     fullName: 'Ada',
     street: '1 Main St',
@@ -239,4 +274,18 @@ test.each([
     undefined,
     address,
   ]);
+});
+
+test('a label that is ambiguous, or of another language, does not fill itself', () => {
+  const fields = listFields(richTextOf('{{Applicant name}} {{Data}} {{Firma}} {{Contato}}'));
+  const sources = {
+    today: '2027-03-18',
+    personal: { fullName: 'Ada' },
+    application: { company: 'Acme', contactName: 'Bo' },
+  };
+  const filled = language => [...suggestedValues(fields, { ...sources, language }).keys()];
+  expect(filled('en')).toEqual([]);
+  // In Spanish, "Firma" is the signature.
+  expect(filled('es')).toEqual([]);
+  expect(filled('pt')).toEqual(['Data']);
 });

@@ -42,7 +42,7 @@ export function suggestedValues(
   };
   return new Map(
     fields.flatMap(field => {
-      const meaning = meaningOf(field);
+      const meaning = meaningOf(field, language);
       const value = meaning && known[meaning];
       return value ? [[field.name, value] as const] : [];
     }),

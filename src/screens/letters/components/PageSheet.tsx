@@ -6,14 +6,13 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useImagePicker } from '../../../hooks/useImagePicker';
 import { withDateLineIn } from '../../../documents/letters/letterDate';
-import { fieldNode } from '../../../domain/letters/fields';
-import { knownField } from '../../../domain/letters/fields/knownFields';
-import { roleOf } from '../../../domain/letters/letterRoles';
-import { LETTER_LAYOUTS, TYPEFACES } from '../../../domain/records/letter';
-import { useSetting } from '../../../redux/settings';
-import type { Writing } from '../writing';
+import { PAPERS } from '../../../domain/paper';
+import { LAYOUT_PAPERS, LETTER_LAYOUTS, TYPEFACES } from '../../../domain/records/letter';
+import { describeError } from '../../../i18n/describeError';
+import { usePaper, type Writing } from '../writing';
 import { ArtworkField } from './ArtworkField';
 import { LanguageChips } from './LanguageChips';
+import { PartsNotice } from './PartsNotice';
 
 const IMAGES = ['logoUri', 'signatureUri'] as const;
 
@@ -21,27 +20,18 @@ type Props = { value: Writing; onChange: (patch: Partial<Writing>) => void; onCl
 
 export function PageSheet({ value, onChange, onClose }: Props) {
   const { t } = useTranslation();
-  const paper = useSetting('defaultPaper');
+  const paper = usePaper(value);
   const { pickArtwork } = useImagePicker();
   // The sheet steps aside while the system's picker is open.
   const [picking, setPicking] = useState<(typeof IMAGES)[number]>();
+  const [failure, setFailure] = useState<string>();
   const { body, language, layout = 'plain', typeface = 'sans' } = value;
-  const blocks = body.content ?? [];
 
   async function pick() {
-    const name = picking && (await pickArtwork());
+    setFailure(undefined);
+    const name = picking && (await pickArtwork(error => setFailure(describeError(error))));
     if (name) onChange({ [picking]: name });
     setPicking(undefined);
-  }
-
-  function addRecipient() {
-    const content = [fieldNode(knownField('recipient_address', language))];
-    onChange({
-      body: {
-        ...body,
-        content: [{ type: 'paragraph', attrs: { role: 'recipient' }, content }, ...blocks],
-      },
-    });
   }
 
   return (
@@ -50,19 +40,30 @@ export function PageSheet({ value, onChange, onClose }: Props) {
       visible={!picking}
       onClose={onClose}
       onGone={() => void pick()}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
+      footer={
+        <>
+          {failure ? <Notice kind="error" message={failure} /> : null}
+          <Button label={t('common.done')} onPress={onClose} />
+        </>
+      }
     >
       <ChipField
         label={t('page.layout')}
         hint={t(`page.hint.${layout}`)}
         options={LETTER_LAYOUTS.map(name => ({ value: name, label: t(`page.layout.${name}`) }))}
         value={layout}
-        onChange={next => onChange({ layout: next })}
+        onChange={next =>
+          onChange({ layout: next, paperSize: LAYOUT_PAPERS[next] ?? value.paperSize })
+        }
       />
-      {layout === 'din5008' && !blocks.some(block => roleOf(block) === 'recipient') && (
-        <Notice kind="warning" message={t('page.noRecipient')}>
-          <Button kind="tinted" label={t('page.addRecipient')} onPress={addRecipient} />
-        </Notice>
+      <PartsNotice writing={value} onChange={next => onChange({ body: next })} />
+      {layout !== 'din5008' && (
+        <ChipField
+          label={t('page.paper')}
+          options={PAPERS.map(name => ({ value: name, label: t(`paper.${name}`) }))}
+          value={paper}
+          onChange={paperSize => onChange({ paperSize })}
+        />
       )}
       <ChipField
         label={t('page.typeface')}

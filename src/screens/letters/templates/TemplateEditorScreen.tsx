@@ -72,6 +72,7 @@ function TemplateEditor({ draft }: EditorProps) {
       {sheet === 'fields' && (
         <FieldsSheet
           body={template.body}
+          language={writing.language}
           onChange={next => update({ body: next })}
           onClose={close}
         />

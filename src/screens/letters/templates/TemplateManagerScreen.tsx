@@ -10,6 +10,7 @@ import { ListScreen } from '../../../components/layout/ListScreen';
 import { choose } from '../../../components/overlays/prompts';
 import { SearchField } from '../../../components/controls/SearchField';
 import type { TemplateFilter } from '../../../db/repositories/templates';
+import { sameCategory } from '../../../domain/letters/templateCategory';
 import { useTemplateCards, useTemplateCategories } from '../../../redux/queries/templates';
 import { space } from '../../../theme';
 import { LetterTools } from '../components/LetterTools';
@@ -32,6 +33,16 @@ export default function TemplateManagerScreen() {
   const cards = useTemplateCards(filter);
   const { data: categories, ...categoryState } = useTemplateCategories();
   const narrow = (patch: TemplateFilter) => setFilter({ ...filter, ...patch, limit: FIRST_CARDS });
+
+  // A filter ends with the last template of its category.
+  const { category: chosen } = filter;
+  const inUse = chosen !== undefined && categories?.stored.some(text => sameCategory(text, chosen));
+  const [lastInUse, setLastInUse] = useState<string>();
+  if (inUse && lastInUse !== chosen) setLastInUse(chosen);
+  else if (!inUse && lastInUse !== undefined) {
+    setLastInUse(undefined);
+    if (lastInUse === chosen) narrow({ category: undefined });
+  }
 
   async function chooseSort() {
     const sort = await choose(

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { PageLostError, type Handlers, type Remote } from '../../../bridge/contracts/channel';
@@ -10,7 +11,7 @@ import {
   type EditorPage,
   type EditorStatus,
 } from '../../../bridge/contracts/editorContract';
-import { showError } from '../../../components/feedback/notices';
+import { showError, showNotice } from '../../../components/feedback/notices';
 import { flushDrafts } from '../../../hooks/useDraft';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import type { RichText } from '../../../domain/richText/richText';
@@ -82,6 +83,7 @@ export function useRichTextEditor(
   const handlers: Handlers<EditorApp> = {
     ...spellingHandlers,
     measured,
+    picturesLeftOut: () => showNotice(t('editor.picturesLeftOut')),
     statusChanged: setStatus,
     edited: edit => text.take(edit),
   };

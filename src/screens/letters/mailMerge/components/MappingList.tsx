@@ -4,6 +4,7 @@ import { choose, type Choice } from '../../../../components/overlays/prompts';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { TextField } from '../../../../components/controls/TextField';
 import type { CsvTable } from '../../../../importers/sheets/table';
+import type { Language } from '../../../../domain/language';
 import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
 import { kindOf } from '../../../../domain/letters/fields/knownFields';
 import type { Mapping, Source } from '../../../../domain/letters/mailMerge';
@@ -11,6 +12,7 @@ import { truncate } from '../../../../domain/text';
 import { space } from '../../../../theme';
 
 type Props = {
+  language: Language;
   fields: TemplateField[];
   table: CsvTable;
   mapping: Mapping;
@@ -19,7 +21,7 @@ type Props = {
 
 const EXAMPLE_LENGTH = 60;
 
-export function MappingList({ fields, table, mapping, onChange }: Props) {
+export function MappingList({ language, fields, table, mapping, onChange }: Props) {
   const { t } = useTranslation();
   const columnName = (column: number) =>
     table.headers[column] || t('merge.unnamedColumn', { number: column + 1 });
@@ -71,7 +73,7 @@ export function MappingList({ fields, table, mapping, onChange }: Props) {
               <View style={styles.text}>
                 <TextField
                   label={t('merge.textFor', { name: labelOf(field) })}
-                  multiline={kindOf(field) === 'lines'}
+                  multiline={kindOf(field, language) === 'lines'}
                   value={source.text}
                   onChangeText={text => setSource(field, { text })}
                 />

@@ -16,9 +16,8 @@ import { fieldFiller, labelOf, listFields } from '../../../../domain/letters/fie
 import { rowValues, unmatchedFields, type Mapping } from '../../../../domain/letters/mailMerge';
 import { pageOf, type Template } from '../../../../domain/records/letter';
 import { useFillSources } from '../../../../redux/queries/letters';
-import { useSetting } from '../../../../redux/settings';
 import { radius } from '../../../../theme';
-import { useWriting } from '../../writing';
+import { usePaper, useWriting } from '../../writing';
 import { PagePreview, type PagePreviewHandle } from '../../../shared/PagePreview';
 import { useCsvFile } from '../useCsvFile';
 import { CsvReport } from './CsvReport';
@@ -34,7 +33,7 @@ export function MergeJob({
   onChangeTemplate: () => void;
 }) {
   const { t } = useTranslation();
-  const paper = useSetting('defaultPaper');
+  const paper = usePaper(template);
   const fields = useMemo(() => listFields(template.body), [template]);
   const { language } = useWriting(template);
   const sources = useFillSources({});
@@ -126,6 +125,7 @@ export function MergeJob({
       <CsvReport csv={csv} />
       {csv.table && fields.length > 0 && (
         <MappingList
+          language={language}
           fields={fields}
           table={csv.table}
           mapping={csv.mapping}

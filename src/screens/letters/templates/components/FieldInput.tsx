@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { TextField } from '../../../../components/controls/TextField';
+import type { Language } from '../../../../domain/language';
 import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
 import { kindOf, meaningOf, type KnownName } from '../../../../domain/letters/fields/knownFields';
 import { DateField } from '../../../shared/DateField';
@@ -14,7 +15,9 @@ const KEYPADS: Partial<Record<KnownName, TextInputProps>> = {
 
 type Props = {
   field: TemplateField;
+  language: Language;
   value: string;
+  error: string | undefined;
   /** Whether the letter reads well without it. */
   optional: boolean;
   onChange: (value: string) => void;
@@ -22,10 +25,19 @@ type Props = {
   ref: Ref<TextInput>;
 };
 
-export function FieldInput({ field, value, optional, onChange, onNext, ref }: Props) {
+export function FieldInput({
+  field,
+  language,
+  value,
+  error,
+  optional,
+  onChange,
+  onNext,
+  ref,
+}: Props) {
   const { t } = useTranslation();
-  const kind = kindOf(field);
-  const meaning = meaningOf(field);
+  const kind = kindOf(field, language);
+  const meaning = meaningOf(field, language);
   const common = {
     ref,
     label: labelOf(field),
@@ -43,6 +55,7 @@ export function FieldInput({ field, value, optional, onChange, onNext, ref }: Pr
         {...common}
         {...next}
         dayOnly
+        error={error}
         value={value}
         onChange={date => onChange(date ?? '')}
       />

@@ -17,6 +17,7 @@ import {
   type TemplateField,
 } from '../../../../domain/letters/fields';
 import { kindOf } from '../../../../domain/letters/fields/knownFields';
+import type { Language } from '../../../../domain/language';
 import type { RichText } from '../../../../domain/richText/richText';
 import { describeInvalid } from '../../../../i18n/describeError';
 
@@ -26,10 +27,15 @@ const ICONS: Record<FieldKind, IconName> = {
   date: 'calendar-outline',
 };
 
-type Props = { body: RichText; onChange: (body: RichText) => void; onClose: () => void };
+type Props = {
+  body: RichText;
+  language: Language;
+  onChange: (body: RichText) => void;
+  onClose: () => void;
+};
 
 /** Lists a template's fields, and edits one at a time for all its uses. */
-export function FieldsSheet({ body, onChange, onClose }: Props) {
+export function FieldsSheet({ body, language, onChange, onClose }: Props) {
   const { t } = useTranslation();
   const [edit, setEdit] = useState<{ original: TemplateField; field: TemplateField }>();
   const fields = listFields(body);
@@ -41,10 +47,10 @@ export function FieldsSheet({ body, onChange, onClose }: Props) {
         {fields.map(field => (
           <Row
             key={field.name}
-            icon={ICONS[kindOf(field)]}
+            icon={ICONS[kindOf(field, language)]}
             label={labelOf(field)}
             detail={[
-              t(`fields.kind.${kindOf(field)}`),
+              t(`fields.kind.${kindOf(field, language)}`),
               `{{${field.name}}}`,
               field.fallback && t('fields.ifEmpty', { text: field.fallback }),
             ]
@@ -63,13 +69,15 @@ export function FieldsSheet({ body, onChange, onClose }: Props) {
   const valid = !problems.name && !problems.label;
   const change = (patch: Partial<TemplateField>) =>
     setEdit({ original, field: { ...field, ...patch } });
+  // A wrong name or label holds back only itself.
   function finish() {
     const edited = {
       ...field,
-      label: field.label?.trim() || undefined,
+      name: problems.name ? original.name : field.name,
+      label: problems.label ? original.label : field.label?.trim() || undefined,
       fallback: field.fallback || undefined,
     };
-    if (valid && field !== original) onChange(replaceField(body, original.name, edited));
+    if (field !== original) onChange(replaceField(body, original.name, edited));
     setEdit(undefined);
   }
 
@@ -91,7 +99,7 @@ export function FieldsSheet({ body, onChange, onClose }: Props) {
       <ChipField
         label={t('fields.kind')}
         options={FIELD_KINDS.map(value => ({ value, label: t(`fields.kind.${value}`) }))}
-        value={kindOf(field)}
+        value={kindOf(field, language)}
         onChange={kind => change({ kind })}
       />
       <TextField

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
@@ -7,21 +8,22 @@ import { choose } from '../../../../components/overlays/prompts';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { ScrollContent } from '../../../../components/layout/Screen';
 import { Text } from '../../../../components/layout/Text';
-import type { TemplateField } from '../../../../domain/letters/fields';
+import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
+import { someOf } from '../../names';
 import { FieldInput } from './FieldInput';
 import { isAboutSender, type useAnswers } from './useAnswers';
 
-type Props = { answers: ReturnType<typeof useAnswers> };
+type Props = { answers: ReturnType<typeof useAnswers>; changedByHand: TemplateField[] };
 
 /** One input for each field: first what changes with every letter, then the sender. */
-export function FillFields({ answers }: Props) {
+export function FillFields({ answers, changedByHand }: Props) {
   const { t } = useTranslation();
-  const { sources, fields, values, missing } = answers;
+  const { sources, fields, values, missing, wrong, language } = answers;
   const inputs = useRef(new Map<string, TextInput | null>());
   const needed = new Set(missing.map(({ name }) => name));
   const [aboutLetter, aboutSender] = useMemo(
-    () => [fields.filter(field => !isAboutSender(field)), fields.filter(isAboutSender)],
-    [fields],
+    () => partition(fields, field => !isAboutSender(field, language)),
+    [fields, language],
   );
   if (!sources.data) return <QueryState query={sources} />;
   const { resume, resumes } = sources.data;
@@ -48,6 +50,8 @@ export function FillFields({ answers }: Props) {
       key={field.name}
       ref={element => void inputs.current.set(field.name, element)}
       field={field}
+      language={language}
+      error={wrong.includes(field) ? t('validation.date') : undefined}
       value={values.get(field.name) ?? ''}
       optional={!needed.has(field.name)}
       onChange={value => answers.answer(field.name, value)}
@@ -57,6 +61,9 @@ export function FillFields({ answers }: Props) {
 
   return (
     <ScrollContent>
+      {changedByHand.length > 0 && (
+        <Notice message={t('fill.changedByHand', { names: someOf(changedByHand.map(labelOf)) })} />
+      )}
       {fields.length === 0 && <Notice message={t('fill.noFields')} />}
       {aboutLetter.map(input)}
       {aboutSender.length > 0 && (

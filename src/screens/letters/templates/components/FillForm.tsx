@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/controls/Button';
@@ -8,14 +8,18 @@ import { useIsSplit } from '../../../../components/layout/useIsSplit';
 import { useBackButton } from '../../../../hooks/useBackButton';
 import { useAction } from '../../../../hooks/useAction';
 import type { Database } from '../../../../db/database';
-import { filledBody } from '../../../../documents/letters/filledLetter';
-import { labelOf } from '../../../../domain/letters/fields';
+import {
+  filledLetter,
+  reopened,
+  type FilledText,
+} from '../../../../documents/letters/filledLetter';
+import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
 import { meaningOf } from '../../../../domain/letters/fields/knownFields';
-import { useSetting } from '../../../../redux/settings';
+import { UserError } from '../../../../domain/userError';
 import { space } from '../../../../theme';
 import { BesidePreview, LivePreview } from '../../components/LivePreview';
 import { someOf } from '../../names';
-import { useWriting, type Writing } from '../../writing';
+import { usePaper, useWriting, type Writing } from '../../writing';
 import { FillFields } from './FillFields';
 import { useAnswers } from './useAnswers';
 import { useDiscardGuard } from './useDiscardGuard';
@@ -23,12 +27,12 @@ import { useDiscardGuard } from './useDiscardGuard';
 type Props<Result> = {
   title: string;
   actions?: ReactNode;
-  source: Parameters<typeof useWriting>[0];
+  source: Parameters<typeof useWriting>[0] & FilledText;
   applicationId: string | undefined;
   submitLabel: string;
   /** Stores the filled text. `company` is what the form holds for the addressee, if it asks. */
   onSubmit: (
-    filled: Writing,
+    filled: Writing & FilledText,
     company: string | undefined,
     database: Database,
   ) => Result | Promise<Result>;
@@ -47,37 +51,46 @@ export function FillForm<Result>({
 }: Props<Result>) {
   const { t } = useTranslation();
   const run = useAction();
-  const paper = useSetting('defaultPaper');
   const split = useIsSplit();
   const [previewing, setPreviewing] = useState(false);
   const [busy, setBusy] = useState(false);
   const writing = useWriting(source);
-  const answers = useAnswers(writing, applicationId);
+  const { language } = writing;
+  const paper = usePaper(writing);
+  const form = useMemo(() => reopened(source, { language, paper }), [source, language, paper]);
+  const { filling } = source;
+  const answers = useAnswers({ body: form.refillable, language, filling, applicationId });
   const release = useDiscardGuard(answers.hasTyped);
-  const { body, language } = writing;
-  const { values, missing } = answers;
-  const filled = useMemo(
-    () => ({ ...writing, body: filledBody(writing.body, { values, language, paper }, missing) }),
-    [writing, values, language, paper, missing],
+  const { values, missing, empty, wrong } = answers;
+  const fill = useCallback(
+    (keep: TemplateField[]) => ({
+      ...writing,
+      paperSize: paper,
+      ...filledLetter(form, values, { language, paper }, keep),
+    }),
+    [writing, form, values, language, paper],
   );
+  const filled = useMemo(() => fill([...missing, ...wrong]), [fill, missing, wrong]);
   const previewOnly = previewing && !split;
   useBackButton(previewOnly, () => setPreviewing(false));
 
   async function submit(database: Database) {
-    const detail = someOf(missing.map(labelOf));
+    if (wrong.length > 0) {
+      setPreviewing(false);
+      throw new UserError('error.fillDate', { names: someOf(wrong.map(labelOf)) });
+    }
+    const detail = someOf(empty.map(labelOf));
     const gaps =
       missing.length === 0
-        ? 'keep'
+        ? 'drop'
         : await choose(t('fill.missing'), [
             { value: 'keep', icon: 'code-slash-outline', label: t('fill.keep'), detail },
             { value: 'drop', icon: 'remove-circle-outline', label: t('fill.leaveOut') },
           ]);
     if (!gaps) return;
-    const company = answers.fields.find(field => meaningOf(field) === 'company');
+    const company = answers.fields.find(field => meaningOf(field, language) === 'company');
     const result = await onSubmit(
-      gaps === 'keep'
-        ? filled
-        : { ...writing, body: filledBody(body, { values, language, paper }, []) },
+      fill(gaps === 'keep' ? empty : []),
       company && values.get(company.name)?.trim(),
       database,
     );
@@ -127,7 +140,7 @@ export function FillForm<Result>({
     >
       <BesidePreview writing={filled}>
         <View style={previewOnly ? styles.hidden : styles.fill}>
-          <FillFields answers={answers} />
+          <FillFields answers={answers} changedByHand={form.changedByHand} />
         </View>
         {previewOnly && <LivePreview writing={filled} />}
       </BesidePreview>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/controls/Button';
 import { ChipField } from '../../../../components/controls/ChipField';
@@ -15,10 +15,12 @@ type Props = {
   first: Naming;
   onSave: (naming: Naming) => void;
   onClose: () => void;
+  /** Notices above the fields. */
+  children?: ReactNode;
 };
 
 /** Asks for a template's name and category. */
-export function NameSheet({ title, first, onSave, onClose }: Props) {
+export function NameSheet({ title, first, onSave, onClose, children }: Props) {
   const { t } = useTranslation();
   const choices = useTemplateCategories().data?.choices ?? [];
   const [name, setName] = useState(first.name);
@@ -43,6 +45,7 @@ export function NameSheet({ title, first, onSave, onClose }: Props) {
       onClose={onClose}
       footer={<Button label={t('templates.save')} onPress={save} />}
     >
+      {children}
       <TextField
         label={t('templates.name')}
         value={name}

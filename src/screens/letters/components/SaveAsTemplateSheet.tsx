@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/feedback/Notice';
+import { showNotice } from '../../../components/feedback/notices';
+import { useAction } from '../../../hooks/useAction';
+import { createTemplate } from '../../../db/repositories/templates';
+import { reopened } from '../../../documents/letters/filledLetter';
+import { CATEGORIES } from '../../../domain/letters/templateCategory';
+import type { Content } from '../../../domain/records/kinds';
+import { titleWithoutAnswer } from '../names';
+import { NameSheet, type Naming } from '../templates/components/NameSheet';
+import { usePaper, useWriting } from '../writing';
+
+type Props = { letter: Content<'letters'>; onClose: () => void };
+
+/** Makes a template of a letter, with its fields in place of what was filled in. */
+export function SaveAsTemplateSheet({ letter, onClose }: Props) {
+  const { t } = useTranslation();
+  const run = useAction();
+  const writing = useWriting(letter);
+  const paper = usePaper(writing);
+  const { template } = useMemo(
+    () => reopened(letter, { language: writing.language, paper }),
+    [letter, writing.language, paper],
+  );
+
+  const save = (naming: Naming) =>
+    run(async database => {
+      await createTemplate(database, { ...writing, ...naming, body: template });
+      showNotice(t('letters.savedAsTemplate', { name: naming.name }));
+    });
+
+  return (
+    <NameSheet
+      title={t('letters.saveAsTemplate')}
+      first={{
+        name: titleWithoutAnswer(letter),
+        category: letter.applicationId ? CATEGORIES.coverLetter : CATEGORIES.other,
+      }}
+      onSave={save}
+      onClose={onClose}
+    >
+      {letter.filling && <Notice message={t('letters.fieldsAgain')} />}
+    </NameSheet>
+  );
+}
