@@ -68,3 +68,19 @@ test('characters outside the bundled fonts are pointed out', async ({ page }) =>
     page.getByText('Some characters (김 민 준)').filter({ visible: true }),
   ).toBeVisible();
 });
+
+test('a converter that fails says so plainly, and one that hangs can be cancelled', async ({
+  page,
+}) => {
+  await openPreview(page);
+  await page.route('/pdf?*', route => route.abort());
+  await button(page, 'Save PDF').click();
+  await expect(page.getByText('The PDF could not be made.')).toBeVisible();
+
+  await page.route('/pdf?*', () => {});
+  await button(page, 'Save PDF').click();
+  await button(page, 'Cancel').click();
+  await page.unroute('/pdf?*');
+  const { bytes } = await download(page, button(page, 'Save PDF'));
+  expect((await readPdf(bytes)).pages).toHaveLength(3);
+});

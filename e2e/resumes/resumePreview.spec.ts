@@ -72,12 +72,12 @@ test('what is hidden is in neither the PDF nor the text, which can be shared', a
     { section: 'project', title: 'Secret', hidden: true },
   ]);
   expect((await savedPdf(page)).text.replace(/\s+/g, ' ')).toBe(
-    'Eva Roth Education Diploma Experience Job 0 Firm 0 Kept the lights on',
+    'Eva Roth Education Diploma Experience Firm 0 Job 0 • Kept the lights on',
   );
 
   await pickFromMenu(page, 'Other formats', 'Text view');
   const text =
-    'Eva Roth\n\nEducation\nDiploma\n\nExperience\nJob 0\nFirm 0\n• Kept the lights on\n';
+    'Eva Roth\n\nEducation\nDiploma\n\nExperience\nFirm 0\nJob 0\n• Kept the lights on\n';
   await expect(page.getByText(text)).toBeVisible();
   const file = await download(page, button(page, 'Share text'));
   expect([file.name, file.bytes.toString()]).toEqual(['Eva Roth - Resume.txt', text]);

@@ -40,7 +40,8 @@ const cyrillic = written(
 const tokens = text =>
   text.match(/[\p{sc=Latin}\p{sc=Cyrillic}\p{M}\d]+|[\p{L}\p{sc=Han}]/gu) ?? [];
 
-const pdftotext = bytes => spawnSync('pdftotext', ['-', '-'], { input: bytes, encoding: 'utf8' });
+const pdftotext = (bytes, mode = '-raw') =>
+  spawnSync('pdftotext', [mode, '-', '-'], { input: bytes, encoding: 'utf8' });
 
 const jobs = (count, lines = 1) =>
   Array.from({ length: count }, (_, index) => ({
@@ -87,7 +88,8 @@ for (const theme of RESUME_THEMES) {
         const pdf = await pdfOf(
           documentOf(sample({ theme, fitOnePage: true, hiddenFields: ['phone', 'links'] })),
         );
-        expect(tokens(pdftotext(pdf.bytes).stdout)).toEqual(tokens(pdf.text));
+        for (const mode of ['-raw', '-layout'])
+          expect(tokens(pdftotext(pdf.bytes, mode).stdout)).toEqual(tokens(pdf.text));
       }
     });
 
@@ -103,22 +105,23 @@ for (const theme of RESUME_THEMES) {
         await paginator.show(documentOf(records({ theme }, [...jobs(1, lines), course])));
         const texts = await pageTexts(page);
         const place = texts.findIndex(text => text.includes('Education'));
-        expect(texts[place]).toMatch(/Education\s+Degree\s+School\s+Thesis/);
+        expect(texts[place]).toMatch(/Education\s+School\s+Degree\s+Thesis/);
         places.add(place);
       }
       expect([...places]).toEqual([0, 1]);
     });
 
-    test('later pages carry the name and the page number', async ({ pdfOf }) => {
+    test('pages are numbered after their text, later ones carry the name, and no short job is divided', async ({
+      pdfOf,
+    }) => {
       const { pages } = await pdfOf(
-        documentOf(records({ theme, personal: { fullName: 'Eva Roth' } }, jobs(30))),
+        documentOf(records({ theme, personal: { fullName: 'Eva Roth' } }, jobs(20, 5))),
       );
       expect(pages.length).toBeGreaterThan(2);
-      expect(
-        pages.map(({ text }) => /Eva Roth\s*·\s*(\d) \/ (\d)/.exec(text)?.slice(1).join('/')),
-      ).toEqual(
-        pages.map((_, index) => (index === 0 ? undefined : `${index + 1}/${pages.length}`)),
-      );
+      pages.forEach(({ text }, index) => {
+        expect(text).toMatch(index === 0 ? /^Eva Roth\nExperience/ : /^Eva Roth\nFirm \d+\n/);
+        expect(text).toMatch(new RegExp(`Short\\n${index + 1} */ *${pages.length}$`));
+      });
     });
 
     test('densities differ, and fitting to one page works or says that it cannot', async ({

@@ -17,6 +17,10 @@ const FINISHING_SHARE = 0.05;
 
 let jobs = 0;
 
+export function refuseIfEmpty({ parts }: Typesetting['document']): void {
+  if (parts.every(({ blocks }) => blocks.length === 0)) throw new UserError('error.pdfEmpty');
+}
+
 /** Lays out, converts and joins a document, and gives the PDF in base64. Rejects once `signal` is aborted. */
 export async function exportPdf(
   page: Remote<PaginatorPage>,
@@ -24,7 +28,7 @@ export async function exportPdf(
   { onProgress, signal }: ExportOptions = {},
 ): Promise<string> {
   const { parts, paper, title, language } = document;
-  if (parts.length === 0) throw new UserError('error.pdfEmpty');
+  refuseIfEmpty(document);
   const job = ++jobs;
   let partsDone = 0;
   const stopIfCancelled = () => {

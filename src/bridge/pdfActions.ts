@@ -2,7 +2,7 @@ import { fileName } from '../domain/fileName';
 import { canConvert } from '../services/pdf/pdf';
 import { openPrintDialog, sharePdf } from '../services/pdf/pdfOutput';
 import type { Remote } from './contracts/channel';
-import { exportPdf, type ExportOptions } from './exportPdf';
+import { exportPdf, refuseIfEmpty, type ExportOptions } from './exportPdf';
 import type { PaginatorPage, Typesetting } from './contracts/paginatorContract';
 
 type Page = Remote<PaginatorPage>;
@@ -14,16 +14,34 @@ async function pdfFile(page: Page, request: Typesetting, options?: ExportOptions
   };
 }
 
-export function printPages(page: Page, request: Typesetting): Promise<void> {
-  return openPrintDialog({
+/** A phone cannot stop a conversion, but nobody has to wait for it. Gives nothing once cancelled. */
+function untilCancelled<T>(work: Promise<T>, { signal }: ExportOptions): Promise<T | undefined> {
+  const cancelled = new Promise<undefined>(resolve =>
+    signal?.addEventListener('abort', () => resolve(undefined)),
+  );
+  return Promise.race([cancelled, work]).catch((error: unknown) => {
+    if (!signal?.aborted) throw error;
+    return undefined;
+  });
+}
+
+export async function printPages(
+  page: Page,
+  request: Typesetting,
+  options: ExportOptions = {},
+): Promise<void> {
+  refuseIfEmpty(request.document);
+  const dialog = openPrintDialog({
     title: request.document.title,
     paper: request.document.paper,
-    pdf: () => pdfFile(page, request),
+    pdf: () => pdfFile(page, request, options),
     async html() {
       const [all] = await page.printable({ ...request, pagesPerBatch: Number.MAX_SAFE_INTEGER });
+      if (options.signal?.aborted) throw new Error('Cancelled');
       return all?.html ?? '';
     },
   });
+  await untilCancelled(dialog, options);
 }
 
 /** Shares the PDF; where none can be made, opens the print dialog, which can save one. False means cancelled. */
@@ -32,17 +50,10 @@ export async function savePdf(
   request: Typesetting,
   options: ExportOptions,
 ): Promise<boolean> {
-  if (!(await canConvert())) return printPages(page, request).then(() => true);
-  const { signal } = options;
-  // A phone cannot stop a conversion, but nobody has to wait for it.
-  const cancelled = new Promise<undefined>(resolve =>
-    signal?.addEventListener('abort', () => resolve(undefined)),
-  );
-  const file = await Promise.race([cancelled, pdfFile(page, request, options)]).catch(
-    (error: unknown) => {
-      if (!signal?.aborted) throw error;
-    },
-  );
+  const converts = await untilCancelled(canConvert(), options);
+  if (options.signal?.aborted) return false;
+  if (!converts) return printPages(page, request, options).then(() => !options.signal?.aborted);
+  const file = await untilCancelled(pdfFile(page, request, options), options);
   if (file) await sharePdf(file);
   return Boolean(file);
 }

@@ -9,6 +9,8 @@ export interface Margins {
   left: number;
 }
 
+export type Typeface = 'sans' | 'serif' | 'poppins' | 'inter' | 'source-sans' | 'garamond' | 'lora';
+
 /** A run of pages that starts on a new sheet: a résumé, a letter, or one row of a mail merge. */
 export interface PrintPart {
   /**
@@ -21,6 +23,8 @@ export interface PrintPart {
   firstPageArt?: string;
   /** Markup laid over each later page; `data-page-number` and `data-page-count` elements are filled in. */
   laterPageArt?: string;
+  /** Markup at the foot of every page, if there are several. It is filled in likewise, and read after the page's text. */
+  footer?: string;
 }
 
 /** What the paginator lays out. Plain JSON, so that it crosses into the WebView. */
@@ -33,8 +37,8 @@ export interface PrintDocument {
   /** The first page's top margin, where it differs. */
   firstPageTop?: number;
   /**
-   * Styles for `.page` and what is inside it: `.art`, then `.flow` with the blocks. The fonts are
-   * `var(--sans)`, `--serif`, `--poppins`, `--inter`, `--source-sans`, `--garamond` and `--lora`.
+   * Styles for `.page` and what is inside it: `.art`, then `.flow` with the blocks. Each `Typeface` is
+   * a variable, as in `var(--lora)`; `var(--lora-wide)` is the same with the CJK face first.
    */
   css: string;
   parts: PrintPart[];

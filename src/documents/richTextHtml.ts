@@ -1,9 +1,17 @@
 import { fieldOf, labelOf } from '../domain/letters/fields';
+import { directionOf, type Direction } from '../domain/richText/direction';
 import { borderOf, cellShape, columnShares } from '../domain/richText/richTable';
-import { isEmptyLine, type RichMark, type RichNode } from '../domain/richText/richText';
+import {
+  isEmptyLine,
+  linesOf,
+  plainText,
+  type RichMark,
+  type RichNode,
+} from '../domain/richText/richText';
 import { tidyRichText } from '../domain/richText/tidyRichText';
 import { html, type Html } from './html';
 import { borderStyleOf, TABLE_CSS } from './tableBorders';
+import { printerFor, TEXT_CSS } from './textHtml';
 
 export interface RichBlock {
   markup: Html;
@@ -19,26 +27,50 @@ function marked(inner: Html, { type, attrs }: RichMark): Html {
   return tag ? html`<${tag}>${inner}</${tag}>` : inner;
 }
 
-function inline(node: RichNode): Html {
-  if (node.type === 'hardBreak') return html`<br>`;
-  const inner =
-    node.type === 'field'
-      ? html`<span class="field">{{${labelOf(fieldOf(node))}}}</span>`
-      : html`${node.text}`;
-  return (node.marks ?? []).reduceRight(marked, inner);
+/** A link that shows its address is not broken at a hyphen or a slash. */
+const isAddress = ({ text = '', marks }: RichNode) =>
+  /^\S+\.\S+$/.test(text) && marks?.[0]?.type === 'link';
+
+const wordsOf = (nodes: RichNode[]) => nodes.map(({ text }) => text ?? ' ').join('');
+
+/** One line of a paragraph. In an address, say, each may run its own way. */
+function line(nodes: RichNode[], around: Direction): Html {
+  const words = wordsOf(nodes);
+  const print = printerFor(words);
+  const content = nodes.map(node => {
+    const inner =
+      node.type === 'field'
+        ? html`<span class="field">{{${labelOf(fieldOf(node))}}}</span>`
+        : html`${print(node.text ?? '')}`;
+    const markup = (node.marks ?? []).reduceRight(marked, inner);
+    return isAddress(node) ? html`<span class="whole">${markup}</span>` : markup;
+  });
+  const direction = directionOf(words) ?? 'ltr';
+  return direction === around || !words
+    ? html`${content}`
+    : html`<bdi dir="${direction}">${content}</bdi>`;
 }
 
-function textBlock({ type, attrs, content = [] }: RichNode): Html {
+const turned = (direction: Direction, around: Direction) =>
+  direction !== around && html` dir="${direction}"`;
+
+function textBlock({ type, attrs, content = [] }: RichNode, around: Direction): Html {
+  const direction = directionOf(wordsOf(content)) ?? around;
+  const lines = linesOf(content).map((nodes, index) => [
+    index > 0 && html`<br>`,
+    line(nodes, direction),
+  ]);
   const { textAlign, role, level } = (attrs ?? {}) as Record<string, string | undefined>;
   // Without a break of its own, an empty line or an empty last line has no height.
   const open = (content[content.length - 1]?.type ?? 'hardBreak') === 'hardBreak';
   const tag = type === 'heading' ? `h${level}` : 'p';
   const attributes = [
     type === 'heading' && html` data-keep`,
+    turned(direction, around),
     role && html` data-role="${role}"`,
     textAlign && html` style="text-align:${textAlign}"`,
   ];
-  return html`<${tag} class="rt"${attributes}>${content.map(inline)}${open && html`<br>`}</${tag}>`;
+  return html`<${tag} class="rt"${attributes}>${lines}${open && html`<br>`}</${tag}>`;
 }
 
 function cell(node: RichNode): Html {
@@ -48,7 +80,7 @@ function cell(node: RichNode): Html {
     colspan > 1 && html` colspan="${colspan}"`,
     rowspan > 1 && html` rowspan="${rowspan}"`,
   ];
-  return html`<${tag}${spans}>${node.content?.map(block)}</${tag}>`;
+  return html`<${tag}${spans}>${node.content?.map(child => block(child, 'ltr'))}</${tag}>`;
 }
 
 function table({ attrs, content: rows = [] }: RichNode): Html {
@@ -58,8 +90,8 @@ function table({ attrs, content: rows = [] }: RichNode): Html {
   return html`<table class="rt rt-table" style="${style}"><colgroup>${columns}</colgroup><tbody>${body}</tbody></table>`;
 }
 
-function block(node: RichNode): Html {
-  const children = () => node.content?.map(block);
+function block(node: RichNode, around: Direction): Html {
+  const children = (direction = around) => node.content?.map(child => block(child, direction));
   switch (node.type) {
     case 'notice':
       return html``;
@@ -73,10 +105,12 @@ function block(node: RichNode): Html {
       return html`<ul class="rt">${children()}</ul>`;
     case 'orderedList':
       return html`<ol class="rt" start="${Number(node.attrs?.start)}" type="${String(node.attrs?.type ?? 1)}">${children()}</ol>`;
-    case 'listItem':
-      return html`<li>${children()}</li>`;
+    case 'listItem': {
+      const direction = directionOf(plainText(node.content?.[0])) ?? around;
+      return html`<li${turned(direction, around)}>${children(direction)}</li>`;
+    }
     default:
-      return textBlock(node);
+      return textBlock(node, around);
   }
 }
 
@@ -85,10 +119,13 @@ export function richTextBlocks(doc: RichNode | undefined): RichBlock[] {
   const nodes = (tidyRichText(doc).content ?? []).filter(node => node.type !== 'notice');
   const isSpace = (node?: RichNode) => isEmptyLine(node) || node?.type === 'pageBreak';
   while (isSpace(nodes[nodes.length - 1])) nodes.pop();
-  return nodes.map(node => ({ markup: block(node), role: node.attrs?.role as string | undefined }));
+  return nodes.map(node => ({
+    markup: block(node, 'ltr'),
+    role: node.attrs?.role as string | undefined,
+  }));
 }
 
-/** Every block has the class `rt`. `--rt-gap` sets the space below a paragraph. */
+/** Every block has the class `rt`. `--rt-gap` sets the space below a paragraph. A browser's own bullets would be drawings in the PDF. */
 export const RICH_TEXT_CSS = `
 .rt { margin: 0 0 var(--rt-gap, 0.6em); overflow-wrap: break-word; }
 p.rt, h1.rt, h2.rt, h3.rt { white-space: pre-wrap; tab-size: 4; }
@@ -97,9 +134,14 @@ h1.rt { font-size: 1.6em; }
 h2.rt { font-size: 1.3em; }
 h3.rt { font-size: 1.1em; }
 hr.rt { border: 0; border-top: 1px solid; }
-ul.rt { padding-left: 1.3em; }
-ol.rt { padding-left: 1.9em; }
+ul.rt, ol.rt { padding: 0; }
+ul.rt { list-style-type: "•  "; }
+ul.rt > li { margin-inline-start: var(--rt-indent, 1.3em); }
+ol.rt > li { margin-inline-start: 1.9em; }
+.rt[dir], li[dir] { text-align: start; }
+.rt-table { direction: ltr; }
 li > .rt { margin-bottom: 0.15em; }
 td > .rt:last-child, th > .rt:last-child { margin-bottom: 0; }
 .rt a { color: inherit; }
+${TEXT_CSS}
 ${TABLE_CSS}`;

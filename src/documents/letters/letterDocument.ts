@@ -88,7 +88,7 @@ export function letterDocument(stored: LetterContent): PrintDocument {
     css: [
       RICH_TEXT_CSS,
       LETTER_CSS,
-      `.page { font-family: var(--${typeface}); }`,
+      `.page { font-family: var(--${typeface}); --wide: var(--${typeface}-wide); }`,
       LANGUAGE_CSS[language],
       language === 'fr' && layout === LAYOUTS.plain ? FRENCH_ADDRESS : '',
       layout.css,

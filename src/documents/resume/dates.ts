@@ -41,10 +41,11 @@ export function printedDate(date: string | undefined, language: Language, withDa
 
 export type Period = Pick<Entry, 'startDate' | 'endDate' | 'current' | 'endExpected'>;
 
-/** Files often write a month as its first or last day. Days print only where some date means one. */
+/** Files often write a month as its first or last day. Days print only where a printed date means one. */
 export function namesDays(periods: readonly Period[]): boolean {
-  return periods.some(({ startDate = '', endDate = '' }) => {
-    const end = dateParts(endDate);
+  return periods.some(period => {
+    const { startDate = '', endDate = '' } = period;
+    const end = isOpenEnded(period) ? undefined : dateParts(endDate);
     return (
       (dateParts(startDate)?.day ?? 1) > 1 ||
       (!!end && (end.day ?? 1) > 1 && !isLastDayOfMonth(localNoon(end)))

@@ -1,4 +1,6 @@
 import type { Density } from '../../domain/records/resume';
+import type { Margins } from '../printDocument';
+import type { Theme } from './themes/theme';
 
 interface Setting {
   /** The body text, in pixels; everything else is measured in it. */
@@ -6,30 +8,46 @@ interface Setting {
   leading: number;
   /** A factor on the gaps between things. */
   space: number;
+  /** A factor on the theme's margins. */
+  margins: number;
 }
 
-export const DENSITY: Record<Density, Setting & { margins: number }> = {
+const DENSITY: Record<Density, Setting> = {
   airy: { size: 14, leading: 1.56, space: 1.25, margins: 1.1 },
   normal: { size: 13.2, leading: 1.43, space: 1, margins: 1 },
   compact: { size: 12.4, leading: 1.34, space: 0.72, margins: 0.82 },
 };
 
-/** Gaps give way before the type does, and the type stops at 8.5 points. */
+/** Gaps and margins give way before the type does, and the type stops at 8.5 points. */
 const TIGHTER: Setting[] = [
-  { size: 13.6, leading: 1.48, space: 1.05 },
-  { size: 13.2, leading: 1.4, space: 0.85 },
-  { size: 12.8, leading: 1.36, space: 0.72 },
-  { size: 12.4, leading: 1.31, space: 0.6 },
-  { size: 12, leading: 1.28, space: 0.52 },
-  { size: 11.7, leading: 1.25, space: 0.46 },
-  { size: 11.34, leading: 1.22, space: 0.4 },
+  { size: 13.6, leading: 1.48, space: 1.05, margins: 1 },
+  { size: 13.2, leading: 1.4, space: 0.85, margins: 0.9 },
+  { size: 12.8, leading: 1.36, space: 0.72, margins: 0.82 },
+  { size: 12.4, leading: 1.31, space: 0.6, margins: 0.76 },
+  { size: 12, leading: 1.28, space: 0.52, margins: 0.72 },
+  { size: 11.7, leading: 1.25, space: 0.46, margins: 0.68 },
+  { size: 11.34, leading: 1.22, space: 0.4, margins: 0.66 },
 ];
 
-export const densityCss = ({ size, leading, space }: Setting) =>
-  `.page { --base: ${size}px; --leading: ${leading}; --space: ${space}; }`;
+function marginsOf({ margins }: Theme, setting: Setting): Margins {
+  const side = (name: keyof Margins) => Math.round(margins[name] * setting.margins);
+  return { top: side('top'), right: side('right'), bottom: side('bottom'), left: side('left') };
+}
 
-/** The chosen density first, so that a résumé that fits already is left alone. */
-export function onePageSteps(density: Density): string[] {
+/** The margins and styles of a density, and the ever tighter styles with which to try for one page. */
+export function spacingOf(theme: Theme, density: Density, firstPageTop: number | undefined) {
   const chosen = DENSITY[density];
-  return [chosen, ...TIGHTER.filter(step => step.space < chosen.space)].map(densityCss);
+  const variables = (setting: Setting) => {
+    const { left, right } = marginsOf(theme, setting);
+    return `.page { --base: ${setting.size}px; --leading: ${setting.leading}; --space: ${setting.space}; --left: ${left}px; --right: ${right}px; }`;
+  };
+  const step = (setting: Setting) => {
+    const { top, right, bottom, left } = marginsOf(theme, setting);
+    return `${variables(setting)} .page { padding: ${firstPageTop ?? top}px ${right}px ${bottom}px ${left}px; }`;
+  };
+  return {
+    margins: marginsOf(theme, chosen),
+    css: variables(chosen),
+    onePageSteps: TIGHTER.filter(({ space }) => space < chosen.space).map(step),
+  };
 }

@@ -71,10 +71,10 @@ test('consecutive roles at one employer share its heading; a later return does n
     'Acme',
     'Lead — 2021 – Present',
     'Engineer — 2018 – 2021',
-    'Clerk',
     'Bolt',
-    'Intern',
+    'Clerk',
     'Acme',
+    'Intern',
   ]);
 });
 

@@ -1,7 +1,7 @@
 import type { Language } from '../../domain/language';
-import { safeHref } from '../../domain/links';
+import { phoneLinks, safeHref } from '../../domain/links';
 import type { Personal } from '../../domain/records/resume';
-import { clean, joined } from '../../domain/text';
+import { clean, fold, joined } from '../../domain/text';
 import { printedDate } from './dates';
 import { linkPiece, piece, type Piece } from './pieces';
 import { WORDING } from './wording';
@@ -28,25 +28,28 @@ function addressOf(personal: Partial<Personal>, language: Language): string {
   }
 }
 
-function phoneHref(phone: string | undefined): string | undefined {
-  // The "(0)" in "+49 (0)30" is not dialled from abroad.
-  const digits = clean(phone)
-    .normalize('NFKC')
-    .replace(/^(\+\d+\s*)\(0\)/, '$1')
-    .replace(/[\s()./‐–-]/g, '');
-  return /^\+?\d{3,}$/.test(digits) ? `tel:${digits}` : undefined;
+/** Here "anna.li" is someone's account, although it could be a host. */
+const NETWORKS =
+  /^(behance|bluesky|discord|dribbble|facebook|github|gitlab|instagram|linkedin|skype|snapchat|telegram|threads|tiktok|twitter|wechat|x|xing|youtube)$/;
+
+/** A profile's label prints unless its address says the same, as "linkedin.com/…" does. */
+function profilePiece({ label, url }: { label: string; url: string }, colon: string): Piece[] {
+  const site = fold(label).replace(/[\s.-]/g, '');
+  const host = /^https?:\/\/([^/?#]+)/.exec(fold(safeHref(url) ?? ''))?.[1] ?? '';
+  if (!site || host.split('.').slice(0, -1).includes(site)) return linkPiece(url);
+  const prefix = clean(label) + colon;
+  const isAccount = NETWORKS.test(site) && /^[^./]+\.[^./]+$/.test(clean(url));
+  return isAccount ? piece(url, { label: prefix, kind: 'link' }) : linkPiece(url, prefix);
 }
 
 export function contactsOf(personal: Partial<Personal>, language: Language): Piece[] {
   const { email, phone, website, links = [] } = personal;
   return [
     ...piece(email, { kind: 'email', href: safeHref(email) }),
-    ...piece(phone, { kind: 'phone', href: phoneHref(phone) }),
+    ...piece(phone, { kind: 'phone', stretches: phoneLinks(clean(phone)) }),
     ...piece(addressOf(personal, language), { kind: 'address' }),
     ...linkPiece(website),
-    ...links.flatMap(({ label, url }) =>
-      linkPiece(url, clean(label) ? clean(label) + WORDING[language].colon : undefined),
-    ),
+    ...links.flatMap(link => profilePiece(link, WORDING[language].colon)),
   ];
 }
 

@@ -1,4 +1,4 @@
-import { safeHref } from '../../domain/links';
+import { safeHref, type LinkedText } from '../../domain/links';
 import { clean } from '../../domain/text';
 
 /** A short run of text on a line that holds several: a contact, a place, a grade. */
@@ -7,6 +7,8 @@ export interface Piece {
   /** Printed before the text, with its colon. */
   label?: string;
   href?: string;
+  /** The same text in stretches, where it holds several links. */
+  stretches?: LinkedText[];
   kind?: 'email' | 'phone' | 'address' | 'link' | 'lead';
 }
 

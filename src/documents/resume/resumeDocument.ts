@@ -4,11 +4,13 @@ import type { ResumeTheme } from '../../domain/records/resume';
 import { fold, joined } from '../../domain/text';
 import type { PrintDocument } from '../printDocument';
 import { RICH_TEXT_CSS } from '../richTextHtml';
-import { DENSITY, densityCss, onePageSteps } from './density';
-import { gutterWidth, resumeBlocks, runningHead } from './markup';
+import { spacingOf } from './density';
+import { PAGE_NUMBER, runningHead } from './headerMarkup';
+import { gutterWidth, resumeBlocks } from './markup';
 import { hasHeader, outlineOf } from './outline';
 import { BASE_CSS, CJK_CSS } from './themes/base';
 import { classic } from './themes/classic';
+import { lookCss, type LookOverrides } from './themes/look';
 import { minimalist } from './themes/minimalist';
 import { modern } from './themes/modern';
 import { pink } from './themes/pink';
@@ -37,37 +39,38 @@ export function resumeDocument(
   stored: Content<'resumes'>,
   entries: readonly Content<'entries'>[],
   fallbackLanguage: Language,
+  overrides: LookOverrides = {},
 ): PrintDocument {
   const resume = withKnownValues('resumes', stored);
   const outline = outlineOf(visibleResume(resume, entries, fallbackLanguage));
   const { language, photo } = outline;
   const theme = THEMES[resume.theme];
-  const density = resume.density ?? 'normal';
-  const scaled = (side: keyof Theme['margins']) =>
-    Math.round(theme.margins[side] * DENSITY[density].margins);
-  const margins = {
-    top: scaled('top'),
-    right: scaled('right'),
-    bottom: scaled('bottom'),
-    left: scaled('left'),
-  };
+  const eastAsian = language === 'ja' || language === 'zh';
+  const firstPageTop = hasHeader(outline) ? theme.firstPageTop : undefined;
+  const spacing = spacingOf(theme, resume.density ?? 'normal', firstPageTop);
   return {
     title: documentTitle(resume, fallbackLanguage),
     language,
     paper: resume.paperSize,
-    margins,
-    firstPageTop: hasHeader(outline) ? theme.firstPageTop : undefined,
+    margins: spacing.margins,
+    firstPageTop,
     css: [
       RICH_TEXT_CSS,
-      `.page { --top: ${margins.top}px; --right: ${margins.right}px; --left: ${margins.left}px; }`,
-      densityCss(DENSITY[density]),
+      lookCss(theme.look, overrides, eastAsian),
+      spacing.css,
       theme.dates === 'left' ? `.page { --gutter: ${gutterWidth(outline)}; }` : '',
       BASE_CSS,
       theme.css,
-      language === 'ja' || language === 'zh' ? CJK_CSS : '',
+      eastAsian ? CJK_CSS : '',
     ].join('\n'),
-    parts: [{ blocks: resumeBlocks(outline, theme), laterPageArt: runningHead(outline) }],
+    parts: [
+      {
+        blocks: resumeBlocks(outline, theme),
+        laterPageArt: runningHead(outline),
+        footer: PAGE_NUMBER,
+      },
+    ],
     images: photo ? [photo] : [],
-    onePageSteps: resume.fitOnePage ? onePageSteps(density) : undefined,
+    onePageSteps: resume.fitOnePage ? spacing.onePageSteps : undefined,
   };
 }

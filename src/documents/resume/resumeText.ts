@@ -1,5 +1,6 @@
 import { LISTS, plainText, type RichNode } from '../../domain/richText/richText';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
+import { numeral } from '../listNumerals';
 import type { Outline } from './outline';
 import type { Piece } from './pieces';
 import type { OutlineItem } from './sectionOutline';
@@ -17,7 +18,10 @@ function proseText(node: RichNode): string {
   return lines(
     children.map((item, index) => {
       const text = proseText(item).replace(/\n/g, '\n  ');
-      return text && `${node.type === 'bulletList' ? '•' : `${start + index}.`} ${text}`;
+      return (
+        text &&
+        `${node.type === 'bulletList' ? '•' : `${numeral(start + index, node.attrs?.type)}.`} ${text}`
+      );
     }),
   );
 }
@@ -30,7 +34,7 @@ function itemText(item: OutlineItem, words: Wording): string {
       return prose(item.text);
     case 'employer':
       return lines([
-        line(item.name),
+        line([item.name, ...item.context]),
         lines(
           item.roles.map(role => itemText(role, words)),
           '\n\n',

@@ -27,10 +27,12 @@ export interface Post {
   closing: Piece[];
 }
 
-/** Consecutive roles at one employer. */
+/** An employer or a school, over the consecutive roles or the course there. */
 export interface Employer {
   shape: 'employer';
-  name: Piece[];
+  name: Piece;
+  /** Beside the name: the place, if every role has the same. */
+  context: Piece[];
   roles: Post[];
 }
 
@@ -99,13 +101,20 @@ function listing(label: string, entries: Entry[], language: Language): Listing {
   };
 }
 
+/** What the heading over a post has said already. */
+type Said = 'nothing' | 'organisation' | 'organisationAndPlace';
+
 /** What a post says besides its description. */
-function partsOf(entry: Entry, language: Language, withDays: boolean, isRole: boolean) {
+function partsOf(entry: Entry, language: Language, withDays: boolean, said: Said) {
   const words = WORDING[language];
   const { title, fieldOfStudy } = entry;
   const dates = printedPeriod(entry, language, withDays);
   const labelled = (label: keyof Wording['labels'], text: string | undefined) =>
     piece(text, { label: words.labels[label] + words.colon });
+  const where = [
+    ...(said === 'nothing' ? organisationOf(entry) : []),
+    ...(said === 'organisationAndPlace' ? [] : piece(entry.location)),
+  ];
   switch (entry.section) {
     case 'education':
       return {
@@ -114,11 +123,7 @@ function partsOf(entry: Entry, language: Language, withDays: boolean, isRole: bo
             ? joined([fieldOfStudy, title], ' ')
             : joined([title, fieldOfStudy], words.comma),
         dates,
-        context: [
-          ...organisationOf(entry),
-          ...piece(entry.location),
-          ...labelled('grade', entry.grade),
-        ],
+        context: [...where, ...labelled('grade', entry.grade)],
       };
     case 'project':
       return {
@@ -150,8 +155,7 @@ function partsOf(entry: Entry, language: Language, withDays: boolean, isRole: bo
         title,
         dates,
         context: [
-          ...(isRole ? [] : organisationOf(entry)),
-          ...piece(entry.location),
+          ...where,
           ...piece(entry.employmentType && words.employment[entry.employmentType]),
         ],
       };
@@ -159,48 +163,55 @@ function partsOf(entry: Entry, language: Language, withDays: boolean, isRole: bo
 }
 
 /** While one entry is typed, the others stay the same objects, and so do their posts. */
-const postOf = memoized(
-  (entry: Entry, language: Language, withDays: boolean, isRole: boolean): Post => {
-    const words = WORDING[language];
-    const { title, dates, context, closing = [] } = partsOf(entry, language, withDays, isRole);
-    return {
-      shape: 'post',
-      // Without a title of its own, a post is headed by the first thing it says.
-      title: clean(title) ? piece(title) : context.slice(0, 1),
-      dates,
-      datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
-      context: clean(title) ? context : context.slice(1),
-      description: descriptionOf(entry),
-      closing,
-    };
-  },
-);
+const postOf = memoized((entry: Entry, language: Language, withDays: boolean, said: Said): Post => {
+  const words = WORDING[language];
+  const { title, dates, context, closing = [] } = partsOf(entry, language, withDays, said);
+  return {
+    shape: 'post',
+    // Without a title of its own, a post is headed by the first thing it says.
+    title: clean(title) ? piece(title) : context.slice(0, 1),
+    dates,
+    datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
+    context: clean(title) ? context : context.slice(1),
+    description: descriptionOf(entry),
+    closing,
+  };
+});
 
 const employerKey = memoized((entry: Entry) => fold(clean(entry.organisation)));
+
+/** Jobs and courses all lead with where they were, so that one role and several look alike. */
+function atOrganisation(
+  entries: [Entry, ...Entry[]],
+  post: (entry: Entry, said: Said) => Post,
+): OutlineItem {
+  const [first] = entries;
+  const [name, ...rest] = organisationOf({ ...first, url: entries.find(role => role.url)?.url });
+  const isUntitled = entries.length === 1 && !clean(first.title) && !clean(first.fieldOfStudy);
+  if (!name || !clean(first.organisation) || isUntitled) return post(first, 'nothing');
+  const onePlace = entries.every(role => clean(role.location) === clean(first.location));
+  return {
+    shape: 'employer',
+    name,
+    context: [...rest, ...(onePlace ? piece(first.location) : [])],
+    roles: entries.map(role => post(role, onePlace ? 'organisationAndPlace' : 'organisation')),
+  };
+}
 
 export function sectionItems(
   { section, entries }: VisibleSection,
   language: Language,
 ): OutlineItem[] {
   const withDays = namesDays(entries);
-  const post = (entry: Entry, isRole = false) => postOf(entry, language, withDays, isRole);
+  const post = (entry: Entry, said: Said = 'nothing') => postOf(entry, language, withDays, said);
   switch (section) {
     case 'experience':
       return splitWhere(
         entries,
         (entry, before) => employerKey(entry) === '' || employerKey(entry) !== employerKey(before),
-      ).map(([first, ...later]) =>
-        later.length === 0
-          ? post(first)
-          : {
-              shape: 'employer',
-              name: organisationOf({
-                ...first,
-                url: [first, ...later].find(role => role.url)?.url,
-              }),
-              roles: [first, ...later].map(role => post(role, true)),
-            },
-      );
+      ).map(roles => atOrganisation(roles, post));
+    case 'education':
+      return entries.map(entry => atOrganisation([entry], post));
     case 'skill':
       return skillGroups(entries).map(([label, skills]) => listing(label, skills, language));
     case 'language':

@@ -5,6 +5,7 @@ import type { Personal } from '../../domain/records/resume';
 import type { NewEntry } from '../../domain/resume/content';
 import { byOrder, printedSections } from '../../domain/resume/order';
 import { isBlank } from '../../domain/richText/richText';
+import { clean, fold } from '../../domain/text';
 import { defaultHeading, type Heading } from './wording';
 
 export interface VisibleSection {
@@ -33,6 +34,16 @@ export function saysSomething(entry: NewEntry): boolean {
   );
 }
 
+/** A hidden city also takes along a region or country of the same name, as Berlin's or Singapore's. */
+function visiblePersonal({ personal, hiddenFields = [] }: Content<'resumes'>): Partial<Personal> {
+  const city = hiddenFields.includes('city') && fold(clean(personal.city));
+  const namesakes = (['region', 'country'] as const).filter(
+    field => city && fold(clean(personal[field])) === city,
+  );
+  const hidden = [...hiddenFields, ...namesakes];
+  return Object.fromEntries(Object.entries(personal).filter(([field]) => !hidden.includes(field)));
+}
+
 export function visibleResume(
   stored: Content<'resumes'>,
   storedEntries: readonly Content<'entries'>[],
@@ -46,9 +57,7 @@ export function visibleResume(
   const shown = entries.filter(entry => !entry.hidden && saysSomething(entry)).sort(byOrder);
   return {
     language,
-    personal: Object.fromEntries(
-      Object.entries(resume.personal).filter(([field]) => !resume.hiddenFields?.includes(field)),
-    ),
+    personal: visiblePersonal(resume),
     photo: resume.photoHidden ? undefined : resume.photoUri || undefined,
     summaryHeading: headingOf('summary'),
     sections: printedSections(resume)

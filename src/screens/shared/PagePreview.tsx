@@ -26,7 +26,7 @@ import { usePaginator } from './usePaginator';
 export interface PagePreviewHandle {
   /** Shares the PDF of the document on show, or of another. False means that it was cancelled. */
   savePdf(options?: ExportOptions & { document?: PrintDocument }): Promise<boolean>;
-  print(): Promise<void>;
+  print(options?: ExportOptions): Promise<void>;
 }
 
 type Props = {
@@ -67,7 +67,7 @@ export function PagePreview({ document, onLayout, ref }: Props) {
       withPage(page => savePdf(page, { document: other, interfaceLanguage }, options)).then(
         Boolean,
       ),
-    print: () => withPage(page => printPages(page, request)),
+    print: options => withPage(page => printPages(page, request, options)),
   }));
 
   return (

@@ -129,7 +129,7 @@ test('a PDF with another number of pages than the preview is refused', async () 
 
 test('a file that iOS failed to write is an error', async () => {
   generatePDF.mockResolvedValue({ filePath: '/tmp/never.pdf', numberOfPages: '1' });
-  await expect(savePdf(page, letters(1), {})).rejects.toThrow('ENOENT');
+  await expect(savePdf(page, letters(1), {})).rejects.toMatchObject({ key: 'error.pdfFailed' });
 });
 
 test('a converter that gives up or never answers is reported, and the queue goes on', async () => {
@@ -152,4 +152,26 @@ test('printing hands over a bare path, whose file outlives a later share', async
   const [{ filePath, jobName }] = RNPrint.print.mock.calls[0];
   expect(files.get(filePath).toString()).toBe('page0 page1');
   expect(jobName).toBe('Zoë 1 履歴書.pdf');
+});
+
+test('a converter that fails is reported in plain words', async () => {
+  generatePDF.mockRejectedValueOnce(new Error('java.lang.NullPointerException'));
+  await expect(savePdf(page, letters(1), {})).rejects.toMatchObject({ key: 'error.pdfFailed' });
+});
+
+test('a document with nothing on it is neither saved nor printed', async () => {
+  for (const output of [savePdf, printPages])
+    await expect(output(page, request([[]]), {})).rejects.toMatchObject({ key: 'error.pdfEmpty' });
+  expect(generatePDF).not.toHaveBeenCalled();
+});
+
+test('cancelled printing opens no dialog when the converter answers after all', async () => {
+  const controller = new AbortController();
+  generatePDF.mockImplementation(options => {
+    controller.abort();
+    return converter(options);
+  });
+  await printPages(page, letters(1), { signal: controller.signal });
+  await convertToPdf(conversion);
+  expect(RNPrint.print).not.toHaveBeenCalled();
 });

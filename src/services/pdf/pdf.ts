@@ -3,7 +3,7 @@ import { readFile, unlink } from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { SHEETS } from '../../documents/paperSize';
 import type { Paper } from '../../domain/paper';
-import { UserError } from '../../domain/userError';
+import { patiently } from './converterErrors';
 
 export interface Conversion {
   /** Static, with its fonts and images inlined. */
@@ -20,33 +20,18 @@ export interface ConvertedPdf {
   finished: boolean;
 }
 
-// Android gives up by itself after 30 s; iOS never does.
-const TIMEOUT_MS = 45_000;
-
 let queue: Promise<unknown> = Promise.resolve();
-
-function withTimeout<T>(work: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new UserError('error.pdfTimeout')), TIMEOUT_MS);
-    void work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 async function convert({ html, paper }: Conversion): Promise<ConvertedPdf> {
   // Android drops the fractions, and A4 would come out a point short.
   const points = Platform.OS === 'android' ? Math.round : Number;
-  const { filePath, numberOfPages } = await withTimeout(
-    generatePDF({
-      html,
-      width: points(SHEETS[paper].width),
-      height: points(SHEETS[paper].height),
-      padding: 0,
-      bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
-    }),
-  ).catch((error: unknown) => {
-    const { code } = error as { code?: string };
-    throw code === 'PDF_CONVERSION_TIMEOUT' ? new UserError('error.pdfTimeout') : error;
+  const { filePath, numberOfPages } = await generatePDF({
+    html,
+    width: points(SHEETS[paper].width),
+    height: points(SHEETS[paper].height),
+    padding: 0,
+    bgColor: '#FFFFFF',
+    shouldPrintBackgrounds: true,
   });
   try {
     // iOS reports success even when its write has failed; reading the file shows that.
@@ -66,7 +51,7 @@ export const canConvert = (): Promise<boolean> => Promise.resolve(true);
 /** Two conversions at once corrupt each other on both systems, so they wait in one queue. */
 export function convertToPdf(conversion: Conversion, signal?: AbortSignal): Promise<ConvertedPdf> {
   const result = queue.then(() =>
-    signal?.aborted ? Promise.reject(new Error('Cancelled')) : convert(conversion),
+    signal?.aborted ? Promise.reject(new Error('Cancelled')) : patiently(convert(conversion)),
   );
   queue = result.catch(() => undefined);
   return result;

@@ -1,3 +1,4 @@
+import { patiently } from './converterErrors';
 import type * as Phone from './pdf';
 
 // Served by web/host/pdfEndpoint.ts.
@@ -7,14 +8,14 @@ let available = false;
 
 /** Asking also starts the host's browser, so the first PDF does not wait for it. */
 export const canConvert: typeof Phone.canConvert = async () => {
-  available ||= await fetch(`${ENDPOINT}/start`, { method: 'POST' })
+  available ||= await patiently(fetch(`${ENDPOINT}/start`, { method: 'POST' }))
     .then(response => response.json())
     .then((answer: { available?: boolean }) => answer.available === true)
     .catch(() => false);
   return available;
 };
 
-export const convertToPdf: typeof Phone.convertToPdf = async ({ html, paper, whole }, signal) => {
+const convert: typeof Phone.convertToPdf = async ({ html, paper, whole }, signal) => {
   const response = await fetch(`${ENDPOINT}?paper=${paper}&tagged=${whole}`, {
     method: 'POST',
     headers: { 'Content-Type': 'text/plain; charset=utf-8' },
@@ -28,3 +29,6 @@ export const convertToPdf: typeof Phone.convertToPdf = async ({ html, paper, who
     finished: whole,
   };
 };
+
+export const convertToPdf: typeof Phone.convertToPdf = (conversion, signal) =>
+  patiently(convert(conversion, signal));

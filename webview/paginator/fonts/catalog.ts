@@ -1,3 +1,5 @@
+import type { Typeface } from '../../../src/documents/printDocument';
+
 export interface Face {
   /** The CSS name. Its prefix keeps an installed font of the same name from standing in. */
   family: string;
@@ -65,7 +67,7 @@ export const SANS = latin('Noto Sans');
 export const SERIF = latin('Noto Serif');
 
 /** By the CSS variable that documents name them with. */
-export const TYPEFACES: Record<string, { family: Family; serif: boolean }> = {
+export const TYPEFACES: Record<Typeface, { family: Family; serif: boolean }> = {
   sans: { family: SANS, serif: false },
   serif: { family: SERIF, serif: true },
   poppins: { family: latin('Poppins'), serif: false },

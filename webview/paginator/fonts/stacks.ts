@@ -7,6 +7,8 @@ export type CjkLanguage = keyof typeof CJK;
 
 export const isCjk = (language: Language): language is CjkLanguage => language in CJK;
 
+const isIdeograph = (character: string) => /\p{Script=Han}/u.test(character);
+
 async function covers(family: Family, characters: string[]): Promise<boolean> {
   if (characters.length === 0) return true;
   const known = await charactersOf(family.regular);
@@ -22,8 +24,13 @@ async function cjkLanguageOf(
   if (characters.some(character => /[\p{Script=Hiragana}\p{Script=Katakana}]/u.test(character)))
     return 'ja';
   if (interfaceLanguage === 'zh') return 'zh';
-  const ideographs = characters.filter(character => /\p{Script=Han}/u.test(character));
+  const ideographs = characters.filter(isIdeograph);
   return (await covers(CJK.ja.sans, ideographs)) ? 'ja' : 'zh';
+}
+
+/** The serif faces hold only the common ideographs. One rare character would stand out in its word, so all take the sans. */
+async function hasSerifs(cjk: CjkLanguage, characters: string[]): Promise<boolean> {
+  return covers(CJK[cjk].serif, characters.filter(isIdeograph));
 }
 
 /** Declares the font variables that a document names, and loads the upright faces that they start with. */
@@ -32,7 +39,7 @@ export async function chooseFonts(
 ): Promise<{ variables: string; cjk: CjkLanguage }> {
   const { css, parts, onePageSteps = [] } = request.document;
   const markup = parts
-    .map(part => [part.firstPageArt, part.laterPageArt, ...part.blocks].join(''))
+    .map(part => [part.firstPageArt, part.laterPageArt, part.footer, ...part.blocks].join(''))
     .join('');
   const characters = [...new Set(markup.match(/[^ -~]+/g)?.join(''))];
   const latinLetters = characters.filter(character => /\p{Script=Latin}/u.test(character));
@@ -49,9 +56,13 @@ export async function chooseFonts(
     // A typeface without, say, Vietnamese letters gives way altogether; words in two typefaces look broken.
     const first = (await covers(family, latinLetters)) ? family : base;
     if (named) await Promise.all(first.faces.filter(face => !face.italic).map(loadFace));
-    const stack = new Set([first, base, serif ? own.serif : own.sans, own.sans, other.sans]);
-    const names = [...stack].map(({ name }) => `"${name}"`);
-    return `--${variable}:${names.join()},${serif ? 'serif' : 'sans-serif'};`;
+    const wide = serif && (await hasSerifs(cjk, characters)) ? own.serif : own.sans;
+    const stack = (...families: Family[]) =>
+      [...new Set([...families, own.sans, other.sans])]
+        .map(({ name }) => `"${name}"`)
+        .concat(serif ? 'serif' : 'sans-serif')
+        .join();
+    return `--${variable}:${stack(first, base, wide)};--${variable}-wide:${stack(wide, first, base)};`;
   });
   return { variables: (await Promise.all(declarations)).join(''), cjk };
 }

@@ -8,6 +8,7 @@ const BEFORE = `
 :where(.page a) { color: inherit; text-decoration: none; }
 :where(.page td, .page th) { vertical-align: top; }
 .art { position: absolute; top: 0; right: 0; bottom: 0; left: 0; }
+.foot { position: absolute; right: 0; bottom: 0; left: 0; }
 .flow { position: relative; display: flow-root; }
 .page {
   position: relative; overflow: hidden; contain: strict;

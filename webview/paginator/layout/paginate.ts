@@ -8,7 +8,10 @@ const LOOKAHEAD = 70;
 /** In characters of markup. */
 const SHORT_PART = 12_000;
 
-const artMarkup = new WeakMap<Element, string | undefined>();
+const layerMarkup = {
+  art: new WeakMap<Element, string | undefined>(),
+  foot: new WeakMap<Element, string | undefined>(),
+};
 
 const box = (className: string) => Object.assign(document.createElement('div'), { className });
 
@@ -67,15 +70,22 @@ function fillPage(page: Element, opening: Opening, feeder: Feeder): Opening {
   return { first: false, start: feeder.next, lead: tail, carried };
 }
 
-function setArt(page: Element, markup: string | undefined, parse: Parse) {
-  if (artMarkup.get(page) === markup) return;
-  artMarkup.set(page, markup);
-  page.querySelector(':scope > .art')?.remove();
-  if (markup) page.insertBefore(box('art'), page.firstChild).append(parse(markup));
+/** Art lies under the flow. The foot comes after it, which is also the order in which a PDF is read. */
+function setLayer(
+  page: Element,
+  layer: keyof typeof layerMarkup,
+  markup: string | undefined,
+  parse: Parse,
+) {
+  if (layerMarkup[layer].get(page) === markup) return;
+  layerMarkup[layer].set(page, markup);
+  page.querySelector(`:scope > .${layer}`)?.remove();
+  if (markup)
+    page.insertBefore(box(layer), layer === 'art' ? page.firstChild : null).append(parse(markup));
 }
 
 function fillSlots(page: Element, selector: string, value: number) {
-  for (const slot of page.querySelectorAll(`:scope > .art ${selector}`)) {
+  for (const slot of page.querySelectorAll(`:scope > :not(.flow) ${selector}`)) {
     if (slot.textContent !== String(value)) slot.textContent = String(value);
   }
 }
@@ -92,7 +102,7 @@ export function* paginate(
   if (parts.length > 1 && !sheets.firstChild) tryOnePageEach(parts, sheets, parse);
   let count = 0;
   let old = sheets.firstElementChild;
-  for (const { blocks, firstPageArt, laterPageArt } of parts) {
+  for (const { blocks, firstPageArt, laterPageArt, footer } of parts) {
     const feeder = new Feeder(blocks, parse);
     const pages: Element[] = [];
     let opening: Opening = { first: true, start: 0, lead: '' };
@@ -109,7 +119,9 @@ export function* paginate(
         if (opening.first || !old?.hasAttribute('data-first')) old?.remove();
         opening = fillPage(page, opening, feeder);
       }
-      setArt(page, pages.length === 0 ? firstPageArt : laterPageArt, parse);
+      const isOnly = pages.length === 0 && !opening.lead && feeder.done;
+      setLayer(page, 'art', pages.length === 0 ? firstPageArt : laterPageArt, parse);
+      setLayer(page, 'foot', isOnly ? undefined : footer, parse);
       fillSlots(page, '[data-page-number]', pages.push(page));
       old = page.nextElementSibling;
       count += 1;

@@ -1,14 +1,15 @@
 import type { Margins } from '../../printDocument';
+import type { Look } from './look';
 
 export interface Theme {
+  look: Look;
   /** At normal density. The styles can read the side margins as `--left` and `--right`. */
   margins: Margins;
   /** The first page's top margin, for a header that starts at the sheet's edge. */
   firstPageTop?: number;
-  /** Where a post's dates stand: ruled off to the right or left of its title, beside it, or above it. */
-  dates: 'right' | 'left' | 'beside' | 'above';
-  /** A skill group's name runs into its line, stands in the dates' column, or heads a row of tags. */
-  skills: 'line' | 'column' | 'tags';
+  /** Dates stand at the right edge, or share a column on the left with the names of skill groups. */
+  dates: 'right' | 'left';
   contactIcons?: boolean;
+  /** Names no colour and no typeface, only the variables of `lookCss`. */
   css: string;
 }
