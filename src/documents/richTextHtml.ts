@@ -1,17 +1,12 @@
 import { fieldOf, labelOf } from '../domain/letters/fields';
-import { directionOf, type Direction } from '../domain/richText/direction';
+import { directionOf, hasRightToLeft, type Direction } from '../domain/richText/direction';
+import { isLiteral } from '../domain/letters/fields/tree';
 import { borderOf, cellShape, columnShares } from '../domain/richText/richTable';
-import {
-  isEmptyLine,
-  linesOf,
-  plainText,
-  type RichMark,
-  type RichNode,
-} from '../domain/richText/richText';
+import { isEmptyLine, linesOf, type RichMark, type RichNode } from '../domain/richText/richText';
 import { tidyRichText } from '../domain/richText/tidyRichText';
 import { html, type Html } from './html';
 import { borderStyleOf, TABLE_CSS } from './tableBorders';
-import { printerFor, TEXT_CSS } from './textHtml';
+import { isolated, printerFor, TEXT_CSS } from './textHtml';
 
 export interface RichBlock {
   markup: Html;
@@ -33,19 +28,25 @@ const isAddress = ({ text = '', marks }: RichNode) =>
 
 const wordsOf = (nodes: RichNode[]) => nodes.map(({ text }) => text ?? ' ').join('');
 
+/** A value that was filled in decides the direction only where it stands alone. */
+const directionIn = (nodes: RichNode[] = []) =>
+  directionOf(wordsOf(nodes.filter(node => !isLiteral(node)))) ?? directionOf(wordsOf(nodes));
+
 /** One line of a paragraph. In an address, say, each may run its own way. */
 function line(nodes: RichNode[], around: Direction): Html {
   const words = wordsOf(nodes);
   const print = printerFor(words);
+  const isMixed = hasRightToLeft(words);
   const content = nodes.map(node => {
     const inner =
       node.type === 'field'
         ? html`<span class="field">{{${labelOf(fieldOf(node))}}}</span>`
         : html`${print(node.text ?? '')}`;
     const markup = (node.marks ?? []).reduceRight(marked, inner);
+    if (isMixed && isLiteral(node)) return isolated(node.text ?? '', markup);
     return isAddress(node) ? html`<span class="whole">${markup}</span>` : markup;
   });
-  const direction = directionOf(words) ?? 'ltr';
+  const direction = directionIn(nodes) ?? 'ltr';
   return direction === around || !words
     ? html`${content}`
     : html`<bdi dir="${direction}">${content}</bdi>`;
@@ -55,7 +56,7 @@ const turned = (direction: Direction, around: Direction) =>
   direction !== around && html` dir="${direction}"`;
 
 function textBlock({ type, attrs, content = [] }: RichNode, around: Direction): Html {
-  const direction = directionOf(wordsOf(content)) ?? around;
+  const direction = directionIn(content) ?? around;
   const lines = linesOf(content).map((nodes, index) => [
     index > 0 && html`<br>`,
     line(nodes, direction),
@@ -106,7 +107,7 @@ function block(node: RichNode, around: Direction): Html {
     case 'orderedList':
       return html`<ol class="rt" start="${Number(node.attrs?.start)}" type="${String(node.attrs?.type ?? 1)}">${children()}</ol>`;
     case 'listItem': {
-      const direction = directionOf(plainText(node.content?.[0])) ?? around;
+      const direction = directionIn(node.content?.[0]?.content) ?? around;
       return html`<li${turned(direction, around)}>${children(direction)}</li>`;
     }
     default:

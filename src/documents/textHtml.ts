@@ -1,4 +1,4 @@
-import { directionOf, hasRightToLeft, ISOLATED } from '../domain/richText/direction';
+import { directionOf, hasRightToLeft } from '../domain/richText/direction';
 import { html, type Html, type HtmlPart } from './html';
 
 /** Among right-to-left words, the groups of such a number would print in reverse order. */
@@ -11,6 +11,8 @@ const NEEDS_CARE = /[\u0590-\uffff]/;
 
 type Printer = (text: string) => HtmlPart;
 
+const bare: Printer = text => text;
+
 /** Prints what the pattern's one group matches in one way, and the text between in another. */
 const splitting =
   (pattern: RegExp, inside: Printer, outside: Printer): Printer =>
@@ -22,24 +24,24 @@ const isEastAsian = (line: string) =>
 
 /** A part of a line, set by the conventions of the line's scripts. */
 export function printerFor(line: string): Printer {
-  if (!NEEDS_CARE.test(line)) return text => text;
-  const bare: Printer = text => text.replace(/[\u2068\u2069]/g, '');
+  if (!NEEDS_CARE.test(line)) return bare;
   const marks = isEastAsian(line)
     ? splitting(SHARED_PUNCTUATION, text => html`<span class="wide">${text}</span>`, bare)
     : bare;
-  const words = splitting(KOREAN_PHRASE, text => html`<span lang="ko">${bare(text)}</span>`, marks);
-  const numbers = hasRightToLeft(line)
+  const words = splitting(KOREAN_PHRASE, text => html`<span lang="ko">${text}</span>`, marks);
+  return hasRightToLeft(line)
     ? splitting(GROUPED_NUMBER, text => html`<bdi dir="ltr">${text}</bdi>`, words)
     : words;
-  const value: Printer = text =>
-    html`<bdi dir="${directionOf(text) ?? 'ltr'}">${numbers(text)}</bdi>`;
-  return splitting(ISOLATED, value, numbers);
 }
 
-/** A value that shares its line with others, such as a name or a place. It keeps its own direction. */
+/** Keeps a text's own direction, and keeps it from affecting the order of what surrounds it. */
+export const isolated = (text: string, content: HtmlPart) =>
+  html`<bdi dir="${directionOf(text) ?? 'ltr'}">${content}</bdi>`;
+
+/** A value that shares its line with others, such as a name or a place. */
 export function textHtml(text: string): Html {
-  const inner = html`${printerFor(text)(text)}`;
-  return hasRightToLeft(text) ? html`<bdi dir="${directionOf(text)}">${inner}</bdi>` : inner;
+  const content = printerFor(text)(text);
+  return hasRightToLeft(text) ? isolated(text, content) : html`${content}`;
 }
 
 /** `--wide` is the document's font stack with its Chinese or Japanese face first. */

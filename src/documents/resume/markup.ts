@@ -6,7 +6,7 @@ import { textHtml } from '../textHtml';
 import { headerMarkup } from './headerMarkup';
 import type { Outline } from './outline';
 import { linked, pieceMarkup, pieces, separated, span, tag } from './pieceMarkup';
-import type { Piece } from './pieces';
+import { piece, type Piece } from './pieces';
 import type { Employer, Listing, OutlineItem, Post } from './sectionOutline';
 import type { Theme } from './themes/theme';
 import { bracketed, WORDING, type Wording } from './wording';
@@ -54,13 +54,16 @@ const postBlocks = memoized((post: Post, theme: Theme, place: string, isRole: bo
     ...prose(description, place, closing.length > 0),
     tag('p', `closing ${place}`, pieces(closing)),
   ].filter(block => block.markup);
-  const name = tag('h3', 'title', withAside(title, isRole ? context : []));
-  const when = span('dates', [dates, datesNote]);
+  // The column of dates has no room for a note.
+  const inGutter = theme.dates === 'left';
+  const aside = [...piece(inGutter ? datesNote : ''), ...(isRole ? context : [])];
+  const name = tag('h3', 'title', withAside(title, aside));
+  const when = span('dates', [dates, !inGutter && datesNote]);
   const head = [
     tag(
       'div',
       'line',
-      theme.dates === 'left' ? [html`<span class="gutter">${when}</span>`, name] : [name, when],
+      inGutter ? [html`<span class="gutter">${when}</span>`, name] : [name, when],
     ),
     !isRole && tag('p', 'context', pieces(context)),
   ];

@@ -88,7 +88,7 @@ test('a date of birth has a German label, and leaves nothing when empty or hidde
 
 test('a résumé keeps its language under any interface; one without follows the interface', () => {
   expect(textOf(german(), 'fr')).toBe(textOf(german(), 'en'));
-  expect(textOf(german(), 'fr')).toMatch(/Berufserfahrung\n.*heute/);
+  expect(textOf(german(), 'fr')).toMatch(/Berufserfahrung\n.*\n.*heute/);
   expect(textOf(german({ language: undefined }), 'fr')).toContain('Expérience professionnelle');
 });
 
