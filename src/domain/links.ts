@@ -1,6 +1,8 @@
 import topLevelDomains from 'tlds';
 
 const BARE_ADDRESS = /^(?:[^\s@:/.?#]+\.)+([^\s@:/.?#]+)(:\d+)?([/?#]\S*)?$/;
+/** The reserved ones are in no registry's list. */
+const ENDINGS = new Set([...topLevelDomains, 'example', 'test', 'local']);
 const IP_ADDRESS = /^\d+(\.\d+){3}\b/;
 
 /** The address that typed text may link to: http, https, mailto or tel. A bare host or e-mail address gets its scheme. */
@@ -10,7 +12,7 @@ export function safeHref(typed: string | undefined): string | undefined {
   if (/^[^\s@:/]+@[^\s@:/]+\.[^\s@:/]+$/.test(text)) return `mailto:${text}`;
   // "john.doe" and "Node.js" have the shape of a host, but end in no domain.
   const ending = BARE_ADDRESS.exec(text)?.[1]?.toLowerCase();
-  const isHost = ending && (topLevelDomains.includes(ending) || IP_ADDRESS.test(text));
+  const isHost = ending && (ENDINGS.has(ending) || IP_ADDRESS.test(text));
   return isHost ? `https://${text}` : undefined;
 }
 

@@ -60,11 +60,7 @@ const postBlocks = memoized((post: Post, theme: Theme, place: string, isRole: bo
   const name = tag('h3', 'title', withAside(title, aside));
   const when = span('dates', [dates, !inGutter && datesNote]);
   const head = [
-    tag(
-      'div',
-      'line',
-      inGutter ? [html`<span class="gutter">${when}</span>`, name] : [name, when],
-    ),
+    tag('div', 'line', inGutter ? [html`<span class="gutter">${when}</span>`, name] : [name, when]),
     !isRole && tag('p', 'context', pieces(context)),
   ];
   return [tag('div', `head ${place}`, head, rest.length > 0), ...rest];

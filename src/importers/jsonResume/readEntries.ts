@@ -83,11 +83,12 @@ function language(source: Source): Fields[] {
 }
 
 function project(source: Source): Fields[] {
+  const roles = [...source.texts('roles'), source.text('role')];
   const technologies = [...source.texts('keywords'), ...source.texts('technologies')];
   return [
     {
       title: source.text('name', 'title'),
-      role: joined([...source.texts('roles'), source.text('role')], ', ') || undefined,
+      role: joined(roles, /[\u3040-\u9fff]/.test(roles.join()) ? '、' : ', ') || undefined,
       organisation: source.text('entity'),
       technologies: technologies.length > 0 ? technologies : undefined,
       url: readUrl(source),
