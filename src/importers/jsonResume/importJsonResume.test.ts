@@ -266,3 +266,11 @@ test('whatever a file holds, the records are valid and each value is kept or lis
     { numRuns: 500, seed: 12 },
   );
 });
+
+test.each([
+  [['Lead', 'Author'], 'Lead, Author'],
+  [['负责人', '设计'], '负责人、设计'],
+  [['PM', 'デザイナー'], 'PM、デザイナー'],
+])('the roles %j are joined with the comma of their script', (roles, role) => {
+  expect(first('projects', { name: 'A', roles }).role).toBe(role);
+});
