@@ -49,7 +49,7 @@ export const BASE_CSS = `
 .main { margin-right: var(--apart); }
 .top, .head, .employer, .heading, .brief { break-inside: avoid; }
 
-.heading { margin-top: calc(var(--gap) * 1.4); line-height: 1.25; }
+.heading { margin-top: max(var(--gap) * 1.4, var(--entry-gap) * 1.2); line-height: 1.25; }
 .employer, .title { font-size: 1.08em; font-weight: 700; }
 .employer.capitals { font-size: 1.2em; font-weight: 400; line-height: 1.3; letter-spacing: 0.04em; }
 .of-role .title { font-size: 1em; font-weight: 600; }

@@ -13,7 +13,7 @@ export const skin: Theme = {
 .name { font-size: 3.1em; font-weight: 400; line-height: 1.1; }
 .headline { font-size: 1.35em; font-style: italic; color: var(--accent); }
 .photo { width: 8.1em; height: 10.8em; border-radius: 5em 5em 0 0; border: 1px solid var(--soft); padding: 4px; }
-.heading { display: flex; align-items: center; gap: 0.7em; font-size: 1.5em; font-weight: 400; font-style: italic; color: var(--accent); margin-top: calc(var(--gap) * 1.25); }
+.heading { display: flex; align-items: center; gap: 0.7em; font-size: 1.5em; font-weight: 400; font-style: italic; color: var(--accent); }
 .heading::after { content: ''; flex: 1; margin-top: 0.2em; border-top: 1px solid var(--soft); }
 .title, .employer { font-size: 1.1em; font-weight: 600; }
 .of-role .title { font-family: var(--text); --wide: var(--text-wide); font-size: 1.02em; color: var(--accent); }
