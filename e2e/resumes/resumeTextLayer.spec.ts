@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { letterDocument } from '../../src/documents/letters/letterDocument';
 import { resumeDocument } from '../../src/documents/resume/resumeDocument';
 import { english, records } from '../../src/documents/resume/testing/resumes';
-import { fieldFiller } from '../../src/domain/letters/fields';
 import { RESUME_THEMES } from '../../src/domain/records/resume';
 import { bullets, doc, marked, p } from '../../src/testing/richText';
 import { LOGO } from '../support/pageChecks';
@@ -133,11 +132,9 @@ test('each paragraph runs in its own direction, and numbers and values keep thei
     documentOf(records({}, [{ title: 'Job', description: body }])),
     documentOf(records({ personal: { headline: phone } }, [{ title: sentence }])),
     letterOf(
-      fieldFiller(doc('{{a}} was written', 'Call {{b}} today'))(
-        new Map([
-          ['a', sentence],
-          ['b', phone],
-        ]),
+      doc(
+        p(marked(sentence, 'literal'), ' was written'),
+        p('Call ', marked(phone, 'literal'), ' today'),
       ),
     ),
   ]) {
@@ -146,7 +143,7 @@ test('each paragraph runs in its own direction, and numbers and values keep thei
     await expectLeftToRight(page, '+', '20', '100', '555', '0123', 'هاتف');
   }
   await expectLeftToRight(page, 'طورت', 'was written');
-  await paginator.show(letterOf(fieldFiller(doc('{{a}} שלום'))(new Map([['a', 'C++']]))));
+  await paginator.show(letterOf(doc(p(marked('C++', 'literal'), ' שלום'))));
   await expectLeftToRight(page, 'שלום', 'C', '++');
 });
 
