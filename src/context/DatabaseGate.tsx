@@ -4,15 +4,25 @@ import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { Failure, Loading } from '../components/feedback/LoadState';
+import { showError } from '../components/feedback/notices';
 import type { Database } from '../db/database';
+import { storageFaultOf } from '../domain/storageFault';
+import { UserError } from '../domain/userError';
 import { databaseNamed } from '../redux/databases';
 import { queryCache } from '../redux/queries/defineQuery';
 import { useSetting } from '../redux/settings';
 import { claimStorage } from '../services/storage/storageClaim';
 import { DatabaseContext } from '../hooks/useDatabase';
 import { flushDrafts } from '../hooks/useDraft';
+import { DamagedDatabase } from './DamagedDatabase';
 
-type Opening = { name: string; database?: Database; error?: unknown; waiting?: boolean };
+type Opening = {
+  name: string;
+  database?: Database;
+  error?: unknown;
+  waiting?: boolean;
+  damaged?: boolean;
+};
 
 /** Shows the app once the current account's database is open, and refreshes queries after each commit. */
 export function DatabaseGate({ children }: { children: ReactNode }) {
@@ -21,7 +31,8 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
   const name = useSetting('databaseName');
   const [attempt, setAttempt] = useState(0);
   const [opening, setOpening] = useState<Opening>();
-  const { database, error, waiting } = opening?.name === name ? opening : ({} as Partial<Opening>);
+  const { database, error, waiting, damaged } =
+    opening?.name === name ? opening : ({} as Partial<Opening>);
 
   useEffect(() => {
     let current = true;
@@ -29,8 +40,13 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
     claimStorage(() => report({ waiting: true }))
       .then(() => databaseNamed(name))
       .then(
-        opened => report({ database: opened }),
-        (failure: unknown) => report({ error: failure }),
+        opened => {
+          report({ database: opened });
+          void opened.damaged.then(() => report({ damaged: true }));
+          if (opened.readOnly) showError(new UserError('error.storageReadOnly'));
+        },
+        (failure: unknown) =>
+          report({ error: failure, damaged: storageFaultOf(failure) === 'damaged' }),
       );
     return () => {
       current = false;
@@ -52,6 +68,7 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
   }, []);
 
   if (database) return <DatabaseContext value={database}>{children}</DatabaseContext>;
+  if (damaged) return <DamagedDatabase name={name} onDone={() => setAttempt(attempt + 1)} />;
   if (error)
     return (
       <Failure

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { showError } from '../components/feedback/notices';
+import { databaseNamed } from '../redux/databases';
 import { useSetting } from '../redux/settings';
 import { useDatabase } from '../hooks/useDatabase';
 
@@ -9,6 +10,7 @@ const TIDY_EVERY_MS = 24 * 60 * 60_000;
 /** Runs sync while the user is signed in. Its code is loaded only then, so it costs other users nothing. */
 export function SyncHost() {
   const database = useDatabase();
+  const name = useSetting('databaseName');
   const userId = useSetting('userId');
 
   useEffect(() => {
@@ -21,12 +23,12 @@ export function SyncHost() {
   useEffect(() => {
     function tidyLater() {
       // What fails now is done next time, and the user could do nothing about it.
-      import('../sync/tidy').then(({ tidy }) => tidy(database)).catch(() => undefined);
+      import('../sync/tidy').then(({ tidy }) => tidy(databaseNamed, name)).catch(() => undefined);
       timer = setTimeout(tidyLater, TIDY_EVERY_MS);
     }
     let timer = setTimeout(tidyLater, TIDY_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [database]);
+  }, [name]);
 
   return null;
 }

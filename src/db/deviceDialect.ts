@@ -1,4 +1,3 @@
-import { openAsync, type DB, type Scalar } from '@op-engineering/op-sqlite';
 import {
   CompiledQuery,
   SqliteAdapter,
@@ -8,25 +7,22 @@ import {
   type Dialect,
   type Driver,
 } from 'kysely';
+import type { SqliteFile } from '../services/storage/sqliteFile';
 
-function connectionTo(db: DB): DatabaseConnection {
+function connectionTo(db: SqliteFile): DatabaseConnection {
   return {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      const { rows, rowsAffected } = await db.execute(
-        sql,
-        parameters.length > 0 ? (parameters as Scalar[]) : undefined,
-      );
+      const { rows, rowsAffected } = await db.execute(sql, parameters);
       return { rows: rows as Row[], numAffectedRows: BigInt(rowsAffected) };
     },
     streamQuery() {
-      throw new Error('op-sqlite does not stream');
+      throw new Error('The device’s SQLite does not stream');
     },
   };
 }
 
-/** Kysely over op-sqlite. Kysely lends SQLite's one connection to one caller at a time. */
-export async function deviceDialect(name: string): Promise<Dialect> {
-  const db = await openAsync({ name: `${name}.sqlite` });
+/** Kysely over the device's SQLite. Kysely lends SQLite's one connection to one caller at a time. */
+export function deviceDialect(db: SqliteFile): Dialect {
   const connection = connectionTo(db);
   const run = (statement: string) => async () => {
     await connection.executeQuery(CompiledQuery.raw(statement));
@@ -39,7 +35,7 @@ export async function deviceDialect(name: string): Promise<Dialect> {
     commitTransaction: run('COMMIT'),
     // A full disk rolls back by itself; the ROLLBACK that then fails must not hide that cause.
     rollbackTransaction: () => run('ROLLBACK')().catch(() => undefined),
-    destroy: () => db.closeAsync(),
+    destroy: () => db.close(),
   };
   return {
     createDriver: () => driver,

@@ -3,6 +3,9 @@ import type { Sql } from './records';
 type MetaKey =
   | 'account'
   | 'answers'
+  | 'clock'
+  | 'setAsideAt'
+  | 'vacuumDue'
   | 'databases'
   | 'cursor'
   | 'pullAgain'

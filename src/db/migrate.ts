@@ -1,4 +1,4 @@
-import { sql, type Kysely } from 'kysely';
+import { sql } from 'kysely';
 import { isLaterKind, SCHEMAS, type Kind } from '../domain/records/kinds';
 import { fromLater } from '../domain/records/laterKinds';
 import type { Author } from '../domain/sync/stamp';
@@ -6,8 +6,7 @@ import { UserError } from '../domain/userError';
 import { Change } from './change';
 import { first } from './migrations/first';
 import { second } from './migrations/second';
-import { parseRecord } from './records';
-import type { Tables } from './tables';
+import { parseRecord, type Sql } from './records';
 
 /** A released step never changes; a new format adds a step. */
 const MIGRATIONS = [first, second];
@@ -24,14 +23,27 @@ export async function adoptLaterRecords(change: Change): Promise<void> {
   }
 }
 
-export async function migrate(db: Kysely<Tables>, author: Author): Promise<void> {
+async function versionOf(db: Sql): Promise<number> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
-  const version = rows[0]?.user_version ?? 0;
+  return rows[0]?.user_version ?? 0;
+}
+
+async function runSteps(tx: Sql, author: Author) {
+  const steps = MIGRATIONS.slice(await versionOf(tx));
+  for (const statement of steps.flat()) await sql.raw(statement).execute(tx);
+  await adoptLaterRecords(new Change(tx, author));
+  await sql.raw(`PRAGMA user_version = ${MIGRATIONS.length}`).execute(tx);
+}
+
+export async function migrate(db: Sql, author: Author): Promise<void> {
+  const version = await versionOf(db);
   if (version > MIGRATIONS.length) throw new UserError('error.databaseNewer');
-  if (version === MIGRATIONS.length) return;
-  await db.transaction().execute(async tx => {
-    for (const statement of MIGRATIONS.slice(version).flat()) await sql.raw(statement).execute(tx);
-    await adoptLaterRecords(new Change(tx, author));
-    await sql.raw(`PRAGMA user_version = ${MIGRATIONS.length}`).execute(tx);
-  });
+  if (version < MIGRATIONS.length) await db.transaction().execute(tx => runSteps(tx, author));
+}
+
+/** For reading on a full disk: the steps run in a transaction that never ends, and never reaches the file. */
+export async function migrateInMemory(db: Sql, author: Author): Promise<void> {
+  for (const statement of ['PRAGMA journal_mode = MEMORY', 'PRAGMA cache_spill = OFF', 'BEGIN'])
+    await sql.raw(statement).execute(db);
+  await runSteps(db, author);
 }

@@ -1,12 +1,14 @@
-import { linkedAccount } from '../db/account';
 import type { Database } from '../db/database';
-import { removeUnusedImages } from '../db/images';
-import { purge } from '../db/purge';
+import { expire } from '../db/expire';
+import { clearSharedFiles } from '../services/files/sharedFiles';
+import { removeSetAside } from '../services/storage/sqliteFile';
 import { loadCredentials } from './tokenStore';
 
-/** Purges old deletions, removes unused images and clears an earlier install's tokens, whether or not anyone is signed in. */
-export async function tidy(database: Database): Promise<void> {
-  if (await linkedAccount(database.sql)) await database.write(purge, 'sync');
-  await removeUnusedImages(database);
+/** Looks for damage, removes what has expired and clears an earlier install's tokens, whether or not anyone is signed in. */
+export async function tidy(open: (name: string) => Promise<Database>, name: string): Promise<void> {
+  const database = await open(name);
+  // In a damaged database, an image can seem unused.
+  if (await database.check()) await expire(database, () => removeSetAside(name));
+  await clearSharedFiles();
   await loadCredentials(database.author.writer);
 }

@@ -9,6 +9,7 @@ import {
   read,
   resume,
 } from '../../testing/backupFiles';
+import { richTextOf } from '../../domain/richText/richText';
 import { testDatabase } from '../../testing/testDatabase';
 import { saveEdit } from '../drafts';
 import { newApplication } from '../repositories/applications';
@@ -102,6 +103,18 @@ test('records keep their order across pages', async () => {
   expect((await exported(await holding(fileOf({ applications })))).applications).toMatchObject(
     applications,
   );
+});
+
+test('the texts of a large file, which stay in it until they are stored, arrive whole', async () => {
+  const letters = Array.from('abcdefghijkl', id =>
+    letter(id, { body: richTextOf(id.repeat(900_000)) }),
+  );
+  const database = await holding(fileOf({ letters }));
+  expect(await mergeBackup(database, read(fileOf({ letters })))).toMatchObject({
+    kept: 12,
+    copies: 0,
+  });
+  expect((await exported(database)).letters).toMatchObject(letters);
 });
 
 test('the limit is in bytes, not characters', async () => {

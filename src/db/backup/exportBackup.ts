@@ -89,7 +89,8 @@ async function writeRecords(database: Database, db: Sql, file: BackupWriter): Pr
 }
 
 /** Writes a backup file piece by piece. After a failure, what was written is of no use. */
-export function exportBackup(database: Database, write: WriteBytes): Promise<ExportReport> {
+export async function exportBackup(database: Database, write: WriteBytes): Promise<ExportReport> {
+  if (!(await database.check())) throw new UserError('error.databaseDamaged');
   // One transaction, so that a sync cannot land between two tables.
   return database.write(async ({ sql: db }) => {
     const exportedAt = new Date(database.author.now()).toISOString();

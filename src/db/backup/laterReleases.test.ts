@@ -61,7 +61,7 @@ test('an edit and a duplicate keep them, and other faults are still found', asyn
     database.write(change =>
       saveEdit(change, 'resumes', { shown: value, value: { ...value, title } }),
     );
-  expect([await save(''), await save('New')]).toEqual([false, true]);
+  expect([(await save('')).title, (await save('New')).title]).toEqual(['r', 'New']);
   await database.write(change => duplicateResume(change, 'r', () => 'Copy'));
   const { resumes, entries } = await exported(database);
   expect(resumes.map(({ title, theme }) => [title, theme])).toEqual([

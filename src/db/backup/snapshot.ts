@@ -29,6 +29,13 @@ export async function takeSnapshot({ sql: db, author, topics }: Change): Promise
   topics.add('meta');
 }
 
+export async function dropSnapshot({ sql: db, topics }: Change): Promise<void> {
+  await db.deleteFrom('snapshot').execute();
+  await writeMeta(db, 'snapshotAt', undefined);
+  await writeMeta(db, 'vacuumDue', 'yes');
+  topics.add('meta');
+}
+
 export async function readSnapshot(db: Sql): Promise<Snapshot> {
   const records = await storedRecords(kind =>
     db.selectFrom('snapshot').select('data').where('kind', '=', kind).execute(),

@@ -27,6 +27,8 @@ type Fields = Record<string, unknown>;
 type ByKind = Map<Kind, Map<unknown, Records[Kind]>>;
 
 const NAME_LENGTH = 40;
+/** The schemas take these as they are. */
+const LONG_TEXTS = ['body', 'description', 'jobDescription', 'notes'];
 const LONG_AGO = new Date(0).toISOString();
 
 const fieldsOf = (value: unknown) =>
@@ -63,6 +65,18 @@ export function parseWithoutImages(kind: Kind, fields: Fields, inheritedTime?: s
 const fieldSource = (list: List, index: number, field: string) => () =>
   fieldsOf(list.at(index))[field];
 
+/** Parsed, the texts of a large file would take several times its size. They are read from it again on each use. */
+function leaveTextsInFile(record: Fields, list: List, index: number, images: BackupImages) {
+  for (const field of LONG_TEXTS.filter(each => record[each])) {
+    const get = () => {
+      const text = fieldsOf(list.at(index))[field];
+      images.inlineUnknown(text, name => name.endsWith('Uri'));
+      return text;
+    };
+    Object.defineProperty(record, field, { get });
+  }
+}
+
 function readList(name: string, list: List, read: ByKind, images: BackupImages) {
   const kind = isLaterKind(name) ? 'later' : (name as Kind);
   const link = PARENTS[kind];
@@ -92,6 +106,8 @@ function readList(name: string, list: List, read: ByKind, images: BackupImages) 
       record,
       field => field.endsWith('Uri') || (kind === 'later' && field !== 'text'),
     );
+    if (kind !== 'later' && list instanceof LazyList && list.isLarge)
+      leaveTextsInFile(record, list, index, images);
     records?.set(record.id, record);
   }
 }

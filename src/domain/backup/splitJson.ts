@@ -11,6 +11,7 @@ const SPACE = 0x20;
 
 /** Far more than a backup has. */
 const MAX_LISTS = 1000;
+const LARGE_LIST_BYTES = 10_000_000;
 
 /** A list in a JSON file. An item is parsed each time that it is asked for, and not kept. */
 export class LazyList {
@@ -24,6 +25,10 @@ export class LazyList {
   get length(): number {
     const count = this.signs.length - 1;
     return count === 1 && this.bytesOf(0).every(byte => byte <= SPACE) ? 0 : count;
+  }
+
+  get isLarge(): boolean {
+    return (this.signs[this.signs.length - 1] ?? 0) - (this.signs[0] ?? 0) > LARGE_LIST_BYTES;
   }
 
   at(index: number): unknown {

@@ -14,7 +14,6 @@ import { newId } from '../../domain/ids';
 
 export async function openImageFolder(databaseName: string): Promise<ImageFolder> {
   const folder = `${DocumentDirectoryPath}/images/${databaseName}`;
-  await mkdir(folder);
   return {
     read: name => readFile(`${folder}/${name}`, 'base64'),
     // A file only ever appears whole. One that was damaged since is replaced.
@@ -24,13 +23,15 @@ export async function openImageFolder(databaseName: string): Promise<ImageFolder
         if ((await readFile(path, 'base64')) === base64) return;
         await unlink(path);
       }
+      // Not before it is needed, since a full disk must not keep the app from opening.
+      await mkdir(folder);
       const partial = `${CachesDirectoryPath}/${newId()}`;
       await writeFile(partial, base64, 'base64');
       await moveFile(partial, path).catch(async (error: unknown) => {
         if (!(await exists(path))) throw error;
       });
     },
-    list: () => readdir(folder),
+    list: async () => ((await exists(folder)) ? readdir(folder) : []),
     remove: name => unlink(`${folder}/${name}`),
   };
 }

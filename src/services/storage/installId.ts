@@ -9,7 +9,9 @@ export async function installId(): Promise<string> {
   const known = (await exists(FILE)) && (await readFile(FILE));
   if (known) return known;
   const id = newId();
-  await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
-  await writeFile(FILE, id);
+  // On a full disk, an id that lasts for this run does no harm.
+  await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true })
+    .then(() => writeFile(FILE, id))
+    .catch(() => undefined);
   return id;
 }
