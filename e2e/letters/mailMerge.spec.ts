@@ -51,6 +51,7 @@ test('unmatched placeholders are flagged, can be mapped, and are empty only once
   await button(page, 'Firm').click();
   await button(page, 'date').click();
   await button(page, 'The same text in every letter').click();
+  await expect(button(page, 'date')).toContainText('No text yet');
   await field(page, 'Text for date').fill('6 January');
   await button(page, 'Export PDF').click();
   await expect(page.getByText('No column fills: city')).toBeVisible();
@@ -59,6 +60,7 @@ test('unmatched placeholders are flagged, can be mapped, and are empty only once
 
 for (const [encoding, hex, name] of [
   ['Western', '4dfc6c6c6572', 'Müller'],
+  ['Central European', 'a3756b61737a', 'Łukasz'],
   ['Japanese', 'fbfc8bb4', '髙橋'],
 ]) {
   test(`a ${encoding} file prints once its encoding is chosen`, async ({ page }) => {
@@ -66,6 +68,7 @@ for (const [encoding, hex, name] of [
     await chooseCsv(page, Buffer.concat([Buffer.from('name\n'), Buffer.from(hex, 'hex')]));
     await expect(page.getByText('This file is not UTF-8')).toBeVisible();
     await expect(button(page, 'Export PDF')).toHaveCount(0);
+    await expect(button(page, encoding)).toContainText(name);
     await button(page, encoding).click();
     expect(await exportedPages(page)).toEqual([name]);
   });
@@ -114,4 +117,39 @@ test("a starter's date and sender fill themselves, unless a column does", async 
   const [letter] = await exportedPages(page, 'Leave empty and export');
   for (const text of ['Ada Byron', '18 March 2025', '0456']) expect(letter).toContain(text);
   expect(letter).not.toContain('0123');
+});
+
+test('doubtful rows come first and ticked, any row can be seen or left out, and the order stays', async ({ page }) => {
+  await start(page, 'Dear {{name}}, pay {{fee}} by {{date}}.');
+  const rows = ['Ann', 'Bo', 'Cy', '', 'Eve'].map((name, index) => `${name},${index},2026-01-05`);
+  await chooseCsv(page, ['name,fee,date', ...rows, 'Total,10,'].join('\n'));
+  const ticks = page.getByRole('checkbox', { name: /·/, checked: true });
+  await expect(ticks).toHaveText([/Line 5 · Empty: name/, /Line 7 · Looks like a total/, /Ann/, /Bo/, /Cy/, /Eve/]);
+  await button(page, 'Letter for line 6').click();
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.frameLocator('iframe').getByText('Dear Eve').first()).toBeVisible();
+  await button(sheet, 'Close').click();
+  for (const name of [/^Total/, /^Bo/]) await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByText('4 of 6 ticked · 1 to check')).toBeVisible();
+  expect(await exportedPages(page)).toEqual(
+    [' Ann, pay 0', ' Cy, pay 2', ', pay 3', ' Eve, pay 4'].map(words => `Dear${words} by 5 January 2026.`),
+  );
+});
+
+test('the header line, mapping, texts and ticks outlast a corrected file and another template', async ({ page }) => {
+  await seed(page, {
+    templates: ['Invitation', 'Reminder'].map(name => ({ name, body: paragraphs(`${name} {{name}} {{city}}`) })),
+  });
+  await openMailMerge(page, 'Invitation');
+  const file = last => `Exported,today\nWho,Id\nAnn,1\nBo,2\n${last},3`;
+  await chooseCsv(page, file('Cyy'));
+  for (const name of ['Header line', 'Line 2', 'name', 'Who', 'city', 'The same text in every letter'])
+    await button(page, name).click();
+  await field(page, 'Text for city').fill('Bonn');
+  await page.getByRole('checkbox', { name: /^Bo/ }).click();
+  await chooseCsv(page, file('Cy'));
+  await page.getByRole('checkbox', { name: 'Cy · 3' }).waitFor();
+  await button(page, 'Invitation').click();
+  await button(page, 'Reminder').click();
+  expect(await exportedPages(page)).toEqual(['Reminder Ann Bonn', 'Reminder Cy Bonn']);
 });

@@ -5,11 +5,13 @@ import { Button } from '../controls/Button';
 type Props<Item> = {
   items: readonly Item[];
   size: number;
+  /** How many more each press draws. */
+  step?: number;
   children: (shown: Item[]) => ReactNode;
 };
 
-/** A list within a scrolling form, which draws `size` more items at each press. */
-export function Batches<Item>({ items, size, children }: Props<Item>) {
+/** A list within a scrolling form, which draws `size` items at first. */
+export function Batches<Item>({ items, size, step = size, children }: Props<Item>) {
   const { t } = useTranslation();
   const [count, setCount] = useState(size);
   return (
@@ -19,7 +21,7 @@ export function Batches<Item>({ items, size, children }: Props<Item>) {
         <Button
           kind="tinted"
           label={t('common.showMore', { left: items.length - count })}
-          onPress={() => setCount(count + size)}
+          onPress={() => setCount(count + step)}
         />
       )}
     </>

@@ -1,8 +1,26 @@
-import { labelKey, labelOf, type TemplateField } from './fields';
+import { dateParts, type CalendarDate } from '../dates/calendarDate';
 import { fold } from '../text';
+import { labelKey, labelOf, type TemplateField } from './fields';
+
+export interface TableRow {
+  /** Where it starts in the file, from 1. */
+  line: number;
+  cells: string[];
+}
+
+/** A list of recipients. Every line of the file that is not blank is in one of its first four parts. */
+export interface Table {
+  header: TableRow;
+  rows: TableRow[];
+  /** Rows with another number of columns than the header. */
+  skipped: TableRow[];
+  /** A title or notes. */
+  above: TableRow[];
+  possibleHeaders: TableRow[];
+}
 
 /** Where a field's value comes from: a column by its position, or one text for every letter. */
-export type Source = { column: number } | { text: string };
+export type Source = { column: number; asWritten?: boolean } | { text: string };
 
 /** By field name. A field that is absent is unmatched. */
 export type Mapping = ReadonlyMap<string, Source>;
@@ -49,8 +67,31 @@ export function repeatedHeaders(headers: string[]): string[] {
   return [...new Set(repeated)];
 }
 
+/** A text that is left blank fills nothing. */
+export const fills = (source: Source | undefined) =>
+  !!source && !('text' in source && source.text.trim() === '');
+
 export function unmatchedFields(fields: TemplateField[], mapping: Mapping): TemplateField[] {
-  return fields.filter(({ name }) => !mapping.has(name));
+  return fields.filter(({ name }) => !fills(mapping.get(name)));
+}
+
+const YEAR_FIRST = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ]00:00(?::00(?:\.0+)?)?Z?)?$/;
+
+/** A day with its year first, which has one reading only. It may not exist. */
+export function dayIn(cell: string): string | undefined {
+  return YEAR_FIRST.exec(cell)?.slice(1).map(part => part.padStart(2, '0')).join('-');
+}
+
+/** How the fields with these names print a day. */
+export interface DateFields {
+  names: ReadonlySet<string>;
+  spell: (day: CalendarDate) => string;
+}
+
+/** A cell as a date field prints it. */
+export function spelledCell(cell: string, { spell }: DateFields): string {
+  const day = dayIn(cell);
+  return day && dateParts(day) ? spell(day) : cell;
 }
 
 /** One row's values; an unmatched field is empty. */
@@ -58,11 +99,14 @@ export function rowValues(
   fields: TemplateField[],
   mapping: Mapping,
   row: string[],
+  dates?: DateFields,
 ): Map<string, string> {
   return new Map(
     fields.map(({ name }) => {
       const source = mapping.get(name) ?? { text: '' };
-      return [name, 'text' in source ? source.text : (row[source.column] ?? '')];
+      if ('text' in source) return [name, source.text];
+      const cell = row[source.column] ?? '';
+      return [name, dates?.names.has(name) && !source.asWritten ? spelledCell(cell, dates) : cell];
     }),
   );
 }

@@ -9,7 +9,17 @@ import {
 } from '../../domain/letters/mailMerge';
 import { UserError } from '../../domain/userError';
 import { decodeCsv } from './decode';
-import { readCsv } from './table';
+import { encodingChoices } from './encodingChoices';
+import { readCsv as readTable } from './table';
+
+function readCsv(...args) {
+  const { header, rows, skipped } = readTable(...args);
+  return {
+    headers: header.cells,
+    rows: rows.map(row => row.cells),
+    skipped: skipped.map(({ line, cells }) => ({ line, columns: cells.length })),
+  };
+}
 
 const known = namesAField([{ name: 'name' }, { name: 'company' }]);
 const unknown = () => false;
@@ -46,6 +56,8 @@ describe.each([
     ['a title', `Members, spring 2027\n${table}`],
     ['a padded title', `Members;;\n;;\n${table}`],
     ['export details', `Exported;2027-01-06\nBy;Ann\n\n${table}`],
+    ['a separator after each row', 'Name;Company;Fee\nAnn;Acme;1,50;\nBo;Bolt;007;\n'],
+    ['several after each row', 'Name,Company,Fee\nAnn,Acme,"1,50",,\nBo,Bolt,007, ,,'],
     ['a code fence', `\`\`\`csv\n${table}\`\`\`\n`],
   ])('a file with %s reads as the clean one', (_name, text) => {
     expect(readCsv(text, isField)).toMatchObject(clean);
@@ -153,5 +165,73 @@ test('any text is read or refused with a cause', () => {
       }
     }),
     { numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['Customer,Organisation,Type', index => `P${index},Org,${index === 19 ? 'Company' : 'Club'}`],
+  ['Customer,Type', index => `P${index},${index === 0 ? 'Company' : 'Club'}`],
+  ['Customer,Type,Note', index => `P${index},${index === 2 ? 'Company,Late' : 'Club,'}`],
+  ['Customer', index => (index === 9 ? 'Company' : `P${index}`)],
+  ['Name,Kind', index => (index === 9 ? 'Name,Company' : `P${index},Club`)],
+])('a recipient under %p is not taken for the header', (header, row) => {
+  const text = [header, ...Array.from({ length: 40 }, (_, index) => row(index))].join('\n');
+  const { headers, rows } = readCsv(text, known);
+  expect([headers.join(), rows.length]).toEqual([header, 40]);
+});
+
+test('details as wide as the table are passed over where the names are plain, or the line is chosen', () => {
+  expect(readTable('Exported,today\nName,Company\nAnn,Acme', known)).toMatchObject({
+    above: [{ line: 1, cells: ['Exported', 'today'] }],
+    header: { line: 2 },
+  });
+  const text = 'Exported,today\nWho,Where\nAnn,Acme';
+  const { header, possibleHeaders } = readTable(text, known);
+  expect(header.line).toBe(1);
+  const chosen = possibleHeaders[1].cells;
+  expect(readCsv(text, known, chosen).rows).toEqual([['Ann', 'Acme']]);
+  expect(readCsv(`By,Bo\n${text}`, known, chosen).rows).toEqual([['Ann', 'Acme']]);
+});
+
+test('an extra cell that may hide a shifted value still skips its row', () => {
+  expect(readCsv('name,company\nAnn,Acme,\nBo,Bolt,\nCy,Co,Inc', known).skipped).toEqual([{ line: 4, columns: 3 }]);
+  expect(readCsv('name,company\nAnn,Acme\nBo,Bolt\nRoe, Cy,', known).skipped).toEqual([{ line: 4, columns: 3 }]);
+});
+
+test('each possible encoding shows the lines that tell it from the others', () => {
+  const shown = text =>
+    Object.fromEntries(encodingChoices(Buffer.from(text, 'latin1')).map(({ encoding, lines }) => [encoding, lines]));
+  expect(shown('name\nAnn\n\xa3ukasz\nDvo\xf8\xe1k')).toMatchObject({
+    centralEuropean: ['Łukasz'],
+    western: expect.arrayContaining(['£ukasz']),
+  });
+  expect(shown('name\nM\xfcller\nDvo\xf8\xe1k')).toMatchObject({
+    centralEuropean: ['Müller', 'Dvořák'],
+    western: ['Müller', 'Dvoøák'],
+  });
+  expect(shown('name\rM\x9fller').macWestern).toEqual(['Müller']);
+  expect(shown('name\n\xc8\xe2\xe0\xed').cyrillic).toEqual(['Иван']);
+  expect(shown('\xff\xfea\0\n\0b\0')).toEqual({ utf16: ['a'] });
+});
+
+test('every cell reaches the table or the report, on its own line', () => {
+  const cell = fc.constantFrom('W', 'W', 'W', '', 'Company', 'Name', 'Total');
+  fc.assert(
+    fc.property(
+      fc.array(fc.array(cell, { maxLength: 5 }), { minLength: 1, maxLength: 40 }),
+      fc.constantFrom(',', ';'),
+      (plan, delimiter) => {
+        let count = 0;
+        const lines = plan.map(cells => cells.join(delimiter).replace(/W/g, () => `w${++count}`));
+        const refused = refusal(() => readTable(lines.join('\n'), known));
+        if (refused) return expect(refused[0]).toMatch(/fileEmpty|csvNoRows/);
+        const { above, header, rows, skipped } = readTable(lines.join('\n'), known);
+        const found = lines.map(() => null);
+        for (const { line, cells } of [...above, header, ...rows, ...skipped])
+          found[line - 1] = cells.join(' ').match(/\w+/g);
+        expect(found).toEqual(lines.map(line => line.match(/\w+/g)));
+      },
+    ),
+    { numRuns: 500, seed: 12 },
   );
 });

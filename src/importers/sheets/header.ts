@@ -1,10 +1,19 @@
+import { dequal } from 'dequal';
 import { filledCount, csvRecords, type CsvRecord } from './csvRecords';
 
 const DELIMITERS = [',', ';', '\t'];
-const RECORDS_SEARCHED = 30;
+export const RECORDS_SEARCHED = 30;
+/** How many lines as wide as the table can still be details of the export, and not its rows. */
+const MAX_DETAIL_LINES = 3;
 
 /** Whether a cell names one of the template's fields. */
 export type IsField = (cell: string) => boolean;
+
+export interface HeaderHints {
+  isField: IsField;
+  /** The cells of the line that the user chose. They still find it after the file was corrected. */
+  chosen?: string[];
+}
 
 /** The first item with the highest scores, compared in order. */
 function best<T>(items: T[], scores: (item: T) => number[]): T | undefined {
@@ -37,22 +46,40 @@ function firstOfTable(records: CsvRecord[]): CsvRecord | undefined {
   });
 }
 
-function headerWith(text: string, delimiter: string, isField: IsField) {
+/**
+ * The table's first line, unless another is plainly the header. A recipient's cell may well
+ * read "Company", so one name is no evidence, and nothing is below a run of full rows.
+ */
+function likelyHeader(records: CsvRecord[], namedIn: (record: CsvRecord) => number) {
+  const first = firstOfTable(records);
+  const isPlain = (record: CsvRecord, index: number) => {
+    const filled = filledCount(record);
+    const above = records.slice(0, index);
+    const asWide = above.filter(other => filledCount(other) >= filled).length;
+    if (first && record.line < first.line && record.cells.length !== first.cells.length) return false;
+    if (namedIn(record) * 2 > filled) return asWide <= Math.min(MAX_DETAIL_LINES, filled);
+    // Rows may leave cells empty, so only lines with fewer columns are no part of the table.
+    const narrower = above.every(other => other.cells.length < record.cells.length);
+    return namedIn(record) > 0 && index > 0 && narrower && !(first && namedIn(first));
+  };
+  return best([...(first ? [first] : []), ...records.filter(isPlain)], record => [namedIn(record)]);
+}
+
+function headerWith(text: string, delimiter: string, { isField, chosen }: HeaderHints) {
   const records = csvRecords(text, delimiter, RECORDS_SEARCHED);
   const named = new Map(records.map(record => [record, record.cells.filter(isField).length]));
-  const naming = records.filter(record => named.get(record));
-  const header =
-    best(naming, record => [named.get(record) ?? 0, filledCount(record)]) ?? firstOfTable(records);
+  const own = records.find(({ cells }) => dequal(cells, chosen));
+  const header = own ?? likelyHeader(records, record => named.get(record) ?? 0);
   if (!header) return [];
   const width = header.cells.length;
   const agreeing = records.filter(
-    ({ line, cells }) => line >= header.line && cells.length === width,
+    ({ line, cells }) => line >= header.line && cells.length >= width && !cells.slice(width).some(Boolean),
   ).length;
   return [
     {
       delimiter,
       line: header.line,
-      scores: [named.get(header) ?? 0, Number(width > 1), agreeing, width],
+      scores: [Number(!!own), named.get(header) ?? 0, Number(width > 1), agreeing, width],
     },
   ];
 }
@@ -60,11 +87,11 @@ function headerWith(text: string, delimiter: string, isField: IsField) {
 /** The header's line, and the delimiter that the header uses. */
 export function findHeader(
   text: string,
-  isField: IsField,
+  hints: HeaderHints,
   declared?: string,
 ): { delimiter: string; line: number } | undefined {
   const candidates = (declared ? [declared] : DELIMITERS).flatMap(delimiter =>
-    headerWith(text, delimiter, isField),
+    headerWith(text, delimiter, hints),
   );
   return best(candidates, ({ scores }) => scores);
 }

@@ -1,19 +1,11 @@
+import type { Table, TableRow } from '../../domain/letters/mailMerge';
 import { sizeLimit } from '../../domain/sizeLimit';
 import { UserError } from '../../domain/userError';
-import { findHeader, type IsField } from './header';
+import { findHeader, RECORDS_SEARCHED, type IsField } from './header';
 import { csvRecords } from './csvRecords';
 
 const MAX_CSV_ROWS = 500;
 export const CSV_LIMIT = sizeLimit(2, 'error.csvTooLarge');
-
-export interface CsvTable {
-  headers: string[];
-  rows: string[][];
-  /** Rows with another number of columns than the header, by their line in the file. */
-  skipped: { line: number; columns: number }[];
-  /** The header's line, where a title or notes came before it. */
-  headerLine?: number;
-}
 
 // Terminal colour codes and control characters, which no font prints.
 // eslint-disable-next-line no-control-regex
@@ -22,16 +14,21 @@ const SEPARATOR_LINE = /^"?sep=([,;\t|])"?[,;\t ]*$/im;
 const CODE_FENCE = /^```\w*$/gm;
 
 /** Reads a list as people save it. Every value stays text. */
-export function readCsv(raw: string, isField: IsField): CsvTable {
+export function readCsv(raw: string, isField: IsField, chosenHeader?: string[]): Table {
   const lines = raw.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC');
   const declared = SEPARATOR_LINE.exec(lines.slice(0, lines.indexOf('\n')));
   const unfenced = lines.startsWith('```') ? lines.replace(CODE_FENCE, '') : lines;
   const text = unfenced.slice(declared?.[0].length);
-  const found = findHeader(text, isField, declared?.[1]);
+  const found = findHeader(text, { isField, chosen: chosenHeader }, declared?.[1]);
   const records = found ? csvRecords(text, found.delimiter) : [];
   const broken = records.find(({ badQuote }) => badQuote);
   if (broken) throw new UserError('error.csvQuote', { line: broken.line });
-  const start = records.findIndex(({ line }) => line === found?.line);
+  return tableOf(records.map(({ line, cells }) => ({ line, cells })), found?.line);
+}
+
+/** The lines of a sheet as a table under the given one. */
+function tableOf(records: TableRow[], headerLine: number | undefined): Table {
+  const start = records.findIndex(({ line }) => line === headerLine);
   const header = records[start];
   if (!header) throw new UserError('error.fileEmpty');
   const data = records.slice(start + 1);
@@ -41,13 +38,17 @@ export function readCsv(raw: string, isField: IsField): CsvTable {
 
   // A header's trailing delimiters add columns that its rows need not have.
   const named = header.cells.reduce((end, cell, index) => (cell ? index + 1 : end), 0);
-  const fits = (cells: string[]) => cells.length >= named && cells.length <= header.cells.length;
+  const width = header.cells.length;
+  const isPadded = ({ cells }: TableRow) => cells.length > width && !cells.slice(width).some(Boolean);
+  // Where only the odd row is longer, a comma within one of its values may have shifted the rest.
+  const rowsArePadded = data.filter(isPadded).length * 2 > data.length;
+  const fits = (row: TableRow) =>
+    row.cells.length >= named && (row.cells.length <= width || (rowsArePadded && isPadded(row)));
   return {
-    headers: header.cells,
-    rows: data.map(({ cells }) => cells).filter(fits),
-    skipped: data
-      .filter(({ cells }) => !fits(cells))
-      .map(({ line, cells }) => ({ line, columns: cells.length })),
-    headerLine: start > 0 ? header.line : undefined,
+    header,
+    rows: data.filter(fits).map(({ line, cells }) => ({ line, cells: cells.slice(0, width) })),
+    skipped: data.filter(row => !fits(row)),
+    above: records.slice(0, start),
+    possibleHeaders: records.slice(0, -1).slice(0, RECORDS_SEARCHED),
   };
 }

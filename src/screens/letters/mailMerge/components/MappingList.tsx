@@ -3,51 +3,63 @@ import { StyleSheet, View } from 'react-native';
 import { choose, type Choice } from '../../../../components/overlays/prompts';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { TextField } from '../../../../components/controls/TextField';
-import type { CsvTable } from '../../../../importers/sheets/table';
-import type { Language } from '../../../../domain/language';
 import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
 import { kindOf } from '../../../../domain/letters/fields/knownFields';
-import type { Mapping, Source } from '../../../../domain/letters/mailMerge';
+import { fills, spelledCell, type Source, type Table } from '../../../../domain/letters/mailMerge';
 import { truncate } from '../../../../domain/text';
 import { space } from '../../../../theme';
+import type { Merge } from '../useMerge';
 
 type Props = {
-  language: Language;
-  fields: TemplateField[];
-  table: CsvTable;
-  mapping: Mapping;
-  onChange: (mapping: Mapping) => void;
+  merge: Merge;
+  table: Table;
+  onChange: (field: TemplateField, source: Source | null) => void;
 };
 
 const EXAMPLE_LENGTH = 60;
 
-export function MappingList({ language, fields, table, mapping, onChange }: Props) {
+export function MappingList({ merge, table, onChange }: Props) {
+  const { fields, mapping, dates, language } = merge;
   const { t } = useTranslation();
   const columnName = (column: number) =>
-    table.headers[column] || t('merge.unnamedColumn', { number: column + 1 });
+    table.header.cells[column] || t('merge.unnamedColumn', { number: column + 1 });
 
-  function setSource({ name }: TemplateField, source: Source | null) {
-    const changed = new Map(mapping);
-    if (source) changed.set(name, source);
-    else changed.delete(name);
-    onChange(changed);
+  /** Offered where a date field's column holds a day that would be spelled out. */
+  function dateChoice(field: TemplateField, source: Source | undefined) {
+    if (!source || 'text' in source || !dates.names.has(field.name)) return null;
+    const cell = table.rows
+      .map(({ cells }) => cells[source.column] ?? '')
+      .find(text => spelledCell(text, dates) !== text);
+    return (
+      cell && (
+        <Row
+          label={t('merge.spellDates')}
+          detail={t('merge.spellDatesHint', { cell, date: spelledCell(cell, dates) })}
+          checked={!source.asWritten}
+          onPress={() => onChange(field, { ...source, asWritten: !source.asWritten })}
+        />
+      )
+    );
   }
 
   async function chooseSource(field: TemplateField) {
     const current = mapping.get(field.name);
     const typed = current && 'text' in current ? current : undefined;
     const choices: Choice<Source | null>[] = [
-      ...table.headers.map((_, column) => ({
+      ...table.header.cells.map((_, column) => ({
         value: { column },
         label: columnName(column),
-        detail: truncate(table.rows.find(row => row[column])?.[column] ?? '', EXAMPLE_LENGTH),
+        detail: truncate(
+          table.rows.find(({ cells }) => cells[column])?.cells[column] ?? '',
+          EXAMPLE_LENGTH,
+        ),
         selected: !!current && 'column' in current && current.column === column,
       })),
       { value: typed ?? { text: '' }, label: t('merge.sameText'), selected: !!typed },
       { value: null, label: t('merge.noColumn'), selected: !current },
     ];
     const source = await choose(labelOf(field), choices);
-    if (source !== undefined) setSource(field, source);
+    if (source !== undefined) onChange(field, source);
   }
 
   return (
@@ -57,25 +69,26 @@ export function MappingList({ language, fields, table, mapping, onChange }: Prop
         const detail = !source
           ? t('merge.unmatched')
           : 'text' in source
-            ? t('merge.sameText')
+            ? t(fills(source) ? 'merge.sameText' : 'merge.blankText')
             : t('merge.column', { name: columnName(source.column) });
         return (
           <View key={field.name}>
             <Row
               chevron
-              icon={source ? 'checkmark' : 'warning-outline'}
-              danger={!source}
+              icon={fills(source) ? 'checkmark' : 'warning-outline'}
+              danger={!fills(source)}
               label={labelOf(field)}
               detail={detail}
               onPress={() => void chooseSource(field)}
             />
+            {dateChoice(field, source)}
             {source && 'text' in source && (
               <View style={styles.text}>
                 <TextField
                   label={t('merge.textFor', { name: labelOf(field) })}
                   multiline={kindOf(field, language) === 'lines'}
                   value={source.text}
-                  onChangeText={text => setSource(field, { text })}
+                  onChangeText={text => onChange(field, { text })}
                 />
               </View>
             )}

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,64 +10,46 @@ import { confirm } from '../../../../components/overlays/prompts';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { FormScreen } from '../../../../components/layout/Screen';
 import { Text } from '../../../../components/layout/Text';
-import { commonValues } from '../../../../documents/letters/filledLetter';
-import { letterDocument } from '../../../../documents/letters/letterDocument';
-import { calendarDay } from '../../../../domain/dates/calendarDate';
-import { fieldFiller, labelOf, listFields } from '../../../../domain/letters/fields';
-import { rowValues, unmatchedFields, type Mapping } from '../../../../domain/letters/mailMerge';
-import { pageOf, type Template } from '../../../../domain/records/letter';
-import { useFillSources } from '../../../../redux/queries/letters';
+import { labelOf } from '../../../../domain/letters/fields';
+import { unmatchedFields, type TableRow } from '../../../../domain/letters/mailMerge';
+import { withSource } from '../../../../domain/letters/mergeChoices';
+import type { Template } from '../../../../domain/records/letter';
+import { describeError } from '../../../../i18n/describeError';
 import { radius } from '../../../../theme';
-import { usePaper, useWriting } from '../../writing';
 import { PagePreview, type PagePreviewHandle } from '../../../shared/PagePreview';
-import { useCsvFile } from '../useCsvFile';
-import { CsvReport } from './CsvReport';
+import { useMerge } from '../useMerge';
+import type { MergeChoices } from '../useMergeChoices';
+import { EncodingChoice } from './EncodingChoice';
 import { MappingList } from './MappingList';
+import { RecipientList } from './RecipientList';
+import { RowPreview } from './RowPreview';
+import { TableReport } from './TableReport';
 
 const PREVIEW_ROWS = 3;
 
-export function MergeJob({
-  template,
-  onChangeTemplate,
-}: {
-  template: Template;
-  onChangeTemplate: () => void;
-}) {
+type Props = { template: Template; choices: MergeChoices; onChangeTemplate: () => void };
+
+export function MergeJob({ template, choices, onChangeTemplate }: Props) {
   const { t } = useTranslation();
-  const paper = usePaper(template);
-  const fields = useMemo(() => listFields(template.body), [template]);
-  const { language } = useWriting(template);
-  const sources = useFillSources({});
-  const personal = sources.data?.resume?.personal;
-  const csv = useCsvFile(
-    fields,
-    commonValues(fields, { today: calendarDay(Date.now()), language, personal }, paper),
-  );
-  const rows = csv.table?.rows;
+  const merge = useMerge(template, choices);
+  const { fields, reading, mapping, recipients, ticked, documentOf } = merge;
+  const { table, error } = reading;
+  const { file, leftOut, change } = choices;
+  const [previewed, setPreviewed] = useState<TableRow>();
   const preview = useRef<PagePreviewHandle>(null);
   const [job, setJob] = useState<AbortController>();
   const [progress, setProgress] = useState(0);
   useEffect(() => () => job?.abort(), [job]);
 
-  const documentOf = useMemo(() => {
-    const fill = fieldFiller(template.body);
-    return (list: string[][], mapping: Mapping) =>
-      letterDocument({
-        ...pageOf(template),
-        title: template.name,
-        language,
-        paper,
-        bodies: list.map(row => fill(rowValues(fields, mapping, row))),
-      });
-  }, [template, fields, paper, language]);
+  // A tick further down must not lay the preview out again.
+  const firstCells = JSON.stringify(ticked.slice(0, PREVIEW_ROWS).map(({ cells }) => ({ cells })));
+  const firstRows = useMemo(() => {
+    const rows = JSON.parse(firstCells) as Pick<TableRow, 'cells'>[];
+    return rows.length > 0 ? documentOf(rows) : undefined;
+  }, [documentOf, firstCells]);
 
-  const firstRows = useMemo(
-    () => (rows?.length ? documentOf(rows.slice(0, PREVIEW_ROWS), csv.mapping) : undefined),
-    [documentOf, rows, csv.mapping],
-  );
-
-  async function exportAll(list: string[][]) {
-    const names = unmatchedFields(fields, csv.mapping).map(labelOf).join(', ');
+  async function exportTicked() {
+    const names = unmatchedFields(fields, mapping).map(labelOf).join(', ');
     const question = {
       title: t('merge.confirmEmpty'),
       message: t('merge.confirmEmptyHint', { names }),
@@ -78,7 +61,7 @@ export function MergeJob({
     setJob(controller);
     try {
       await preview.current?.savePdf({
-        document: documentOf(list, csv.mapping),
+        document: documentOf(ticked),
         signal: controller.signal,
         onProgress: setProgress,
       });
@@ -87,19 +70,41 @@ export function MergeJob({
     }
   }
 
+  const [doubtful, others] = partition(recipients, ({ doubts }) => doubts.length > 0);
+  const toCheck = doubtful.filter(({ key }) => !leftOut.has(key)).length;
+  const list = {
+    leftOut,
+    onChange: (keys: typeof leftOut) => change({ leftOut: keys }),
+    onPreview: setPreviewed,
+  };
+
   const footer = job ? (
     <>
       <ProgressBar label={t('merge.progress')} fraction={progress} />
       <Button kind="tinted" label={t('common.cancel')} onPress={() => setJob(undefined)} />
     </>
   ) : (
-    rows &&
-    firstRows && (
-      <Button
-        icon="download-outline"
-        label={t('common.exportPdf')}
-        onPress={() => void exportAll(rows).catch(showError)}
-      />
+    recipients.length > 0 && (
+      <>
+        <Text
+          aria-live="polite"
+          variant="meta"
+          tone={toCheck > 0 ? 'error' : 'quiet'}
+          style={styles.summary}
+        >
+          {t(toCheck > 0 ? 'merge.tickedToCheck' : 'merge.ticked', {
+            ticked: ticked.length,
+            total: recipients.length,
+            toCheck,
+          })}
+        </Text>
+        <Button
+          icon="download-outline"
+          label={t('common.exportPdf')}
+          disabled={!firstRows}
+          onPress={() => void exportTicked().catch(showError)}
+        />
+      </>
     )
   );
 
@@ -115,23 +120,28 @@ export function MergeJob({
       </RowGroup>
       {fields.length === 0 && <Notice kind="warning" message={t('merge.noFields')} />}
       <Button
-        kind={rows ? 'tinted' : 'filled'}
+        kind={table ? 'tinted' : 'filled'}
         icon="folder-open-outline"
         label={t('merge.chooseFile')}
-        disabled={!!job || !(sources.data || sources.error)}
-        onPress={csv.choose}
+        disabled={!!job || !merge.ready}
+        onPress={choices.chooseFile}
       />
-      {!rows && <Text tone="quiet">{t('merge.fileHint')}</Text>}
-      <CsvReport csv={csv} />
-      {csv.table && fields.length > 0 && (
+      {!table && !reading.encodings && <Text tone="quiet">{t('merge.fileHint')}</Text>}
+      {error ? <Notice kind="error" message={describeError(error)} /> : null}
+      <EncodingChoice reading={reading} onChange={encoding => change({ encoding })} />
+      {table && file && (
+        <TableReport name={file.name} table={table} onHeader={header => change({ header })} />
+      )}
+      {table && fields.length > 0 && (
         <MappingList
-          language={language}
-          fields={fields}
-          table={csv.table}
-          mapping={csv.mapping}
-          onChange={csv.setMapping}
+          merge={merge}
+          table={table}
+          onChange={(field, source) =>
+            change({ sources: withSource(choices.sources, field, source, table.header.cells) })
+          }
         />
       )}
+      <RecipientList title={t('merge.doubtful')} recipients={doubtful} {...list} />
       {firstRows && (
         <>
           <Text role="heading" aria-level={2} variant="label" tone="quiet">
@@ -142,10 +152,23 @@ export function MergeJob({
           </View>
         </>
       )}
+      <RecipientList
+        title={t(doubtful.length > 0 ? 'merge.otherRecipients' : 'merge.recipients')}
+        recipients={others}
+        {...list}
+      />
+      {previewed && (
+        <RowPreview
+          row={previewed}
+          documentOf={documentOf}
+          onGone={() => setPreviewed(undefined)}
+        />
+      )}
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { textAlign: 'center' },
   preview: { height: 520, borderRadius: radius.card, overflow: 'hidden' },
 });

@@ -1,0 +1,90 @@
+import { dateParts } from '../dates/calendarDate';
+import { fold, joined } from '../text';
+import { labelKey, labelOf, type TemplateField } from './fields';
+import { dayIn, type Mapping, type Table, type TableRow } from './mailMerge';
+import { countedKeys } from './mergeChoices';
+
+/** Why a row may not be a recipient, or may give a faulty letter. */
+export interface Doubt {
+  reason: 'total' | 'units' | 'header' | 'repeated' | 'empty' | 'error' | 'notNumber' | 'noSuchDay';
+  /** The fields, the cell or the line that the reason speaks of. */
+  detail?: string;
+}
+
+export interface Recipient extends TableRow {
+  /** The same for the same row of a corrected file. */
+  key: string;
+  doubts: Doubt[];
+}
+
+export interface MergeFields {
+  fields: TemplateField[];
+  mapping: Mapping;
+  /** The names of the fields without which a sentence has a hole. */
+  needed: ReadonlySet<string>;
+  dates: ReadonlySet<string>;
+}
+
+const TOTAL =
+  /^((grand |sub-?)?(totals?|totaux|totale?s)( general| geral)?|sum|sous-total|somme|suma|soma|(gesamt|zwischen|end)?summe|gesamt(ergebnis|betrag)?|insgesamt|average|[合小総总][計计])\s?:?$/;
+const UNIT = /^([([].{1,20}[)\]]|(in |en |em )?([\p{Sc}%円元]|eur|usd|gbp|chf|jpy|cny|brl|kg|km|pcs)|[dmyjta]{2,4}([./-][dmyjta]{2,4}){2})$/u;
+const SHEET_ERROR = /^#(N\/[AD]|NV|[\p{Lu}/0¡¿]{3,}[!?]|#{2,})$/u;
+
+/** The share of a column's cells from which the others stand out. */
+const USUALLY_FILLED = 0.5;
+const USUALLY_NUMBERS = 0.75;
+
+const isNumber = (cell: string) => /\d/.test(cell) && !/\p{L}{4}/u.test(cell);
+
+function rowDoubts({ cells }: TableRow, headers: string[], isFirst: boolean): Doubt[] {
+  const filled = cells.filter(Boolean);
+  if (TOTAL.test(fold(filled[0] ?? ''))) return [{ reason: 'total' }];
+  if (isFirst && filled.filter(cell => UNIT.test(fold(cell))).length * 2 >= filled.length)
+    return [{ reason: 'units' }];
+  const repeats = cells.every((cell, column) => labelKey(cell) === labelKey(headers[column] ?? ''));
+  return repeats ? [{ reason: 'header' }] : [];
+}
+
+/** What is amiss in the cells that a row gives to the letter. */
+function cellChecker(rows: TableRow[], { fields, mapping, needed, dates }: MergeFields) {
+  const used = fields.flatMap(field => {
+    const source = mapping.get(field.name);
+    if (!source || 'text' in source) return [];
+    const filled = rows.flatMap(({ cells }) => cells[source.column] || []);
+    const usual = filled.length >= rows.length * USUALLY_FILLED;
+    return {
+      field,
+      column: source.column,
+      expected: !field.fallback && (needed.has(field.name) || usual),
+      numeric: filled.filter(isNumber).length >= filled.length * USUALLY_NUMBERS,
+    };
+  });
+  return ({ cells }: TableRow): Doubt[] => {
+    const givesNothing = used.every(({ column }) => !cells[column]);
+    const empty = used.filter(({ column, expected }) => (expected || givesNothing) && !cells[column]);
+    const detail = joined(empty.map(({ field }) => labelOf(field)), ', ');
+    const odd = used.flatMap(({ field, column, numeric }): Doubt[] => {
+      const cell = cells[column] ?? '';
+      const day = dates.has(field.name) && dayIn(cell);
+      if (SHEET_ERROR.test(cell)) return [{ reason: 'error', detail: cell }];
+      if (day && !dateParts(day)) return [{ reason: 'noSuchDay', detail: cell }];
+      return cell && numeric && !/\d/.test(cell) ? [{ reason: 'notNumber', detail: cell }] : [];
+    });
+    return detail ? [{ reason: 'empty', detail }, ...odd] : odd;
+  };
+}
+
+/** Every row, in the file's order, with what speaks against it. None is left out here. */
+export function recipientsOf({ header, rows }: Table, merge: MergeFields): Recipient[] {
+  const cellDoubts = cellChecker(rows, merge);
+  const contents = rows.map(({ cells }) => JSON.stringify(cells));
+  const keys = countedKeys(contents);
+  const firstLines = new Map<string | undefined, number>();
+  return rows.map((row, index) => {
+    const earlier = firstLines.get(contents[index]);
+    firstLines.set(contents[index], earlier ?? row.line);
+    const whole = rowDoubts(row, header.cells, index === 0);
+    if (earlier) whole.push({ reason: 'repeated', detail: String(earlier) });
+    return { ...row, key: keys[index] ?? '', doubts: whole.length > 0 ? whole : cellDoubts(row) };
+  });
+}
