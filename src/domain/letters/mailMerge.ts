@@ -79,7 +79,10 @@ const YEAR_FIRST = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ]00:00(?::00(?:\.0+)?)?Z
 
 /** A day with its year first, which has one reading only. It may not exist. */
 export function dayIn(cell: string): string | undefined {
-  return YEAR_FIRST.exec(cell)?.slice(1).map(part => part.padStart(2, '0')).join('-');
+  return YEAR_FIRST.exec(cell)
+    ?.slice(1)
+    .map(part => part.padStart(2, '0'))
+    .join('-');
 }
 
 /** How the fields with these names print a day. */

@@ -10,7 +10,12 @@ const [name, company, , due] = fields;
 function recipients(...lines) {
   const table = readCsv(lines.join('\n'), namesAField(fields));
   const mapping = matchColumns(fields, table.header.cells);
-  return recipientsOf(table, { fields, mapping, needed: new Set(['name']), dates: new Set(['due']) });
+  return recipientsOf(table, {
+    fields,
+    mapping,
+    needed: new Set(['name']),
+    dates: new Set(['due']),
+  });
 }
 const doubts = (...lines) =>
   recipients(...lines).flatMap(({ line, doubts: own }) =>
@@ -18,23 +23,38 @@ const doubts = (...lines) =>
   );
 
 test('a row with a hole is doubted, but not for a column that most leave empty', () => {
-  expect(doubts('name,company,line2', 'A,a,Floor 2', 'B,b,', 'D,,', ',e,')).toEqual(['4 empty company', '5 empty name']);
+  expect(doubts('name,company,line2', 'A,a,Floor 2', 'B,b,', 'D,,', ',e,')).toEqual([
+    '4 empty company',
+    '5 empty name',
+  ]);
   expect(doubts('name,company', 'A,a', ',b', ',c')).toEqual(['3 empty name', '4 empty name']);
 });
 
-test.each(['Total,,1567.75', ',Gesamtsumme:,"1.567,75"', '合計,,1567'])('%s is doubted as a total', last => {
-  expect(doubts('name,company,fee', 'Ann,Total,5', 'Summers,Bolt,7', last)).toEqual(['4 total']);
-});
+test.each(['Total,,1567.75', ',Gesamtsumme:,"1.567,75"', '合計,,1567'])(
+  '%s is doubted as a total',
+  last => {
+    expect(doubts('name,company,fee', 'Ann,Total,5', 'Summers,Bolt,7', last)).toEqual(['4 total']);
+  },
+);
 
-test.each([',,EUR', '(text),(text),[€]', 'text,,in €'])('%s is doubted as a line of units', units => {
-  expect(doubts('name,company,fee', units, 'Ann,Acme,5', 'Bo,Bolt,7')).toEqual(['2 units']);
-});
+test.each([',,EUR', '(text),(text),[€]', 'text,,in €'])(
+  '%s is doubted as a line of units',
+  units => {
+    expect(doubts('name,company,fee', units, 'Ann,Acme,5', 'Bo,Bolt,7')).toEqual(['2 units']);
+  },
+);
 
 test('what a spreadsheet leaves behind is doubted', () => {
-  const good = Array.from({ length: 9 }, (_, index) => `P${index},5,2026-01-05`);
+  const good = Array.from({ length: 9 }, (_, index) => `P${index},${index ? 5 : '５'},2026-01-05`);
   expect(
     doubts('name,fee,due', ...good, 'Name,Fee,Due', good[0], '#N/A,exempt,2026-02-31'),
-  ).toEqual(['11 header', '12 repeated 2', '13 error #N/A', '13 notNumber exempt', '13 noSuchDay 2026-02-31']);
+  ).toEqual([
+    '11 header',
+    '12 repeated 2',
+    '13 error #N/A',
+    '13 notNumber exempt',
+    '13 noSuchDay 2026-02-31',
+  ]);
 });
 
 test('a row keeps its key in a corrected file, and equal rows have their own', () => {
@@ -44,18 +64,26 @@ test('a row keeps its key in a corrected file, and equal rows have their own', (
 });
 
 test.each(['', ' \n'])('the text %p for every letter leaves its field unmatched', text => {
-  const mapping = new Map([['name', { text }], ['company', { text: '0' }]]);
+  const mapping = new Map([
+    ['name', { text }],
+    ['company', { text: '0' }],
+  ]);
   expect(unmatchedFields([name, company], mapping)).toEqual([name]);
 });
 
 test('choices follow a column that moved, and a field of the same label in another template', () => {
   const before = ['Name', 'Firm', 'Firm'];
-  const chosen = [[company, { column: 2 }], [name, null], [due, { text: 'Friday' }]].reduce(
-    (all, [field, source]) => withSource(all, field, source, before),
-    new Map(),
-  );
-  const mapped = (own, headers) => Object.fromEntries(withChosen(matchColumns(own, headers), chosen, own, headers));
-  expect(mapped(fields, ['firm', 'Id', 'Name', 'FIRM'])).toEqual({ company: { column: 3 }, due: { text: 'Friday' } });
+  const chosen = [
+    [company, { column: 2 }],
+    [name, null],
+    [due, { text: 'Friday' }],
+  ].reduce((all, [field, source]) => withSource(all, field, source, before), new Map());
+  const mapped = (own, headers) =>
+    Object.fromEntries(withChosen(matchColumns(own, headers), chosen, own, headers));
+  expect(mapped(fields, ['firm', 'Id', 'Name', 'FIRM'])).toEqual({
+    company: { column: 3 },
+    due: { text: 'Friday' },
+  });
   expect(mapped([{ name: 'f1', label: 'Company' }], before)).toEqual({ f1: { column: 2 } });
   expect(mapped([company], ['Company'])).toEqual({ company: { column: 0 } });
 });
@@ -69,7 +97,17 @@ test.each([
   ['2026-02-31', '2026-02-31'],
 ])('a date field prints %s as %s, and other fields as it is', (cell, spelled) => {
   const dates = { names: new Set(['due']), spell: day => letterDate(day, 'de', 'a4') };
-  const values = source => [...rowValues([name, due], new Map([['name', source], ['due', source]]), [cell], dates).values()];
+  const values = source => [
+    ...rowValues(
+      [name, due],
+      new Map([
+        ['name', source],
+        ['due', source],
+      ]),
+      [cell],
+      dates,
+    ).values(),
+  ];
   expect(values({ column: 0 })).toEqual([cell, spelled]);
   expect(values({ column: 0, asWritten: true })).toEqual([cell, cell]);
 });

@@ -27,14 +27,16 @@ export interface MergeFields {
 
 const TOTAL =
   /^((grand |sub-?)?(totals?|totaux|totale?s)( general| geral)?|sum|sous-total|somme|suma|soma|(gesamt|zwischen|end)?summe|gesamt(ergebnis|betrag)?|insgesamt|average|[合小総总][計计])\s?:?$/;
-const UNIT = /^([([].{1,20}[)\]]|(in |en |em )?([\p{Sc}%円元]|eur|usd|gbp|chf|jpy|cny|brl|kg|km|pcs)|[dmyjta]{2,4}([./-][dmyjta]{2,4}){2})$/u;
+const UNIT =
+  /^([([].{1,20}[)\]]|(in |en |em )?([\p{Sc}%円元]|eur|usd|gbp|chf|jpy|cny|brl|kg|km|pcs)|[dmyjta]{2,4}([./-][dmyjta]{2,4}){2})$/u;
 const SHEET_ERROR = /^#(N\/[AD]|NV|[\p{Lu}/0¡¿]{3,}[!?]|#{2,})$/u;
 
 /** The share of a column's cells from which the others stand out. */
 const USUALLY_FILLED = 0.5;
 const USUALLY_NUMBERS = 0.75;
 
-const isNumber = (cell: string) => /\d/.test(cell) && !/\p{L}{4}/u.test(cell);
+const DIGIT = /\p{Nd}/u;
+const isNumber = (cell: string) => DIGIT.test(cell) && !/\p{L}{4}/u.test(cell);
 
 function rowDoubts({ cells }: TableRow, headers: string[], isFirst: boolean): Doubt[] {
   const filled = cells.filter(Boolean);
@@ -61,14 +63,19 @@ function cellChecker(rows: TableRow[], { fields, mapping, needed, dates }: Merge
   });
   return ({ cells }: TableRow): Doubt[] => {
     const givesNothing = used.every(({ column }) => !cells[column]);
-    const empty = used.filter(({ column, expected }) => (expected || givesNothing) && !cells[column]);
-    const detail = joined(empty.map(({ field }) => labelOf(field)), ', ');
+    const empty = used.filter(
+      ({ column, expected }) => (expected || givesNothing) && !cells[column],
+    );
+    const detail = joined(
+      empty.map(({ field }) => labelOf(field)),
+      ', ',
+    );
     const odd = used.flatMap(({ field, column, numeric }): Doubt[] => {
       const cell = cells[column] ?? '';
       const day = dates.has(field.name) && dayIn(cell);
       if (SHEET_ERROR.test(cell)) return [{ reason: 'error', detail: cell }];
       if (day && !dateParts(day)) return [{ reason: 'noSuchDay', detail: cell }];
-      return cell && numeric && !/\d/.test(cell) ? [{ reason: 'notNumber', detail: cell }] : [];
+      return cell && numeric && !DIGIT.test(cell) ? [{ reason: 'notNumber', detail: cell }] : [];
     });
     return detail ? [{ reason: 'empty', detail }, ...odd] : odd;
   };

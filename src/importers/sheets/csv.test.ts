@@ -194,13 +194,19 @@ test('details as wide as the table are passed over where the names are plain, or
 });
 
 test('an extra cell that may hide a shifted value still skips its row', () => {
-  expect(readCsv('name,company\nAnn,Acme,\nBo,Bolt,\nCy,Co,Inc', known).skipped).toEqual([{ line: 4, columns: 3 }]);
-  expect(readCsv('name,company\nAnn,Acme\nBo,Bolt\nRoe, Cy,', known).skipped).toEqual([{ line: 4, columns: 3 }]);
+  expect(readCsv('name,company\nAnn,Acme,\nBo,Bolt,\nCy,Co,Inc', known).skipped).toEqual([
+    { line: 4, columns: 3 },
+  ]);
+  expect(readCsv('name,company\nAnn,Acme\nBo,Bolt\nRoe, Cy,', known).skipped).toEqual([
+    { line: 4, columns: 3 },
+  ]);
 });
 
 test('each possible encoding shows the lines that tell it from the others', () => {
   const shown = text =>
-    Object.fromEntries(encodingChoices(Buffer.from(text, 'latin1')).map(({ encoding, lines }) => [encoding, lines]));
+    Object.fromEntries(
+      encodingChoices(Buffer.from(text, 'latin1')).map(({ encoding, lines }) => [encoding, lines]),
+    );
   expect(shown('name\nAnn\n\xa3ukasz\nDvo\xf8\xe1k')).toMatchObject({
     centralEuropean: ['Łukasz'],
     western: expect.arrayContaining(['£ukasz']),

@@ -17,7 +17,9 @@ function excerpt(line: string): string {
 export function encodingChoices(bytes: Uint8Array): { encoding: Encoding; lines: string[] }[] {
   const readings = (Object.keys(ENCODINGS) as Encoding[]).flatMap(encoding => {
     try {
-      return [{ encoding, all: decodeCsv(bytes, encoding).split(/\r\n?|\n/), lines: [] as string[] }];
+      return [
+        { encoding, all: decodeCsv(bytes, encoding).split(/\r\n?|\n/), lines: [] as string[] },
+      ];
     } catch (error) {
       if (error instanceof WrongEncoding) return [];
       throw error;
@@ -32,7 +34,10 @@ export function encodingChoices(bytes: Uint8Array): { encoding: Encoding; lines:
     if (at < 0) return;
     for (const { all, lines } of group) lines.push(excerpt(all[at] ?? ''));
     for (const line of new Set(group.map(({ all }) => all[at])))
-      tellApart(group.filter(({ all }) => all[at] === line), at + 1);
+      tellApart(
+        group.filter(({ all }) => all[at] === line),
+        at + 1,
+      );
   };
   tellApart(readings, 0);
   return readings.map(({ encoding, all, lines }) => ({

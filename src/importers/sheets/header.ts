@@ -56,7 +56,8 @@ function likelyHeader(records: CsvRecord[], namedIn: (record: CsvRecord) => numb
     const filled = filledCount(record);
     const above = records.slice(0, index);
     const asWide = above.filter(other => filledCount(other) >= filled).length;
-    if (first && record.line < first.line && record.cells.length !== first.cells.length) return false;
+    if (first && record.line < first.line && record.cells.length !== first.cells.length)
+      return false;
     if (namedIn(record) * 2 > filled) return asWide <= Math.min(MAX_DETAIL_LINES, filled);
     // Rows may leave cells empty, so only lines with fewer columns are no part of the table.
     const narrower = above.every(other => other.cells.length < record.cells.length);
@@ -73,7 +74,8 @@ function headerWith(text: string, delimiter: string, { isField, chosen }: Header
   if (!header) return [];
   const width = header.cells.length;
   const agreeing = records.filter(
-    ({ line, cells }) => line >= header.line && cells.length >= width && !cells.slice(width).some(Boolean),
+    ({ line, cells }) =>
+      line >= header.line && cells.length >= width && !cells.slice(width).some(Boolean),
   ).length;
   return [
     {

@@ -23,7 +23,10 @@ export function readCsv(raw: string, isField: IsField, chosenHeader?: string[]):
   const records = found ? csvRecords(text, found.delimiter) : [];
   const broken = records.find(({ badQuote }) => badQuote);
   if (broken) throw new UserError('error.csvQuote', { line: broken.line });
-  return tableOf(records.map(({ line, cells }) => ({ line, cells })), found?.line);
+  return tableOf(
+    records.map(({ line, cells }) => ({ line, cells })),
+    found?.line,
+  );
 }
 
 /** The lines of a sheet as a table under the given one. */
@@ -39,7 +42,8 @@ function tableOf(records: TableRow[], headerLine: number | undefined): Table {
   // A header's trailing delimiters add columns that its rows need not have.
   const named = header.cells.reduce((end, cell, index) => (cell ? index + 1 : end), 0);
   const width = header.cells.length;
-  const isPadded = ({ cells }: TableRow) => cells.length > width && !cells.slice(width).some(Boolean);
+  const isPadded = ({ cells }: TableRow) =>
+    cells.length > width && !cells.slice(width).some(Boolean);
   // Where only the odd row is longer, a comma within one of its values may have shifted the rest.
   const rowsArePadded = data.filter(isPadded).length * 2 > data.length;
   const fits = (row: TableRow) =>
