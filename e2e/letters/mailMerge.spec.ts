@@ -119,12 +119,21 @@ test("a starter's date and sender fill themselves, unless a column does", async 
   expect(letter).not.toContain('0123');
 });
 
-test('doubtful rows come first and ticked, any row can be seen or left out, and the order stays', async ({ page }) => {
+test('doubtful rows come first and ticked, any row can be seen or left out, and the order stays', async ({
+  page,
+}) => {
   await start(page, 'Dear {{name}}, pay {{fee}} by {{date}}.');
   const rows = ['Ann', 'Bo', 'Cy', '', 'Eve'].map((name, index) => `${name},${index},2026-01-05`);
   await chooseCsv(page, ['name,fee,date', ...rows, 'Total,10,'].join('\n'));
   const ticks = page.getByRole('checkbox', { name: /·/, checked: true });
-  await expect(ticks).toHaveText([/Line 5 · Empty: name/, /Line 7 · Looks like a total/, /Ann/, /Bo/, /Cy/, /Eve/]);
+  await expect(ticks).toHaveText([
+    /Line 5 · Empty: name/,
+    /Line 7 · Looks like a total/,
+    /Ann/,
+    /Bo/,
+    /Cy/,
+    /Eve/,
+  ]);
   await button(page, 'Letter for line 6').click();
   const sheet = page.getByRole('dialog');
   await expect(sheet.frameLocator('iframe').getByText('Dear Eve').first()).toBeVisible();
@@ -132,18 +141,32 @@ test('doubtful rows come first and ticked, any row can be seen or left out, and 
   for (const name of [/^Total/, /^Bo/]) await page.getByRole('checkbox', { name }).click();
   await expect(page.getByText('4 of 6 ticked · 1 to check')).toBeVisible();
   expect(await exportedPages(page)).toEqual(
-    [' Ann, pay 0', ' Cy, pay 2', ', pay 3', ' Eve, pay 4'].map(words => `Dear${words} by 5 January 2026.`),
+    [' Ann, pay 0', ' Cy, pay 2', ', pay 3', ' Eve, pay 4'].map(
+      words => `Dear${words} by 5 January 2026.`,
+    ),
   );
 });
 
-test('the header line, mapping, texts and ticks outlast a corrected file and another template', async ({ page }) => {
+test('the header line, mapping, texts and ticks outlast a corrected file and another template', async ({
+  page,
+}) => {
   await seed(page, {
-    templates: ['Invitation', 'Reminder'].map(name => ({ name, body: paragraphs(`${name} {{name}} {{city}}`) })),
+    templates: ['Invitation', 'Reminder'].map(name => ({
+      name,
+      body: paragraphs(`${name} {{name}} {{city}}`),
+    })),
   });
   await openMailMerge(page, 'Invitation');
   const file = last => `Exported,today\nWho,Id\nAnn,1\nBo,2\n${last},3`;
   await chooseCsv(page, file('Cyy'));
-  for (const name of ['Header line', 'Line 2', 'name', 'Who', 'city', 'The same text in every letter'])
+  for (const name of [
+    'Header line',
+    'Line 2',
+    'name',
+    'Who',
+    'city',
+    'The same text in every letter',
+  ])
     await button(page, name).click();
   await field(page, 'Text for city').fill('Bonn');
   await page.getByRole('checkbox', { name: /^Bo/ }).click();
