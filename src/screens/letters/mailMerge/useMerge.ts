@@ -50,9 +50,9 @@ export function useMerge(template: Template, choices: MergeChoices) {
   }, [table, fields, language, personal, paper, choices.sources]);
 
   const recipients = useMemo(() => {
-    const needed = new Set(neededFields(template.body).map(({ name }) => name));
+    const needed = new Set(neededFields(template.body, language).map(({ name }) => name));
     return table ? recipientsOf(table, { fields, mapping, needed, dates: dates.names }) : [];
-  }, [table, template, fields, mapping, dates]);
+  }, [table, template, language, fields, mapping, dates]);
 
   const documentOf = useMemo(() => {
     const fill = fieldFiller(template.body);
