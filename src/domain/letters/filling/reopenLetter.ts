@@ -61,14 +61,19 @@ function restorable(comparison: Comparison, found: Found[], texts: ReadonlyMap<s
   const candidates = comparison.draft.omissions.map(omission =>
     positionsFor(omission, comparison, found).map(at => ({ ...omission, at })),
   );
-  const likeliest = candidates.flatMap(choices => choices.slice(0, 1));
-  if (outcome(likeliest) === wanted) return likeliest;
-  const accepted: Omission[] = [];
-  for (const choices of candidates) {
-    const fitting = choices.find(choice => outcome([...accepted, choice]) === wanted);
-    if (fitting) accepted.push(fitting);
-  }
-  return accepted;
+  // Nearly all fit, so they are tried together and halved only round one that does not.
+  const accept = (accepted: Omission[], open: Omission[][]): Omission[] => {
+    const together = [...accepted, ...open.flatMap(choices => choices.slice(0, 1))];
+    if (outcome(together) === wanted) return together;
+    if (open.length === 1)
+      return accept(
+        accepted,
+        open.map(choices => choices.slice(1)),
+      );
+    const half = Math.ceil(open.length / 2);
+    return accept(accept(accepted, open.slice(0, half)), open.slice(half));
+  };
+  return accept([], candidates);
 }
 
 /**
