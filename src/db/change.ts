@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { chunk } from 'es-toolkit/array';
 import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../domain/records/kinds';
 import { searchText } from '../domain/records/searchText';
 import type { DeletedResume } from '../domain/sync/merge';
@@ -17,6 +18,9 @@ import {
 
 export type Topic = Kind | 'drafts' | 'meta';
 
+/** With more, the texts of a large import outlive the engine's quick collections, and its memory doubles. */
+const ROWS_AT_ONCE = 50;
+
 const LIVE = { deleted: false, entriesSeen: undefined };
 
 /** The writes of one transaction. Inside it, query through `sql` only: the database's own handle would wait forever. */
@@ -34,7 +38,7 @@ export class Change {
     records: readonly Records[K][],
     { dirty }: { dirty: boolean },
   ): Promise<void> {
-    for (const batch of batches(records)) {
+    for (const batch of chunk(records, ROWS_AT_ONCE)) {
       const rows = batch.map(record => ({
         id: record.id,
         updatedAt: record.updatedAt,

@@ -123,6 +123,11 @@ test.each([
     { key: 'error.backupRecord', record: 'applications[1] (Acme)', field: 'status' },
   ],
   [
+    'a known status in other letters',
+    fileOf({ applications: [application('Acme', { status: 'Sent' })] }),
+    { key: 'error.backupRecord', record: 'applications[0] (Acme)', field: 'status' },
+  ],
+  [
     'a nested field',
     fileOf({ resumes: [resume('CV', { personal: { email: 5 } })] }),
     { key: 'error.backupRecord', record: 'resumes[0] (CV)', field: 'personal.email' },

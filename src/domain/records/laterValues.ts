@@ -43,7 +43,12 @@ function choicesOf(issue: Issue): unknown[] {
 function laterValues(record: unknown, issues: Issue[] = []): LaterValue[] {
   return issues.slice(0, MAX_LATER_VALUES).flatMap(issue => {
     const value = valueAt(record, issue.path);
-    const standIn = choicesOf(issue).find(choice => typeof choice === typeof value);
+    if (typeof value !== 'string' && typeof value !== 'number') return [];
+    const choices = choicesOf(issue);
+    // `Sent` is a slip to report, not a new status to keep.
+    const name = String(value).toLowerCase().replace(/\.$/, '');
+    if (choices.some(choice => String(choice).toLowerCase() === name)) return [];
+    const standIn = choices.find(choice => typeof choice === typeof value);
     const isChoice = standIn !== undefined && CHOICE_NAME.test(String(value));
     return isChoice ? [{ path: issue.path, value, standIn }] : [];
   });
