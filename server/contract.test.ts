@@ -304,6 +304,21 @@ function contract(start) {
     expect(texts([...seen.values()])).toEqual(texts(versions));
   });
 
+  test('a stamp over a day ahead becomes the server’s time, once however often it is sent', async () => {
+    const { sync } = await newUser();
+    const inHours = hours => ({
+      updatedAt: new Date(Date.now() + hours * 3_600_000).toISOString(),
+    });
+    const letters = [
+      letter('far', 'Far', 0, inHours(90_000)),
+      letter('near', 'Near', 0, inHours(9)),
+    ];
+    const first = await sync({ letters });
+    const stamps = reply => Object.fromEntries(reply.records.letters.map(l => [l.id, l.updatedAt]));
+    expect(stamps(first)).toEqual({ far: first.timestamp, near: letters[1].updatedAt });
+    expect(stamps(await sync({ letters }, first))).toEqual(stamps(first));
+  });
+
   test('a restore is noticed even after other devices have written past the cursor', async () => {
     const { sync, tokens } = await newUser();
     const saved = await sync({ letters: [letter('1', 'Saved')] });

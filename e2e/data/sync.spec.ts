@@ -135,7 +135,7 @@ test('a browser refuses a fifth account, and can still save', async ({ page, ser
     await page.getByText('Last synced').waitFor();
   }
   await button(page, 'Sign out').click();
-  await signIn(page, server.url, emails[4]);
+  await signIn(page, server.url, emails[4], 'Switch account');
   await expect(page.getByText('4 accounts at most')).toBeVisible();
   await back(page);
   await seed(page, { letters: [{}] });

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { AppState } from 'react-native';
 import { httpBackend } from '../api/httpBackend';
 import { showError, showNotice } from '../components/feedback/notices';
-import { linkedAccount } from '../db/account';
+import { isSameAccount, linkedAccount } from '../db/account';
 import type { Database } from '../db/database';
 import { recordName } from '../domain/records/kinds';
 import type { Tokens } from '../domain/sync/protocol';
@@ -11,32 +11,30 @@ import { settingsChanged } from '../redux/settings';
 import { store } from '../redux/store';
 import { clearSecret } from '../services/storage/keystore';
 import { watchConnection } from '../services/platform/network';
-import { isSameAccount } from '../sync/accountDatabase';
 import { authorized } from '../sync/authorized';
 import { explained, refusalMessage } from '../sync/failures';
-import { SyncClient, type SyncStatus } from '../sync/syncClient';
+import { SyncClient } from '../sync/syncClient';
 import type { Report } from '../sync/syncPass';
 import { loadCredentials, saveCredentials } from '../sync/tokenStore';
+import { describeLost } from './describeLost';
+import { publishLost, publishStatus } from './syncStatus';
 
-let status: SyncStatus = { phase: 'idle' };
-const listeners = new Set<() => void>();
 let session: { client: SyncClient; end: () => Promise<void> } | undefined;
 /** Starts and stops take turns, so that a late one never undoes the next. */
 let turn = Promise.resolve();
 
-export const syncStatus = () => status;
-
-export function watchSyncStatus(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+function announceConflicts({ copies, lost, restored: [company] }: Report) {
+  if (lost.length > 0) publishLost(lost);
+  const lines = [
+    company !== undefined && t('account.restored', { name: company }),
+    describeLost(lost.slice(0, 1)),
+    copies > 0 && t('account.conflicts', { count: copies }),
+  ].filter(Boolean);
+  if (lines.length > 0) showNotice(lines.join('\n'), { label: t('common.close'), onPress() {} });
 }
 
-function publish(next: SyncStatus) {
-  status = next;
-  listeners.forEach(listener => listener());
-}
-
-function announce({ copies, refused, unreadable, timestamp }: Report, finished: boolean) {
+function announce(report: Report, finished: boolean) {
+  const { refused, unreadable, timestamp } = report;
   if (finished) store.dispatch(settingsChanged({ lastSyncAt: timestamp }));
   // One toast shows at a time, so the one that matters most comes last.
   if (unreadable > 0) showError(new UserError('error.syncUnreadable'));
@@ -48,11 +46,11 @@ function announce({ copies, refused, unreadable, timestamp }: Report, finished: 
     };
     showError(new UserError(refusalMessage(first), values));
   }
-  if (copies > 0) showNotice(t('account.conflicts', { count: copies }));
+  announceConflicts(report);
 }
 
 function askToSignIn() {
-  publish({ phase: 'signInNeeded' });
+  publishStatus({ phase: 'signInNeeded' });
   showNotice(t('account.signInAgainNotice'));
 }
 
@@ -76,7 +74,7 @@ async function start(database: Database) {
         clearSecret().catch(showError);
         return askToSignIn();
       }
-      publish(next);
+      publishStatus(next);
       if (next.error && (asked || (next.phase === 'failed' && !refusalShown)))
         showError(explained(next.error));
       if (next.phase !== 'syncing') refusalShown = next.phase === 'failed';
@@ -107,7 +105,7 @@ export function syncWith(database: Database | undefined): Promise<void> {
     .then(async () => {
       await session?.end();
       session = undefined;
-      publish({ phase: 'idle' });
+      publishStatus({ phase: 'idle' });
       if (database) await start(database);
     })
     .catch(showError);

@@ -1,7 +1,7 @@
 import { STORED_KINDS } from '../domain/records/kinds';
 import type { Change } from './change';
 import { readMeta, writeMeta } from './meta';
-import { purgeBeforeFirstSync } from './purge';
+import { purge } from './purge';
 import { anyKind, tableOf, type Sql } from './records';
 
 /** An account is its server and `userId`. The email address is only for display. */
@@ -9,6 +9,12 @@ export interface Account {
   serverUrl: string;
   userId: string;
   email: string;
+}
+
+export type Identity = Pick<Account, 'serverUrl' | 'userId'>;
+
+export function isSameAccount(one: Identity, other: Identity | undefined): boolean {
+  return one.serverUrl === other?.serverUrl && one.userId === other.userId;
 }
 
 /** The account that this database's records belong to, from the first sign-in on and after sign-out too. */
@@ -29,10 +35,31 @@ export async function startOver({ sql }: Change): Promise<void> {
   await writeMeta(sql, 'cursor', undefined);
 }
 
+/** Leaves no trace of what was deleted, so that it is neither uploaded nor deleted in the account. */
+async function forgetDeletions(change: Change) {
+  // Without an account, a purge does not wait for anything to be sent.
+  await writeMeta(change.sql, 'account', undefined);
+  for (const kind of STORED_KINDS) {
+    await anyKind(change.sql)
+      .updateTable(tableOf(kind))
+      .set({ deletionSyncedAt: '' })
+      .where('deleted', '=', 1)
+      .execute();
+  }
+  await purge(change, '');
+  await change.sql.deleteFrom('purged').execute();
+}
+
+/** Makes the records this account's. Deletions count only where its user made them, at whichever address. */
 export async function linkAccount(change: Change, account: Account): Promise<void> {
-  if (!(await linkedAccount(change.sql))) {
-    await purgeBeforeFirstSync(change);
+  const before = await linkedAccount(change.sql);
+  if (before?.userId !== account.userId) {
+    await forgetDeletions(change);
+    await writeMeta(change.sql, 'foreignSnapshot', 'yes');
+  }
+  if (!isSameAccount(account, before)) {
     await startOver(change);
+    await writeMeta(change.sql, 'server', undefined);
   }
   await writeMeta(change.sql, 'account', JSON.stringify(account));
   change.topics.add('meta');

@@ -1,10 +1,13 @@
 import { dequal } from 'dequal';
 import { chunk } from 'es-toolkit/array';
+import type { Stamp } from '../domain/records/common';
 import { contentOf, SCHEMAS, type Content, type Kind, type Records } from '../domain/records/kinds';
 import { searchText } from '../domain/records/searchText';
 import type { DeletedResume } from '../domain/sync/merge';
+import { withOrigins } from '../domain/sync/origins';
 import { nextVersion, rankOf, type Author } from '../domain/sync/stamp';
 import { asStored } from './asStored';
+import { readMeta, writeMeta } from './meta';
 import { findTombstones, forgetTombstones } from './tombstones';
 import {
   anyKind,
@@ -21,7 +24,7 @@ export type Topic = Kind | 'drafts' | 'meta';
 /** With more, the texts of a large import outlive the engine's quick collections, and its memory doubles. */
 const ROWS_AT_ONCE = 50;
 
-const LIVE = { deleted: false, entriesSeen: undefined };
+const LIVE = { deleted: false, entriesSeen: undefined, origins: undefined };
 
 /** The writes of one transaction. Inside it, query through `sql` only: the database's own handle would wait forever. */
 export class Change {
@@ -57,6 +60,17 @@ export class Change {
       );
       this.topics.add(kind);
     }
+    await this.noteTimeReached(records);
+  }
+
+  /** After a restamp this install has used times that are still to come, and must not use them again. */
+  private async noteTimeReached(records: readonly Stamp[]) {
+    const reached = records.reduce((latest, { seen, updatedAt }) => {
+      const own = seen[this.author.writer] ?? '';
+      return own > updatedAt && own > latest ? own : latest;
+    }, '');
+    if (reached && reached > ((await readMeta(this.sql, 'timeReached')) ?? ''))
+      await writeMeta(this.sql, 'timeReached', reached);
   }
 
   /** Validates, stamps and stores contents, reviving deleted ones. What has not changed is not written. */
@@ -77,13 +91,14 @@ export class Change {
       kind,
       contents.map(({ id }) => id).filter(id => !stored.has(id)),
     );
+    const reached = await readMeta(this.sql, 'timeReached');
     const changed = contents.flatMap(content => {
       const previous = stored.get(content.id);
-      const version = nextVersion(previous ?? tombstones.get(content.id), this.author);
+      const version = nextVersion(previous ?? tombstones.get(content.id), this.author, reached);
       const record = SCHEMAS[kind].parse(asStored({ ...content, ...LIVE, ...version }));
       return previous && !previous.deleted && dequal(contentOf(previous), contentOf(record))
         ? []
-        : [record];
+        : [withOrigins(record, previous)];
     });
     await this.put(kind, changed, { dirty: true });
   }
@@ -118,11 +133,13 @@ export class Change {
     deleted: boolean,
   ): Promise<void> {
     const stored = [...(await findRecords(this.sql, kind, ids)).values()];
+    const reached = await readMeta(this.sql, 'timeReached');
     const changed: Records[K][] = [];
     for (const record of stored.filter(each => each.deleted !== deleted)) {
       const entriesSeen =
         deleted && kind === 'resumes' ? await this.entriesOf(record.id) : undefined;
-      changed.push({ ...record, deleted, entriesSeen, ...nextVersion(record, this.author) });
+      const version = nextVersion(record, this.author, reached);
+      changed.push(withOrigins({ ...record, deleted, entriesSeen, ...version }, record));
     }
     await this.put(kind, changed, { dirty: true });
   }

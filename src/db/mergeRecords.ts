@@ -1,19 +1,27 @@
 import { dequal } from 'dequal';
+import type { Application } from '../domain/records/application';
+import { lostChange, type LostChange } from '../domain/sync/lostChanges';
 import { merge } from '../domain/sync/merge';
+import { keyOf } from '../domain/sync/protocol';
 import { STORED_KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
-import { isSameVersion } from '../domain/sync/stamp';
+import { hasSeen, isSameVersion } from '../domain/sync/stamp';
 import type { Change } from './change';
 import { orphanedProse, takeOrphanedDrafts } from './orphans';
 import { anyKind, batches, findRecords, tableOf } from './records';
+import { Clues, restoreApplications } from './restoreApplications';
 import { findTombstones } from './tombstones';
 
-export interface MergeCounts {
-  added: number;
-  updated: number;
-  kept: number;
+export interface MergeResult {
+  /** By `keyOf`, the records that were taken. */
+  taken: Map<string, 'added' | 'updated'>;
   /** Conflict copies that are new here, whether this merge made them or they came with it. */
   copies: number;
+  lost: LostChange[];
+  /** The companies of the applications that got back a status, date or letter. */
+  restored: string[];
 }
+
+type Tally = Omit<MergeResult, 'restored'> & { clues: Clues };
 
 async function markClean({ sql, author }: Change, kind: Kind, ids: string[]) {
   const now = new Date(author.now()).toISOString();
@@ -44,7 +52,7 @@ async function mergeKind<K extends Kind>(
   kind: K,
   records: Records[K][],
   fromServer: boolean,
-  counts: MergeCounts,
+  tally: Tally,
 ): Promise<Tagged[]> {
   const ids = records.map(({ id }) => id);
   const stored = await findRecords(change.sql, kind, ids);
@@ -65,7 +73,6 @@ async function mergeKind<K extends Kind>(
       stored.get(id) ??
       (tombstone && { ...incoming, ...tombstone, deleted: true });
     if (local && isSameVersion(local, incoming) && dequal(local, incoming)) {
-      counts.kept += 1;
       serverHas.push(id);
       continue;
     }
@@ -76,12 +83,17 @@ async function mergeKind<K extends Kind>(
     const replaced = fromServer && merged.winner === incoming;
     if (merged.copies.length > 0 && (!replaced || (await isDirty(change, kind, id))))
       copies.push(...merged.copies);
+    const loser = merged.winner === incoming ? local : incoming;
+    if (kind === 'applications' && loser && !hasSeen(merged.winner, loser))
+      tally.clues.noteConflict(merged.winner as Application, loser as Application);
     if (merged.winner === incoming) {
+      const lost = local && lostChange(kind, incoming, local, change.author.writer);
+      if (lost) tally.lost.push(lost);
       taken.set(id, incoming);
-      counts[local ? 'updated' : 'added'] += 1;
-      if (!local && !incoming.deleted && 'conflictOf' in incoming) counts.copies += 1;
+      tally.taken.set(keyOf(kind, id), local ? 'updated' : 'added');
+      tally.clues.noteTaken({ kind, record: incoming } as Tagged);
+      if (!local && !incoming.deleted && 'conflictOf' in incoming) tally.copies += 1;
     } else {
-      counts.kept += 1;
       serverLacks.push(merged.winner);
     }
   }
@@ -97,39 +109,41 @@ async function mergeAll(
   change: Change,
   records: readonly Tagged[],
   fromServer: boolean,
-  counts: MergeCounts,
+  tally: Tally,
 ) {
   const copies: Tagged[][] = [];
   for (const kind of STORED_KINDS) {
     const ofKind = records.filter(tagged => tagged.kind === kind).map(({ record }) => record);
-    if (ofKind.length > 0) copies.push(await mergeKind(change, kind, ofKind, fromServer, counts));
+    if (ofKind.length > 0) copies.push(await mergeKind(change, kind, ofKind, fromServer, tally));
   }
   return copies.flat();
 }
 
-const noCounts = (): MergeCounts => ({ added: 0, updated: 0, kept: 0, copies: 0 });
+const emptyTally = (): Tally => ({ taken: new Map(), copies: 0, lost: [], clues: new Clues() });
 
 /** Stores conflict copies, except those that are here already or were deleted. Gives how many are new. */
 export async function keepCopies(change: Change, copies: readonly Tagged[]): Promise<number> {
-  const counts = noCounts();
-  for (let rest = copies; rest.length > 0;) rest = await mergeAll(change, rest, false, counts);
-  return counts.copies;
+  const tally = emptyTally();
+  for (let rest = copies; rest.length > 0;) rest = await mergeAll(change, rest, false, tally);
+  return tally.copies;
 }
 
 /**
  * Applies versions from elsewhere, whose images are already stored, and keeps the prose that loses.
  * `dirty: false` says that they are the server's own; a file's still have to be sent there.
+ * `more` says that further pages follow.
  */
 export async function mergeIn(
   change: Change,
   records: readonly Tagged[],
-  { dirty }: { dirty: boolean },
-): Promise<MergeCounts> {
-  const counts = noCounts();
-  const copies = await mergeAll(change, records, !dirty, counts);
+  { dirty, more = false }: { dirty: boolean; more?: boolean },
+): Promise<MergeResult> {
+  const tally = emptyTally();
+  const copies = await mergeAll(change, records, !dirty, tally);
   const made =
     (await keepCopies(change, copies)) +
     (await keepCopies(change, await orphanedProse(change, records))) +
     (await keepCopies(change, await takeOrphanedDrafts(change)));
-  return { ...counts, copies: counts.copies + made };
+  const restored = await restoreApplications(change, tally.clues, more);
+  return { taken: tally.taken, copies: tally.copies + made, lost: tally.lost, restored };
 }

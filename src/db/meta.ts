@@ -7,9 +7,12 @@ type MetaKey =
   | 'setAsideAt'
   | 'vacuumDue'
   | 'databases'
+  | 'clues'
   | 'cursor'
+  | 'foreignSnapshot'
   | 'pullAgain'
   | 'server'
+  | 'timeReached'
   | 'skipped'
   | 'snapshotAt';
 

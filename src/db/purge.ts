@@ -47,12 +47,3 @@ export async function purge(
     );
   }
 }
-
-/** Keeps what was deleted from ever being uploaded. Should the server have it too, its tombstone deletes it there. */
-export async function purgeBeforeFirstSync(change: Change): Promise<void> {
-  for (const kind of STORED_KINDS)
-    await sql`UPDATE ${sql.table(kind)} SET deletionSyncedAt = '' WHERE deleted = 1`.execute(
-      change.sql,
-    );
-  await purge(change, '');
-}

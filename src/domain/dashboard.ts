@@ -22,6 +22,8 @@ export interface Dashboard {
   responses: Share;
   /** The oldest first; the last is the present week. */
   weeks: Week[];
+  /** Those that are not Draft and are in no week for want of a day. */
+  undated: number;
 }
 
 /** A whole percentage, or nothing for a zero denominator. */

@@ -1,23 +1,55 @@
 import { testDatabase } from '../testing/testDatabase';
-import { claimDatabase, placeAccount } from './accountDatabase';
+import { claimDatabase, listDataSets, placeAccount } from './accountDatabase';
+import { CONTENT } from './testing/contents';
+
+let databases, current;
+const open = name => (databases[name] ??= testDatabase());
+const owners = async () => (await listDataSets(open, current)).map(({ owner }) => owner?.userId);
+
+beforeEach(() => {
+  databases = {};
+  current = 'local';
+});
+
+async function signIn(serverUrl, userId, takeOver = false) {
+  const place = await placeAccount(open, { serverUrl, userId }, current);
+  if (!takeOver) current = place.name;
+  await claimDatabase(open, current, { serverUrl, userId, email: '' }, takeOver);
+  return place;
+}
 
 test('an account is a server and a user, and only the first takes the local data', async () => {
-  const databases = {};
-  const open = name => (databases[name] ??= testDatabase());
-  async function signIn(serverUrl, userId) {
-    const place = await placeAccount(open, { serverUrl, userId }, 3);
-    await claimDatabase(open, place.name, { serverUrl, userId, email: '' });
-    return place;
-  }
-  expect(await signIn('one', 'ada')).toEqual({ name: 'local', takesLocalData: true });
+  expect(await signIn('one', 'ada')).toEqual({ kind: 'unclaimed', name: 'local' });
   const others = [await signIn('one', '../bob'), await signIn('two', 'ada')];
   expect(new Set(others.map(({ name }) => name)).size).toBe(2);
   for (const place of others)
-    expect(place).toEqual({
-      name: expect.stringMatching(/^account-[\w-]+$/),
-      takesLocalData: false,
-    });
-  await expect(signIn('one', 'eve')).rejects.toMatchObject({ key: 'error.tooManyAccounts' });
-  expect(await signIn('one', '../bob')).toEqual(others[0]);
-  expect(await signIn('one', 'ada')).toEqual({ name: 'local', takesLocalData: false });
+    expect(place).toMatchObject({ kind: 'new', name: expect.stringMatching(/^account-[\w-]+$/) });
+  expect(await signIn('one', '../bob')).toEqual({ kind: 'own', name: others[0].name });
+  expect(await signIn('one', 'ada')).toEqual({ kind: 'own', name: 'local' });
+});
+
+test('data that was taken into another account is found there, and no longer by the old one', async () => {
+  await signIn('one', 'ada');
+  const { name } = await signIn('one', 'bob');
+  await signIn('one', 'new bob', true);
+  await signIn('one', 'ada');
+  expect(await signIn('one', 'new bob')).toEqual({ kind: 'own', name });
+  expect((await signIn('one', 'bob')).name).not.toBe(name);
+  expect(await owners()).toEqual(['ada', 'new bob', 'bob']);
+});
+
+test('another account’s data never changes hands unasked', async () => {
+  await signIn('one', 'ada');
+  await expect(
+    claimDatabase(open, 'local', { serverUrl: 'one', userId: 'eve', email: '' }),
+  ).rejects.toMatchObject({ key: 'error.databaseTaken' });
+  expect(await owners()).toEqual(['ada']);
+});
+
+test('every data set is listed with its size, also beside one that does not open', async () => {
+  await (await open('local')).write(change => change.save('letters', CONTENT.letters('l')));
+  await signIn('one', 'ada');
+  const { name } = await signIn('one', 'bob');
+  const failing = each => (each === name ? Promise.reject(new Error('Damaged')) : open(each));
+  expect(await listDataSets(failing, 'local')).toMatchObject([{ records: 1 }, { name }]);
 });

@@ -1,38 +1,93 @@
 import { v5 } from 'uuid';
-import { linkAccount, linkedAccount, type Account } from '../db/account';
+import {
+  isSameAccount,
+  linkAccount,
+  linkedAccount,
+  type Account,
+  type Identity,
+} from '../db/account';
 import type { Database } from '../db/database';
 import { readMeta, writeMeta } from '../db/meta';
 import { FIRST_DATABASE } from '../domain/settings';
 import { UserError } from '../domain/userError';
 
 type Open = (name: string) => Promise<Database>;
-type Identity = Pick<Account, 'serverUrl' | 'userId'>;
 
-export function isSameAccount(one: Identity, other: Identity | undefined): boolean {
-  return one.serverUrl === other?.serverUrl && one.userId === other.userId;
+/** One database on the device. Its owner is unknown before a first sign-in, or when it does not open. */
+export interface DataSet {
+  name: string;
+  owner?: Account;
+  /** How many résumés, applications, letters and templates it holds. */
+  records?: number;
 }
 
-const otherNames = async ({ sql }: Database) =>
-  JSON.parse((await readMeta(sql, 'databases')) ?? '[]') as string[];
+async function knownNames(open: Open): Promise<string[]> {
+  const others = await readMeta((await open(FIRST_DATABASE)).sql, 'databases');
+  return [FIRST_DATABASE, ...(JSON.parse(others ?? '[]') as string[])];
+}
 
-/** The first account takes the data that is already on the device; each other one has a database of its own. */
-export async function placeAccount(open: Open, account: Identity, maxDatabases = Infinity) {
+async function register(open: Open, name: string) {
+  const others = new Set([...(await knownNames(open)), name]);
+  others.delete(FIRST_DATABASE);
   const first = await open(FIRST_DATABASE);
-  const owner = await linkedAccount(first.sql);
-  if (!owner || isSameAccount(account, owner))
-    return { name: FIRST_DATABASE, takesLocalData: !owner };
-  const name = `account-${v5(JSON.stringify([account.serverUrl, account.userId]), v5.URL)}`;
-  if (new Set([FIRST_DATABASE, ...(await otherNames(first)), name]).size > maxDatabases)
-    throw new UserError('error.tooManyAccounts', { limit: maxDatabases });
-  return { name, takesLocalData: false };
+  await first.write(({ sql }) => writeMeta(sql, 'databases', JSON.stringify([...others])));
 }
 
-/** Makes the database that `placeAccount` named the account's for good. */
-export async function claimDatabase(open: Open, name: string, account: Account): Promise<void> {
-  if (name !== FIRST_DATABASE) {
-    const first = await open(FIRST_DATABASE);
-    const names = [...new Set([...(await otherNames(first)), name])];
-    await first.write(({ sql }) => writeMeta(sql, 'databases', JSON.stringify(names)));
+async function describe({ sql }: Database) {
+  let records = 0;
+  for (const kind of ['resumes', 'applications', 'letters', 'templates'] as const) {
+    const { count } = await sql
+      .selectFrom(kind)
+      .select(eb => eb.fn.countAll<number>().as('count'))
+      .where('deleted', '=', 0)
+      .executeTakeFirstOrThrow();
+    records += count;
   }
-  await (await open(name)).write(change => linkAccount(change, account), 'sync');
+  return { owner: await linkedAccount(sql), records };
+}
+
+export async function listDataSets(open: Open, current: string): Promise<DataSet[]> {
+  const names = new Set([...(await knownNames(open)), current]);
+  const sets: DataSet[] = [];
+  for (const name of names)
+    sets.push({
+      name,
+      ...(await open(name)
+        .then(describe)
+        .catch(() => ({}))),
+    });
+  return sets;
+}
+
+/** Where an account's records can live on this device. */
+export type Place =
+  | { kind: 'own' | 'unclaimed'; name: string }
+  /** The open data is another account's. It can be taken over, or the account starts the database `name`. */
+  | { kind: 'new'; name: string; owner: Account; dataSets: number };
+
+export async function placeAccount(open: Open, account: Identity, current: string): Promise<Place> {
+  const sets = await listDataSets(open, current);
+  const own = sets.find(({ owner }) => isSameAccount(account, owner));
+  if (own) return { kind: 'own', name: own.name };
+  const owner = sets.find(({ name }) => name === current)?.owner;
+  if (!owner) return { kind: 'unclaimed', name: current };
+  let name = `account-${v5(JSON.stringify([account.serverUrl, account.userId]), v5.URL)}`;
+  // The database that was named after this account may have been taken into another.
+  while (sets.some(set => set.name === name)) name = `account-${v5(name, v5.URL)}`;
+  return { kind: 'new', name, owner, dataSets: sets.length };
+}
+
+/** Makes a database the account's. One that is another account's changes hands only with `takeOver`. */
+export async function claimDatabase(
+  open: Open,
+  name: string,
+  account: Account,
+  takeOver = false,
+): Promise<void> {
+  if (name !== FIRST_DATABASE) await register(open, name);
+  const database = await open(name);
+  const owner = await linkedAccount(database.sql);
+  if (owner && !takeOver && !isSameAccount(account, owner))
+    throw new UserError('error.databaseTaken');
+  await database.write(change => linkAccount(change, account), 'sync');
 }

@@ -21,3 +21,13 @@ export function refusalMessage({ field, reason }: { field?: string; reason?: str
   if (reason === 'quota') return 'error.accountFull';
   return field === undefined ? 'error.recordTooLarge' : 'error.recordRefused';
 }
+
+/** Whether the failure may pass by itself. */
+export function mayPass(error: unknown): boolean {
+  return ['unreachable', 'timeout', 408, 429, 502, 503, 504].includes(failureOf(error) ?? 0);
+}
+
+/** Whether the failure is what the old address of a server gives after it has moved. */
+export function mayHaveMoved(error: unknown): boolean {
+  return ['unreachable', 'garbled', 301, 308, 404, 405, 410].includes(failureOf(error) ?? 0);
+}

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { startOver } from '../db/account';
 import type { Database } from '../db/database';
-import { mergeIn } from '../db/mergeRecords';
+import { mergeIn, type MergeResult } from '../db/mergeRecords';
 import { readMeta, writeMeta } from '../db/meta';
 import type { Tagged } from '../domain/records/kinds';
 import { KIND_NAME } from '../domain/records/laterKinds';
@@ -47,13 +47,12 @@ function readRecords(reply: SyncReply, sent: Outgoing[]) {
   return { answered, unreadable, records, carried };
 }
 
-export interface Applied {
+export interface Applied extends MergeResult {
   position: Position;
   more: boolean;
   /** The keys of the records that the reply held. */
   answered: Set<string>;
   unreadable: Set<string>;
-  copies: number;
 }
 
 /** Applies a page and moves the cursor, in one transaction. */
@@ -67,7 +66,7 @@ export async function applyReply(
   const images = await receiveImages(database, reply, records, [...carried.values()]);
   return database.write(async change => {
     if (reply.restored) await startOver(change);
-    const { copies } = await mergeIn(change, records, { dirty: false });
+    const merged = await mergeIn(change, records, { dirty: false, more: reply.more });
     await settleImages(change, images);
     await noteReply(change, reply, records);
     if (unreadable.size > 0) await writeMeta(change.sql, 'skipped', 'yes');
@@ -75,7 +74,7 @@ export async function applyReply(
     if (again) await writeMeta(change.sql, 'pullAgain', undefined);
     const position = { epoch: reply.epoch, cursor: again ? 0 : reply.cursor };
     await writeMeta(change.sql, 'cursor', JSON.stringify(position));
-    return { position, more: reply.more || again || images.more, answered, unreadable, copies };
+    return { ...merged, position, more: reply.more || again || images.more, answered, unreadable };
   }, 'sync');
 }
 

@@ -1,10 +1,16 @@
 import { simulate } from './testing/simulation';
 
+// Ids that count up break ties in the same way in every run of a seed.
+jest.mock('../domain/ids', () => {
+  let count = 0;
+  return { newId: () => `id${String(++count).padStart(12, '0')}` };
+});
+
 const FIRST = Number(process.env.SEED ?? 1);
 const SEEDS = Number(process.env.SYNC_SEEDS ?? 200);
 
 test(
-  `three devices end equal and lose no prose, for ${SEEDS} seeds`,
+  `three devices end equal and lose nothing, for ${SEEDS} seeds`,
   async () => {
     const failures = [];
     let copies = 0;

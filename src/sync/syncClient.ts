@@ -2,6 +2,7 @@ import { failureOf } from '../api/backend';
 import type { Database } from '../db/database';
 import { KINDS } from '../domain/records/kinds';
 import { PAGE_BYTES } from '../domain/sync/protocol';
+import { mayPass } from './failures';
 import { retrySkipped } from './inbox';
 import { emptyReport, freshMemory, syncPass, type Report, type Send } from './syncPass';
 
@@ -24,10 +25,8 @@ interface Options {
 }
 
 function statusAfter(error: unknown): SyncStatus {
-  const failure = failureOf(error);
-  if (failure === 401) return { phase: 'signInNeeded' };
-  const passing = ['unreachable', 'timeout', 408, 429, 502, 503, 504].includes(failure ?? 0);
-  return { phase: passing ? 'retrying' : 'failed', error };
+  if (failureOf(error) === 401) return { phase: 'signInNeeded' };
+  return { phase: mayPass(error) ? 'retrying' : 'failed', error };
 }
 
 /** Decides when to sync: soon after a change, when asked, on reconnecting, and again after a failure. */

@@ -264,10 +264,14 @@ describe('what was deleted before the first sign-in', () => {
     expect(JSON.stringify(sent)).not.toContain('Secret');
   });
 
-  test('is deleted on a device that had it from a backup', async () => {
+  test('stays on a device that had it from a backup, and comes back from there', async () => {
     await link(b);
     await syncAll(a, b, a, b);
-    expect(await b.visible()).toMatchObject({ resumes: [], entries: [], letters: [{ id: 'l' }] });
+    expect(await b.visible()).toMatchObject({
+      resumes: [{ id: 'r' }],
+      entries: [{ id: 'e' }],
+      letters: [{ id: 'gone' }, { id: 'l' }],
+    });
     expect(await a.visible()).toEqual(await b.visible());
   });
 });

@@ -1,5 +1,6 @@
 import { BackendError, failureOf } from '../api/backend';
 import type { Database } from '../db/database';
+import type { LostChange } from '../domain/sync/lostChanges';
 import {
   keyOf,
   MAX_RECORD_BYTES,
@@ -29,12 +30,21 @@ export const freshMemory = (): Memory => ({ pageBytes: PAGE_BYTES, refused: new 
 export interface Report {
   timestamp?: string;
   copies: number;
+  lost: LostChange[];
+  /** The companies of the applications that got back a status, date or letter. */
+  restored: string[];
   unreadable: number;
   /** Without a field, the record is too large. */
   refused: { record: Outgoing['stored']; field?: string; reason?: string }[];
 }
 
-export const emptyReport = (): Report => ({ copies: 0, unreadable: 0, refused: [] });
+export const emptyReport = (): Report => ({
+  copies: 0,
+  lost: [],
+  restored: [],
+  unreadable: 0,
+  refused: [],
+});
 
 /**
  * Pushes what is dirty and pulls what is new. Each record is sent once, so that steady typing does not
@@ -99,6 +109,8 @@ export async function syncPass(
     const stalled = reply.more && reply.cursor <= position.cursor;
     ({ position, more } = applied);
     report.copies += applied.copies;
+    report.lost.push(...applied.lost);
+    report.restored.push(...applied.restored);
     report.unreadable += applied.unreadable.size;
     report.timestamp = reply.timestamp;
     if (reply.restored) {

@@ -150,7 +150,9 @@ describe('Merge', () => {
       added: 1,
       updated: 1,
       kept: 1,
+      deleted: 0,
       copies: 1,
+      lost: [],
     });
     const { letters, applications } = await exported(database);
     expect(letters.map(({ body }) => body.content[0].content[0].text).sort()).toEqual([

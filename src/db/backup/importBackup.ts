@@ -1,20 +1,22 @@
+import { uniqBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { Backup, RecordLists } from '../../domain/backup/format';
 import { liveRecords } from '../../domain/backup/liveRecords';
-import {
-  contentOf,
-  PARENTS,
-  STORED_KINDS,
-  type Kind,
-  type Tagged,
-} from '../../domain/records/kinds';
+import type { Stamp } from '../../domain/records/common';
+import { contentOf, PARENTS, STORED_KINDS, type Kind } from '../../domain/records/kinds';
+import { originsOf } from '../../domain/sync/origins';
+import { keyOf } from '../../domain/sync/protocol';
+import { rankOf } from '../../domain/sync/stamp';
 import { linkedAccount } from '../account';
 import type { Change } from '../change';
 import type { Database } from '../database';
 import { keepImage } from '../images';
-import { mergeIn, type MergeCounts } from '../mergeRecords';
-import { anyKind, tableOf } from '../records';
+import { readMeta, writeMeta } from '../meta';
+import { anyKind, findRecords, tableOf, type Sql } from '../records';
+import { mergeLists, reviveLists, type MergeCounts } from './mergeLists';
 import { readSnapshot, replaceDrafts, snapshotTime, takeSnapshot } from './snapshot';
+
+type Stored = Map<string, Stamp | undefined>;
 
 async function swapRecords(change: Change, records: RecordLists) {
   for (const kind of STORED_KINDS) {
@@ -39,17 +41,42 @@ async function unwantedIds(change: Change, kind: Kind, wanted: RecordLists): Pro
     .map(({ id }) => id);
 }
 
+/** Notes on the versions just written which one of the backup each stands for, so that a later Merge can compare that. */
+async function noteSources(change: Change, kind: Kind, before: Stored, sources: Stored) {
+  const written = [...(await findRecords(change.sql, kind, [...before.keys()])).values()].filter(
+    record => record.updatedAt !== before.get(record.id)?.updatedAt,
+  );
+  const noted = written.map(record => {
+    const source = sources.get(record.id);
+    return { ...record, origins: { ...originsOf(record), backup: source ? rankOf(source) : '' } };
+  });
+  await change.put(kind, noted, { dirty: true });
+}
+
 /** With the file's own stamps, the next sync would undo the import, so these are ordinary edits. */
 async function editInto(change: Change, wanted: RecordLists) {
   for (const kind of STORED_KINDS) {
-    await change.remove(kind, await unwantedIds(change, kind, wanted));
-    await change.save(kind, wanted[kind].map(contentOf));
+    const unwanted = await unwantedIds(change, kind, wanted);
+    const sources: Stored = new Map(wanted[kind].map(record => [record.id, record]));
+    const ids = [...unwanted, ...sources.keys()];
+    const stored = await findRecords(change.sql, kind, ids);
+    await change.remove(kind, unwanted);
+    await change.saveOver(kind, wanted[kind].map(contentOf), stored);
+    await noteSources(change, kind, new Map(ids.map(id => [id, stored.get(id)])), sources);
   }
 }
 
 async function replaceRecords(change: Change, records: RecordLists) {
   if (await linkedAccount(change.sql)) await editInto(change, liveRecords(records));
   else await swapRecords(change, records);
+}
+
+/** Whether the snapshot is from before this data became its present account's. */
+export const isSnapshotForeign = async (db: Sql) => !!(await readMeta(db, 'foreignSnapshot'));
+
+async function renewSnapshot(change: Change) {
+  await takeSnapshot(change);
+  await writeMeta(change.sql, 'foreignSnapshot', undefined);
 }
 
 /** Images come first: until the transaction commits nothing uses them, and the clean-up takes them away. */
@@ -60,7 +87,7 @@ async function importWith<T>(
 ): Promise<T> {
   for (const image of images) await keepImage(database, image);
   return database.write(async change => {
-    await takeSnapshot(change);
+    await renewSnapshot(change);
     return apply(change);
   });
 }
@@ -75,10 +102,12 @@ export function replaceWithBackup(database: Database, backup: Backup): Promise<n
 }
 
 export function mergeBackup(database: Database, backup: Backup): Promise<MergeCounts> {
-  const tagged = STORED_KINDS.flatMap(kind =>
-    backup.records[kind].map(record => ({ kind, record }) as Tagged),
-  );
-  return importWith(database, backup, change => mergeIn(change, tagged, { dirty: true }));
+  return importWith(database, backup, change => mergeLists(change, backup.records));
+}
+
+/** After a Merge, brings back the backup's records that stayed deleted. The snapshot stays that of the Merge. */
+export function reviveFromBackup(database: Database, backup: Backup): Promise<void> {
+  return database.write(change => reviveLists(change, backup.records));
 }
 
 /** Trades the present data for the snapshot, so that restoring again undoes it. */
@@ -86,8 +115,15 @@ export function restoreSnapshot(database: Database): Promise<void> {
   return database.write(async change => {
     if (!(await snapshotTime(change.sql))) return;
     const { records, drafts } = await readSnapshot(change.sql);
-    await takeSnapshot(change);
-    await replaceRecords(change, records);
-    await replaceDrafts(change, drafts);
+    const foreign = await isSnapshotForeign(change.sql);
+    await renewSnapshot(change);
+    // Going back to before the sign-in would delete all that the account has brought.
+    if (foreign) await reviveLists(change, liveRecords(records));
+    else await replaceRecords(change, records);
+    const open = foreign ? await change.sql.selectFrom('drafts').selectAll().execute() : [];
+    await replaceDrafts(
+      change,
+      uniqBy([...open, ...drafts], ({ kind, id }) => keyOf(kind, id)),
+    );
   });
 }

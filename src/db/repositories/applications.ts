@@ -4,6 +4,7 @@ import { newId } from '../../domain/ids';
 import type { Status, StatusEvent } from '../../domain/records/application';
 import type { Content } from '../../domain/records/kinds';
 import { searchWords } from '../../domain/records/searchText';
+import { inHistoryOrder, placeInHistory } from '../../domain/records/statusHistory';
 import { fold } from '../../domain/text';
 import type { Change } from '../change';
 import { unsavedDrafts } from '../drafts';
@@ -92,10 +93,8 @@ export async function statusHistory(db: Sql, applicationId: string): Promise<Sta
     .select('data')
     .where('applicationId', '=', applicationId)
     .where('deleted', '=', 0)
-    .orderBy(sql`data ->> 'at'`, 'desc')
-    .orderBy('id')
     .execute();
-  return rows.map(row => parseRecord('statusEvents', row));
+  return inHistoryOrder(rows.map(row => parseRecord('statusEvents', row)));
 }
 
 /** Any status can follow any other. Sent fills an empty applied date with today. */
@@ -104,16 +103,17 @@ export async function changeStatus(change: Change, id: string, to: Status): Prom
   if (!application || application.status === to) return;
   const now = change.author.now();
   const appliedAt = application.appliedAt ?? (to === 'sent' ? calendarDay(now) : undefined);
-  await change.update('applications', id, { status: to, appliedAt });
-  // The history is ordered by time, so no two changes may share a millisecond.
-  const taken = new Set((await statusHistory(change.sql, id)).map(event => Date.parse(event.at)));
-  let at = now;
-  while (taken.has(at)) at += 1;
+  const [latest] = await statusHistory(change.sql, id);
+  const earliest = latest ? Date.parse(placeInHistory(latest)) + 1 : 0;
+  const statusEventId = newId();
+  await change.update('applications', id, { status: to, statusEventId, appliedAt });
   await change.save('statusEvents', {
-    id: newId(),
+    id: statusEventId,
     applicationId: id,
     from: application.status,
     to,
-    at: new Date(at).toISOString(),
+    at: new Date(now).toISOString(),
+    orderAt: new Date(Math.max(now, earliest)).toISOString(),
+    appliedAt,
   });
 }

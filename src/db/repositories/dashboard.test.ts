@@ -28,6 +28,14 @@ test('Draft, Sent, Interview and Rejected give 33 % and 67 %, also without event
   expect(dashboard.counts).toEqual({ draft: 1, sent: 1, interview: 1, rejected: 1, accepted: 0 });
 });
 
+test('those that left Draft without an applied day are counted apart', async () => {
+  const sent = [undefined, '2025-01', '2025-01-07'].map(appliedAt => ({
+    status: 'sent',
+    appliedAt,
+  }));
+  expect((await dashboardOf([{}, ...sent])).undated).toBe(2);
+});
+
 test('drafts alone give no rates', async () => {
   expect(rates(await dashboardOf([{}]))).toEqual([undefined, undefined]);
 });

@@ -16,11 +16,14 @@ const countOf = (status: Status) =>
 
 export async function readDashboard(db: Sql, now: number): Promise<Dashboard> {
   const live = db.selectFrom('applications').where('deleted', '=', 0);
-  const { total, interviewed, leftDraft, ...counts } = await live
+  const { total, interviewed, leftDraft, undated, ...counts } = await live
     .select([
       sql<number>`count(*)`.as('total'),
       countEver(`= 'interview'`).as('interviewed'),
       countEver(`<> 'draft'`).as('leftDraft'),
+      sql<number>`count(*) FILTER (WHERE status <> 'draft' AND coalesce(appliedAt, '') NOT LIKE '%-%-%')`.as(
+        'undated',
+      ),
       ...STATUSES.map(countOf),
     ])
     .executeTakeFirstOrThrow();
@@ -37,5 +40,6 @@ export async function readDashboard(db: Sql, now: number): Promise<Dashboard> {
     interviews: { part: interviewed, whole: leftDraft },
     responses: responseShare(counts),
     weeks: weeklyCounts(days, now),
+    undated,
   };
 }

@@ -14,6 +14,8 @@ export const applicationSchema = openObject({
   role: requiredText,
   jobDescription: z.string().default(''),
   status: z.enum(STATUSES),
+  /** The event that set the status. */
+  statusEventId: idSchema.optional(),
   appliedAt: calendarDateSchema.optional(),
   resumeId: idSchema.optional(),
   letterId: idSchema.optional(),
@@ -28,5 +30,9 @@ export const statusEventSchema = openObject({
   from: z.enum(STATUSES).optional(),
   to: z.enum(STATUSES),
   at: instantSchema,
+  /** Orders the history: `at`, or just after the event before it where a clock was wrong. */
+  orderAt: instantSchema.optional(),
+  /** The application's applied date after this change. */
+  appliedAt: calendarDateSchema.optional(),
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;

@@ -30,6 +30,19 @@ export const requiredText = z.string().refine(text => text.trim() !== '', 'valid
 /** `<sha-256>.jpg` or `<sha-256>.png` in the database's image folder; a `data:` URI in backups and sync. */
 export const imageSchema = z.string();
 
+const markSchema = z.string().max(130);
+
+/** Which version last changed each field, as marks (`markOf`). It holds for the version that `of` names. */
+const originsSchema = openObject({
+  of: markSchema,
+  fields: z.record(z.string(), markSchema),
+  /** For the fields that are not listed. */
+  rest: markSchema,
+  /** The version in the backup that Replace all made this one from; empty where it deleted the record. */
+  backup: markSchema.optional(),
+});
+export type Origins = z.infer<typeof originsSchema>;
+
 export const stampShape = {
   id: idSchema,
   updatedAt: instantSchema,
@@ -38,6 +51,7 @@ export const stampShape = {
   writer: z.string().max(100).default(''),
   /** The latest `updatedAt` from each writer that this version was made in knowledge of. */
   seen: z.record(z.string(), instantSchema).default({}),
+  origins: originsSchema.optional(),
 };
 
 export type Stamp = z.infer<z.ZodObject<typeof stampShape>>;

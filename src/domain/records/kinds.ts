@@ -77,6 +77,7 @@ export function contentOf<K extends Kind>(record: Records[K] | Content<K>): Cont
     deleted: _deleted,
     writer: _writer,
     seen: _seen,
+    origins: _origins,
     ...content
   } = record as Stamp;
   return content as Content<K>;

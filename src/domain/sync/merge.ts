@@ -5,7 +5,8 @@ import type { Entry } from '../records/entry';
 import { contentOf, type Content, type Kind, type Records, type Tagged } from '../records/kinds';
 import type { Resume } from '../records/resume';
 import { isBlank, plainText, richTextOf, type RichText } from '../richText/richText';
-import { hasSeen, isSameVersion, rankOf } from './stamp';
+import { knowsField } from './origins';
+import { beats, hasSeen, isSameVersion, markOf, MAX_AHEAD_MS, rankOf, readMark } from './stamp';
 
 const COPY_NAMESPACE = '7c0f6f0e-3d55-4b0a-9d0b-6a1f1f3c52e4';
 
@@ -50,17 +51,17 @@ const COPY: { [K in Kind]?: (loser: Records[K], field: Field, text: RichText) =>
   resumes: (loser, field, text) => asLetter(loser, field, text, loser.title),
   entries: (loser, field, text) => ({
     kind: 'entries',
-    record: { ...loser, ...copyStamp(loser, field, text), hidden: true },
+    record: { ...contentOf<'entries'>(loser), ...copyStamp(loser, field, text), hidden: true },
   }),
   applications: (loser, field, text) =>
     asLetter(loser, field, text, `${loser.company} – ${loser.role}`),
   letters: (loser, field, text) => ({
     kind: 'letters',
-    record: { ...loser, ...copyStamp(loser, field, text) },
+    record: { ...contentOf<'letters'>(loser), ...copyStamp(loser, field, text) },
   }),
   templates: ({ defaultSince: _defaultSince, ...loser }, field, text) => ({
     kind: 'templates',
-    record: { ...loser, ...copyStamp(loser, field, text) },
+    record: { ...contentOf<'templates'>(loser), ...copyStamp(loser, field, text) },
   }),
 };
 
@@ -76,11 +77,12 @@ export function conflictCopies<K extends Kind>(
   kind: K,
   loser: Records[K],
   winner: Records[K],
+  isKnown: (field: Field) => boolean = () => false,
 ): Tagged[] {
   if (loser.deleted) return [];
   const kept = winner.deleted ? undefined : contentOf<K>(winner);
-  return proseMissingFrom(kind, contentOf<K>(loser), kept).flatMap(
-    ([field, text]) => COPY[kind]?.(loser, field, text) ?? [],
+  return proseMissingFrom(kind, contentOf<K>(loser), kept).flatMap(([field, text]) =>
+    isKnown(field) ? [] : (COPY[kind]?.(loser, field, text) ?? []),
   );
 }
 
@@ -94,24 +96,33 @@ export function merge<K extends Kind>(
   incoming: Records[K],
 ): Merged<K> {
   if (!stored) return { winner: incoming, copies: [] };
-  const incomingWins = rankOf(incoming) > rankOf(stored);
+  const incomingWins = beats(incoming, stored);
   const winner: Records[K] = incomingWins ? incoming : stored;
   const loser: Records[K] = incomingWins ? stored : incoming;
   const settled = !isSameVersion(winner, loser) && hasSeen(winner, loser);
-  return { winner, copies: settled ? [] : conflictCopies(kind, loser, winner) };
+  if (settled) return { winner, copies: [] };
+  const copies = conflictCopies(kind, loser, winner, field => knowsField(winner, loser, field));
+  return { winner, copies };
 }
 
 /** A deletion marks only the résumé, and lists the `rankOf` each entry that went with it. */
 export type DeletedResume = Resume & { entriesSeen?: Record<string, string> };
 
+/** A listed rank that is far ahead of the deletion came from a wrong clock, and vouches for no other version. */
+function wentWith({ updatedAt, entriesSeen }: DeletedResume, entry: Entry): boolean {
+  const listed = entriesSeen?.[entry.id];
+  if (!listed) return false;
+  if (listed === rankOf(entry) || listed === markOf(entry)) return true;
+  const ahead = Date.parse(readMark(listed).time) - Date.parse(updatedAt);
+  return rankOf(entry) < listed && ahead <= MAX_AHEAD_MS;
+}
+
 /** A description that the résumé's deletion did not know of would vanish with it, so it becomes a letter. */
-export function orphanCopies(
-  { deleted, entriesSeen, title }: DeletedResume,
-  entry: Entry,
-): Tagged[] {
+export function orphanCopies(resume: DeletedResume, entry: Entry): Tagged[] {
+  const { deleted, entriesSeen, title } = resume;
   const { description } = entry;
   if (!deleted || !entriesSeen || entry.deleted || !description || isBlank(description)) return [];
-  if (rankOf(entry) <= (entriesSeen[entry.id] ?? '')) return [];
+  if (wentWith(resume, entry)) return [];
   return [
     asLetter(entry, 'description', description, [title, entry.title].filter(Boolean).join(' – ')),
   ];

@@ -14,6 +14,7 @@ import { merge } from './merge';
 import { keyOf, type Refusal } from './protocol';
 import { isPurgedParent } from './purgedRecord';
 import type { Pushed } from './pushed';
+import { restamp } from './stamp';
 import { imageNamesOf, type CarriedImages } from './wireImages';
 
 /** How far past its quota an account may go in order to delete. */
@@ -92,7 +93,8 @@ export class Push {
     const wins = winner === record;
     // Devices that got a record while its image was lacking must get it again.
     const completed = before?.images.some(name => this.newImages.has(name));
-    const row = wins || completed ? rowOf(list, kind, winner) : undefined;
+    const kept = wins ? restamp(record, stored, this.now) : winner;
+    const row = wins || completed ? rowOf(list, kind, kept) : undefined;
     const version = row ?? before;
     if (!version) return [];
 

@@ -1,6 +1,15 @@
 import { linkedAccount } from '../../db/account';
+import { KINDS } from '../../domain/records/kinds';
+import { listDataSets } from '../../sync/accountDatabase';
+import { databaseNamed } from '../databases';
 import { defineQuery } from './defineQuery';
 
 export const useLinkedAccount = defineQuery('accountOfDatabase', ['meta'], ({ sql }) =>
   linkedAccount(sql),
+);
+
+export const useDataSets = defineQuery(
+  'dataSets',
+  ['meta', ...KINDS],
+  (_database, current: string) => listDataSets(databaseNamed, current),
 );

@@ -36,8 +36,9 @@ export const useLinkedLetter = defineQuery(
   },
 );
 
+/** The day is an argument so that a new one reads the figures again. */
 export const useDashboard = defineQuery(
   'dashboard',
   ['applications', 'statusEvents'],
-  ({ sql, author }) => readDashboard(sql, author.now()),
+  ({ sql, author }, _today: string) => readDashboard(sql, author.now()),
 );

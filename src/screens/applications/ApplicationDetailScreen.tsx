@@ -2,8 +2,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { LaterNotice } from '../../components/feedback/LaterNotice';
+import { Button } from '../../components/controls/Button';
 import { ChipField } from '../../components/controls/ChipField';
 import { DraftFallback } from '../../components/feedback/LoadState';
+import { Notice } from '../../components/feedback/Notice';
 import { showNotice } from '../../components/feedback/notices';
 import { FormScreen, Screen } from '../../components/layout/Screen';
 import { TextField } from '../../components/controls/TextField';
@@ -11,6 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { findLive } from '../../db/records';
 import { changeStatus } from '../../db/repositories/applications';
+import { calendarDay } from '../../domain/dates/calendarDate';
 import { STATUSES, type Status } from '../../domain/records/application';
 import { describeInvalid } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/types';
@@ -84,6 +87,14 @@ export default function ApplicationDetailScreen({ route }: ScreenProps<'Applicat
         onChange={status => whenSaved(() => setStatus(status))}
       />
       <LaterNotice contents={{ applications: [value] }} />
+      {value.status !== 'draft' && !value.appliedAt && (
+        <Notice message={t('application.askDate')}>
+          <Button
+            label={t('application.appliedToday')}
+            onPress={() => edit({ appliedAt: calendarDay(Date.now()) })}
+          />
+        </Notice>
+      )}
       <DateField
         dayOnly
         label={t('application.appliedAt')}

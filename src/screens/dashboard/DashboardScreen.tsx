@@ -13,8 +13,9 @@ import { useNewApplication } from '../applications/useNewApplication';
 import { Pipeline } from './components/Pipeline';
 import { RateCard } from './components/RateCard';
 import { WeeklyChart } from './components/WeeklyChart';
+import { useToday } from './useToday';
 
-function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
+function Figures({ total, counts, interviews, responses, weeks, undated }: Dashboard) {
   const { t } = useTranslation();
   return (
     <>
@@ -48,6 +49,11 @@ function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
           </Text>
         </View>
         <WeeklyChart weeks={weeks} />
+        {undated > 0 && (
+          <Text variant="meta" tone="quiet">
+            {t('dashboard.undated', { count: undated })}
+          </Text>
+        )}
       </Card>
     </>
   );
@@ -56,7 +62,7 @@ function Figures({ total, counts, interviews, responses, weeks }: Dashboard) {
 export default function DashboardScreen() {
   const { t } = useTranslation();
   const create = useNewApplication();
-  const query = useDashboard();
+  const query = useDashboard(useToday());
   return (
     <FormScreen root title={t('tab.dashboard')}>
       {!query.data || query.error ? (

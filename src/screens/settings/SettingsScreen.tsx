@@ -3,13 +3,14 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Row, RowGroup } from '../../components/controls/Row';
+import { RowGroup } from '../../components/controls/Row';
 import { FormScreen } from '../../components/layout/Screen';
 import { LANGUAGE_CHOICES } from '../../domain/language';
 import { PAPERS } from '../../domain/paper';
 import { DATE_FORMATS, type Settings } from '../../domain/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { settingsChanged, useSetting } from '../../redux/settings';
+import { AccountRow } from './account/components/AccountRow';
 import { BackupRows } from './components/BackupRows';
 import { ChoiceRow } from './components/ChoiceRow';
 
@@ -57,13 +58,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
       </RowGroup>
       <BackupRows onOutcomeShown={() => scroller.current?.scrollToEnd({ animated: false })} />
       <RowGroup title={t('settings.sync')}>
-        <Row
-          label={t('account.title')}
-          detail={t('settings.accountHint')}
-          icon="person-circle-outline"
-          chevron
-          onPress={() => navigation.navigate('Account')}
-        />
+        <AccountRow onPress={() => navigation.navigate('Account')} />
       </RowGroup>
     </FormScreen>
   );

@@ -1,26 +1,27 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { QueryState } from '../../../components/feedback/LoadState';
+import { Notice } from '../../../components/feedback/Notice';
 import { showNotice } from '../../../components/feedback/notices';
 import { FormScreen } from '../../../components/layout/Screen';
 import { signOut } from '../../../account/signIn';
-import { syncStatus, watchSyncStatus } from '../../../account/syncSession';
+import { describeLost } from '../../../account/describeLost';
+import { dismissLost, useSyncState } from '../../../account/syncStatus';
 import { useAction } from '../../../hooks/useAction';
 import { useLinkedAccount } from '../../../redux/queries/account';
 import { useSetting } from '../../../redux/settings';
-import { watchConnection } from '../../../services/platform/network';
+import { DataSets } from './components/DataSets';
 import { SignInForm } from './components/SignInForm';
 import { SyncCard } from './components/SyncCard';
+import { useOnline } from './useOnline';
 
 export default function AccountScreen() {
   const { t } = useTranslation();
   const run = useAction();
   const query = useLinkedAccount();
   const userId = useSetting('userId');
-  const status = useSyncExternalStore(watchSyncStatus, syncStatus);
-  const [online, setOnline] = useState(true);
-  useEffect(() => watchConnection(setOnline), []);
+  const { status, lost } = useSyncState();
+  const online = useOnline();
 
   const account = query.data ?? undefined;
   const leave = () =>
@@ -36,6 +37,11 @@ export default function AccountScreen() {
       ) : (
         <>
           <SyncCard account={userId ? account : undefined} status={status} online={online} />
+          {lost.length > 0 && (
+            <Notice kind="warning" message={describeLost(lost)}>
+              <Button kind="tinted" label={t('common.done')} onPress={dismissLost} />
+            </Notice>
+          )}
           {(!userId || status.phase === 'signInNeeded') && (
             <SignInForm last={account} online={online} />
           )}
@@ -47,6 +53,7 @@ export default function AccountScreen() {
               onPress={leave}
             />
           ) : null}
+          <DataSets />
         </>
       )}
     </FormScreen>

@@ -1,13 +1,21 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
 import { confirm } from '../../../components/overlays/prompts';
+import { describeLost } from '../../../account/describeLost';
+import { Button } from '../../../components/controls/Button';
 import { Row, RowGroup } from '../../../components/controls/Row';
 import { useAction } from '../../../hooks/useAction';
 import { useDates } from '../../../hooks/useDates';
 import { linkedAccount } from '../../../db/account';
-import { mergeBackup, replaceWithBackup, restoreSnapshot } from '../../../db/backup/importBackup';
+import {
+  isSnapshotForeign,
+  mergeBackup,
+  replaceWithBackup,
+  restoreSnapshot,
+  reviveFromBackup,
+} from '../../../db/backup/importBackup';
 import type { Database } from '../../../db/database';
 import { BACKUP_LIMIT, type Backup } from '../../../domain/backup/format';
 import { readBackupFile } from '../../../domain/backup/readBackup';
@@ -20,7 +28,7 @@ import { shareBackup } from '../shareBackup';
 import { ImportDialog } from './ImportDialog';
 
 type Job = 'export' | 'import' | 'restore';
-type Outcome = { kind: 'success' | 'warning' | 'error'; message: string };
+type Outcome = { kind: 'success' | 'warning' | 'error'; message: string; children?: ReactNode };
 
 /** `onOutcomeShown` lets the screen scroll to the message, which appears beneath the rows. */
 export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
@@ -68,11 +76,28 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
       return { kind: 'success', message: t('backup.replaced', { count }) };
     });
 
+  const revive = (backup: Backup) =>
+    start('import', async database => {
+      await reviveFromBackup(database, backup);
+      return { kind: 'success', message: t('backup.revived') };
+    });
+
   const merge = (backup: Backup) =>
     start('import', async database => {
-      const { copies, ...counts } = await mergeBackup(database, backup);
-      const note = copies > 0 ? `\n${t('backup.copies', { count: copies })}` : '';
-      return { kind: 'success', message: t('backup.merged', counts) + note };
+      const { copies, deleted, lost, ...counts } = await mergeBackup(database, backup);
+      const lines = [
+        t('backup.merged', counts),
+        copies > 0 && t('backup.copies', { count: copies }),
+        describeLost(lost),
+        deleted > 0 && t('backup.stayedDeleted', { count: deleted }),
+      ];
+      return {
+        kind: deleted > 0 || lost.length > 0 ? 'warning' : 'success',
+        message: lines.filter(Boolean).join('\n'),
+        children: deleted > 0 && (
+          <Button label={t('backup.revive')} onPress={() => revive(backup)} />
+        ),
+      };
     });
 
   const restore = (date: string) =>
@@ -80,7 +105,9 @@ export function BackupRows({ onOutcomeShown }: { onOutcomeShown: () => void }) {
       const warning = (await linkedAccount(database.sql)) ? `\n${t('backup.willSync')}` : '';
       const confirmed = await confirm({
         title: t('backup.restore'),
-        message: t('backup.restoreQuestion', { date }) + warning,
+        message: (await isSnapshotForeign(database.sql))
+          ? t('backup.restoreAdds', { date })
+          : t('backup.restoreQuestion', { date }) + warning,
         confirmLabel: t('backup.restoreConfirm'),
         icon: 'time-outline',
       });

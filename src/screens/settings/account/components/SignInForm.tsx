@@ -5,6 +5,7 @@ import { Button } from '../../../../components/controls/Button';
 import { IconButton } from '../../../../components/controls/IconButton';
 import { Notice } from '../../../../components/feedback/Notice';
 import { TextField } from '../../../../components/controls/TextField';
+import { failureOf } from '../../../../api/backend';
 import { signIn } from '../../../../account/signIn';
 import type { Account } from '../../../../db/account';
 import { serverAddress } from '../../../../domain/sync/serverAddress';
@@ -50,7 +51,7 @@ export function SignInForm({ last, online }: { last?: Account; online: boolean }
         {...GOES_ON}
         ref={addressInput}
         label={t('account.server')}
-        hint={t('account.serverHint')}
+        hint={t(last ? 'account.serverHintAgain' : 'account.serverHint')}
         error={attempt && describeInvalid(server.error)}
         inputMode="url"
         value={address}
@@ -94,6 +95,7 @@ export function SignInForm({ last, online }: { last?: Account; online: boolean }
       {attempt?.error ? (
         <Notice kind="error" message={describeError(explained(attempt.error))} />
       ) : null}
+      {last && failureOf(attempt?.error) === 401 && <Notice message={t('account.vanished')} />}
       <Button
         label={t('account.signIn')}
         busy={attempt?.busy}

@@ -5,13 +5,14 @@ import { Card } from '../../../../components/layout/Card';
 import { IconTile } from '../../../../components/layout/IconTile';
 import { Notice } from '../../../../components/feedback/Notice';
 import { Text } from '../../../../components/layout/Text';
+import { signOut } from '../../../../account/signIn';
 import { syncNow } from '../../../../account/syncSession';
 import { useAction } from '../../../../hooks/useAction';
 import { useDates } from '../../../../hooks/useDates';
 import type { Account } from '../../../../db/account';
 import { describeError } from '../../../../i18n/describeError';
 import { useSetting } from '../../../../redux/settings';
-import { explained } from '../../../../sync/failures';
+import { explained, mayHaveMoved } from '../../../../sync/failures';
 import type { SyncStatus } from '../../../../sync/syncClient';
 import { space } from '../../../../theme';
 
@@ -19,6 +20,7 @@ type Props = { account?: Account; status: SyncStatus; online: boolean };
 
 function Trouble({ account, status, online }: Props) {
   const { t } = useTranslation();
+  const run = useAction();
   if (!online) return <Notice kind="warning" message={t('account.offline')} />;
   if (!account) return null;
   if (status.phase === 'signInNeeded')
@@ -29,7 +31,11 @@ function Trouble({ account, status, online }: Props) {
     <Notice
       kind={status.phase === 'failed' ? 'error' : 'warning'}
       message={t('account.willRetry', { cause })}
-    />
+    >
+      {mayHaveMoved(status.error) && (
+        <Button kind="tinted" label={t('account.moved')} onPress={() => run(signOut)} />
+      )}
+    </Notice>
   );
 }
 
