@@ -106,12 +106,9 @@ function ledgerOf(db: Db, user_id: string, { stamp, epoch }: Commit, freeBytes: 
         records.select(['key', 'data', 'size', 'images']).where('key', 'in', keys).execute(),
       ).then(withNames),
     async append(rows, commit, replacedBytes) {
-      const values = rows.map(row => ({
-        ...columnsOf(row),
-        user_id,
-        key: row.key,
-        stamp: row.stamp,
-      }));
+      const values = rows.map(row =>
+        Object.assign(columnsOf(row), { user_id, key: row.key, stamp: row.stamp }),
+      );
       await db
         .insertInto('records')
         .values(values)

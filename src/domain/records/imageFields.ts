@@ -4,11 +4,11 @@ const IMAGE = /^(data:image\/(jpeg|png);base64,|#\/sharedImages\/\d+$|[0-9a-f]{6
 
 /** The fields of this record that hold an image. Those of a later release are told by their ending, `Uri`, and their value. */
 export function imageFieldsOf(kind: Kind, record: object): string[] {
-  return Object.entries(record)
-    .filter(([field, value]) =>
-      IMAGE_FIELDS[kind].includes(field)
-        ? !!value
-        : field.endsWith('Uri') && typeof value === 'string' && IMAGE.test(value),
-    )
-    .map(([field]) => field);
+  return Object.keys(record).filter(field => {
+    if (!field.endsWith('Uri')) return false;
+    const value = (record as Record<string, unknown>)[field];
+    return IMAGE_FIELDS[kind].includes(field)
+      ? !!value
+      : typeof value === 'string' && IMAGE.test(value);
+  });
 }

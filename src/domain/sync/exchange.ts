@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array';
 import { newId } from '../ids';
 import type { Ledger, OpenLedger } from './ledger';
 import { PAGE_RECORDS, PROTOCOL, type SyncRequest } from './protocol';
@@ -17,8 +18,8 @@ async function mergeLeading(ledger: Ledger, request: SyncRequest, pushed: Pushed
   const existing = new Map(summaries.map(row => [row.key, row]));
   const leading = await fitting(ledger, request, pushed, request.pageBytes * 2, item => {
     const row = existing.get(keyOfPushed(item));
-    const images = new Set([...(row?.images ?? []), ...imageNamesOf(item.kind, item.record)]);
-    return { size: row?.size ?? 0, images: [...images] };
+    const images = imageNamesOf(item.kind, item.record);
+    return row ? { size: row.size, images: union(row.images, images) } : { size: 0, images };
   });
   await push.merge(leading, new Set(existing.keys()));
 }

@@ -64,10 +64,9 @@ export class Push {
     const used = new Set([...this.answered.values()].flatMap(({ images }) => images));
     await ledger.addImages([...this.newImages.values()].filter(({ name }) => used.has(name)));
     if (this.changed.size === 0) return ledger.head;
-    const rows = [...this.changed.values()].map((row, index) => ({
-      ...row,
-      stamp: ledger.head.stamp + index + 1,
-    }));
+    const rows = [...this.changed.values()].map((row, index) =>
+      Object.assign(row, { stamp: ledger.head.stamp + index + 1 }),
+    );
     const head = { stamp: ledger.head.stamp + rows.length, epoch: newId() };
     await ledger.append(
       rows,
@@ -101,7 +100,7 @@ export class Push {
     if (mayRefuse) {
       const text = row ? row.data.length - (before?.data.length ?? 0) : 0;
       const copied = sumBy(copies, copy => JSON.stringify(copy.record).length);
-      const images = [...version.images, ...imageNamesOf(kind, record)];
+      const images = wins ? version.images : [...version.images, ...imageNamesOf(kind, record)];
       const deletes = record.deleted && stored !== undefined;
       if (!this.charge(text + copied, images, deletes)) {
         this.refused.push({ kind: list, id: record.id, field: 'quota', reason: 'quota' });
@@ -118,7 +117,7 @@ export class Push {
   }
 
   private charge(textBytes: number, images: string[], deletes: boolean): boolean {
-    const added = [...new Set(images)].filter(name => !this.charged.has(name));
+    const added = images.filter(name => !this.charged.has(name));
     const bytes = textBytes + sumBy(added, name => this.newImages.get(name)?.data.length ?? 0);
     if (bytes > 0 && bytes > this.freeBytes + (deletes ? DELETION_ALLOWANCE : 0)) return false;
     this.freeBytes -= bytes;

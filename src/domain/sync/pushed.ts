@@ -18,24 +18,27 @@ export interface Pushed {
   record: Records[Kind];
 }
 
-/** The field at which the part of a record that schemas look at exceeds `MAX_ITEMS` values, or its images `MAX_IMAGES`. */
+/** Counts the values that schemas look at, and stops soon after `MAX_ITEMS`. */
+function countValues(item: unknown, depth: number): number {
+  if (typeof item !== 'object' || item === null || depth === VALIDATED_DEPTH) return 1;
+  const fields = item as Record<string, unknown>;
+  let count = 1;
+  for (const key in fields) {
+    if (key !== 'content' || fields.type !== 'doc') count += countValues(fields[key], depth + 1);
+    if (count > MAX_ITEMS) break;
+  }
+  return count;
+}
+
+/** The field with which a record exceeds `MAX_ITEMS` values or `MAX_IMAGES` images. */
 function overlongField(kind: Kind, value: unknown): string | undefined {
   if (typeof value !== 'object' || value === null) return undefined;
-  let left = MAX_ITEMS;
-  function exceeds(item: unknown, depth: number): boolean {
-    if (--left < 0) return true;
-    if (typeof item !== 'object' || item === null || depth === VALIDATED_DEPTH) return false;
-    const isRichText = (item as { type?: unknown }).type === 'doc';
-    for (const key in item) {
-      const child = (item as Record<string, unknown>)[key];
-      if (!(isRichText && key === 'content') && exceeds(child, depth + 1)) return true;
-    }
-    return false;
+  let count = 0;
+  for (const field in value) {
+    count += countValues((value as Record<string, unknown>)[field], 1);
+    if (count > MAX_ITEMS) return field;
   }
-  return (
-    Object.entries(value).find(([, field]) => exceeds(field, 1))?.[0] ??
-    imageFieldsOf(kind, value)[MAX_IMAGES]
-  );
+  return imageFieldsOf(kind, value)[MAX_IMAGES];
 }
 
 /** Judges each record on its own. `pause` lets other requests in between records. */
