@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { letterDocument } from '../../src/documents/letters/letterDocument';
 import { resumeDocument } from '../../src/documents/resume/resumeDocument';
 import { english, records } from '../../src/documents/resume/testing/resumes';
+import { fieldFiller } from '../../src/domain/letters/fields';
 import { RESUME_THEMES } from '../../src/domain/records/resume';
 import { bullets, doc, marked, p } from '../../src/testing/richText';
 import { LOGO } from '../support/pageChecks';
@@ -132,9 +133,11 @@ test('each paragraph runs in its own direction, and numbers and values keep thei
     documentOf(records({}, [{ title: 'Job', description: body }])),
     documentOf(records({ personal: { headline: phone } }, [{ title: sentence }])),
     letterOf(
-      doc(
-        p(marked(sentence, 'literal'), ' was written'),
-        p('Call ', marked(phone, 'literal'), ' today'),
+      fieldFiller(doc('{{a}} was written', 'Call {{b}} today'))(
+        new Map([
+          ['a', sentence],
+          ['b', phone],
+        ]),
       ),
     ),
   ]) {
@@ -143,7 +146,7 @@ test('each paragraph runs in its own direction, and numbers and values keep thei
     await expectLeftToRight(page, '+', '20', '100', '555', '0123', 'هاتف');
   }
   await expectLeftToRight(page, 'طورت', 'was written');
-  await paginator.show(letterOf(doc(p(marked('C++', 'literal'), ' שלום'))));
+  await paginator.show(letterOf(fieldFiller(doc('{{a}} שלום'))(new Map([['a', 'C++']]))));
   await expectLeftToRight(page, 'שלום', 'C', '++');
 });
 

@@ -1,3 +1,4 @@
+import { hasRightToLeft } from '../../richText/direction';
 import type { RichNode, RichText } from '../../richText/richText';
 import { fieldOf, type TemplateField } from './field';
 import { omitEmpty } from './omit';
@@ -5,8 +6,6 @@ import { hasBrace, listFields, PLACEHOLDER, withFieldNodes } from './placeholder
 import { isLiteral, LITERAL_MARK, mapInline, textRuns } from './tree';
 
 type Values = ReadonlyMap<string, string>;
-
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 const asLiteral = (node: RichNode): RichNode =>
   node.text && !isLiteral(node)
@@ -30,7 +29,7 @@ function fillInline(content: RichNode[], texts: Values): RichNode[] {
     node.type === 'field' ? texts.get(fieldOf(node).name) : undefined,
   );
   // Where directions mix, the mark also keeps a value apart from the words round it.
-  const mixed = content.some((node, index) => RIGHT_TO_LEFT.test(values[index] ?? node.text ?? ''));
+  const mixed = content.some((node, index) => hasRightToLeft(values[index] ?? node.text ?? ''));
   const filled = content.flatMap((node, index) => {
     const value = values[index];
     return value === undefined
