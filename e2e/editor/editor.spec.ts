@@ -162,7 +162,7 @@ test('every tool is in reach at 320 wide, and the editor has no access faults', 
   await page.setViewportSize({ width: 320, height: 640 });
   await openLetter(page, doc('Dear {{name}}'));
   const tools = await page.getByRole('toolbar').getByRole('button').all();
-  expect(tools).toHaveLength(13);
+  expect(tools).toHaveLength(14);
   for (const tool of tools) {
     await expect(tool).toBeInViewport({ ratio: 1 });
     const { width, height } = await tool.boundingBox();
