@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { chunk } from 'es-toolkit/array';
 import type { Application } from '../domain/records/application';
 import { lostChange, type LostChange } from '../domain/sync/lostChanges';
 import { merge } from '../domain/sync/merge';
@@ -22,6 +23,8 @@ export interface MergeResult {
 }
 
 type Tally = Omit<MergeResult, 'restored'> & { clues: Clues };
+
+const RECORDS_AT_ONCE = 100;
 
 async function markClean({ sql, author }: Change, kind: Kind, ids: string[]) {
   const now = new Date(author.now()).toISOString();
@@ -114,7 +117,9 @@ async function mergeAll(
   const copies: Tagged[][] = [];
   for (const kind of STORED_KINDS) {
     const ofKind = records.filter(tagged => tagged.kind === kind).map(({ record }) => record);
-    if (ofKind.length > 0) copies.push(await mergeKind(change, kind, ofKind, fromServer, tally));
+    // In parts, so that the stored texts of a large backup are never all in memory.
+    for (const part of chunk(ofKind, RECORDS_AT_ONCE))
+      copies.push(await mergeKind(change, kind, part, fromServer, tally));
   }
   return copies.flat();
 }

@@ -21,7 +21,7 @@ export interface DataSet {
   records?: number;
 }
 
-async function knownNames(open: Open): Promise<string[]> {
+export async function knownNames(open: Open): Promise<string[]> {
   const others = await readMeta((await open(FIRST_DATABASE)).sql, 'databases');
   return [FIRST_DATABASE, ...(JSON.parse(others ?? '[]') as string[])];
 }

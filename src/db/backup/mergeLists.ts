@@ -1,3 +1,4 @@
+import { sql as raw } from 'kysely';
 import type { RecordLists } from '../../domain/backup/format';
 import { liveRecords } from '../../domain/backup/liveRecords';
 import {
@@ -35,7 +36,13 @@ const tagged = (lists: RecordLists) =>
  * the file's is compared with the one that it was made from, and saved over it if newer.
  */
 async function overtakeReplaced<K extends Kind>(change: Change, kind: K, records: Records[K][]) {
-  const ids = records.map(({ id }) => id);
+  const candidates = await anyKind(change.sql)
+    .selectFrom(tableOf(kind))
+    .select('id')
+    .where(raw<boolean>`instr(data, '"backup":')`)
+    .execute();
+  // Only these are read, since the texts of all records can fill the memory.
+  const ids = candidates.map(({ id }) => id);
   const stored = await findRecords(change.sql, kind, ids);
   const copies: Tagged[] = [];
   const newer = records.filter(record => {

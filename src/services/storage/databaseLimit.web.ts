@@ -1,4 +1,4 @@
 import type * as Phone from './databaseLimit';
 
-// op-sqlite's pool has six files, and a write needs one for its journal. With none free, no database can save.
+// Each open database holds two files of the browser's pool, and its own page cache in one worker.
 export const MAX_DATABASES: typeof Phone.MAX_DATABASES = 4;
