@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import type { Kysely } from 'kysely';
 import type { Edit } from '../domain/records/finished';
 import { type Content, type Kind, type Records } from '../domain/records/kinds';
@@ -27,11 +28,7 @@ export function parseDraft<K extends Kind>(row: { shown: string | null; data: st
 
 const BATCH = 500;
 
-export function batches<T>(items: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH) }, (_, index) =>
-    items.slice(index * BATCH, (index + 1) * BATCH),
-  );
-}
+export const batches = <T>(items: readonly T[]) => chunk(items, BATCH);
 
 /** The stored records with these ids, deleted ones included. */
 export async function findRecords<K extends Kind>(

@@ -1,8 +1,18 @@
 import { fieldOf, labelOf } from '../domain/letters/fields';
 import { directionOf, hasRightToLeft, type Direction } from '../domain/richText/direction';
 import { isLiteral } from '../domain/letters/fields/tree';
-import { borderOf, cellShape, columnShares } from '../domain/richText/richTable';
-import { isEmptyLine, linesOf, type RichMark, type RichNode } from '../domain/richText/richText';
+import { columnShares } from '../domain/richText/richTable';
+import { isEmptyLine, linesOf, type RichNode } from '../domain/richText/richText';
+import {
+  isTextBlock,
+  type ListItem,
+  type Table,
+  type TableCell,
+  type TextBlock,
+  type TidyBlock,
+  type TidyInline,
+  type TidyMark,
+} from '../domain/richText/tidyNodes';
 import { tidyRichText } from '../domain/richText/tidyRichText';
 import { html, type Html } from './html';
 import { borderStyleOf, TABLE_CSS } from './tableBorders';
@@ -16,9 +26,9 @@ export interface RichBlock {
 
 const MARK_TAGS: Record<string, string> = { bold: 'strong', italic: 'em', underline: 'u' };
 
-function marked(inner: Html, { type, attrs }: RichMark): Html {
-  if (type === 'link') return html`<a href="${String(attrs?.href)}">${inner}</a>`;
-  const tag = MARK_TAGS[type];
+function marked(inner: Html, mark: TidyMark): Html {
+  if (mark.type === 'link') return html`<a href="${mark.attrs.href}">${inner}</a>`;
+  const tag = MARK_TAGS[mark.type];
   return tag ? html`<${tag}>${inner}</${tag}>` : inner;
 }
 
@@ -33,17 +43,18 @@ const directionIn = (nodes: RichNode[] = []) =>
   directionOf(wordsOf(nodes.filter(node => !isLiteral(node)))) ?? directionOf(wordsOf(nodes));
 
 /** One line of a paragraph. In an address, say, each may run its own way. */
-function line(nodes: RichNode[], around: Direction): Html {
+function line(nodes: TidyInline[], around: Direction): Html {
   const words = wordsOf(nodes);
   const print = printerFor(words);
   const isMixed = hasRightToLeft(words);
   const content = nodes.map(node => {
+    if (node.type === 'hardBreak') return undefined;
     const inner =
       node.type === 'field'
         ? html`<span class="field">{{${labelOf(fieldOf(node))}}}</span>`
-        : html`${print(node.text ?? '')}`;
+        : html`${print(node.text)}`;
     const markup = (node.marks ?? []).reduceRight(marked, inner);
-    if (isMixed && isLiteral(node)) return isolated(node.text ?? '', markup);
+    if (isMixed && isLiteral(node)) return isolated(wordsOf([node]), markup);
     return isAddress(node) ? html`<span class="whole">${markup}</span>` : markup;
   });
   const direction = directionIn(nodes) ?? 'ltr';
@@ -55,13 +66,13 @@ function line(nodes: RichNode[], around: Direction): Html {
 const turned = (direction: Direction, around: Direction) =>
   direction !== around && html` dir="${direction}"`;
 
-function textBlock({ type, attrs, content = [] }: RichNode, around: Direction): Html {
+function textBlock({ type, attrs, content = [] }: TextBlock, around: Direction): Html {
   const direction = directionIn(content) ?? around;
   const lines = linesOf(content).map((nodes, index) => [
     index > 0 && html`<br>`,
     line(nodes, direction),
   ]);
-  const { textAlign, role, level } = (attrs ?? {}) as Record<string, string | undefined>;
+  const { textAlign, role, level } = attrs ?? {};
   // Without a break of its own, an empty line or an empty last line has no height.
   const open = (content[content.length - 1]?.type ?? 'hardBreak') === 'hardBreak';
   const tag = type === 'heading' ? `h${level}` : 'p';
@@ -74,25 +85,30 @@ function textBlock({ type, attrs, content = [] }: RichNode, around: Direction): 
   return html`<${tag} class="rt"${attributes}>${lines}${open && html`<br>`}</${tag}>`;
 }
 
-function cell(node: RichNode): Html {
-  const { colspan, rowspan } = cellShape(node.attrs);
+function cell(node: TableCell): Html {
+  const { colspan, rowspan } = node.attrs;
   const tag = node.type === 'tableHeader' ? 'th' : 'td';
   const spans = [
     colspan > 1 && html` colspan="${colspan}"`,
     rowspan > 1 && html` rowspan="${rowspan}"`,
   ];
-  return html`<${tag}${spans}>${node.content?.map(child => block(child, 'ltr'))}</${tag}>`;
+  return html`<${tag}${spans}>${node.content.map(child => block(child, 'ltr'))}</${tag}>`;
 }
 
-function table({ attrs, content: rows = [] }: RichNode): Html {
+function table({ attrs, content: rows }: Table): Html {
   const columns = columnShares(rows).map(share => html`<col style="width:${share}%">`);
-  const body = rows.map(row => html`<tr>${row.content?.map(cell)}</tr>`);
-  const style = borderStyleOf(borderOf(attrs));
+  const body = rows.map(row => html`<tr>${row.content.map(cell)}</tr>`);
+  const style = borderStyleOf(attrs);
   return html`<table class="rt rt-table" style="${style}"><colgroup>${columns}</colgroup><tbody>${body}</tbody></table>`;
 }
 
-function block(node: RichNode, around: Direction): Html {
-  const children = (direction = around) => node.content?.map(child => block(child, direction));
+function item({ content }: ListItem, around: Direction): Html {
+  const [first] = content;
+  const direction = (isTextBlock(first) && directionIn(first.content)) || around;
+  return html`<li${turned(direction, around)}>${content.map(child => block(child, direction))}</li>`;
+}
+
+function block(node: TidyBlock, around: Direction): Html {
   switch (node.type) {
     case 'notice':
       return html``;
@@ -103,26 +119,23 @@ function block(node: RichNode, around: Direction): Html {
     case 'table':
       return table(node);
     case 'bulletList':
-      return html`<ul class="rt">${children()}</ul>`;
+      return html`<ul class="rt">${node.content.map(child => item(child, around))}</ul>`;
     case 'orderedList':
-      return html`<ol class="rt" start="${Number(node.attrs?.start)}" type="${String(node.attrs?.type ?? 1)}">${children()}</ol>`;
-    case 'listItem': {
-      const direction = directionIn(node.content?.[0]?.content) ?? around;
-      return html`<li${turned(direction, around)}>${children(direction)}</li>`;
-    }
-    default:
+      return html`<ol class="rt" start="${node.attrs.start}" type="${node.attrs.type ?? 1}">${node.content.map(child => item(child, around))}</ol>`;
+    case 'paragraph':
+    case 'heading':
       return textBlock(node, around);
   }
 }
 
 /** One element for each top-level block that prints. Empty lines at the end would only add a blank page. */
 export function richTextBlocks(doc: RichNode | undefined): RichBlock[] {
-  const nodes = (tidyRichText(doc).content ?? []).filter(node => node.type !== 'notice');
+  const nodes = tidyRichText(doc).content.filter(node => node.type !== 'notice');
   const isSpace = (node?: RichNode) => isEmptyLine(node) || node?.type === 'pageBreak';
   while (isSpace(nodes[nodes.length - 1])) nodes.pop();
   return nodes.map(node => ({
     markup: block(node, 'ltr'),
-    role: node.attrs?.role as string | undefined,
+    role: isTextBlock(node) ? node.attrs?.role : undefined,
   }));
 }
 

@@ -14,6 +14,7 @@ export function splitWhere<T>(
 
 export const lastOf = <T>(items: readonly [T, ...T[]]) => items[items.length - 1] as T;
 
+/** es-toolkit's gives an object, which would put a group called "2020" first and lose one called "__proto__". */
 export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
   for (const item of items) {
@@ -25,11 +26,8 @@ export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): M
   return groups;
 }
 
-export const sortedBy = <T>(items: readonly T[], valueOf: (item: T) => number) =>
-  [...items].sort((a, b) => valueOf(a) - valueOf(b));
-
 export const median = (values: readonly number[]) =>
-  sortedBy(values, value => value)[(values.length - 1) >> 1] ?? 0;
+  [...values].sort((a, b) => a - b)[(values.length - 1) >> 1] ?? 0;
 
 /** The part of the items, from 0 to 1, that pass the test. */
 export const shareOf = <T>(items: readonly T[], test: (item: T, index: number) => boolean) =>

@@ -10,7 +10,7 @@ import {
 } from '../../src/bridge/contracts/editorContract';
 import type { TemplateField } from '../../src/domain/letters/fields';
 import { borderOf, type TableBorder } from '../../src/domain/richText/richTable';
-import { ALIGNMENTS } from '../../src/domain/richText/tidyRichText';
+import { ALIGNMENTS } from '../../src/domain/richText/tidyNodes';
 import { textblocksBetween } from './textblocks';
 
 function setBorder(tr: Transaction, border: Partial<TableBorder>) {

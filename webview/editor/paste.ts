@@ -25,9 +25,9 @@ const depthOf = (content: Fragment): number =>
 
 function blocksFor(slice: Slice, kind: EditorKind, $at: ResolvedPos): RichNode[] {
   const depth = Math.max(0, $at.depth - 1) + TABLE_DEPTH;
-  const tidy = (content: RichNode[]) => tidyRichText({ type: 'doc', content }, depth).content ?? [];
+  const tidy = (content: RichNode[]) => tidyRichText({ type: 'doc', content }, depth).content;
   const pasted = tidy(childrenOf(slice.content));
-  const blocks = kind === 'description' ? asDescription(pasted) : pasted;
+  const blocks: RichNode[] = kind === 'description' ? asDescription(pasted) : pasted;
   // A few words with a dash in front are not a list when they land inside a sentence.
   const midSentence =
     $at.parentOffset > 0 && blocks.length === 1 && blocks[0]?.content?.length === 1;

@@ -4,7 +4,7 @@ import type { TableBorder } from '../../domain/richText/richTable';
 import type { RichText } from '../../domain/richText/richText';
 import type { RichTextPatch } from '../../domain/richText/richTextPatch';
 import type { Misspelling } from '../../domain/richText/spelling';
-import type { Alignment } from '../../domain/richText/tidyRichText';
+import type { Alignment } from '../../domain/richText/tidyNodes';
 
 /** A description grows with its text and offers lists, marks and links; a letter scrolls and offers everything. */
 export type EditorKind = 'description' | 'letter';

@@ -139,7 +139,7 @@ export function readMarkdown(text: string, origin: Origin = 'foreign'): RichNode
     } else if (container) stack.pop();
     inHeading = token.type === 'heading_open';
   }
-  return mergedRuns(tidyRichText({ type: 'doc', content: root }).content ?? []);
+  return mergedRuns(tidyRichText({ type: 'doc', content: root }).content);
 }
 
 /** One item of a list. A bullet typed before it is not a list of its own, nor is "1. Platz". */

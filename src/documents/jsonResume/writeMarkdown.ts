@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { bulletPattern } from '../../domain/richText/bullets';
-import { isBlank, LISTS, type RichMark, type RichNode } from '../../domain/richText/richText';
+import { isBlank, type RichMark, type RichNode } from '../../domain/richText/richText';
+import type { List, TidyBlock } from '../../domain/richText/tidyNodes';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { html } from '../html';
 import { mergedRuns, readMarkdown } from './readMarkdown';
@@ -54,22 +55,35 @@ function paragraph({ content = [] }: RichNode): string {
   );
 }
 
-const itemsOf = (list: RichNode) =>
-  (list.content ?? []).map(item => blocks(item.content ?? [])).filter(Boolean);
+const itemsOf = (list: List) => list.content.map(item => blocks(item.content)).filter(Boolean);
 
-function block(node: RichNode): string {
-  if (node.type === 'paragraph' || node.type === 'heading') return paragraph(node);
-  if (!LISTS.has(node.type)) return blocks(node.content ?? []);
-  const start = Number(node.attrs?.start ?? 1);
-  return itemsOf(node)
+const listed = (list: List, markerOf: (index: number) => string) =>
+  itemsOf(list)
     .map((item, index) => {
-      const marker = node.type === 'bulletList' ? '- ' : `${start + index}. `;
+      const marker = markerOf(index);
       return marker + item.replace(/\n(?!\n)/g, `\n${' '.repeat(marker.length)}`);
     })
     .join('\n');
+
+function block(node: TidyBlock): string {
+  switch (node.type) {
+    case 'paragraph':
+    case 'heading':
+      return paragraph(node);
+    case 'bulletList':
+      return listed(node, () => '- ');
+    case 'orderedList':
+      return listed(node, index => `${node.attrs.start + index}. `);
+    case 'table':
+      return blocks(node.content.flatMap(row => row.content.flatMap(cell => cell.content)));
+    case 'notice':
+    case 'horizontalRule':
+    case 'pageBreak':
+      return '';
+  }
 }
 
-function blocks(nodes: readonly RichNode[]): string {
+function blocks(nodes: readonly TidyBlock[]): string {
   return nodes
     .filter(node => !isBlank(node))
     .map(block)
@@ -77,12 +91,12 @@ function blocks(nodes: readonly RichNode[]): string {
 }
 
 export function writeMarkdown(doc: RichNode | undefined): string {
-  return blocks(tidyRichText(doc).content ?? []);
+  return blocks(tidyRichText(doc).content);
 }
 
 /** A description as JSON Resume divides it: the closing bullets, and the text before them. */
 export function summaryAndHighlights(doc: RichNode | undefined): [string, string[]] {
-  const nodes = (tidyRichText(doc).content ?? []).filter(node => !isBlank(node));
+  const nodes = tidyRichText(doc).content.filter(node => !isBlank(node));
   const last = nodes[nodes.length - 1];
   return last?.type === 'bulletList'
     ? [blocks(nodes.slice(0, -1)), itemsOf(last)]

@@ -83,8 +83,8 @@ export function isBlank(node: RichNode | undefined): boolean {
 }
 
 /** Inline content cut at its line breaks. */
-export function linesOf(content: RichNode[]): RichNode[][] {
-  const lines: RichNode[][] = [[]];
+export function linesOf<Inline extends RichNode>(content: Inline[]): Inline[][] {
+  const lines: Inline[][] = [[]];
   for (const node of content) {
     if (node.type === 'hardBreak') lines.push([]);
     else lines[lines.length - 1]?.push(node);

@@ -1,12 +1,20 @@
-import { LITERAL_MARK } from '../letters/fields';
 import { safeHref } from '../links';
 import { borderOf, cellShape, tableGrid } from './richTable';
-import { INLINE, LISTS, type RichMark, type RichNode, type RichText } from './richText';
-
-export const ALIGNMENTS = ['left', 'center', 'right', 'justify'] as const;
-export type Alignment = (typeof ALIGNMENTS)[number];
-
-export const HEADING_LEVELS = [1, 2, 3] as const;
+import { INLINE, LISTS, type RichMark, type RichNode } from './richText';
+import {
+  ALIGNMENTS,
+  NUMBERINGS,
+  PLAIN_MARKS,
+  type ListItem,
+  type Numbering,
+  type TableCell,
+  type TableRow,
+  type TextBlock,
+  type TidyBlock,
+  type TidyInline,
+  type TidyMark,
+  type TidyText,
+} from './tidyNodes';
 
 /** Lists and tables that start deeper than this become paragraphs, so that the tree can be stored. */
 export const MAX_NESTING = 24;
@@ -34,24 +42,23 @@ const BLOCKS = new Set([
   ...['paragraph', 'heading', 'notice', 'horizontalRule', 'listItem', 'table', 'tableRow'],
   'pageBreak',
 ]);
-const EMPTY: RichNode = { type: 'paragraph' };
+const EMPTY: TextBlock = { type: 'paragraph' };
 
 const isText = (value: unknown): value is string => typeof value === 'string' && value !== '';
 const holdsBlock = (node: RichNode): boolean =>
   BLOCKS.has(typeOf(node)) || !!node.content?.some(holdsBlock);
 
-function marksOf({ marks }: RichNode): Pick<RichNode, 'marks'> {
+function marksOf({ marks }: RichNode): { marks?: TidyMark[] } {
   if (!marks?.length) return {};
   const find = (type: string) => marks.find(mark => typeOf(mark) === type);
   const address = find('link')?.attrs?.href;
   const href = isText(address) && safeHref(address);
-  const kept: RichMark[] = href ? [{ type: 'link', attrs: { href } }] : [];
-  for (const type of ['bold', 'italic', 'underline', LITERAL_MARK])
-    if (find(type)) kept.push({ type });
+  const kept: TidyMark[] = href ? [{ type: 'link', attrs: { href } }] : [];
+  for (const type of PLAIN_MARKS) if (find(type)) kept.push({ type });
   return kept.length > 0 ? { marks: kept } : {};
 }
 
-function inlines(node: RichNode): RichNode[] {
+function inlines(node: RichNode): TidyInline[] {
   const type = typeOf(node);
   const { attrs, content } = node;
   if (type === 'hardBreak') return [{ type }];
@@ -61,37 +68,39 @@ function inlines(node: RichNode): RichNode[] {
   return text
     .split(/\r\n|\r|\n/)
     .flatMap((line, index) => [
-      ...(index > 0 ? [{ type: 'hardBreak' }] : []),
-      ...(line ? [{ type: 'text', text: line, ...marksOf(node) }] : []),
+      ...(index > 0 ? [{ type: 'hardBreak' as const }] : []),
+      ...(line ? [{ type: 'text' as const, text: line, ...marksOf(node) }] : []),
     ]);
 }
 
-function textBlock(like: RichNode, content: RichNode[]): RichNode {
-  const { textAlign, role, level } = like.attrs ?? {};
+function textBlock(like: RichNode, content: TidyInline[]): TextBlock {
+  const { role, level } = like.attrs ?? {};
+  const textAlign = ALIGNMENTS.find(known => known === like.attrs?.textAlign);
   const attrs = {
     ...(like.type === 'heading' && {
       level: Math.min(3, Math.max(1, Math.floor(Number(level)) || 1)),
     }),
-    ...(ALIGNMENTS.some(alignment => alignment === textAlign) && { textAlign }),
+    ...(textAlign && { textAlign }),
     ...(isText(role) && { role }),
   };
   return {
-    type: like.type,
+    type: like.type === 'heading' ? 'heading' : 'paragraph',
     ...(Object.keys(attrs).length > 0 && { attrs }),
     ...(content.length > 0 && { content }),
   };
 }
 
-function numbering({ attrs }: RichNode) {
+function numbering({ attrs }: RichNode): Numbering {
+  const type = NUMBERINGS.find(known => known === attrs?.type);
   const start = Math.floor(Number(attrs?.start ?? attrs?.order ?? 1));
   return {
     start: start >= 0 && start < 1e9 ? start : 1,
-    ...(/^[aAiI]$/.test(String(attrs?.type)) && { type: attrs?.type }),
+    ...(type && { type }),
   };
 }
 
-function list(node: RichNode, depth: number): RichNode[] {
-  const items: RichNode[][] = [];
+function list(node: RichNode, depth: number): TidyBlock[] {
+  const items: TidyBlock[][] = [];
   for (const child of node.content ?? []) {
     const content = blocks([child], depth + 2);
     const previous = LISTS.has(typeOf(child)) && items[items.length - 1];
@@ -99,18 +108,19 @@ function list(node: RichNode, depth: number): RichNode[] {
     else items.push(content[0]?.type === 'paragraph' ? content : [EMPTY, ...content]);
   }
   if (items.length === 0) return [];
-  const type = typeOf(node);
-  const content = items.map(item => ({ type: 'listItem', content: item }));
-  return [{ type, ...(type === 'orderedList' && { attrs: numbering(node) }), content }];
+  const content = items.map((item): ListItem => ({ type: 'listItem', content: item }));
+  return typeOf(node) === 'orderedList'
+    ? [{ type: 'orderedList', attrs: numbering(node), content }]
+    : [{ type: 'bulletList', content }];
 }
 
-function table(node: RichNode, depth: number): RichNode[] {
-  const cell = (source: RichNode, rowsLeft: number): RichNode => ({
+function table(node: RichNode, depth: number): TidyBlock[] {
+  const cell = (source: RichNode, rowsLeft: number): TableCell => ({
     type: typeOf(source) === 'tableHeader' ? 'tableHeader' : 'tableCell',
     attrs: cellShape(source.attrs, rowsLeft),
     content: filled(blocks([source], depth + 3)),
   });
-  const rows = (node.content ?? []).map((row, index, all) => ({
+  const rows = (node.content ?? []).map((row, index, all): TableRow => ({
     type: 'tableRow',
     content: (typeOf(row) === 'tableRow' ? (row.content ?? []) : [row]).map(source =>
       cell(source, all.length - index),
@@ -125,7 +135,7 @@ function table(node: RichNode, depth: number): RichNode[] {
   return [{ type: 'table', attrs: borderOf(node.attrs), content: rows }];
 }
 
-function block(node: RichNode, depth: number): RichNode[] {
+function block(node: RichNode, depth: number): TidyBlock[] {
   const type = typeOf(node);
   if (type === 'notice' && !node.content?.length)
     return [{ type, attrs: { page: Number(node.attrs?.page) || null } }];
@@ -142,9 +152,9 @@ function block(node: RichNode, depth: number): RichNode[] {
 }
 
 /** Loose inline nodes are gathered into blocks that look `like` the given one. */
-function blocks(nodes: readonly RichNode[], depth: number, like = EMPTY): RichNode[] {
-  const result: RichNode[] = [];
-  let loose: RichNode[] = [];
+function blocks(nodes: readonly RichNode[], depth: number, like: RichNode = EMPTY): TidyBlock[] {
+  const result: TidyBlock[] = [];
+  let loose: TidyInline[] = [];
   const close = () => {
     if (loose.length > 0) result.push(textBlock(like, loose));
     loose = [];
@@ -162,13 +172,13 @@ function blocks(nodes: readonly RichNode[], depth: number, like = EMPTY): RichNo
   return result;
 }
 
-const filled = (content: RichNode[]) => (content.length > 0 ? content : [EMPTY]);
+const filled = (content: TidyBlock[]) => (content.length > 0 ? content : [EMPTY]);
 
 /**
  * The same text in the only shapes that the editor and the printer know. A tree from a backup or
  * another program may hold anything: unknown nodes give up their text, unknown marks are dropped.
  * `depth` is how deep in another tree the result will sit.
  */
-export function tidyRichText(doc: RichNode | undefined, depth = 0): RichText {
+export function tidyRichText(doc: RichNode | undefined, depth = 0): TidyText {
   return { type: 'doc', content: filled(blocks(doc?.content ?? [], depth)) };
 }

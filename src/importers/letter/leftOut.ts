@@ -1,6 +1,7 @@
+import { minBy } from 'es-toolkit/array';
 import type { LeftOut } from '../../domain/letters/importReview';
 import { isBlank, plainText, type RichNode, type RichText } from '../../domain/richText/richText';
-import { groupBy, sortedBy } from '../../utils/collections';
+import { groupBy } from '../../utils/collections';
 
 /** A running head is one choice for all of its pages, whatever their numbers. */
 export const groupLeftOut = (leftOut: readonly LeftOut[]) => [
@@ -16,7 +17,7 @@ const nodesOf = (item: LeftOut) => (item.text.content ?? []).filter(node => !isB
 function remove(content: RichNode[], nodes: RichNode[], at: number): void {
   for (const text of nodes.map(plainText)) {
     const copies = content.flatMap((node, index) => (plainText(node) === text ? [index] : []));
-    const [nearest] = sortedBy(copies, index => Math.abs(index - at));
+    const nearest = minBy(copies, index => Math.abs(index - at));
     if (nearest !== undefined) content.splice(nearest, 1);
   }
 }

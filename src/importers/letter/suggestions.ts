@@ -1,9 +1,9 @@
+import { sortBy } from 'es-toolkit/array';
 import type { Language } from '../../domain/language';
 import { fieldForLabel, labelKey, labelOf } from '../../domain/letters/fields/field';
 import { listFields } from '../../domain/letters/fields/placeholders';
 import { holdsInline } from '../../domain/letters/fields/tree';
 import { plainText, type RichNode, type RichText } from '../../domain/richText/richText';
-import { sortedBy } from '../../utils/collections';
 import { memoized } from '../../utils/memoized';
 import { isAddress, isLabel } from '../wording';
 import { defaultLabel, fieldKindOf, findsIn, type Find, type LikelyKind } from './likelyFields';
@@ -90,7 +90,7 @@ function withRepeats(paragraphs: Searched[], earlierNames: readonly string[]): S
       wanted,
     })),
   ];
-  const longestFirst = sortedBy(sought, ({ wanted }) => -wanted.length);
+  const longestFirst = sortBy(sought, [({ wanted }) => -wanted.length]);
   return paragraphs.map(({ text, finds, row }) => {
     const all = [...finds];
     for (const { kind, label, wanted } of longestFirst) {
@@ -102,7 +102,7 @@ function withRepeats(paragraphs: Searched[], earlierNames: readonly string[]): S
         if (!taken) all.push({ kind, label, start, end });
       }
     }
-    return { text, row, finds: sortedBy(all, find => find.start) };
+    return { text, row, finds: sortBy(all, [find => find.start]) };
   });
 }
 

@@ -1,4 +1,5 @@
-import { sortedBy, splitWhere } from '../../utils/collections';
+import { sortBy } from 'es-toolkit/array';
+import { splitWhere } from '../../utils/collections';
 import type { Block, Paragraph } from './blocks';
 import { isBold } from './text/rows';
 import { isCapitals, isFigure, isLabel } from '../wording';
@@ -52,7 +53,7 @@ export function findHeadings(blocks: readonly Block[], bodySize: number): Map<Bl
       block => block.size > bodySize * (linesOf(block).every(isBold) ? SIZE.bold : SIZE.plain),
     );
   const sizes = splitWhere(
-    sortedBy(large, block => -block.size),
+    sortBy(large, [block => -block.size]),
     (block, _, [first]) => block.size < first.size * SAME_LEVEL,
   );
   const highest = (sizes[0]?.[0].size ?? 0) > bodySize * SIZE.title ? 1 : 2;

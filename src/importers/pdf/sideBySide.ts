@@ -1,4 +1,5 @@
-import { median, shareOf, sortedBy, splitWhere } from '../../utils/collections';
+import { sortBy } from 'es-toolkit/array';
+import { median, shareOf, splitWhere } from '../../utils/collections';
 import type { Line, Row } from './blocks';
 import { hasCjk } from './text/characters';
 import { boundsOf, holds, overlap, widthOf, within } from './geometry';
@@ -58,7 +59,7 @@ function timesCrossed(entries: Divided[]): number {
     ...left.map(piece => ({ piece, isLeft: true })),
     ...right.map(piece => ({ piece, isLeft: false })),
   ]);
-  const drawn = sortedBy(pieces, ({ piece }) => piece.runs[0]?.order ?? 0);
+  const drawn = sortBy(pieces, [({ piece }) => piece.runs[0]?.order ?? 0]);
   return splitWhere(drawn, (next, before) => next.isLeft !== before.isLeft).length - 1;
 }
 

@@ -1,4 +1,5 @@
-import { lastOf, shareOf, sortedBy, splitWhere } from '../../../utils/collections';
+import { sortBy } from 'es-toolkit/array';
+import { lastOf, shareOf, splitWhere } from '../../../utils/collections';
 import type { Align } from '../../source';
 import type { Cell, Frame, Grid, Line, Region, Row, Run } from '../blocks';
 import { boundsOf, centreOf, near, overlap, widthOf, type Span } from '../geometry';
@@ -25,7 +26,7 @@ const MOST_HEADER_LINES = 3;
 /** Takes the columns from the rows with the most pieces first, and ignores a piece that spans several. */
 function columnsOf(rows: Row[]): Span[] {
   const columns: Span[] = [];
-  for (const piece of sortedBy(rows, row => -row.pieces.length).flatMap(row => row.pieces)) {
+  for (const piece of sortBy(rows, [row => -row.pieces.length]).flatMap(row => row.pieces)) {
     const [column, second] = columns.filter(other => overlap(other, piece) > 0);
     if (!column) columns.push({ left: piece.left, right: piece.right });
     else if (!second) {
@@ -36,7 +37,7 @@ function columnsOf(rows: Row[]): Span[] {
   const uses = (row: Row, column: Span) => row.pieces.some(piece => overlap(piece, column) > 0);
   // Neighbours that no row uses together are one column, with its heading at the left and its figures at the right.
   return splitWhere(
-    sortedBy(columns, column => column.left),
+    sortBy(columns, [column => column.left]),
     (column, before) =>
       columns.length === 2 || rows.some(row => uses(row, column) && uses(row, before)),
   ).map(group => ({ left: group[0].left, right: Math.max(...group.map(({ right }) => right)) }));

@@ -1,4 +1,5 @@
-import { lastOf, median, sortedBy, splitWhere } from '../../../utils/collections';
+import { sortBy } from 'es-toolkit/array';
+import { lastOf, median, splitWhere } from '../../../utils/collections';
 import type { Cell, Grid, Region, Run } from '../blocks';
 import {
   boundsOf,
@@ -42,12 +43,12 @@ function latticesOf(rules: readonly Rule[]): Rule[][] {
     }
     if (lattice.length > 2) lattices.push(lattice);
   }
-  return sortedBy(lattices, lattice => -widthOf(boundsOf(lattice)));
+  return sortBy(lattices, [lattice => -widthOf(boundsOf(lattice))]);
 }
 
 const distinct = (positions: number[]) =>
   splitWhere(
-    sortedBy(positions, position => position),
+    [...positions].sort((a, b) => a - b),
     (position, before) => position - before > SNAP + 1,
   ).map(group => (group[0] + lastOf(group)) / 2);
 
@@ -108,7 +109,7 @@ function gridOf(lattice: Rule[], everything: Placed[]): Grid | undefined {
   const unruled = ruled.flatMap((top, index) =>
     unruledRowTops(placed, xs, top, ruled[index + 1] ?? top),
   );
-  const ys = sortedBy([...ruled, ...unruled], y => y);
+  const ys = [...ruled, ...unruled].sort((a, b) => a - b);
   const x = (column: number) => xs[column] ?? bounds.right;
   const y = (row: number) => ys[row] ?? bounds.bottom;
   const wall = (column: number, row: number) => isDrawn(down, x(column), y(row), y(row + 1));

@@ -1,4 +1,5 @@
-import { sortedBy, splitWhere } from '../../../utils/collections';
+import { sortBy } from 'es-toolkit/array';
+import { splitWhere } from '../../../utils/collections';
 import type { Row, Run } from '../blocks';
 import { middleOf, near, overlap, widthOf } from '../geometry';
 import type { Box, Rule } from '../page';
@@ -30,12 +31,12 @@ export const transposed = <T extends Box>(box: T): T => ({
 
 function joinHorizontal(rules: Rule[]): Rule[] {
   const levels = splitWhere(
-    sortedBy(rules, rule => rule.top),
+    sortBy(rules, [rule => rule.top]),
     (rule, _, [first]) => rule.top - first.top > 1,
   );
   return levels.flatMap(level => {
     const joined: Rule[] = [];
-    for (const rule of sortedBy(level, ({ left }) => left)) {
+    for (const rule of sortBy(level, [({ left }) => left])) {
       const last = joined[joined.length - 1];
       const reach = widthOf(rule) < DASH ? DASH_GAP : SNAP;
       if (last && rule.left <= last.right + reach) {

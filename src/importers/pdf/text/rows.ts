@@ -1,4 +1,5 @@
-import { prevailing, sortedBy, splitWhere } from '../../../utils/collections';
+import { sortBy } from 'es-toolkit/array';
+import { prevailing, splitWhere } from '../../../utils/collections';
 import type { Line, Row, Run } from '../blocks';
 import { boundsOf, near, within } from '../geometry';
 import { isLoneMarker } from './markers';
@@ -57,7 +58,7 @@ function rowOf(runs: Run[]): Row {
 /** Runs gathered by baseline, from the top. Raised and lowered text stays with the words that it was drawn between. */
 export function rowsOf(runs: readonly Run[]): Row[] {
   const phrases = splitWhere(
-    sortedBy(runs, run => run.order),
+    sortBy(runs, [run => run.order]),
     (run, before) =>
       !!(run.grid ?? before.grid) ||
       !within(gapBetween(before, run), -PHRASE_OVERLAP, COLUMN_GAP) ||
@@ -67,15 +68,15 @@ export function rowsOf(runs: readonly Run[]): Row[] {
     return { phrase, baseline, size, grid };
   });
   return splitWhere(
-    sortedBy(phrases, phrase => phrase.baseline),
+    sortBy(phrases, [phrase => phrase.baseline]),
     (phrase, _, [first]) =>
       !!(phrase.grid ?? first.grid) ||
       phrase.baseline - first.baseline > Math.min(phrase.size, first.size) * SHIFT.row,
   ).map(row =>
     rowOf(
-      sortedBy(
+      sortBy(
         row.flatMap(({ phrase }) => phrase),
-        run => run.left,
+        [run => run.left],
       ),
     ),
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { EditorCommand, EditorStatus } from '../../../bridge/contracts/editorContract';
 import { choose, type Choice } from '../../../components/overlays/prompts';
 import { LETTER_ROLES } from '../../../domain/letters/letterRoles';
-import { ALIGNMENTS, HEADING_LEVELS } from '../../../domain/richText/tidyRichText';
+import { ALIGNMENTS, HEADING_LEVELS } from '../../../domain/richText/tidyNodes';
 import { commonTools } from './commonTools';
 import type { ToolProps } from './Tool';
 import { Toolbar } from './Toolbar';

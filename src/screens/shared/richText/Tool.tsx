@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View, type TextStyle } from 'react-native';
 import { chosenState } from '../../../components/controls/Chip';
 import { Icon, type IconName } from '../../../components/layout/Icon';
 import { Text } from '../../../components/layout/Text';
-import type { Alignment } from '../../../domain/richText/tidyRichText';
+import type { Alignment } from '../../../domain/richText/tidyNodes';
 import { radius, size, useColors } from '../../../theme';
 
 /** Ionicons has no signs for text formats, so those are letters or lines. */
