@@ -1,5 +1,6 @@
 import { median } from '../../src/utils/collections';
 import type { Face } from '../../src/importers/pdf/page';
+import { isSerif } from '../../src/importers/typefaces';
 
 /** The part of pdf.js's font object that is read here. */
 export interface PdfFont {
@@ -28,9 +29,6 @@ export interface Font {
 // The short forms are TeX's (CMBX10, SFTI1000), URW's (Medi, Ital) and Japanese weights (W6).
 const BOLD = /bold|black|heavy|demi|-medi(ital)?$|[-,]bd|^(cm|sf|ec)(ss)?b|^sfsx|[-_]?w[6-9]\b/i;
 const ITALIC = /ital|oblique|kursiv|slant|[a-z-]It$|^(cm|sf|ec)(bx)?(ti|sl|bi|ssi)/i;
-const SERIF =
-  /serif|times|roman|georgia|garamond|cambria|palatino|pagella|termes|minion|baskerville|book ?antiqua|bookman|century(?!.?gothic)|charter|libertine|merriweather|nimbusrom|mincho|song|simsun|^(cm|sf)(r|bx|ti)/i;
-const SANS = /sans|helvetica|arial|gothic/i;
 
 /** In ems: the width of a usual letter, and the widths that no font at its ordinary scale has. */
 const LETTER_WIDTH = { usual: 0.52, least: 0.15, most: 2 };
@@ -49,7 +47,7 @@ export function fontOf(font: PdfFont): Font {
     face: {
       bold: !!font.bold || !!font.black || BOLD.test(name),
       italic: !!font.italic || ITALIC.test(name),
-      serif: SERIF.test(name) && !SANS.test(name),
+      serif: isSerif(name),
     },
     vertical: !!font.vertical,
     icons: /awesome|icons|material ?symbols/i.test(name),
