@@ -7,7 +7,7 @@ import { useDraft } from '../../hooks/useDraft';
 import { updateWithDraft } from '../../db/drafts';
 import type { ScreenProps } from '../../navigation/types';
 import { useApplicationOfLetter } from '../../redux/queries/letters';
-import { FillForm } from './templates/components/FillForm';
+import { FillForm } from './templates/fill/FillForm';
 
 /** Fills the placeholders that a letter still has, and changes its earlier answers. */
 export default function LetterFillScreen({ navigation, route }: ScreenProps<'LetterFill'>) {

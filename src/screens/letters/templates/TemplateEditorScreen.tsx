@@ -18,7 +18,7 @@ import { useWriting } from '../writing';
 import { ChangesChip } from '../pdfImport/ImportChanges';
 import { ImportNotes } from '../pdfImport/ImportNotes';
 import { categoryLabel } from './categoryLabel';
-import { FieldsSheet } from './components/FieldsSheet';
+import { FieldsSheet } from './fields/FieldsSheet';
 import { NameSheet } from './components/NameSheet';
 
 type EditorProps = { draft: Draft<'templates'> & { status: 'ready' } };

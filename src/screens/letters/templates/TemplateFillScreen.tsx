@@ -6,7 +6,7 @@ import { createLetter } from '../../../db/repositories/letters';
 import type { ScreenProps } from '../../../navigation/types';
 import { useSourceTemplate } from '../../../redux/queries/letters';
 import { letterTitle } from '../names';
-import { FillForm } from './components/FillForm';
+import { FillForm } from './fill/FillForm';
 
 export default function TemplateFillScreen({ navigation, route }: ScreenProps<'TemplateFill'>) {
   const { t } = useTranslation();
