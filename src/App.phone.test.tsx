@@ -157,7 +157,7 @@ describe('a WebView', () => {
   test('that dies while it reads a PDF says so, once the dialog has gone', async () => {
     offerFile('letter.pdf', '%PDF-1.4 %%EOF');
     await user.press('Back', 'Import PDF');
-    await user.killPage(await user.page('pdfReader', 'read'));
+    await user.killPage(await user.page('fileReader', 'read'));
     await user.see(/^Reading stopped/);
     expect(screen.queryByText('letter.pdf')).toBeNull();
   });

@@ -163,7 +163,7 @@ test('each refusal names its cause, and nothing is stored', async ({ page }) => 
 test('Cancel stores nothing, and the next import of twenty pages works', async ({ page }) => {
   const bytes = await drawPdf(...pagesOf(20, write => write(PROSE, 60, 100)));
   // The reader's script is held back, so that Cancel comes first however fast the machine is.
-  await page.route('**/pdfReader.js', () => {}, { times: 1 });
+  await page.route('**/fileReader.js', () => {}, { times: 1 });
   await importPdf(page, bytes, 'Cancelled.pdf');
   await expect(page.getByRole('progressbar', { name: 'Reading the PDF' })).toBeVisible();
   await button(page, 'Cancel').click();

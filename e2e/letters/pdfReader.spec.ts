@@ -8,7 +8,7 @@ import { test } from '../support/paginator';
 import { drawPdf, printPdf, READER_HOST } from '../support/pdfImport';
 import { hasWebKit, openInWebKit } from '../support/webkit';
 
-const READER_URL = pathToFileURL(resolve('build/assets/webview/pdfReader.html')).href;
+const READER_URL = pathToFileURL(resolve('build/assets/webview/fileReader.html')).href;
 
 // The reader page by itself, loaded from file:// as a phone loads it.
 async function reading(page, bytes, before = '') {

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PageLostError, type Remote } from '../../../bridge/contracts/channel';
 import { PageView } from '../../../bridge/PageView';
-import type { PdfReaderApp, PdfReaderPage } from '../../../bridge/contracts/pdfReaderContract';
+import type { FileReaderApp, FileReaderPage } from '../../../bridge/contracts/fileReaderContract';
 import { Button } from '../../../components/controls/Button';
 import { Dialog } from '../../../components/overlays/Dialog';
 import { showError } from '../../../components/feedback/notices';
@@ -35,7 +35,7 @@ export function ReadingDialog({ file, onEnd }: Props) {
   };
   const lost = () => end({ error: new UserError('error.pdfReaderStopped') });
 
-  const read = async (reader: Remote<PdfReaderPage>) => {
+  const read = async (reader: Remote<FileReaderPage>) => {
     try {
       const reading = await reader.read({ base64: toBase64(file.bytes) });
       end('draft' in reading ? reading : { error: refusalError(reading.refusal) });
@@ -47,9 +47,9 @@ export function ReadingDialog({ file, onEnd }: Props) {
 
   return (
     <>
-      <PageView<PdfReaderPage, PdfReaderApp>
+      <PageView<FileReaderPage, FileReaderApp>
         hidden
-        page="pdfReader"
+        page="fileReader"
         label={t('pdfImport.reading')}
         handlers={{ progress: setProgress }}
         onReady={page => (page ? void read(page.remote) : lost())}

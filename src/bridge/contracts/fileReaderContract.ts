@@ -3,10 +3,10 @@ import type { Refusal } from '../../importers/pdf/refusals';
 
 export type Reading = { draft: ImportedDraft } | { refusal: Refusal };
 
-export interface PdfReaderPage {
+export interface FileReaderPage {
   read(file: { base64: string }): Reading;
 }
 
-export interface PdfReaderApp {
+export interface FileReaderApp {
   progress(done: { page: number; pages: number }): void;
 }

@@ -1,4 +1,4 @@
-import type { PdfReaderApp, Reading } from '../../src/bridge/contracts/pdfReaderContract';
+import type { FileReaderApp, Reading } from '../../src/bridge/contracts/fileReaderContract';
 import { letterDraft } from '../../src/importers/letter/letterDraft';
 import { readSource } from '../../src/importers/pdf/readSource';
 import { sheetOf, type Sheet } from '../../src/importers/pdf/sheet';
@@ -11,7 +11,7 @@ const PDF_ERRORS = ['InvalidPDFException', 'UnknownErrorException'];
 
 async function readSheets(
   data: Uint8Array,
-  onPage: (done: Parameters<PdfReaderApp['progress']>[0]) => Promise<void>,
+  onPage: (done: Parameters<FileReaderApp['progress']>[0]) => Promise<void>,
 ): Promise<Sheet[] | Refusal> {
   const watch = watchForLoss();
   const task = openPdf(data);
