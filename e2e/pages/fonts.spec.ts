@@ -1,4 +1,7 @@
 import { expect } from '@playwright/test';
+import { writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import { withFontsFirst } from '../../src/services/pdf/fontsFirst';
 import { TYPEFACES } from '../../webview/paginator/fonts/catalog';
 import { printDocument, test } from '../support/paginator';
 
@@ -141,4 +144,26 @@ test('the fonts follow a block that is edited in its place', async ({ paginator 
     ['김'],
     [],
   ]);
+});
+
+test("every face is ready when the page has loaded, which is when a phone's converter prints", async ({
+  paginator,
+  filesBrowser,
+}) => {
+  const [{ html }] = await paginator.remote.printable({
+    document: printDocument([`<p>${SAMPLES[4]} <b>設計 API</b></p>`], { language: 'ja' }),
+    interfaceLanguage: 'ja',
+    pagesPerBatch: 1,
+  });
+  const converter = await filesBrowser.newPage();
+  await converter.addInitScript(
+    'onload = () => (window.atLoad = [...document.fonts].map(face => face.status))',
+  );
+  const file = test.info().outputPath('pages.html');
+  writeFileSync(file, withFontsFirst(html));
+  await converter.goto(pathToFileURL(file).href);
+  const statuses = await converter.evaluate('window.atLoad');
+  await converter.close();
+  expect(statuses.length).toBeGreaterThan(2);
+  expect(new Set(statuses)).toEqual(new Set(['loaded']));
 });

@@ -62,11 +62,18 @@ export type ScaleImage = (
 ) => Promise<Uint8Array>;
 
 /** An image from a file, scaled down if its long side is over a photo's. */
-export async function withinLimit(image: StoredImage, scale: ScaleImage): Promise<StoredImage> {
-  const { parts, format } = partsOf(() => fromBase64(image.base64));
+export const withinLimit = async (image: StoredImage, scale: ScaleImage) =>
+  (await scaledDown(image.base64, scale)) ?? image;
+
+/** Nothing for a JPEG or PNG that is small enough. */
+export async function scaledDown(
+  base64: string,
+  scale: ScaleImage,
+): Promise<StoredImage | undefined> {
+  const { parts, format } = partsOf(() => fromBase64(base64));
   const { width, height } = pixelSize(parts);
   const factor = PHOTO.height / Math.max(width, height);
-  if (factor >= 1) return image;
+  if (factor >= 1) return undefined;
   const side = (pixels: number) => Math.max(1, Math.round(pixels * factor));
   // Only some decoders turn a picture upright, so none is told which way is up.
   const unturned = concatBytes(...parts.filter(part => !isOrientation(part)));

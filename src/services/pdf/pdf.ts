@@ -4,6 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import { SHEETS } from '../../documents/paperSize';
 import type { Paper } from '../../domain/paper';
 import { patiently } from './converterErrors';
+import { withFontsFirst } from './fontsFirst';
 
 export interface Conversion {
   /** Static, with its fonts and images inlined. */
@@ -26,7 +27,7 @@ async function convert({ html, paper }: Conversion): Promise<ConvertedPdf> {
   // Android drops the fractions, and A4 would come out a point short.
   const points = Platform.OS === 'android' ? Math.round : Number;
   const { filePath, numberOfPages } = await generatePDF({
-    html,
+    html: withFontsFirst(html),
     width: points(SHEETS[paper].width),
     height: points(SHEETS[paper].height),
     padding: 0,

@@ -15,7 +15,13 @@ jest.mock('react-native-image-crop-picker', () => ({
 }));
 jest.mock('react-native-nitro-image', () => ({
   Images: {
-    loadFromFileAsync: async () => ({ width: 30, height: 40 }),
+    loadFromFileAsync: async () => ({
+      width: 30,
+      height: 40,
+      toEncodedImageDataAsync: async format => ({
+        buffer: format === 'png' && Uint8Array.from(mockPng).buffer,
+      }),
+    }),
     createBlankImageAsync: async (_width, _height, _alpha, { r, g, b }) => ({
       renderIntoAsync: async () => ({
         saveToTemporaryFileAsync: async () => `/data/app cache/on-${r}${g}${b}.png`,
@@ -24,11 +30,14 @@ jest.mock('react-native-nitro-image', () => ({
   },
 }));
 
+const PIXEL =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+const mockPng = Buffer.from(PIXEL, 'base64');
 const PICKED = 'file:///data/app%20cache/picked';
 const labels = { title: 'Crop', zoom: 'Zoom', confirm: 'Use', cancel: 'Cancel' };
 
-function offer(type) {
-  files.set('/data/app cache/picked', Buffer.from([1, 2, 3]));
+function offer(type, bytes = Buffer.from([1, 2, 3])) {
+  files.set('/data/app cache/picked', bytes);
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: PICKED, type }] });
 }
 
@@ -54,11 +63,26 @@ test.each(['android', 'ios'])(
   },
 );
 
-test("a PNG is laid on white before Android's cropper, but a logo keeps its transparency", async () => {
-  offer('image/png');
-  expect(await pickPicture()).toBe('file:///data/app%20cache/on-111.png');
-  offer('image/png');
-  expect(await pickArtwork()).toBe('data:image/png;base64,AQID');
+test.each([
+  ['image/png', mockPng],
+  ['image/webp', Buffer.from('RIFF....WEBP')],
+  ['image/gif', Buffer.from('GIF89a')],
+])(
+  "an %s is laid on white before Android's cropper, but a logo keeps its transparency",
+  async (type, bytes) => {
+    offer(type, bytes);
+    expect(await pickPicture()).toBe('file:///data/app%20cache/on-111.png');
+    offer(type, bytes);
+    expect(await pickArtwork()).toBe(`data:image/png;base64,${PIXEL}`);
+    const [options] = launchImageLibrary.mock.lastCall;
+    expect([options.maxWidth, options.quality]).toEqual([undefined, undefined]);
+  },
+);
+
+test('a WebP logo that iOS calls a JPEG becomes a PNG', async () => {
+  Platform.OS = 'ios';
+  offer('image/jpg', Buffer.from('RIFF....WEBP'));
+  expect(await pickArtwork()).toBe(`data:image/png;base64,${PIXEL}`);
 });
 
 test('cancelling either step gives nothing', async () => {

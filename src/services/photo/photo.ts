@@ -1,24 +1,20 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 import { CachesDirectoryPath, ExternalDirectoryPath, readFile, unlink } from 'react-native-fs';
 import Cropper from 'react-native-image-crop-picker';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
-import {
-  ARTWORK_SIDE,
-  PermissionDenied,
-  PHOTO,
-  type CropLabels,
-} from '../../domain/images/picking';
+import { PermissionDenied, PHOTO, type CropLabels } from '../../domain/images/picking';
+import { dataUriOf, scaledDown } from '../../domain/images/storedImage';
 import { UserError } from '../../domain/userError';
 import { pathOf, pickerGone } from '../files/files';
+import { scaleImage } from './scaleImage';
 
 const discard = (uri: string) => unlink(pathOf(uri)).catch(() => undefined);
 
-async function pickAsset(side: number): Promise<(Asset & { uri: string }) | undefined> {
+/** Asks for no size or quality: the picker would then make a JPEG of a transparent WebP or GIF. */
+async function pickAsset(): Promise<(Asset & { uri: string }) | undefined> {
   const { didCancel, errorCode, assets } = await launchImageLibrary({
     mediaType: 'photo',
-    maxWidth: side,
-    maxHeight: side,
-    quality: 0.9,
     // Has iOS hand over a HEIC photo as JPEG.
     assetRepresentationMode: 'compatible',
   });
@@ -45,9 +41,10 @@ async function onWhite(uri: string): Promise<string> {
 
 /** A picture from the library, to pass to `cropPhoto`. Nothing means cancelled. */
 export async function pickPicture(): Promise<string | undefined> {
-  const asset = await pickAsset(PHOTO.height * 2);
+  const asset = await pickAsset();
   if (!asset) return undefined;
-  return Platform.OS === 'android' && asset.type === 'image/png' ? onWhite(asset.uri) : asset.uri;
+  const mayBeTransparent = /png|webp|gif/.test(asset.type ?? '');
+  return Platform.OS === 'android' && mayBeTransparent ? onWhite(asset.uri) : asset.uri;
 }
 
 /** Lets the user crop a picture, and gives an upright JPEG as a `data:` URI. The picture is then deleted. */
@@ -87,12 +84,28 @@ function discardAndroidCopies() {
   );
 }
 
+/** iOS calls a WebP a JPEG, so the first bytes decide. */
+async function jpegOrPng(path: string): Promise<{ format: 'jpeg' | 'png'; base64: string }> {
+  const base64 = await readFile(path, 'base64');
+  if (base64.startsWith('/9j/')) return { format: 'jpeg', base64 };
+  if (base64.startsWith('iVBORw')) return { format: 'png', base64 };
+  try {
+    const { Images } = await import('react-native-nitro-image');
+    const { buffer } = await (await Images.loadFromFileAsync(path)).toEncodedImageDataAsync('png');
+    return { format: 'png', base64: toBase64(new Uint8Array(buffer)) };
+  } catch {
+    throw new UserError('error.imageUnreadable');
+  }
+}
+
 /** A logo or signature as a `data:` URI: uncropped, with its transparency. */
 export async function pickArtwork(): Promise<string | undefined> {
-  const asset = await pickAsset(ARTWORK_SIDE);
+  const asset = await pickAsset();
   if (!asset) return undefined;
   try {
-    return `data:${asset.type};base64,${await readFile(pathOf(asset.uri), 'base64')}`;
+    const { format, base64 } = await jpegOrPng(pathOf(asset.uri));
+    const smaller = await scaledDown(base64, scaleImage);
+    return smaller ? dataUriOf(smaller) : `data:image/${format};base64,${base64}`;
   } finally {
     await discard(asset.uri);
   }

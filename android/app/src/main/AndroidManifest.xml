@@ -8,6 +8,10 @@
       android:name="android.permission.WRITE_EXTERNAL_STORAGE"
       android:maxSdkVersion="29"
       tools:node="replace" />
+    <!-- The keystore and network libraries declare these for features that the app does not use. -->
+    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
+    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
