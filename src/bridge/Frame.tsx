@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { MainBundlePath } from 'react-native-fs';
 import { WebView } from 'react-native-webview';
 
-export type PageName = 'paginator' | 'editor' | 'fileReader';
+export type PageName = 'paginator' | 'editor' | 'fileReader' | 'signaturePad';
 
 export interface FrameHandle {
   post: (text: string) => void;

@@ -10,7 +10,7 @@ import { PAPERS } from '../../../domain/paper';
 import { LAYOUT_PAPERS, LETTER_LAYOUTS, TYPEFACES } from '../../../domain/records/letter';
 import { describeError } from '../../../i18n/describeError';
 import { usePaper, type Writing } from '../writing';
-import { ArtworkField } from './ArtworkField';
+import { ArtworkField } from '../../shared/ArtworkField';
 import { LanguageChips } from './LanguageChips';
 import { PartsNotice } from './PartsNotice';
 

@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/controls/Chip';
-import { Field } from '../../../components/controls/Field';
-import { IconButton } from '../../../components/controls/IconButton';
-import { useStoredImage } from '../../../redux/queries/images';
-import { radius, space, useColors } from '../../../theme';
+import { Chip } from '../../components/controls/Chip';
+import { Field } from '../../components/controls/Field';
+import { IconButton } from '../../components/controls/IconButton';
+import { useStoredImage } from '../../redux/queries/images';
+import { radius, space, useColors } from '../../theme';
 
 type Props = {
   label: string;
   value: string | undefined;
   onChoose: () => void;
+  /** Offers drawing too. */
+  onDraw?: () => void;
   onRemove: () => void;
 };
 
 /** A logo or signature, shown on white as it will print. */
-export function ArtworkField({ label, value, onChoose, onRemove }: Props) {
+export function ArtworkField({ label, value, onChoose, onDraw, onRemove }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const uri = useStoredImage(value);
@@ -33,6 +35,14 @@ export function ArtworkField({ label, value, onChoose, onRemove }: Props) {
             />
           </View>
         ) : null}
+        {onDraw && (
+          <Chip
+            icon="create-outline"
+            label={t('signature.draw')}
+            name={t('signature.title')}
+            onPress={onDraw}
+          />
+        )}
         <Chip
           icon="image-outline"
           label={t('page.chooseImage')}
