@@ -34,7 +34,7 @@ async function importAndExport(page) {
 test('a file is reviewed, imported, exported and imported back the same', async ({ page }) => {
   await choose(page, { ...official, basics: { ...official.basics, image: PIXEL } });
   const review = page.getByRole('dialog');
-  for (const text of ['Richard Hendriks', '6 in 2 groups', 'Volunteer work', 'CoderDojo', 'Awards'])
+  for (const text of ['Richard Hendriks', '6 in 2 groups', 'Volunteering', 'Awards'])
     await expect(review).toContainText(text);
   const first = await importAndExport(page);
   expect(first).toMatchObject({ name: 'Richard Hendriks - Resume.json', images: 1 });

@@ -7,6 +7,7 @@ const Forms = createStack({
   PersonalForm: () => import('../screens/resumes/PersonalFormScreen'),
   EntryForm: () => import('../screens/resumes/EntryFormScreen'),
   SkillsForm: () => import('../screens/resumes/SkillsFormScreen'),
+  BulletsForm: () => import('../screens/resumes/BulletsFormScreen'),
 });
 
 /** The forms have a stack of their own, so that one live preview stays loaded beside them all. */

@@ -3,7 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { LetterSource } from '../db/repositories/letters';
-import type { Section } from '../domain/records/entry';
+import type { SectionId } from '../domain/records/entry';
 
 export type Routes = {
   ResumeList: undefined;
@@ -15,9 +15,10 @@ export type Routes = {
   ResumeSections: undefined;
   PersonalForm: { focus?: string };
   /** `isNew` offers to add another. */
-  EntryForm: { section: Section; id: string; isNew?: boolean; focus?: string };
+  EntryForm: { section: SectionId; id: string; isNew?: boolean; focus?: string };
   /** `id` is the draft that holds the text not added yet. */
   SkillsForm: { id: string };
+  BulletsForm: { id: string };
 
   ApplicationList: undefined;
   ApplicationDetail: { id: string; isNew?: boolean };

@@ -3,7 +3,7 @@ import { crc32, deflateSync } from 'node:zlib';
 import { exportBackup } from '../db/backup/exportBackup';
 import { readBackupFile } from '../domain/backup/readBackup';
 import { STATUSES } from '../domain/records/application';
-import { SECTIONS } from '../domain/records/entry';
+import { STANDARD_SECTIONS } from '../domain/records/entry';
 import { KINDS } from '../domain/records/kinds';
 import { richTextOf } from '../domain/richText/richText';
 
@@ -141,7 +141,7 @@ export const anyFile = fc
     resumes: listOf(resume, { title: name, photoUri: image, fromLaterRelease: text }),
     entries: listOf((id, values) => entry(id, '', values), {
       resumeId: parentId,
-      section: fc.constantFrom(...SECTIONS),
+      section: fc.constantFrom(...STANDARD_SECTIONS),
       description: body,
     }),
     applications: listOf(application, {

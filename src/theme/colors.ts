@@ -1,5 +1,5 @@
 import type { Status } from '../domain/records/application';
-import type { Section } from '../domain/records/entry';
+import type { SectionKind } from '../domain/records/entry';
 
 export interface Badge {
   text: string;
@@ -61,7 +61,7 @@ export const dark: Colors = {
   },
 };
 
-export const sectionColors: Record<Section | 'personal', string> = {
+export const sectionColors: Record<SectionKind | 'personal', string> = {
   personal: '#EC4899',
   experience: '#3B82F6',
   education: '#10B981',
@@ -69,6 +69,15 @@ export const sectionColors: Record<Section | 'personal', string> = {
   language: '#8B5CF6',
   project: '#06B6D4',
   certification: '#F97316',
+  volunteering: '#F43F5E',
+  award: '#CA8A04',
+  publication: '#6366F1',
+  course: '#14B8A6',
+  reference: '#0EA5E9',
+  interest: '#65A30D',
+  ownDated: '#A855F7',
+  ownList: '#A855F7',
+  ownText: '#A855F7',
 };
 
 /** A faint tint of a six-digit colour. */

@@ -1,6 +1,6 @@
 import { sql as raw } from 'kysely';
 import { newId } from '../../domain/ids';
-import type { Section } from '../../domain/records/entry';
+import { kindOf, type SectionId } from '../../domain/records/entry';
 import { contentOf, type Content } from '../../domain/records/kinds';
 import { groupKey, isEmptyEntry } from '../../domain/resume/content';
 import {
@@ -62,7 +62,7 @@ export async function editedEntries(sql: Sql, resumeId: string): Promise<EditedE
   return [...entries.values()].sort((a, b) => byOrder(a.value, b.value));
 }
 
-async function sectionEntries(sql: Sql, resumeId: string, section: Section) {
+export async function sectionEntries(sql: Sql, resumeId: string, section: SectionId) {
   const entries = await editedEntries(sql, resumeId);
   return entries.map(({ value }) => value).filter(entry => entry.section === section);
 }
@@ -86,7 +86,7 @@ export async function moveEntry(
 }
 
 /** Puts a section's newest entry first. Gives what undoes it. */
-export async function sortEntriesByDate(change: Change, resumeId: string, section: Section) {
+export async function sortEntriesByDate(change: Change, resumeId: string, section: SectionId) {
   const entries = await sectionEntries(change.sql, resumeId, section);
   const sorted = newestFirst(entries);
   if (sorted.some((entry, index) => entry !== entries[index]))
@@ -114,24 +114,27 @@ export async function copyEntries(
   return copies.map(({ value }) => value.id);
 }
 
-/** What makes two skills, or two languages, the same. Other entries can share a title. */
+const NAMED_ONCE = ['skill', 'language', 'interest'];
+
+/** What makes two skills, languages or interests the same. Other entries can share a title. */
 function repeatKey({ section, group, title }: EntryContent): string | undefined {
-  if ((section !== 'skill' && section !== 'language') || !title.trim()) return undefined;
+  if (!NAMED_ONCE.includes(kindOf(section)) || !title.trim()) return undefined;
   return [section, groupKey(group), comparable(title.trim())].join('\n');
 }
 
-/** Copies entries of another résumé, but no skill or language that this one has. Gives how many were skipped. */
+/** Copies entries of another résumé into a section, but no skill or language that it has. Gives how many were skipped. */
 export async function copyMissingEntries(
   change: Change,
   originals: readonly EditedEntry[],
   resumeId: string,
+  section: SectionId,
 ): Promise<number> {
   const existing = await editedEntries(change.sql, resumeId);
   const known = new Set(existing.map(({ value }) => repeatKey(value)));
-  const visible = ({ hidden, ...entry }: EntryContent) => entry;
+  const visible = ({ hidden, ...entry }: EntryContent) => ({ ...entry, section });
   const missing = originals
     .filter(({ value }) => {
-      const key = repeatKey(value);
+      const key = repeatKey({ ...value, section });
       return key === undefined || (!known.has(key) && known.add(key));
     })
     .map(entry => ({
@@ -164,7 +167,7 @@ export async function discardIfEmpty(change: Change, id: string): Promise<void> 
 }
 
 /** The order that puts a new entry last in its section. */
-export async function nextOrder(sql: Sql, resumeId: string, section: Section): Promise<number> {
+export async function nextOrder(sql: Sql, resumeId: string, section: SectionId): Promise<number> {
   return orderAfter(await sectionEntries(sql, resumeId, section));
 }
 
@@ -186,9 +189,10 @@ export async function addSkills(
   resumeId: string,
   titles: readonly string[],
   group?: string,
+  section: SectionId = 'skill',
 ): Promise<void> {
   const entries = await resumeEntries(change.sql, resumeId);
-  const skills = entries.filter(({ section }) => section === 'skill');
+  const skills = entries.filter(entry => entry.section === section);
   const known = skills.filter(skill => groupKey(skill.group) === groupKey(group));
   const first = orderAfter(skills);
   await change.save(
@@ -199,7 +203,7 @@ export async function addSkills(
     ).map((title, index) => ({
       id: newId(),
       resumeId,
-      section: 'skill' as const,
+      section,
       order: first + index * ORDER_GAP,
       title,
       group,

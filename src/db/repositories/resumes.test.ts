@@ -172,7 +172,7 @@ test('an entry that needs correcting is copied as it is seen, and marks both car
   const marked = async () => (await listResumes(sql)).filter(({ unfinished }) => unfinished);
   expect(await marked()).toMatchObject([{ id }]);
   const originals = await editedEntries(sql, id);
-  await write(change => copyMissingEntries(change, [originals[1]], otherId));
+  await write(change => copyMissingEntries(change, [originals[1]], otherId, 'experience'));
   const [copied] = await editedEntries(sql, otherId);
   expect(copied).toMatchObject({ unfinished: true, value: { endDate: 'soon', location: 'Oslo' } });
   expect(copied.saved.endDate).toBeUndefined();
@@ -189,7 +189,16 @@ test('copying skips the skills and languages that are there, but no job', async 
   const otherId = await write(change => createResume(change, { title: 'Other' }, entries));
   await write(change => addSkills(change, id, ['sql']));
   const originals = await editedEntries(sql, otherId);
-  expect(await write(change => copyMissingEntries(change, originals, id))).toBe(1);
-  expect(await write(change => copyMissingEntries(change, originals, id))).toBe(3);
+  const take = section => {
+    const ofKind = originals.filter(({ value }) => value.section === section);
+    return write(change => copyMissingEntries(change, ofKind, id, section));
+  };
+  const skipped = async () => [
+    await take('skill'),
+    await take('language'),
+    await take('experience'),
+  ];
+  expect(await skipped()).toEqual([1, 0, 0]);
+  expect(await skipped()).toEqual([2, 1, 0]);
   expect((await titles()).sort()).toEqual(['A', 'A', 'A', 'B', 'C', 'French', 'SQL', 'sql']);
 });

@@ -6,7 +6,7 @@ import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import { dateParts, localNoon } from '../../domain/dates/calendarDate';
 import type { Language } from '../../domain/language';
-import type { Entry } from '../../domain/records/entry';
+import { isOpenEnded, type Period } from '../../domain/resume/period';
 import { WORDING } from './wording';
 
 interface DateStyle {
@@ -39,8 +39,6 @@ export function printedDate(date: string | undefined, language: Language, withDa
   return format(localNoon(parts), pattern, { locale });
 }
 
-export type Period = Pick<Entry, 'startDate' | 'endDate' | 'current' | 'endExpected'>;
-
 /** Files often write a month as its first or last day. Days print only where a printed date means one. */
 export function namesDays(periods: readonly Period[]): boolean {
   return periods.some(period => {
@@ -51,11 +49,6 @@ export function namesDays(periods: readonly Period[]): boolean {
       (!!end && (end.day ?? 1) > 1 && !isLastDayOfMonth(localNoon(end)))
     );
   });
-}
-
-/** Whether the period runs to "Present". A course that is under way shows its expected end instead. */
-export function isOpenEnded({ current, endDate, endExpected }: Period): boolean {
-  return current && !(endExpected && endDate);
 }
 
 export function printedPeriod(period: Period, language: Language, withDays: boolean): string {

@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/language';
+import type { SectionId } from '../../domain/records/entry';
 import { isBlank } from '../../domain/richText/richText';
 import { clean } from '../../domain/text';
 import { contactsOf, personalFactsOf } from './personalOutline';
@@ -8,6 +9,7 @@ import type { VisibleResume } from './visible';
 import type { Heading } from './wording';
 
 export interface OutlineSection {
+  id: SectionId | 'summary';
   section: Heading;
   heading: string;
   items: OutlineItem[];
@@ -28,12 +30,14 @@ export interface Outline {
 export function outlineOf(visible: VisibleResume): Outline {
   const { language, personal, photo, summaryHeading } = visible;
   const sections = visible.sections.map((section): OutlineSection => ({
+    id: section.id,
     section: section.section,
     heading: section.heading,
     items: sectionItems(section, language),
   }));
   if (personal.summary && !isBlank(personal.summary)) {
     sections.unshift({
+      id: 'summary',
       section: 'summary',
       heading: summaryHeading,
       items: [{ shape: 'text', text: personal.summary }],

@@ -23,3 +23,5 @@ export function linkPiece(url: string | undefined, label?: string): Piece[] {
   const text = href ? clean(url).replace(/^(https?:\/\/|mailto:|tel:)|\/$/gi, '') : url;
   return piece(text, { href, label, kind: 'link' });
 }
+
+export const pieceText = ({ label = '', text }: Piece) => label + text;

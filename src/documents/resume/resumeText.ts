@@ -2,11 +2,10 @@ import { LISTS, plainText, type RichNode } from '../../domain/richText/richText'
 import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { numeral } from '../listNumerals';
 import type { Outline } from './outline';
-import type { Piece } from './pieces';
+import { pieceText, type Piece } from './pieces';
 import type { OutlineItem } from './sectionOutline';
 import { bracketed, WORDING, type Wording } from './wording';
 
-const pieceText = ({ label = '', text }: Piece) => label + text;
 const line = (pieces: Piece[]) => pieces.map(pieceText).join(' · ');
 const lines = (texts: string[], separator = '\n') => texts.filter(Boolean).join(separator);
 

@@ -4,16 +4,20 @@ import { safeHref } from '../../domain/links';
 import { memoized } from '../../utils/memoized';
 import type { Content } from '../../domain/records/kinds';
 import { groupKey } from '../../domain/resume/content';
-import { isBlank, type RichText } from '../../domain/richText/richText';
+import { isOpenEnded } from '../../domain/resume/period';
+import { hasField, specOf, type Place } from '../../domain/resume/sectionTable';
+import { isBlank, richTextOf, type RichText } from '../../domain/richText/richText';
 import { clean, fold, joined } from '../../domain/text';
 import { namesDays, printedDate, printedPeriod } from './dates';
-import { linkPiece, piece, type Piece } from './pieces';
+import { piecesAt, REMARKS } from './fieldPieces';
+import { linkPiece, piece, pieceText, type Piece } from './pieces';
+import { bulletsOf, paragraphsOf } from './proseOutline';
 import type { VisibleSection } from './visible';
 import { bracketed, WORDING, type Wording } from './wording';
 
 type Entry = Content<'entries'>;
 
-/** A job, course, project or certificate. */
+/** An entry with a title line of its own, such as a job, a project or an award. */
 export interface Post {
   shape: 'post';
   title: Piece[];
@@ -36,7 +40,7 @@ export interface Employer {
   roles: Post[];
 }
 
-/** A group of skills, or the languages. */
+/** A group of skills, the languages or the interests. */
 export interface Listing {
   shape: 'listing';
   label: string;
@@ -81,15 +85,15 @@ function organisationOf({ organisation, url }: Entry): Piece[] {
 function listing(label: string, entries: Entry[], language: Language): Listing {
   const words = WORDING[language];
   const withDays = namesDays(entries);
-  const levels = entries.map(entry =>
-    entry.section === 'language' ? fluencyText(entry, words) : levelName(entry, words),
-  );
+  const levels = entries.map(entry => fluencyText(entry, words));
   const shared = label && levels.length > 1 && new Set(levels).size === 1 ? (levels[0] ?? '') : '';
   const itemOf = (entry: Entry, index: number) => {
-    const { title, organisation, startDate, endDate, url } = entry;
+    const { title, startDate, endDate, url } = entry;
     const href = safeHref(url);
-    const dates = startDate || endDate ? printedPeriod(entry, language, withDays) : '';
-    const remarks = [shared ? '' : levels[index], organisation, dates, href ? '' : url];
+    const dates =
+      startDate || (endDate && !isOpenEnded(entry)) ? printedPeriod(entry, language, withDays) : '';
+    const facts = piecesAt(REMARKS, entry, language, withDays).map(pieceText);
+    const remarks = [shared ? '' : levels[index], ...facts, dates, href ? '' : url];
     return { name: clean(title), note: joined(remarks, words.comma), href };
   };
   return {
@@ -106,66 +110,36 @@ type Said = 'nothing' | 'organisation' | 'organisationAndPlace';
 
 /** What a post says besides its description. */
 function partsOf(entry: Entry, language: Language, withDays: boolean, said: Said) {
-  const words = WORDING[language];
-  const { title, fieldOfStudy } = entry;
-  const dates = printedPeriod(entry, language, withDays);
-  const labelled = (label: keyof Wording['labels'], text: string | undefined) =>
-    piece(text, { label: words.labels[label] + words.colon });
-  const where = [
-    ...(said === 'nothing' ? organisationOf(entry) : []),
-    ...(said === 'organisationAndPlace' ? [] : piece(entry.location)),
-  ];
-  switch (entry.section) {
-    case 'education':
-      return {
-        title:
-          language === 'ja' || language === 'zh'
-            ? joined([fieldOfStudy, title], ' ')
-            : joined([title, fieldOfStudy], words.comma),
-        dates,
-        context: [...where, ...labelled('grade', entry.grade)],
-      };
-    case 'project':
-      return {
-        title,
-        dates,
-        context: [
-          ...piece(entry.role, { kind: 'lead' }),
-          ...piece(entry.organisation),
-          ...linkPiece(entry.url),
-        ],
-        closing: labelled('technologies', joined(entry.technologies ?? [], words.comma)),
-      };
-    case 'certification':
-      return {
-        title,
-        dates: printedDate(entry.startDate, language, withDays),
-        context: [
-          ...piece(entry.organisation, { kind: 'lead' }),
-          ...labelled(
-            'validUntil',
-            entry.current ? '' : printedDate(entry.endDate, language, withDays),
-          ),
-          ...labelled('credentialId', entry.credentialId),
-          ...linkPiece(entry.url),
-        ],
-      };
-    default:
-      return {
-        title,
-        dates,
-        context: [
-          ...where,
-          ...piece(entry.employmentType && words.employment[entry.employmentType]),
-        ],
-      };
-  }
+  const at = (places: Place[], from = entry) => piecesAt(places, from, language, withDays);
+  const titles = at(['title']).map(pieceText);
+  const { layout } = specOf(entry.section);
+  const location = said === 'organisationAndPlace' ? undefined : entry.location;
+  const rest = { ...entry, organisation: undefined, url: undefined, location };
+  const context =
+    layout === 'employers' || layout === 'schools'
+      ? [
+          ...(said === 'nothing' ? organisationOf(entry) : []),
+          ...at(['lead', 'context', 'link'], rest),
+        ]
+      : [...at(['lead', 'context']), ...at(['link'])];
+  return {
+    // Japanese and Chinese name the subject before the degree.
+    title:
+      language === 'ja' || language === 'zh'
+        ? titles.reverse().join(' ')
+        : titles.join(WORDING[language].comma),
+    dates: hasField(entry.section, 'current')
+      ? printedPeriod(entry, language, withDays)
+      : printedDate(entry.startDate, language, withDays),
+    context,
+    closing: at(['closing']),
+  };
 }
 
 /** While one entry is typed, the others stay the same objects, and so do their posts. */
 const postOf = memoized((entry: Entry, language: Language, withDays: boolean, said: Said): Post => {
   const words = WORDING[language];
-  const { title, dates, context, closing = [] } = partsOf(entry, language, withDays, said);
+  const { title, dates, context, closing } = partsOf(entry, language, withDays, said);
   return {
     shape: 'post',
     // Without a title of its own, a post is headed by the first thing it says.
@@ -199,24 +173,29 @@ function atOrganisation(
 }
 
 export function sectionItems(
-  { section, entries }: VisibleSection,
+  { id, entries, onRequest }: VisibleSection,
   language: Language,
 ): OutlineItem[] {
+  if (onRequest) return [{ shape: 'text', text: richTextOf(WORDING[language].onRequest) }];
   const withDays = namesDays(entries);
   const post = (entry: Entry, said: Said = 'nothing') => postOf(entry, language, withDays, said);
-  switch (section) {
-    case 'experience':
+  switch (specOf(id).layout) {
+    case 'employers':
       return splitWhere(
         entries,
         (entry, before) => employerKey(entry) === '' || employerKey(entry) !== employerKey(before),
       ).map(roles => atOrganisation(roles, post));
-    case 'education':
+    case 'schools':
       return entries.map(entry => atOrganisation([entry], post));
-    case 'skill':
+    case 'groups':
       return skillGroups(entries).map(([label, skills]) => listing(label, skills, language));
-    case 'language':
+    case 'names':
       return [listing('', entries, language)];
-    default:
+    case 'posts':
       return entries.map(entry => post(entry));
+    case 'bullets':
+      return [{ shape: 'text', text: bulletsOf(entries, language) }];
+    case 'text':
+      return entries.map(entry => ({ shape: 'text', text: paragraphsOf(entry, language) }));
   }
 }

@@ -1,17 +1,25 @@
+import { omit } from 'es-toolkit/object';
 import type { Language } from '../../domain/language';
-import type { Section } from '../../domain/records/entry';
+import { isSectionId, type SectionId, type SectionKind } from '../../domain/records/entry';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
-import type { NewEntry } from '../../domain/resume/content';
-import { byOrder, printedSections } from '../../domain/resume/order';
-import { isBlank } from '../../domain/richText/richText';
+import { byOrder } from '../../domain/resume/order';
+import { sectionsOf } from '../../domain/resume/sections';
+import { saysSomething, strayFields } from '../../domain/resume/sectionTable';
 import { clean, fold } from '../../domain/text';
+import { groupBy } from '../../utils/collections';
+import { memoized } from '../../utils/memoized';
 import { defaultHeading, type Heading } from './wording';
 
+type Entry = Content<'entries'>;
+
 export interface VisibleSection {
-  section: Section;
+  id: SectionId;
+  section: SectionKind;
   heading: string;
-  entries: Content<'entries'>[];
+  /** One sentence prints, and there are no entries. */
+  onRequest: boolean;
+  entries: Entry[];
 }
 
 /** A résumé without what is hidden or empty. Pages, plain text and the export all start here. */
@@ -23,16 +31,14 @@ export interface VisibleResume {
   sections: VisibleSection[];
 }
 
-export function saysSomething(entry: NewEntry): boolean {
-  const { title, organisation, fieldOfStudy, role, test, url, startDate, endDate } = entry;
-  const texts = [title, organisation, fieldOfStudy, role, test, url, startDate, endDate];
-  return (
-    [...texts, entry.location, entry.grade, entry.credentialId].some(text => text?.trim()) ||
-    !!entry.employmentType ||
-    !!entry.technologies?.length ||
-    !isBlank(entry.description)
-  );
-}
+/** An entry with nothing but what it prints, or nothing. The result stays the same object while the entry does. */
+const visibleEntry = memoized((stored: Entry): Entry | undefined => {
+  const entry = withKnownValues('entries', stored);
+  if (entry.hidden || !isSectionId(entry.section) || !saysSomething(entry)) return undefined;
+  // A tick only says how to read the dates.
+  const stray = strayFields(entry).flatMap(({ name, kind }) => (kind === 'toggle' ? [] : [name]));
+  return omit(entry, ['hiddenBullets', ...stray]) as Entry;
+});
 
 /** A hidden city also takes along a region or country of the same name, as Berlin's or Singapore's. */
 function visiblePersonal({ personal, hiddenFields = [] }: Content<'resumes'>): Partial<Personal> {
@@ -46,27 +52,27 @@ function visiblePersonal({ personal, hiddenFields = [] }: Content<'resumes'>): P
 
 export function visibleResume(
   stored: Content<'resumes'>,
-  storedEntries: readonly Content<'entries'>[],
+  entries: readonly Entry[],
   fallbackLanguage: Language,
 ): VisibleResume {
   const resume = withKnownValues('resumes', stored);
-  const entries = storedEntries.map(entry => withKnownValues('entries', entry));
   const language = resume.language ?? fallbackLanguage;
-  const headingOf = (heading: Heading) =>
-    resume.headings?.[heading]?.trim() || defaultHeading(heading, language);
-  const shown = entries.filter(entry => !entry.hidden && saysSomething(entry)).sort(byOrder);
+  const headingOf = (kind: Heading, own?: string) => own?.trim() || defaultHeading(kind, language);
+  const shown = entries.flatMap(entry => visibleEntry(entry) ?? []).sort(byOrder);
+  const bySection = groupBy(shown, ({ section }) => section);
   return {
     language,
     personal: visiblePersonal(resume),
     photo: resume.photoHidden ? undefined : resume.photoUri || undefined,
-    summaryHeading: headingOf('summary'),
-    sections: printedSections(resume)
-      .filter(section => !resume.hiddenSections?.includes(section))
-      .map(section => ({
-        section,
-        heading: headingOf(section),
-        entries: shown.filter(entry => entry.section === section),
-      }))
-      .filter(section => section.entries.length > 0),
+    summaryHeading: headingOf('summary', resume.headings?.summary),
+    sections: sectionsOf(resume, shown)
+      .filter(({ id, hidden, onRequest }) => !hidden && (onRequest || bySection.has(id)))
+      .map(({ id, kind, heading, onRequest }) => ({
+        id,
+        section: kind,
+        heading: headingOf(kind, heading),
+        onRequest,
+        entries: onRequest ? [] : (bySection.get(id) ?? []),
+      })),
   };
 }

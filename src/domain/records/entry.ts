@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { calendarDateSchema, dateParts, isBefore } from '../dates/calendarDate';
 import { richTextSchema } from '../richText/richText';
 import { conflictSchema, idSchema, openObject, stampShape } from './common';
+import { isOneOf } from './laterValues';
 
-export const SECTIONS = [
+/** Every résumé has these. */
+export const STANDARD_SECTIONS = [
   'experience',
   'education',
   'skill',
@@ -11,7 +13,31 @@ export const SECTIONS = [
   'project',
   'certification',
 ] as const;
-export type Section = (typeof SECTIONS)[number];
+export const EXTRA_KINDS = [
+  'volunteering',
+  'award',
+  'publication',
+  'course',
+  'reference',
+  'interest',
+] as const;
+/** The shapes of a section that the user names. */
+export const OWN_KINDS = ['ownDated', 'ownList', 'ownText'] as const;
+export const SECTION_KINDS = [...STANDARD_SECTIONS, ...EXTRA_KINDS, ...OWN_KINDS] as const;
+export type StandardSection = (typeof STANDARD_SECTIONS)[number];
+export type SectionKind = (typeof SECTION_KINDS)[number];
+
+const kindSchema = z.enum(SECTION_KINDS);
+const furtherSchema = z.templateLiteral([kindSchema, '.', z.string().regex(/^[\w-]{1,40}$/)]);
+const sectionIdSchema = z.union([kindSchema, furtherSchema]);
+
+/** A kind, or a kind and a suffix. So an entry tells its shape even when its résumé does not list the section. */
+export type SectionId = z.infer<typeof sectionIdSchema>;
+
+export const isSectionId = (id: unknown): id is SectionId =>
+  isOneOf(SECTION_KINDS, id) || furtherSchema.safeParse(id).success;
+export const isStandard = (id: string): id is StandardSection => isOneOf(STANDARD_SECTIONS, id);
+export const kindOf = (id: SectionId) => id.split('.', 1)[0] as SectionKind;
 
 export const LANGUAGE_LEVELS = ['basic', 'intermediate', 'fluent', 'native'] as const;
 export const SKILL_LEVELS = [1, 2, 3, 4, 5] as const;
@@ -27,23 +53,36 @@ export const EMPLOYMENT_TYPES = [
   'volunteer',
 ] as const;
 
+export const PUBLICATION_STATUSES = ['preprint', 'underReview', 'accepted', 'inPress'] as const;
+
 const optionalText = z.string().optional();
+
+const hiddenBulletSchema = openObject({
+  /** How many of the description's bullets and paragraphs come before it. */
+  after: z.int().min(0),
+  /** How far it is indented. */
+  depth: z.int().min(0),
+  text: richTextSchema,
+});
+export type HiddenBullet = z.infer<typeof hiddenBulletSchema>;
 
 export const entrySchema = openObject({
   ...stampShape,
   resumeId: idSchema,
-  section: z.enum(SECTIONS),
+  section: sectionIdSchema,
   order: z.int(),
-  /** The position, degree, skill, language, project or certificate. */
+  /** What the entry is called: a position, a degree, a skill, a referee's name. */
   title: z.string().default(''),
-  /** The employer, school, client or issuer. */
+  /** The employer, school, client, issuer or journal. */
   organisation: optionalText,
-  /** For a certification, the day of issue. */
+  /** Also the one date of a certificate, an award or a publication. */
   startDate: calendarDateSchema.optional(),
   /** For a certification, the expiry. */
   endDate: calendarDateSchema.optional(),
   current: z.boolean().default(false),
   description: richTextSchema.optional(),
+  /** Not in `description`, where version 1.0.0 would print them, or drop a mark that hid them. */
+  hiddenBullets: z.array(hiddenBulletSchema).optional(),
   level: z
     .union([
       z.enum(LANGUAGE_LEVELS),
@@ -67,6 +106,20 @@ export const entrySchema = openObject({
   role: optionalText,
   technologies: z.array(z.string()).optional(),
   credentialId: optionalText,
+  /** The time that volunteering or a course takes. */
+  commitment: optionalText,
+  /** An award's rank or amount. */
+  distinction: optionalText,
+  authors: optionalText,
+  /** A publication's volume, issue and pages. */
+  citation: optionalText,
+  publicationStatus: z.enum(PUBLICATION_STATUSES).optional(),
+  doi: optionalText,
+  relationship: optionalText,
+  email: optionalText,
+  phone: optionalText,
+  keywords: z.array(z.string()).optional(),
+  detail: optionalText,
   conflictOf: conflictSchema.optional(),
 }).refine(
   ({ startDate = '', endDate = '', current }) =>

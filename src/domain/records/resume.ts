@@ -5,7 +5,7 @@ import { PAPERS } from '../paper';
 import { richTextSchema } from '../richText/richText';
 import { characterCount } from '../text';
 import { imageSchema, instantSchema, openObject, requiredText, stampShape } from './common';
-import { SECTIONS } from './entry';
+import { STANDARD_SECTIONS } from './entry';
 
 export const RESUME_THEMES = ['classic', 'modern', 'minimalist', 'skin', 'pink'] as const;
 export type ResumeTheme = (typeof RESUME_THEMES)[number];
@@ -40,6 +40,15 @@ const personalSchema = openObject({
 export type Personal = z.infer<typeof personalSchema>;
 export type PersonalField = keyof Personal;
 
+const addedSectionSchema = openObject({
+  heading: optionalText,
+  hidden: z.boolean().optional(),
+  /** Its place among all sections, from 0. Without one it comes last. */
+  position: z.int().min(0).optional(),
+  onRequest: z.boolean().optional(),
+});
+export type AddedSection = z.infer<typeof addedSectionSchema>;
+
 export const resumeSchema = openObject({
   ...stampShape,
   title: requiredText.refine(
@@ -58,8 +67,11 @@ export const resumeSchema = openObject({
   fitOnePage: z.boolean().optional(),
   photoHidden: z.boolean().optional(),
   hiddenFields: z.array(z.string()).optional(),
-  hiddenSections: z.array(z.enum(SECTIONS)).optional(),
-  sectionOrder: z.array(z.enum(SECTIONS)).optional(),
+  // Version 1.0.0 refuses a résumé that names any but the standard sections in the next three fields.
+  hiddenSections: z.array(z.enum(STANDARD_SECTIONS)).optional(),
+  sectionOrder: z.array(z.enum(STANDARD_SECTIONS)).optional(),
   headings: z.record(z.string(), z.string()).optional(),
+  /** The other sections, by id. */
+  addedSections: z.record(z.string(), addedSectionSchema).optional(),
 });
 export type Resume = z.infer<typeof resumeSchema>;

@@ -1,18 +1,17 @@
 import { isBefore, type CalendarDate } from '../dates/calendarDate';
 import { safeHref } from '../links';
-import type { Section } from '../records/entry';
+import { isSectionId, kindOf, type SectionKind, type StandardSection } from '../records/entry';
 import type { Content } from '../records/kinds';
 import type { PersonalField } from '../records/resume';
 import { isFilled } from './content';
+import { sectionOf, sectionsOf, type SectionFields } from './sections';
 
 type Entry = Content<'entries'>;
-type Advised = Pick<
-  Content<'resumes'>,
-  'personal' | 'hiddenFields' | 'hiddenSections' | 'fitOnePage'
-> & {
-  /** The dotted paths of its wrong or half-typed fields. */
-  wrong?: readonly string[];
-};
+type Advised = Pick<Content<'resumes'>, 'personal' | 'hiddenFields' | 'fitOnePage'> &
+  SectionFields & {
+    /** The dotted paths of its wrong or half-typed fields. */
+    wrong?: readonly string[];
+  };
 
 export interface PageFill {
   pageCount: number;
@@ -22,7 +21,7 @@ export interface PageFill {
 /** Something that would improve the résumé, with the place where it is done. */
 export type Advice =
   | { kind: 'name' | 'contact' | 'email' | 'summary'; personal: PersonalField }
-  | { kind: 'experience' | 'education' | 'skill'; section: Section }
+  | { kind: 'experience' | 'education' | 'skill'; section: StandardSection }
   | { kind: 'title' | 'dates' | 'description' | 'expired'; entry: Entry; field: keyof Entry }
   | { kind: 'unfinished'; entry: Entry; field?: undefined }
   | { kind: 'wrongField'; path: string }
@@ -46,10 +45,11 @@ const urgency = ({ kind }: Advice) => URGENCY[kind] ?? 0;
 export const isEmail = (text: string) => !!safeHref(text)?.startsWith('mailto:');
 
 function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
-  const { section, title, organisation, startDate, endDate, description } = entry;
+  const { title, organisation, startDate, endDate, description } = entry;
+  const section = kindOf(entry.section);
   const advice: Advice[] = [];
-  if (!isFilled(title) && !(section === 'education' && isFilled(organisation)))
-    advice.push({ kind: 'title', entry, field: 'title' });
+  const needsNoTitle = section === 'ownText' || (section === 'education' && isFilled(organisation));
+  if (!isFilled(title) && !needsNoTitle) advice.push({ kind: 'title', entry, field: 'title' });
   if (section === 'experience' && !startDate)
     advice.push({ kind: 'dates', entry, field: 'startDate' });
   if (section === 'experience' && !isFilled(description))
@@ -61,18 +61,21 @@ function entryAdvice(entry: Entry, today: CalendarDate): Advice[] {
 
 /** Judges what prints, so hidden parts neither count nor draw advice. `done` runs from 0 to 1. */
 export function review(
-  { personal, hiddenFields, hiddenSections, fitOnePage, wrong = [] }: Advised,
+  resume: Advised,
   entries: readonly { value: Entry; unfinished: boolean }[],
   today: CalendarDate,
   pages?: PageFill,
 ): { done: number; advice: Advice[] } {
-  const printed = entries.filter(
-    ({ value }) => !value.hidden && !hiddenSections?.includes(value.section),
-  );
+  const { personal, hiddenFields, fitOnePage, wrong = [] } = resume;
+  const hiddenSections = sectionsOf(resume).filter(section => section.hidden);
+  const printed = entries.filter(({ value }) => {
+    const section = isSectionId(value.section) && sectionOf(resume, value.section);
+    return section && !section.hidden && !section.onRequest && !value.hidden;
+  });
   const hidden = (field: PersonalField) => !!hiddenFields?.includes(field);
   const prints = (field: PersonalField) => isFilled(personal[field]) && !hidden(field);
-  const has = (section: Section) =>
-    !!hiddenSections?.includes(section) || printed.some(({ value }) => value.section === section);
+  const lists = (kind: SectionKind) => printed.some(({ value }) => kindOf(value.section) === kind);
+  const has = (kind: StandardSection) => sectionOf(resume, kind).hidden || lists(kind);
 
   const essentials: [boolean, Advice][] = [
     [
@@ -81,7 +84,7 @@ export function review(
     ],
     [prints('email') || prints('phone'), { kind: 'contact', personal: 'email' }],
     [
-      has('experience') || printed.some(({ value }) => value.section === 'project'),
+      has('experience') || lists('project') || lists('volunteering'),
       { kind: 'experience', section: 'experience' },
     ],
     [has('education'), { kind: 'education', section: 'education' }],
@@ -95,7 +98,7 @@ export function review(
   if (prints('email') && !isEmail(personal.email)) flaws.push({ kind: 'email', personal: 'email' });
   if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
     flaws.push({ kind: pages.pageCount === 2 && !fitOnePage ? 'fitOnePage' : 'lastPage' });
-  if (printed.length === 0 && (entries.length > 0 || hiddenSections?.length))
+  if (printed.length === 0 && (entries.length > 0 || hiddenSections.length > 0))
     flaws.push({ kind: 'allHidden' });
   for (const path of wrong) flaws.push({ kind: 'wrongField', path });
 

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object';
 import type { Content } from '../records/kinds';
 import { isBlank, type RichText } from '../richText/richText';
 import { fold } from '../text';
@@ -12,10 +13,18 @@ export function isFilled(value: unknown): boolean {
   return 'type' in value ? !isBlank(value as RichText) : Object.values(value).some(isFilled);
 }
 
-export function isEmptyEntry(entry: Content<'entries'>): boolean {
-  const { id, resumeId, section, order, hidden, current, endExpected, ...entered } = entry;
-  return !isFilled(entered);
-}
+/** The fields of an entry that are no content by themselves. */
+const SETTINGS = [
+  'id',
+  'resumeId',
+  'section',
+  'order',
+  'hidden',
+  'current',
+  'endExpected',
+] as const;
+
+export const isEmptyEntry = (entry: Content<'entries'>) => !isFilled(omit(entry, SETTINGS));
 
 export function toggled<T>(list: readonly T[] | undefined, item: T): T[] {
   return list?.includes(item) ? list.filter(other => other !== item) : [...(list ?? []), item];

@@ -1,5 +1,4 @@
-import { SECTIONS, type Entry, type Section } from '../records/entry';
-import type { Resume } from '../records/resume';
+import { kindOf, type Entry } from '../records/entry';
 
 export type Placed = Pick<Entry, 'id' | 'order'>;
 type Dated = Pick<Entry, 'startDate' | 'endDate' | 'current' | 'section'>;
@@ -11,11 +10,6 @@ const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
 export function byOrder(a: Placed, b: Placed): number {
   return a.order - b.order || compare(a.id, b.id);
-}
-
-/** All six sections in their printed order, hidden ones included. */
-export function printedSections({ sectionOrder = [] }: Pick<Resume, 'sectionOrder'>): Section[] {
-  return [...new Set([...sectionOrder, ...SECTIONS])].filter(section => SECTIONS.includes(section));
 }
 
 export function moved<T>(items: readonly T[], from: number, to: number): T[] {
@@ -51,7 +45,7 @@ export function placed(sequence: readonly Placed[], index: number): Placed[] {
 
 function recency({ section, startDate = '', endDate = '', current }: Dated): string {
   // A certificate's end is its expiry, which says nothing of how recent it is.
-  if (section === 'certification') return startDate || endDate;
+  if (kindOf(section) === 'certification') return startDate || endDate;
   return `${current ? '9999' : endDate || startDate} ${startDate}`;
 }
 

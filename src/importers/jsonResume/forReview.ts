@@ -1,12 +1,10 @@
 import { groupBy } from 'es-toolkit/array';
-import { OTHER_PARTS, type ImportedResume, type Leftover } from '../resume/importedResume';
+import type { ImportedResume, Leftover } from '../resume/importedResume';
 import { LISTS } from './readEntries';
 import type { Findings, Path } from './source';
 
 const partOf = (key: unknown): Leftover['part'] =>
-  key === 'basics'
-    ? 'personal'
-    : (LISTS.find(([list]) => list === key)?.[1] ?? OTHER_PARTS.find(part => part === key));
+  key === 'basics' ? 'personal' : LISTS.find(([list]) => list === key)?.[1];
 
 /** The findings by entry and part of a résumé, in place of their paths in the file. */
 export function forReview(

@@ -20,18 +20,21 @@ test('the official sample imports, and the review names what has no place', () =
     personal: { city: 'San Francisco', region: 'California' },
   });
   expect(entries.map(entry => entry.section).join(' ')).toBe(
-    `experience education ${'skill '.repeat(6)}language project`,
+    `experience education ${'skill '.repeat(6)}language project volunteering award publication reference interest`,
   );
   expect(entries[2]).toMatchObject({ title: 'HTML', group: 'Web Development', level: 5 });
-  expect(leftovers.map(placeOf)).toEqual([
-    'volunteer',
-    'awards',
-    'publications',
-    'interests',
-    'references',
-    'personal.profiles.1.username',
-    'project.type',
+  expect(entries.slice(-5)).toMatchObject([
+    { title: 'Teacher', organisation: 'CoderDojo', startDate: '2012-01-01' },
+    {
+      title: 'Digital Compression Pioneer Award',
+      organisation: 'Techcrunch',
+      startDate: '2014-11-01',
+    },
+    { title: 'Video compression for 3d media', organisation: 'Hooli', startDate: '2014-10-01' },
+    { title: 'Erlich Bachman', description: doc(official.references[0].reference) },
+    { title: 'Wildlife', keywords: ['Ferrets', 'Unicorns'] },
   ]);
+  expect(leftovers.map(placeOf)).toEqual(['personal.profiles.1.username', 'project.type']);
 });
 
 test('older keys are read, and nulls count as empty', () => {
@@ -218,7 +221,7 @@ test.each([
 test('whatever a file holds, the records are valid and each value is kept or listed', () => {
   const keys = fc.constantFrom(
     ...`name position company summary highlights keywords level fluency language test score startDate endDate url website
-    location city profiles username network image roles date current unknown __proto__`.split(
+    location city profiles username network image roles date reference authors status sectionId current unknown __proto__`.split(
       /\s+/,
     ),
   );
@@ -240,6 +243,12 @@ test('whatever a file holds, the records are valid and each value is kept or lis
     languages: list,
     projects: list,
     certificates: list,
+    volunteer: list,
+    awards: list,
+    publications: list,
+    references: list,
+    interests: list,
+    courses: list,
   });
   fc.assert(
     fc.property(files, plan => {

@@ -2,7 +2,6 @@ import { detectLanguage } from '../../domain/detectLanguage';
 import { imageOf } from '../../domain/images/storedImage';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
 import { PAPERS } from '../../domain/paper';
-import { SECTIONS } from '../../domain/records/entry';
 import type { Content } from '../../domain/records/kinds';
 import {
   DENSITIES,
@@ -10,7 +9,8 @@ import {
   RESUME_THEMES,
   type Personal,
 } from '../../domain/records/resume';
-import { isFilled } from '../../domain/resume/content';
+import { isFilled, type NewEntry } from '../../domain/resume/content';
+import { withSection } from '../../domain/resume/sections';
 import { clean, fold, truncate } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { asEmail, SETTINGS_KEY } from '../../documents/jsonResume/formats';
@@ -20,6 +20,7 @@ import { readDate, readFormatted, readProse, readUrl } from './readFields';
 import type { ImportedResume } from '../resume/importedResume';
 import { checkKind } from './checkKind';
 import { forReview } from './forReview';
+import { readSections, sectionsOnRequest, withOwnListsLifted } from './readSections';
 import { Source, textsIn, type Findings } from './source';
 
 function readAddress(location: Source): Partial<Personal> & { city: string } {
@@ -74,23 +75,13 @@ function readBasics(basics: Source): { personal: Personal; photoUri?: string } {
   };
 }
 
-function readSettings(settings: Source): Partial<Content<'resumes'>> {
-  const headings = settings.object('headings', source =>
-    [...SECTIONS, 'summary'].flatMap(key => {
-      const heading = source.text(key);
-      return heading ? [[key, heading] as const] : [];
-    }),
-  );
-  const order = settings
-    .texts('sectionOrder')
-    .flatMap(name => SECTIONS.filter(section => section === name));
+function readSettings(settings: Source, entries: NewEntry[]): Partial<Content<'resumes'>> {
   return {
     theme: settings.oneOf('theme', RESUME_THEMES),
     paperSize: settings.oneOf('paperSize', PAPERS),
     density: settings.oneOf('density', DENSITIES),
     fitOnePage: settings.flag('fitOnePage'),
-    sectionOrder: order.length > 0 ? order : undefined,
-    headings: headings.length > 0 ? Object.fromEntries(headings) : undefined,
+    ...readSections(settings, entries),
   };
 }
 
@@ -108,25 +99,30 @@ function languageOfTexts(content: unknown): Language | undefined {
   return detectLanguage(texts.filter(text => !/^(https?:|data:)|^\S+@\S+$/.test(text)).join(' '));
 }
 
-function readMeta(meta: Source): Partial<Content<'resumes'>> {
+function readMeta(meta: Source, entries: NewEntry[]): Partial<Content<'resumes'>> {
   // These describe the file, not the person.
   for (const key of ['canonical', 'version', 'lastModified']) meta.take(key);
   return {
-    ...meta.object(SETTINGS_KEY, readSettings),
+    ...meta.object(SETTINGS_KEY, settings => readSettings(settings, entries)),
     language: meta.parsed(['language', 'lang', 'locale'], languageNamed),
   };
 }
 
 /** Reads a parsed JSON Resume file. Everything in it ends up in the résumé or in the review. */
-export function importJsonResume(file: unknown): ImportedResume {
+export function importJsonResume(parsed: unknown): ImportedResume {
+  const file = isObject(parsed) ? withOwnListsLifted(parsed) : parsed;
   checkKind(file);
   const origin = isObject(file.meta) && SETTINGS_KEY in file.meta ? 'own' : 'foreign';
   const findings: Findings = { origin, leftovers: [], remarks: [] };
   const source = new Source(file, findings);
   source.take('$schema');
   const { personal, photoUri } = source.object('basics', readBasics);
-  const entries = readEntries(source);
-  const meta = source.object('meta', readMeta);
+  const read = readEntries(source);
+  const all = read.map(({ entry }) => entry);
+  const meta = source.object('meta', part => readMeta(part, all));
+  const onRequest = origin === 'own' ? sectionsOnRequest(all) : [];
+  for (const id of onRequest) Object.assign(meta, withSection(meta, id, { onRequest: true }));
+  const entries = read.filter(({ entry }) => !onRequest.includes(entry.section));
   const stated = source.parsed(['language', 'lang', 'locale'], languageNamed) ?? meta.language;
   source.finish();
   if (origin === 'foreign' && entries.length === 0 && !photoUri && !isFilled(personal))

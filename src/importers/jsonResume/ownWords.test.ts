@@ -160,7 +160,7 @@ test('what has no place is listed whole, and can be kept', () => {
   const praise = `${'Very reliable. '.repeat(40)}Hire her.`;
   const imported = importJsonResume({
     work: [{ name: 'Acme', team: 'Payments' }],
-    references: [{ name: 'Bo', reference: praise }],
+    feedback: [{ name: 'Bo', text: praise }],
   });
   const [resume, [job]] = decided(imported, { kept: imported.leftovers });
   expect([resume.personal.summary, job.description].map(plainText)).toEqual([

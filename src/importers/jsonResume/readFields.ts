@@ -7,12 +7,13 @@ import {
 } from '../../domain/richText/richText';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { parseTypedDate } from '../../domain/dates/typedDate';
-import type { Period } from '../../documents/resume/dates';
+import type { Period } from '../../domain/resume/period';
 import { asDate, asUri, typedKey, type Format } from '../../documents/jsonResume/formats';
 import { meansPresent } from './levels';
 import { readListItem, readMarkdown } from '../../documents/jsonResume/readMarkdown';
 import { writeMarkdown } from '../../documents/jsonResume/writeMarkdown';
-import type { Section } from '../../domain/records/entry';
+import type { SectionKind } from '../../domain/records/entry';
+import { SECTION_TABLE } from '../../domain/resume/sectionTable';
 import type { Reading } from '../resume/importedResume';
 import type { Source } from './source';
 
@@ -71,7 +72,7 @@ const ONGOING: Reading = { name: 'ongoing', values: { current: true } };
 const LONE_DATE: Reading = { name: 'loneDate', values: { current: false } };
 
 /** A job with only a start is taken as ongoing; a degree or a project is often dated by one day or year. */
-export function readPeriod(source: Source, section?: Section): Period {
+export function readPeriod(source: Source, kind: SectionKind): Period {
   const startDate = readDate(source, 'startDate', 'startDate', 'start');
   const stated = source.flag('current', 'isCurrentRole', 'isCurrent');
   const endExpected = source.flag('endExpected');
@@ -85,7 +86,7 @@ export function readPeriod(source: Source, section?: Section): Period {
   if (stated !== undefined || !startDate || (typeof end === 'string' ? end.trim() : end))
     return { ...period, current: stated ?? false };
   // Version 1.0.0 exported whatever was ongoing as a start alone.
-  const current = section === 'experience' || source.origin === 'own';
+  const current = SECTION_TABLE[kind].layout === 'employers' || source.origin === 'own';
   if (current) source.guess('ongoing', '', ONGOING, LONE_DATE);
   else source.guess('loneDate', '', LONE_DATE, ONGOING);
   return { ...period, current };

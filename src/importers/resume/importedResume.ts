@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-import type { Section } from '../../domain/records/entry';
+import type { SectionKind } from '../../domain/records/entry';
 import type { Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
 import type { NewEntry } from '../../domain/resume/content';
@@ -23,22 +23,12 @@ export interface Remark {
 
 export const LEFTOVER_REASONS = ['unreadable', 'beforeStart', 'notFetched', 'noPlace'] as const;
 
-/** Parts of a résumé that are not among its sections here. */
-export const OTHER_PARTS = [
-  'personal',
-  'volunteer',
-  'awards',
-  'publications',
-  'interests',
-  'references',
-] as const;
-
 /** Something in the source that the imported résumé does not hold. */
 export interface Leftover {
   reason: (typeof LEFTOVER_REASONS)[number];
   /** All that it says. */
   text: string;
-  part?: Section | (typeof OTHER_PARTS)[number];
+  part?: SectionKind | 'personal';
   /** Where it stands within that part, in the source's own terms. */
   place: string[];
   /** The position of the entry that it came with. */

@@ -7,14 +7,21 @@ import { Notice } from '../../components/feedback/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useDraft, useDraftSelector } from '../../hooks/useDraft';
 import { discardIfEmpty } from '../../db/repositories/entries';
-import { isEmptyEntry } from '../../domain/resume/content';
+import { kindOf } from '../../domain/records/entry';
+import type { Content } from '../../domain/records/kinds';
+import { isEmptyEntry, isFilled } from '../../domain/resume/content';
+import { hiddenAfterEdit } from '../../domain/resume/descriptionLines';
+import { sectionOf } from '../../domain/resume/sections';
 import type { ScreenProps } from '../../navigation/types';
 import { useResumeEditor, useOpenForm } from './editor/editorContext';
 import { newEntryRoute, useEntryActions } from './editor/useEntryActions';
 import { useResumeLanguage } from './editor/useResumeDraft';
-import { ENTRY_FIELDS } from './form/entryFields';
+import { ArrangeButton } from './form/ArrangeButton';
+import { ENTRY_FORMS } from './form/entryFields';
 import { FieldsForm } from './form/FieldsForm';
 import { FormFrame } from './form/FormFrame';
+import { StrayFields } from './form/StrayFields';
+import { sectionName } from './sections/sectionNames';
 
 type Props = ScreenProps<'EntryForm'>;
 
@@ -54,6 +61,30 @@ function EntryFields({ route }: Props) {
   );
 
   if (!entry) return <DraftFallback draft={draft} />;
+
+  const onChange = (name: string, patch: Partial<Content<'entries'>>) =>
+    draft.finish(
+      name,
+      name === 'description'
+        ? { ...patch, hiddenBullets: hiddenAfterEdit(entry, patch.description) }
+        : patch,
+    );
+  const form = {
+    values: entry,
+    errors: draft.errors,
+    language,
+    focus,
+    onType: draft.type,
+    onChange,
+  };
+  const hiddenCount = entry.hiddenBullets?.length ?? 0;
+  const arrange = (
+    <ArrangeButton
+      id={id}
+      hiddenCount={hiddenCount}
+      disabled={hiddenCount === 0 && !isFilled(entry.description)}
+    />
+  );
   return (
     <>
       {entry.conflictOf && (
@@ -67,14 +98,12 @@ function EntryFields({ route }: Props) {
       )}
       {entry.hidden && !entry.conflictOf && <Notice message={t('resume.hiddenNote')} />}
       <FieldsForm
-        fields={ENTRY_FIELDS[section]}
-        values={entry}
-        errors={draft.errors}
-        language={language}
-        focus={focus}
-        onType={draft.type}
-        onChange={draft.finish}
+        {...form}
+        fields={ENTRY_FORMS[kindOf(section)].fields}
+        expanded={hiddenCount > 0 && !entry.description}
+        under={{ description: arrange }}
       />
+      <StrayFields {...form} />
     </>
   );
 }
@@ -85,6 +114,9 @@ export default function EntryFormScreen(props: Props) {
   const { t } = useTranslation();
   const run = useAction();
   const { resumeId } = useResumeEditor();
+  const title = useDraftSelector('resumes', resumeId, resume =>
+    sectionName(sectionOf(resume, section), t),
+  );
   useOpenForm(id);
 
   const addAnother = () =>
@@ -94,7 +126,7 @@ export default function EntryFormScreen(props: Props) {
 
   return (
     <FormFrame
-      title={t(`section.${section}`)}
+      title={title ?? ''}
       onAddAnother={isNew ? addAnother : undefined}
       actions={<DeleteButton {...props} />}
     >

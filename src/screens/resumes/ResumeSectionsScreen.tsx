@@ -14,19 +14,23 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useAction } from '../../hooks/useAction';
 import type { EditedEntry } from '../../db/repositories/entries';
 import type { Language } from '../../domain/language';
-import { SECTIONS } from '../../domain/records/entry';
+import { isStandard, STANDARD_SECTIONS, type SectionId } from '../../domain/records/entry';
+import { sectionOf, sectionsOf } from '../../domain/resume/sections';
 import type { Navigation } from '../../navigation/types';
 import { useEditedEntries } from '../../redux/queries/resumes';
 import { column, space, useColors } from '../../theme';
+import { groupBy } from '../../utils/collections';
 import { CompletenessCard } from './editor/CompletenessCard';
 import { DetailsSection } from './editor/DetailsSection';
 import { PageShiftContext, useResumeEditor } from './editor/editorContext';
-import { EntrySection } from './editor/EntrySection';
 import { PersonalSection } from './editor/PersonalSection';
 import { ProfileHeader } from './editor/ProfileHeader';
-import { SectionOrder } from './editor/SectionOrder';
 import { ShowPagesButton } from './editor/ShowPagesButton';
 import { useResumeDraft, type ReadyResume } from './editor/useResumeDraft';
+import { AddSection } from './sections/AddSection';
+import { NO_ENTRIES } from './sections/EntryList';
+import { EntrySection } from './sections/EntrySection';
+import { SectionOrder } from './sections/SectionOrder';
 
 type Props = { draft: ReadyResume; language: Language; entries: EditedEntry[] };
 
@@ -48,15 +52,17 @@ function Sections({ draft, language, entries }: Props) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation<Navigation>();
   const run = useAction();
-  const { id, title, headings, hiddenSections } = draft.value;
-  const blocks = useMemo(
-    () =>
-      SECTIONS.map(section => ({
-        section,
-        entries: entries.filter(({ value }) => value.section === section),
-      })),
-    [entries],
+  const { id, title } = draft.value;
+  const [added, setAdded] = useState<SectionId>();
+  const bySection = useMemo(() => groupBy(entries, ({ value }) => value.section), [entries]);
+  const sections = sectionsOf(
+    draft.value,
+    [...bySection.keys()].map(section => ({ section })),
   );
+  const cards = [
+    ...STANDARD_SECTIONS.map(section => sectionOf(draft.value, section)),
+    ...sections.filter(section => !isStandard(section.id)),
+  ];
   const titleInput = useRef<TextInput>(null);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
 
@@ -90,16 +96,17 @@ function Sections({ draft, language, entries }: Props) {
               entries={entries}
             />
             <PersonalSection draft={draft} language={language} />
-            {blocks.map(block => (
+            {cards.map(section => (
               <EntrySection
-                key={block.section}
-                {...block}
-                heading={headings?.[block.section]}
-                hidden={!!hiddenSections?.includes(block.section)}
+                key={section.id}
+                {...section}
+                entries={bySection.get(section.id) ?? NO_ENTRIES}
+                isNew={section.id === added}
                 update={draft.update}
               />
             ))}
-            <SectionOrder draft={draft} />
+            <AddSection sections={sections} update={draft.update} onAdded={setAdded} />
+            <SectionOrder draft={draft} sections={sections} />
           </View>
         </View>
       </ShiftingPage>

@@ -26,12 +26,13 @@ export default function SkillsFormScreen({ route }: ScreenProps<'SkillsForm'>) {
   const run = useAction();
   const { resumeId } = useResumeEditor();
   const entries = useResumeEntries(resumeId).data;
-  const groups = useMemo(
-    () => skillGroups(entries?.filter(({ section }) => section === 'skill') ?? []),
-    [entries],
-  );
   const resume = useOpenDraft('resumes', resumeId);
   const draft = useDraft('entries', id);
+  const section = draft.value?.section;
+  const groups = useMemo(
+    () => skillGroups(entries?.filter(entry => entry.section === section) ?? []),
+    [entries, section],
+  );
   const [typedGroup, setTypedGroup] = useState<string>();
   const text = draft.value?.title ?? '';
   const group = typedGroup ?? draft.value?.group ?? '';
@@ -52,7 +53,7 @@ export default function SkillsFormScreen({ route }: ScreenProps<'SkillsForm'>) {
       try {
         if (titles.length > 0) await resume.keep();
         await database.write(async change => {
-          await addSkills(change, resumeId, titles, group.trim() || undefined);
+          await addSkills(change, resumeId, titles, group.trim() || undefined, section);
           if (leaving) await change.remove('entries', id);
         });
       } catch (error) {

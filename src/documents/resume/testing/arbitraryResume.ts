@@ -1,26 +1,37 @@
+import { mapValues } from 'es-toolkit/object';
 import fc from 'fast-check';
 import { LANGUAGES } from '../../../domain/language';
 import {
   CEFR_LEVELS,
   EMPLOYMENT_TYPES,
+  EXTRA_KINDS,
+  kindOf,
   LANGUAGE_LEVELS,
-  SECTIONS,
+  OWN_KINDS,
+  PUBLICATION_STATUSES,
+  STANDARD_SECTIONS,
 } from '../../../domain/records/entry';
 import { DENSITIES } from '../../../domain/records/resume';
+import { toggleHidden } from '../../../domain/resume/arrangeLines';
+import { descriptionLines, storedLines } from '../../../domain/resume/descriptionLines';
+import { hasField, specOf } from '../../../domain/resume/sectionTable';
+import { plainText } from '../../../domain/richText/richText';
 import { bullets, doc, marked, p } from '../../../testing/richText';
 import { records } from './resumes';
 
 /** Every generated word looks like this, and occurs in one place only. */
 export const WORD = /w\d+[a-z]*q/g;
 
-const OWN_FIELDS = {
-  experience: ['organisation', 'location'],
-  education: ['organisation', 'fieldOfStudy', 'grade', 'location'],
-  skill: ['organisation'],
-  language: ['test', 'score', 'organisation'],
-  project: ['role', 'organisation'],
-  certification: ['organisation', 'credentialId'],
-};
+const ADDED = [
+  ...EXTRA_KINDS,
+  ...OWN_KINDS,
+  'experience.2',
+  'skill.2',
+  'reference.2',
+  'ownDated.2',
+];
+/** Fields that an entry may have brought along from another section. */
+const STRAY = ['grade', 'phone', 'location', 'authors'];
 const PERSONAL = [
   'nameReading',
   'headline',
@@ -38,16 +49,19 @@ const maybe = <T>(arbitrary: fc.Arbitrary<T>) => fc.option(arbitrary, { nil: und
 const lengths = (most: number) => fc.array(fc.integer({ min: 1, max: most }), { maxLength: 4 });
 
 const entryPlan = fc.record({
-  section: fc.constantFrom(...SECTIONS),
+  section: fc.oneof(fc.constantFrom(...STANDARD_SECTIONS), fc.constantFrom<any>(...ADDED)),
   hidden: rarely,
   sameAsBefore: fc.boolean(),
   title: fc.oneof(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 12 })),
-  fields: fc.array(fc.nat(3), { minLength: 4, maxLength: 4 }),
+  fields: fc.array(fc.nat(3), { minLength: 12, maxLength: 12 }),
   paragraphs: fc.oneof(
     { weight: 20, arbitrary: lengths(25) },
     { weight: 1, arbitrary: fc.constant([900]) },
   ),
   bullets: lengths(20),
+  hiddenLines: fc.uniqueArray(fc.nat(7), { maxLength: 3 }),
+  stray: maybe(fc.constantFrom<any>(...STRAY)),
+  publicationStatus: maybe(fc.constantFrom(...PUBLICATION_STATUSES)),
   startDate: maybe(fc.constantFrom('2015', '2016-09', '2017-03-18')),
   endDate: maybe(fc.constantFrom('2020', '2021-02', '2022-11-30')),
   current: rarely,
@@ -62,8 +76,17 @@ const resumePlan = fc.record({
   density: fc.constantFrom(...DENSITIES),
   fitOnePage: rarely,
   hiddenFields: fc.subarray([...PERSONAL, 'summary', 'email', 'links'], { maxLength: 4 }),
-  hiddenSections: fc.subarray([...SECTIONS], { maxLength: 2 }),
-  sectionOrder: fc.shuffledSubarray([...SECTIONS]),
+  hiddenSections: fc.subarray([...STANDARD_SECTIONS], { maxLength: 2 }),
+  sectionOrder: fc.shuffledSubarray([...STANDARD_SECTIONS]),
+  addedSections: fc.dictionary(
+    fc.constantFrom(...ADDED),
+    fc.record({
+      heading: fc.nat(2),
+      hidden: rarely,
+      onRequest: fc.boolean(),
+      position: maybe(fc.nat(12)),
+    }),
+  ),
   personal: fc.array(fc.nat(3), { minLength: PERSONAL.length, maxLength: PERSONAL.length }),
   entries: fc.array(entryPlan, { maxLength: 24, size: 'max' }),
 });
@@ -88,46 +111,69 @@ export const arbitraryResume = resumePlan.map(({ personal: sizes, entries: plans
     summary: doc(p(marked(of('summary')(3), 'bold'), ` ${of('summary')(20)}`)),
   };
 
+  const addedSections: any = mapValues(resume.addedSections, (section, id) => ({
+    ...section,
+    onRequest: section.onRequest && kindOf(id as any) === 'reference',
+  }));
+  const listsEntries = id =>
+    !resume.hiddenSections.includes(id) &&
+    !addedSections[id]?.hidden &&
+    !addedSections[id]?.onRequest;
+  const isShown = ({ section, hidden }) => !hidden && listsEntries(section);
+  for (const [id, section] of Object.entries<any>(addedSections)) {
+    const prints = section.onRequest
+      ? !section.hidden
+      : plans.some(plan => plan.section === id && isShown(plan));
+    section.heading = writer(prints)(section.heading);
+  }
+
+  /** A description of which the planned lines are hidden. */
+  function described(plan, shown: boolean) {
+    const unlisted = writer(false);
+    const list = plan.bullets.length > 0 ? [bullets(...plan.bullets.map(unlisted))] : [];
+    let lines = descriptionLines({ description: doc(...plan.paragraphs.map(unlisted), ...list) });
+    for (const index of plan.hiddenLines) lines = toggleHidden(lines, index).lines;
+    const stored = storedLines(lines);
+    if (shown) visible.push(...(plainText(stored.description).match(WORD) ?? []));
+    return stored;
+  }
+
   const shared: Record<string, string | undefined> = {};
   const entries = plans.map(plan => {
-    const { section, hidden, startDate, endDate, current, level } = plan;
-    const shown = !hidden && !resume.hiddenSections.includes(section);
+    const { section, hidden, level } = plan;
+    const shown = isShown(plan);
     const words = writer(shown);
+    const { layout, fields } = specOf(section);
     /** An employer or a skill group, which the next visible entry may share. */
     const sharing = (length: number) =>
       !shown
         ? words(length)
         : (shared[section] = (plan.sameAsBefore && shared[section]) || words(length));
-    const entry: any = { section, hidden, title: words(plan.title) };
-    OWN_FIELDS[section].forEach((field, index) => {
-      entry[field] = (section === 'experience' && index === 0 ? sharing : words)(
-        plan.fields[index],
-      );
-    });
-    if (section === 'skill')
-      return {
-        ...entry,
-        startDate,
-        endDate,
-        group: sharing(plan.fields[1]),
-        level: level === undefined ? undefined : level + 1,
-      };
-    if (section === 'language')
-      return { ...entry, startDate, current, level: LANGUAGE_LEVELS[level], cefr: plan.cefr };
-    if (section === 'certification')
-      return { ...entry, startDate, endDate, url: `https://example.com/${words(1)}` };
-    const list = plan.bullets.length > 0 ? [bullets(...plan.bullets.map(words))] : [];
+
+    function valueOf({ name, kind, keyboard }: any, length: number) {
+      if (name === 'title') return words(plan.title);
+      if (name === 'level')
+        return layout === 'groups' ? level && level + 1 : LANGUAGE_LEVELS[level];
+      if (name === 'group' || (name === 'organisation' && layout === 'employers'))
+        return sharing(length);
+      // One level may stand for a whole group, and the address of a linked name does not print.
+      if (name === 'levelText' || (keyboard === 'url' && layout !== 'posts')) return undefined;
+      if (keyboard === 'url') return length ? `https://example.com/${words(1)}` : undefined;
+      if (keyboard === 'email') return length ? `${words(1)}@example.com` : undefined;
+      if (kind === 'list') return Array.from({ length }, () => words(1));
+      return kind === 'text' ? words(length) : plan[name];
+    }
+
     return {
-      ...entry,
-      startDate,
-      endDate,
-      current,
-      description: doc(...plan.paragraphs.map(words), ...list),
-      ...(section === 'experience' && { employmentType: plan.employmentType }),
-      ...(section === 'education' && { endExpected: plan.endExpected }),
-      ...(section === 'project' && { technologies: [words(1), words(2)] }),
+      section,
+      hidden,
+      ...Object.fromEntries(
+        fields.map((field, index) => [field.name, valueOf(field, plan.fields[index % 12])]),
+      ),
+      ...described(plan, shown),
+      ...(plan.stray && !hasField(section, plan.stray) && { [plan.stray]: writer(false)(1) }),
     };
   });
-  const [record, entryRecords] = records({ ...resume, personal }, entries);
+  const [record, entryRecords] = records({ ...resume, personal, addedSections }, entries);
   return { resume: record, entries: entryRecords, visible };
 });

@@ -55,7 +55,7 @@ export const BASE_CSS = `
 .of-role .title { font-size: 1em; font-weight: 600; }
 .head, .employer { padding-top: var(--entry-gap); }
 .heading + .head, .heading + .employer, .heading + .listing, .heading + .prose { padding-top: calc(var(--gap) * 0.5); }
-.head + .head.in-certification { padding-top: calc(var(--gap) * 0.55); }
+.head + .head.in-certification, .head + .head.in-award, .head + .head.in-course { padding-top: calc(var(--gap) * 0.55); }
 .employer + .head { padding-top: 0; }
 .line { display: flex; align-items: baseline; }
 .title { flex: 1; min-width: 0; }

@@ -12,6 +12,7 @@ import { calendarDay } from '../../../domain/dates/calendarDate';
 import type { Language } from '../../../domain/language';
 import { toggled } from '../../../domain/resume/content';
 import { review, type Advice } from '../../../domain/resume/advice';
+import { sectionsOf, withEverySectionShown } from '../../../domain/resume/sections';
 import type { Navigation } from '../../../navigation/types';
 import { radius, size, space, useColors } from '../../../theme';
 import { personalFields } from '../form/personalFields';
@@ -64,8 +65,8 @@ export function CompletenessCard({ draft, language, entries, onTitle }: Props) {
     else if (item.kind === 'fitOnePage') draft.update({ fitOnePage: true });
     else if (item.kind === 'nameHidden')
       draft.update({ hiddenFields: toggled(resume.hiddenFields, 'fullName') });
-    else if (item.kind === 'allHidden' && resume.hiddenSections?.length)
-      draft.update({ hiddenSections: undefined });
+    else if (item.kind === 'allHidden' && sectionsOf(resume).some(({ hidden }) => hidden))
+      draft.update(withEverySectionShown);
     else navigation.navigate('ResumePreview', { id: resumeId });
   }
 

@@ -14,7 +14,7 @@ import type { Navigation } from '../../../navigation/types';
 import { sectionColors, space } from '../../../theme';
 import { personalFields } from '../form/personalFields';
 import { BlockRow, VisibilityButton } from './BlockRow';
-import { HeadingSheet } from './HeadingSheet';
+import { HeadingSheet } from '../sections/HeadingSheet';
 import { SectionCard } from './SectionCard';
 import type { ReadyResume } from './useResumeDraft';
 
@@ -89,7 +89,7 @@ export function PersonalSection({ draft, language }: { draft: ReadyResume; langu
           onPress={() => setRenaming(true)}
         />
       )}
-      {renaming && <HeadingSheet heading="summary" onClose={() => setRenaming(false)} />}
+      {renaming && <HeadingSheet id="summary" onClose={() => setRenaming(false)} />}
     </SectionCard>
   );
 }

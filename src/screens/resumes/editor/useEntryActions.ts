@@ -12,25 +12,27 @@ import {
   nextOrder,
   sortEntriesByDate,
 } from '../../../db/repositories/entries';
-import type { Section } from '../../../domain/records/entry';
+import { removeSection } from '../../../db/repositories/sections';
+import { kindOf, type SectionId } from '../../../domain/records/entry';
 import { editErrors } from '../../../domain/records/finished';
 import type { Content } from '../../../domain/records/kinds';
+import { specOf } from '../../../domain/resume/sectionTable';
 import type { Navigation } from '../../../navigation/types';
 import { useResumeEditor } from './editorContext';
 
 type Entry = Content<'entries'>;
 
-export async function newEntryRoute({ sql }: Database, resumeId: string, section: Section) {
+export async function newEntryRoute({ sql }: Database, resumeId: string, section: SectionId) {
   const order = await nextOrder(sql, resumeId, section);
   const id = startDraft('entries', { resumeId, section, order, title: '', current: false });
-  return { section, id, isNew: true, focus: 'title' };
+  return { section, id, isNew: true, focus: specOf(section).fields[0]?.name };
 }
 
 /** Text that was left in "New skills" waits there again. */
-async function newSkillsRoute(database: Database, resumeId: string) {
+async function newSkillsRoute(database: Database, resumeId: string, section: SectionId) {
   const entries = await editedEntries(database.sql, resumeId);
-  const waiting = entries.find(({ value, saved }) => value.section === 'skill' && !saved);
-  return { id: (waiting?.value ?? (await newEntryRoute(database, resumeId, 'skill'))).id };
+  const waiting = entries.find(({ value, saved }) => value.section === section && !saved);
+  return { id: (waiting?.value ?? (await newEntryRoute(database, resumeId, section))).id };
 }
 
 export function useEntryActions() {
@@ -42,21 +44,22 @@ export function useEntryActions() {
   return useMemo(() => {
     const write = (work: Write) => run(database => database.write(work));
     return {
-      add: (section: Section) =>
+      add: (section: SectionId) =>
         run(async database =>
-          section === 'skill'
-            ? navigation.navigate('SkillsForm', await newSkillsRoute(database, resumeId))
+          kindOf(section) === 'skill'
+            ? navigation.navigate('SkillsForm', await newSkillsRoute(database, resumeId, section))
             : navigation.navigate('EntryForm', await newEntryRoute(database, resumeId, section)),
         ),
       /** Opens at the given field, else at the first one with an error. */
       open: ({ id, section }: Entry, focus?: string) =>
         run(async ({ sql }) => {
           const edit = await loadEdit(sql, 'entries', id);
-          if (section === 'skill' && edit && !edit.shown)
+          if (kindOf(section) === 'skill' && edit && !edit.shown)
             return navigation.navigate('SkillsForm', { id });
           const [wrong] = Object.keys(edit ? editErrors('entries', edit) : {});
           return navigation.navigate('EntryForm', { section, id, focus: focus ?? wrong });
         }),
+      arrangeBullets: ({ id }: Entry) => run(() => navigation.navigate('BulletsForm', { id })),
       duplicate: (entry: Entry) => write(change => duplicateEntry(change, entry)),
       toggleHidden: ({ id, hidden }: Entry) =>
         write(change =>
@@ -64,7 +67,9 @@ export function useEntryActions() {
         ),
       remove: ({ id }: { id: string }) =>
         undoable(t('entry.deleted'), change => removeWithUndo(change, 'entries', id)),
-      sortByDate: (section: Section) =>
+      removeSection: (section: SectionId) =>
+        undoable(t('sections.removed'), change => removeSection(change, resumeId, section)),
+      sortByDate: (section: SectionId) =>
         undoable(t('resume.sorted'), change => sortEntriesByDate(change, resumeId, section)),
     };
   }, [navigation, resumeId, run, t, undoable]);

@@ -1,4 +1,4 @@
-import { memo, useContext, useRef, useState } from 'react';
+import { Fragment, memo, useContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -21,9 +21,13 @@ type Props<Values> = {
   errors: FieldErrors;
   /** The résumé's language, which decides the common fields. */
   language: Language;
+  /** Opens with the fields behind "More" in view. */
+  expanded?: boolean;
   /** The field that has the cursor at first. */
   focus?: string;
   hiddenFields?: readonly string[];
+  /** What stands under a field, by its name. */
+  under?: Partial<Record<keyof Values, ReactNode>>;
   /** The field called `name` has a finished value. */
   onChange: (name: string, patch: Partial<Values>) => void;
   /** A date is being typed. */
@@ -55,8 +59,10 @@ export function FieldsForm<Values>(props: Props<Values>) {
   const { t } = useTranslation();
   const inputs = useRef(new Map<string, Focusable | null>()).current;
   const isRare = ({ more, commonIn }: FieldSpec<Values>) => !!more && !commonIn?.includes(language);
-  const [expanded, setExpanded] = useState(() =>
-    fields.some(field => isRare(field) && (field.name === focus || isFilled(values[field.name]))),
+  const [expanded, setExpanded] = useState(
+    () =>
+      !!props.expanded ||
+      fields.some(field => isRare(field) && (field.name === focus || isFilled(values[field.name]))),
   );
 
   const applies = ({ name, unless }: FieldSpec<Values>) => !unless?.(values) || !!errors[name];
@@ -95,20 +101,22 @@ export function FieldsForm<Values>(props: Props<Values>) {
     const { name } = field;
     const next = typed[typed.indexOf(field) + 1];
     return (
-      <FieldControl
-        key={name}
-        inputs={inputs}
-        field={field}
-        value={values[name]}
-        error={describeInvalid(errors[name])}
-        note={hiddenFields?.includes(name) ? t('resume.hiddenNote') : undefined}
-        language={language}
-        autoFocus={name === focus}
-        onChange={change}
-        onType={type}
-        onLayout={field === rare[0] ? reveal : undefined}
-        next={next?.name}
-      />
+      <Fragment key={name}>
+        <FieldControl
+          inputs={inputs}
+          field={field}
+          value={values[name]}
+          error={describeInvalid(errors[name])}
+          note={hiddenFields?.includes(name) ? t('resume.hiddenNote') : undefined}
+          language={language}
+          autoFocus={name === focus}
+          onChange={change}
+          onType={type}
+          onLayout={field === rare[0] ? reveal : undefined}
+          next={next?.name}
+        />
+        {props.under?.[name]}
+      </Fragment>
     );
   }
 

@@ -10,6 +10,8 @@ import { ShowPagesButton } from '../editor/ShowPagesButton';
 type Props = {
   title: string;
   actions?: ReactNode;
+  /** Stays in reach above the buttons. */
+  tools?: ReactNode;
   onAddAnother?: () => void;
   children: ReactNode;
 };
@@ -17,7 +19,7 @@ type Props = {
 export const FormScrollContext = createContext<RefObject<ScrollView | null>>({ current: null });
 
 /** The one frame of the résumé's forms. Everything is saved as it is typed; Done only goes back. */
-export function FormFrame({ title, actions, onAddAnother, children }: Props) {
+export function FormFrame({ title, actions, tools, onAddAnother, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scroll = useRef<ScrollView>(null);
@@ -32,21 +34,24 @@ export function FormFrame({ title, actions, onAddAnother, children }: Props) {
         </>
       }
       footer={
-        <View style={styles.buttons}>
-          {onAddAnother && (
+        <>
+          {tools}
+          <View style={styles.buttons}>
+            {onAddAnother && (
+              <Button
+                kind="tinted"
+                label={t('resume.addAnother')}
+                onPress={onAddAnother}
+                style={styles.button}
+              />
+            )}
             <Button
-              kind="tinted"
-              label={t('resume.addAnother')}
-              onPress={onAddAnother}
+              label={t('common.done')}
+              onPress={() => navigation.goBack()}
               style={styles.button}
             />
-          )}
-          <Button
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-            style={styles.button}
-          />
-        </View>
+          </View>
+        </>
       }
     >
       <FormScrollContext value={scroll}>{children}</FormScrollContext>

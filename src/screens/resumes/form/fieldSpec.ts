@@ -1,41 +1,13 @@
 import type { ParseKeys } from 'i18next';
 import { Platform, type TextInputProps } from 'react-native';
-import type { Language } from '../../../domain/language';
 import { safeHref } from '../../../domain/links';
 import { isEmail } from '../../../domain/resume/advice';
-import type { Precision } from '../../shared/DateSheet';
-
-export interface Choice {
-  value: string | number;
-  /** Absent where the value reads the same in every language. */
-  label?: ParseKeys;
-}
+import type { FormField, Keyboard } from '../../../domain/resume/sectionTable/spec';
 
 type Autofill = TextInputProps['autoComplete'] | 'city' | 'region';
 
-type Control =
-  | { kind: 'text'; keyboard?: keyof typeof KEYBOARDS; autofill?: Autofill }
-  | { kind: 'date'; precision?: Precision; period?: 'past' }
-  | { kind: 'choice'; choices: readonly Choice[] }
-  | { kind: 'toggle' | 'group' | 'list' | 'rich' | 'links' };
-
-/** One row of a section's table. */
-export type FieldSpec<Values> = Control & {
-  name: keyof Values & string;
-  label: ParseKeys;
-  hint?: ParseKeys;
-  /** Sits behind "More", except in a résumé in one of the languages of `commonIn`. */
-  more?: boolean;
-  commonIn?: readonly Language[];
-  /** Shares a line with its neighbour where there is room. */
-  half?: boolean;
-  /** Appears under the title in the section's block. */
-  listed?: boolean;
-  /** What typing "Present" into this date sets in its place. */
-  ongoing?: Partial<Values>;
-  /** Whether the other fields leave this one without meaning. */
-  unless?: (values: Values) => boolean;
-};
+/** One row of a form's table. */
+export type FieldSpec<Values> = FormField<Values, ParseKeys> & { autofill?: Autofill };
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -44,10 +16,11 @@ export const KEYBOARDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
   postcode: { autoCapitalize: 'characters', autoCorrect: false },
+  identifier: VERBATIM,
   email: { ...VERBATIM, inputMode: 'email' },
   phone: { ...VERBATIM, inputMode: 'tel' },
   url: { ...VERBATIM, inputMode: 'url' },
-} as const satisfies Record<string, TextInputProps>;
+} as const satisfies Record<Keyboard, TextInputProps>;
 
 // React Native has no name for these two that all platforms know.
 const PLACES = {
@@ -68,7 +41,7 @@ export function autofillProps(
 
 /** An input method left on types full-width letters and digits, which no mail program or phone accepts. */
 export function narrowed(text: string, keyboard: keyof typeof KEYBOARDS): string {
-  if (!['email', 'phone', 'url', 'postcode'].includes(keyboard)) return text;
+  if (!['identifier', 'email', 'phone', 'url', 'postcode'].includes(keyboard)) return text;
   return text
     .replace(/[！-～]/g, wide => wide.normalize('NFKC'))
     .replace(/(\d)[ー−](?=\d)/g, '$1-')

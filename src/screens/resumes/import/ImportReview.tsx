@@ -5,7 +5,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/layout/Text';
 import { defaultHeading } from '../../../documents/resume/wording';
 import { LANGUAGE_CHOICES } from '../../../domain/language';
-import { SECTIONS } from '../../../domain/records/entry';
+import { sectionsOf } from '../../../domain/resume/sections';
 import type { ImportedResume } from '../../../importers/resume/importedResume';
 import { useSetting } from '../../../redux/settings';
 import { radius, sectionColors, space, useColors } from '../../../theme';
@@ -13,20 +13,20 @@ import { Leftovers } from './Leftovers';
 import { Remarks } from './Remarks';
 import type { ReviewProps } from './reviewProps';
 
-function Counts({ entries }: Pick<ImportedResume, 'entries'>) {
+function Counts({ resume, entries }: ImportedResume) {
   const { t } = useTranslation();
   const colors = useColors();
   const language = useSetting('uiLanguage');
   if (entries.length === 0) return <Notice message={t('review.noEntries')} />;
   return (
     <View style={[styles.counts, { backgroundColor: colors.page }]}>
-      {SECTIONS.map(section => {
-        const own = entries.filter(entry => entry.section === section);
+      {sectionsOf(resume, entries).map(({ id, kind, heading }) => {
+        const own = entries.filter(entry => entry.section === id);
         const count = new Set(own.flatMap(({ group }) => group ?? [])).size;
         return own.length === 0 ? null : (
-          <View key={section} accessible style={styles.count}>
-            <View style={[styles.dot, { backgroundColor: sectionColors[section] }]} />
-            <Text style={styles.fill}>{defaultHeading(section, language)}</Text>
+          <View key={id} accessible style={styles.count}>
+            <View style={[styles.dot, { backgroundColor: sectionColors[kind] }]} />
+            <Text style={styles.fill}>{heading ?? defaultHeading(kind, language)}</Text>
             <Text variant="label">
               {count > 0 ? t('review.groups', { skills: own.length, count }) : own.length}
             </Text>
@@ -43,7 +43,7 @@ export function ImportReview({ title, ...review }: ReviewProps & { title: string
   return (
     <>
       <Text variant="card">{title}</Text>
-      <Counts entries={imported.entries} />
+      <Counts {...imported} />
       <ChipField
         label={t('resume.language')}
         hint={t('review.languageHint')}

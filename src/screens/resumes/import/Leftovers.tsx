@@ -2,14 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipRow } from '../../../components/controls/ChipGroup';
 import { defaultHeading } from '../../../documents/resume/wording';
-import { SECTIONS } from '../../../domain/records/entry';
 import { toggled } from '../../../domain/resume/content';
 import { joined, truncate } from '../../../domain/text';
-import {
-  LEFTOVER_REASONS,
-  OTHER_PARTS,
-  type Leftover,
-} from '../../../importers/resume/importedResume';
+import { LEFTOVER_REASONS, type Leftover } from '../../../importers/resume/importedResume';
 import { useSetting } from '../../../redux/settings';
 import { entryName } from './entryName';
 import { Finding, Findings } from './Finding';
@@ -23,9 +18,7 @@ export function Leftovers({ imported: { entries, leftovers }, decisions, onChang
   const language = useSetting('uiLanguage');
 
   function partName({ part }: Leftover) {
-    const section = SECTIONS.find(name => name === part);
-    const other = OTHER_PARTS.find(name => name === part);
-    return section ? defaultHeading(section, language) : other && t(`review.part.${other}`);
+    return part === 'personal' ? t('review.part.personal') : part && defaultHeading(part, language);
   }
 
   function finding(leftover: Leftover, index: number) {

@@ -9,12 +9,15 @@ import { showMenu } from '../../../components/overlays/prompts';
 import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useUndoable } from '../../../hooks/useUndoable';
 import { moveEntry, type EditedEntry } from '../../../db/repositories/entries';
+import { isFilled } from '../../../domain/resume/content';
+import { wholeDescription } from '../../../domain/resume/descriptionLines';
 import { moved } from '../../../domain/resume/order';
 import { size, useColors } from '../../../theme';
-import { BlockRow, VisibilityButton } from './BlockRow';
-import { PageShiftContext } from './editorContext';
-import { useEntryActions } from './useEntryActions';
-import { useEntryText } from './useEntryText';
+import { BlockRow, VisibilityButton } from '../editor/BlockRow';
+import { PageShiftContext } from '../editor/editorContext';
+import { useEntryActions } from '../editor/useEntryActions';
+import { useEntryText } from '../editor/useEntryText';
+import { useMoveToSection } from './useMoveToSection';
 
 // On a phone a pan that has begun cancels the press under it, and a finger never lands still.
 const SLOP = Platform.OS === 'web' ? 2 : 10;
@@ -31,12 +34,19 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
   const colors = useColors();
   const drag = useReorderableDrag();
   const actions = useEntryActions();
+  const moveToSection = useMoveToSection();
   const text = useEntryText();
   const name = text.name(value);
   const details = text.details(value);
 
+  const arrange = {
+    label: t('bullets.arrange'),
+    icon: 'list-outline',
+    onPress: () => actions.arrangeBullets(value),
+  } as const;
   const openMenu = () =>
     showMenu(name, [
+      ...(isFilled(wholeDescription(value)) ? [arrange] : []),
       {
         label: t('resume.moveUp'),
         icon: 'arrow-up',
@@ -49,6 +59,7 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
         disabled: index === count - 1,
         onPress: () => onMove(index, index + 1),
       },
+      { label: t('sections.moveTo'), icon: 'enter-outline', onPress: () => moveToSection(value) },
       {
         label: t('common.duplicate'),
         icon: 'copy-outline',
@@ -151,7 +162,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
   );
 }
 
-const NO_ENTRIES: EditedEntry[] = [];
+export const NO_ENTRIES: EditedEntry[] = [];
 
 /**
  * The library gives all lists of a page one gesture. A list that goes drops it for the others, which

@@ -6,18 +6,25 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Row, RowGroup } from '../../../components/controls/Row';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Text } from '../../../components/layout/Text';
-import { moved, printedSections } from '../../../domain/resume/order';
+import { moved } from '../../../domain/resume/order';
+import { withOrder, type Section } from '../../../domain/resume/sections';
 import { space } from '../../../theme';
-import type { ReadyResume } from './useResumeDraft';
+import type { ReadyResume } from '../editor/useResumeDraft';
+import { sectionName } from './sectionNames';
 
-/** The order in which sections print. The editor's own cards never move. */
-export function SectionOrder({ draft }: { draft: ReadyResume }) {
+/** The order in which sections print. The standard sections' cards never move. */
+export function SectionOrder({
+  draft,
+  sections,
+}: {
+  draft: ReadyResume;
+  sections: readonly Section[];
+}) {
   const { t } = useTranslation();
   const [visible, setVisible] = useState(false);
-  const order = printedSections(draft.value);
-  const later = draft.value.sectionOrder?.filter(section => !order.includes(section)) ?? [];
+  const order = sections.map(({ id }) => id);
   const move = (from: number, to: number) =>
-    draft.update({ sectionOrder: [...moved(order, from, to), ...later] });
+    draft.update(resume => withOrder(resume, moved(order, from, to)));
   const onClose = () => setVisible(false);
   return (
     <>
@@ -26,7 +33,7 @@ export function SectionOrder({ draft }: { draft: ReadyResume }) {
           chevron
           icon="swap-vertical"
           label={t('resume.sectionOrder')}
-          detail={order.map(section => t(`section.${section}`)).join(', ')}
+          detail={sections.map(section => sectionName(section, t)).join(', ')}
           onPress={() => setVisible(true)}
         />
       </RowGroup>
@@ -37,10 +44,10 @@ export function SectionOrder({ draft }: { draft: ReadyResume }) {
         onClose={onClose}
         footer={<Button label={t('common.done')} onPress={onClose} />}
       >
-        {order.map((section, index) => {
-          const name = t(`section.${section}`);
+        {sections.map((section, index) => {
+          const name = sectionName(section, t);
           return (
-            <View key={section} style={styles.row}>
+            <View key={section.id} style={styles.row}>
               <Text variant="label" style={styles.name}>
                 {name}
               </Text>

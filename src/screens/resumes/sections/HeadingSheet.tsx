@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { TextField } from '../../../components/controls/TextField';
-import { defaultHeading, type Heading } from '../../../documents/resume/wording';
-import { useResumeDraft } from './useResumeDraft';
+import { defaultHeading } from '../../../documents/resume/wording';
+import { kindOf, type SectionId } from '../../../domain/records/entry';
+import { headingOf, withHeading } from '../../../domain/resume/sections';
+import { useResumeDraft } from '../editor/useResumeDraft';
 
-export function HeadingSheet({ heading, onClose }: { heading: Heading; onClose: () => void }) {
+export function HeadingSheet({ id, onClose }: { id: SectionId | 'summary'; onClose: () => void }) {
   const { t } = useTranslation();
   const { draft, language } = useResumeDraft();
-  const standard = defaultHeading(heading, language);
+  const standard = defaultHeading(id === 'summary' ? id : kindOf(id), language);
 
-  const rename = (text: string) =>
-    draft.update(({ headings: { [heading]: _old, ...others } = {} }) => ({
-      headings: text ? { ...others, [heading]: text } : others,
-    }));
+  const rename = (text: string) => draft.update(resume => withHeading(resume, id, text));
 
   return (
     <Sheet
@@ -27,7 +26,7 @@ export function HeadingSheet({ heading, onClose }: { heading: Heading; onClose: 
         label={t('resume.heading')}
         placeholder={standard}
         hint={t('resume.headingHint', { name: standard })}
-        value={draft.value?.headings?.[heading] ?? ''}
+        value={headingOf(draft.value ?? {}, id) ?? ''}
         onChangeText={rename}
         enterKeyHint="done"
         onSubmitEditing={onClose}

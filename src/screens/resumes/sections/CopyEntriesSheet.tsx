@@ -9,14 +9,20 @@ import { showNotice } from '../../../components/feedback/notices';
 import { useAction } from '../../../hooks/useAction';
 import { useOpenDraft } from '../../../hooks/useDraft';
 import { copyMissingEntries } from '../../../db/repositories/entries';
-import type { Section } from '../../../domain/records/entry';
+import { kindOf, type SectionId } from '../../../domain/records/entry';
 import { toggled } from '../../../domain/resume/content';
 import { useEditedEntries, useResumeList } from '../../../redux/queries/resumes';
-import { useResumeEditor } from './editorContext';
-import { useEntryText } from './useEntryText';
+import { useResumeEditor } from '../editor/editorContext';
+import { useEntryText } from '../editor/useEntryText';
 
-/** First the résumé to copy from, unless there is only one, then its entries. */
-export function CopyEntriesSheet({ section, onClose }: { section: Section; onClose: () => void }) {
+/** First the résumé to copy from, unless there is only one, then its entries of this section's kind. */
+export function CopyEntriesSheet({
+  section,
+  onClose,
+}: {
+  section: SectionId;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const run = useAction();
   const text = useEntryText();
@@ -29,14 +35,16 @@ export function CopyEntriesSheet({ section, onClose }: { section: Section; onClo
   const source = others?.find(({ id }) => id === pickedId || others.length === 1);
   const entries = useEditedEntries(source?.id ?? '', { skip: !source });
   const offered = entries.data?.filter(
-    ({ value }) => value.section === section && !value.conflictOf,
+    ({ value }) => kindOf(value.section) === kindOf(section) && !value.conflictOf,
   );
 
   function copy() {
     const originals = (offered ?? []).filter(({ value }) => checked.includes(value.id));
     run(async database => {
       await resume.keep();
-      const count = await database.write(change => copyMissingEntries(change, originals, resumeId));
+      const count = await database.write(change =>
+        copyMissingEntries(change, originals, resumeId, section),
+      );
       if (count > 0) showNotice(t('copy.skipped', { count }));
     });
     onClose();

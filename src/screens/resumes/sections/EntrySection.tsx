@@ -2,83 +2,81 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import type { IconName } from '../../../components/layout/Icon';
 import { showMenu } from '../../../components/overlays/prompts';
-import type { RowProps } from '../../../components/controls/Row';
+import { Row, type RowProps } from '../../../components/controls/Row';
 import { Text } from '../../../components/layout/Text';
 import type { Draft } from '../../../hooks/useDraft';
 import type { EditedEntry } from '../../../db/repositories/entries';
-import type { Section } from '../../../domain/records/entry';
-import { toggled } from '../../../domain/resume/content';
+import { isStandard } from '../../../domain/records/entry';
+import type { AddedSection } from '../../../domain/records/resume';
+import { withSection, type Section } from '../../../domain/resume/sections';
+import { isDated } from '../../../domain/resume/sectionTable';
 import { sectionColors, space } from '../../../theme';
-import { isDated } from '../form/entryFields';
 import { CopyEntriesSheet } from './CopyEntriesSheet';
 import { EntryList, ListStandIn } from './EntryList';
 import { HeadingSheet } from './HeadingSheet';
-import { SectionCard } from './SectionCard';
-import { useEntryActions } from './useEntryActions';
-import { useEntryText } from './useEntryText';
-
-const ICONS: Record<Section, IconName> = {
-  experience: 'briefcase-outline',
-  education: 'school-outline',
-  skill: 'construct-outline',
-  language: 'language-outline',
-  project: 'rocket-outline',
-  certification: 'ribbon-outline',
-};
+import { SectionCard } from '../editor/SectionCard';
+import { useEntryActions } from '../editor/useEntryActions';
+import { useEntryText } from '../editor/useEntryText';
+import { SECTION_ICONS, sectionName } from './sectionNames';
 
 /** More names than this do not fit on the summary's line. */
 const NAMED = 12;
 
-type Props = {
-  section: Section;
+type Props = Section & {
   entries: EditedEntry[];
-  /** The printed heading, where the user has chosen one. */
-  heading?: string;
-  hidden: boolean;
+  /** It has just been added, and so starts open. */
+  isNew: boolean;
   update: Draft<'resumes'>['update'];
 };
 
-function Block({ section, entries, heading, hidden, update }: Props) {
+function Block({ entries, isNew, update, ...section }: Props) {
+  const { id, kind, heading, hidden, onRequest } = section;
   const { t } = useTranslation();
   const actions = useEntryActions();
   const text = useEntryText();
-  const [expanded, setExpanded] = useState(false);
+  const [expanded, setExpanded] = useState(isNew);
   const [sheet, setSheet] = useState<'heading' | 'copy'>();
-  const title = t(`section.${section}`);
+  const title = sectionName(section, t);
   const unfinished = entries.filter(entry => entry.unfinished).length;
   const names = entries.slice(0, NAMED).map(({ value }) => text.name(value));
   const summary = [
     hidden && t('resume.hidden'),
-    heading?.trim() && t('resume.printedAs', { name: heading }),
-    names.join(', ') || t('resume.nothingYet'),
+    isStandard(id) && heading?.trim() && t('resume.printedAs', { name: heading }),
+    (onRequest && t('sections.onRequest')) || names.join(', ') || t('resume.nothingYet'),
   ];
 
+  const change = (settings: AddedSection) => update(resume => withSection(resume, id, settings));
+  const remove: RowProps = {
+    label: t('sections.remove'),
+    icon: 'trash-outline',
+    danger: true,
+    onPress: () => actions.removeSection(id),
+  };
   const sort: RowProps = {
     label: t('resume.sortByDate'),
     icon: 'swap-vertical',
     disabled: entries.length < 2,
-    onPress: () => actions.sortByDate(section),
+    onPress: () => actions.sortByDate(id),
   };
   const openMenu = () =>
     showMenu(title, [
-      ...(isDated(section) ? [sort] : []),
+      ...(isDated(id) ? [sort] : []),
       { label: t('resume.renameHeading'), icon: 'text', onPress: () => setSheet('heading') },
       { label: t('resume.copyFrom'), icon: 'copy-outline', onPress: () => setSheet('copy') },
       {
         label: hidden ? t('resume.showSection') : t('resume.hideSection'),
         icon: hidden ? 'eye-outline' : 'eye-off-outline',
-        onPress: () =>
-          update(({ hiddenSections }) => ({ hiddenSections: toggled(hiddenSections, section) })),
+        onPress: () => change({ hidden: !hidden }),
       },
+      ...(isStandard(id) ? [] : [remove]),
     ]);
 
   return (
     <View>
       <SectionCard
-        icon={ICONS[section]}
-        color={sectionColors[section]}
+        icon={SECTION_ICONS[kind]}
+        color={sectionColors[kind]}
         title={title}
         summary={
           unfinished > 0
@@ -90,19 +88,29 @@ function Block({ section, entries, heading, hidden, update }: Props) {
         onToggle={() => setExpanded(!expanded)}
         badge={{
           icon: 'add',
-          label: t(`section.add.${section}`),
+          label: isStandard(id) ? t(`section.add.${id}`) : t('sections.addTo', { name: title }),
           onPress() {
             setExpanded(true);
-            actions.add(section);
+            actions.add(id);
           },
         }}
       >
+        {kind === 'reference' && (
+          <Row
+            label={t('sections.onRequest')}
+            detail={t('sections.onRequestHint')}
+            checked={onRequest}
+            onPress={() => change({ onRequest: !onRequest })}
+          />
+        )}
         {entries.length > 0 ? (
           <EntryList entries={entries} />
         ) : (
-          <Text tone="quiet" style={styles.empty}>
-            {t(`section.empty.${section}`)}
-          </Text>
+          !onRequest && (
+            <Text tone="quiet" style={styles.empty}>
+              {t(`section.empty.${kind}`)}
+            </Text>
+          )
         )}
         <Button
           kind="plain"
@@ -110,12 +118,8 @@ function Block({ section, entries, heading, hidden, update }: Props) {
           label={t('resume.sectionOptions', { name: title })}
           onPress={openMenu}
         />
-        {sheet === 'heading' && (
-          <HeadingSheet heading={section} onClose={() => setSheet(undefined)} />
-        )}
-        {sheet === 'copy' && (
-          <CopyEntriesSheet section={section} onClose={() => setSheet(undefined)} />
-        )}
+        {sheet === 'heading' && <HeadingSheet id={id} onClose={() => setSheet(undefined)} />}
+        {sheet === 'copy' && <CopyEntriesSheet section={id} onClose={() => setSheet(undefined)} />}
       </SectionCard>
       <ListStandIn listed={expanded && entries.length > 0} />
     </View>
