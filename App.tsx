@@ -8,6 +8,7 @@ import { ToastHost } from './src/components/feedback/ToastHost';
 import { DatabaseGate } from './src/context/DatabaseGate';
 import { LanguageGate } from './src/context/LanguageGate';
 import { SyncHost } from './src/context/SyncHost';
+import { ThumbnailHost } from './src/context/ThumbnailHost';
 import { Tabs } from './src/navigation/Tabs';
 import { persistor, store } from './src/redux/store';
 import { useColors } from './src/theme';
@@ -25,6 +26,7 @@ export default function App() {
               <DatabaseGate>
                 <Tabs />
                 <SyncHost />
+                <ThumbnailHost />
               </DatabaseGate>
               <PromptHost />
               <ToastHost />

@@ -209,7 +209,10 @@ test.describe('in Japanese', () => {
     await button(page, '戻る').click();
     await openTab(page, '手紙');
     await button(page, '最初の手紙を作成').click();
-    await page.frameLocator('iframe').getByRole('textbox').fill('よろしくお願いします。');
+    await page
+      .frameLocator('iframe:not([inert])')
+      .getByRole('textbox')
+      .fill('よろしくお願いします。');
     expect((await exportLetter(page, ['PDFを書き出す', 'PDFを保存'])).text).toContain(
       'よろしくお願いします。',
     );

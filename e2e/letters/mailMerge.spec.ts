@@ -136,7 +136,9 @@ test('doubtful rows come first and ticked, any row can be seen or left out, and 
   ]);
   await button(page, 'Letter for line 6').click();
   const sheet = page.getByRole('dialog');
-  await expect(sheet.frameLocator('iframe').getByText('Dear Eve').first()).toBeVisible();
+  await expect(
+    sheet.frameLocator('iframe:not([inert])').getByText('Dear Eve').first(),
+  ).toBeVisible();
   await button(sheet, 'Close').click();
   for (const name of [/^Total/, /^Bo/]) await page.getByRole('checkbox', { name }).click();
   await expect(page.getByText('4 of 6 ticked · 1 to check')).toBeVisible();

@@ -73,7 +73,7 @@ test('a German résumé prints in German under any interface', async ({ page }) 
   await pickFromMenu(page, 'Interface language', 'Français');
   await page.getByRole('tab').first().click();
   await button(page, 'Seeded').click();
-  await expect(page.frameLocator('iframe').locator('body')).toContainText(
+  await expect(page.frameLocator('iframe:not([inert])').locator('body')).toContainText(
     /Berufserfahrung.*heute/s,
   );
 });

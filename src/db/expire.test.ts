@@ -20,6 +20,7 @@ import { expire } from './expire';
 import { mergeIn } from './mergeRecords';
 import { writeMeta } from './meta';
 import { findRecord } from './records';
+import { keepThumbnail } from './thumbnails';
 
 const DAY = 86_400_000;
 const FILE = fileOf({
@@ -143,4 +144,25 @@ test('someone who opens the app once a month is not kept waiting for thirty visi
   await deleteAll();
   await openAfter(31, 31);
   expect(holds('SECRET')).toBe(false);
+});
+
+test('a thumbnail goes with the words that it pictures, and any after 30 days', async () => {
+  const { database, daily, holds } = await device();
+  const draw = (name, uri) =>
+    database.write(change => {
+      const drawnAt = new Date(change.author.now()).toISOString();
+      return keepThumbnail(change, { name, version: '', digest: '', drawnAt, paper: 'a4', uri });
+    });
+  await daily(31);
+  await database.write(change => change.remove('entries', 'e'));
+  await daily(20);
+  await draw('resumes/r/pink', 'PICTURED');
+  await daily(5);
+  expect(holds('PICTURED')).toBe(true);
+  await daily(7);
+  expect(holds('PICTURED')).toBe(false);
+
+  await draw('resumes/forgotten', 'FORGOTTEN');
+  await daily(31);
+  expect(holds('FORGOTTEN')).toBe(false);
 });

@@ -8,6 +8,7 @@ import type { Database } from './database';
 import { removeUnusedImages } from './images';
 import { readMeta, writeMeta } from './meta';
 import { KEEP_MS, purge } from './purge';
+import { dropThumbnails } from './thumbnails';
 
 const instant = (time: number) => new Date(time).toISOString();
 
@@ -43,6 +44,8 @@ async function expireRecords(change: Change): Promise<string> {
   await purge(change, cutoff);
   const snapshotAt = await snapshotTime(change.sql);
   if (snapshotAt && snapshotAt <= cutoff) await dropSnapshot(change);
+  // Any thumbnail may show words that have just been removed; an old one, words that went in another way.
+  await dropThumbnails(change, (await readMeta(change.sql, 'vacuumDue')) ? undefined : cutoff);
   return cutoff;
 }
 

@@ -1,4 +1,5 @@
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { Paper } from '../domain/paper';
 import type { Status } from '../domain/records/application';
 import type { Kind } from '../domain/records/kinds';
 import type { ResumeTheme } from '../domain/records/resume';
@@ -48,5 +49,14 @@ export interface Tables extends Record<Kind, RecordRow> {
   snapshot: { kind: Kind; id: string; data: string };
   /** What is left of a deleted record after its purge: its stamps as JSON. */
   purged: { kind: Kind; id: string; version: string };
+  /** A cache of first pages as `data:` URIs. `digest` is that of the document that was drawn. */
+  thumbnails: {
+    name: string;
+    version: string;
+    digest: string;
+    drawnAt: string;
+    paper: Paper;
+    uri: string;
+  };
   meta: { key: string; value: string };
 }

@@ -11,6 +11,7 @@ export const PACE = {
   /** The rest of a screen, around a rich-text editor that shows its own text. */
   surroundings: { pause: 300 },
   pageCount: { pause: 700 },
+  thumbnail: { pause: 1200 },
   /** Long enough that what is still being typed is not called wrong. */
   warning: { pause: 2500 },
 } satisfies Record<string, Pace>;

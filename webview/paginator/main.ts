@@ -12,6 +12,7 @@ import { connect } from '../shared/connect';
 import { Images } from './images';
 import { linesOf } from './layout/lines';
 import { batchesOf } from './output/batches';
+import { pictureOf } from './output/picture';
 import { Stage, type Typeset } from './Stage';
 import { Viewer } from './Viewer';
 import { whenDisplayed } from './waiting';
@@ -74,6 +75,10 @@ const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
     return onShow && dequal(onShow.request, request)
       ? output(onShow.typeset)
       : backstage(request, output);
+  },
+  picture({ width, ...request }) {
+    const { language, paper } = request.document;
+    return backstage(request, typeset => pictureOf(typeset, language, PAGE_BOXES[paper], width));
   },
   // The PDF library starts only when it is needed.
   appendPdf: async piece => (await import('./output/joinPdf')).appendPdf(piece),

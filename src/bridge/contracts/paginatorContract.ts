@@ -55,6 +55,8 @@ export interface PaginatorPage {
   zoomBy(factor: number): void;
   /** Lays a document out apart from the one on show. */
   printable(request: Typesetting & { pagesPerBatch: number }): PageBatch[];
+  /** The first page as a JPEG `data:` URI, `width` pixels wide. */
+  picture(request: Typesetting & { width: number }): string;
   /** Adds a file's pages, with any links that the converter dropped. */
   appendPdf(piece: PdfPiece): void;
   /** Gives the joined PDF in base64. */

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { radius, size, space, useColors } from '../../theme';
 import { Icon, type IconName } from '../layout/Icon';
@@ -12,9 +13,11 @@ type Props = {
   name?: string;
   /** Smaller type, and a share of the row's width, so that a few more fit one line of a phone. */
   compact?: boolean;
+  /** Stands above the label. */
+  picture?: ReactNode;
 };
 
-export function Chip({ label, onPress, selected, icon, name, compact }: Props) {
+export function Chip({ label, onPress, selected, icon, name, compact, picture }: Props) {
   const colors = useColors();
   const ink = selected ? colors.onBrand : colors.brandText;
   const [fill, pressedFill] = selected
@@ -29,9 +32,11 @@ export function Chip({ label, onPress, selected, icon, name, compact }: Props) {
       style={({ pressed }) => [
         styles.chip,
         compact && styles.compact,
+        !!picture && styles.tile,
         { backgroundColor: pressed ? pressedFill : fill },
       ]}
     >
+      {picture}
       {icon && <Icon name={icon} size={16} color={ink} />}
       <Text variant={compact ? 'badge' : 'label'} style={[styles.label, { color: ink }]}>
         {label}
@@ -61,5 +66,13 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   compact: { flexGrow: 1, maxWidth: 160, paddingHorizontal: 6 },
+  tile: {
+    flexDirection: 'column',
+    borderRadius: radius.card,
+    paddingHorizontal: 5,
+    paddingTop: 6,
+    paddingBottom: 4,
+    gap: 4,
+  },
   label: { flexShrink: 1 },
 });

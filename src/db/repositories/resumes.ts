@@ -15,7 +15,8 @@ export interface ResumeSummary {
   title: string;
   targetPosition: string;
   theme: ResumeTheme;
-  photoUri: string | null;
+  /** Differs after any change to the résumé or its entries, also one that sync brings late. */
+  revision: string;
   /** The latest change to the résumé or to one of its entries. */
   updatedAt: string;
   /** It, or one of its entries, has a wrong or half-typed field. */
@@ -29,13 +30,24 @@ export type NewResume = Pick<Content<'resumes'>, 'title'> &
 export async function listResumes(sql: Sql): Promise<ResumeSummary[]> {
   const rows = await sql
     .selectFrom('resumes')
-    .select(['id', 'title', 'targetPosition', 'theme', 'photoUri', 'updatedAt'])
+    .select(['id', 'title', 'targetPosition', 'theme', 'updatedAt'])
     .select(query =>
       query
         .selectFrom('entries')
         .select(({ fn }) => fn.max('entries.updatedAt').as('latest'))
         .whereRef('entries.resumeId', '=', 'resumes.id')
         .as('entryUpdatedAt'),
+    )
+    .select(query =>
+      query
+        .selectFrom('entries')
+        .select(
+          raw<number>`sum(CAST(julianday(entries.updatedAt) * 864e5 AS INTEGER) % 1000000007)`.as(
+            'sum',
+          ),
+        )
+        .whereRef('entries.resumeId', '=', 'resumes.id')
+        .as('entryTimes'),
     )
     .where('deleted', '=', 0)
     .execute();
@@ -46,8 +58,9 @@ export async function listResumes(sql: Sql): Promise<ResumeSummary[]> {
     .execute();
   const unfinished = new Set(drafts.map(({ resumeId }) => resumeId));
   return rows
-    .map(({ entryUpdatedAt, ...row }) => ({
+    .map(({ entryUpdatedAt, entryTimes, ...row }) => ({
       ...row,
+      revision: `${row.updatedAt}/${entryTimes}`,
       updatedAt: entryUpdatedAt && entryUpdatedAt > row.updatedAt ? entryUpdatedAt : row.updatedAt,
       unfinished: unfinished.has(row.id),
     }))

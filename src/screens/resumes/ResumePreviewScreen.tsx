@@ -66,7 +66,9 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
     },
   ];
 
-  const chips = <ThemeChips theme={resume.theme} onChange={theme => update({ theme })} />;
+  const chips = (
+    <ThemeChips {...printed} plain={!wide && setupOpen} onChange={theme => update({ theme })} />
+  );
   const setup = <PageSetup resume={resume} onChange={update} />;
   const warning = unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />;
   const buttons = <OutputButtons pages={pages} />;

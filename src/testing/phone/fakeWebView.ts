@@ -13,6 +13,7 @@ const ANSWERS = {
     missingImages: 0,
   }),
   printable: () => [{ html: '<p>', pages: [{ links: [] }, { links: [] }] }],
+  picture: () => 'data:image/jpeg;base64,/9j/',
   finishPdf: () => 'JVBERg==',
   selectedText: () => '',
   // A PDF that takes long to read.

@@ -1,23 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AttentionMark } from '../../../components/feedback/AttentionMark';
 import { ListCard } from '../../../components/layout/Card';
-import { Icon } from '../../../components/layout/Icon';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Text } from '../../../components/layout/Text';
 import { useDates } from '../../../hooks/useDates';
+import type { Database } from '../../../db/database';
+import { findLive } from '../../../db/records';
+import { resumeEntries } from '../../../db/repositories/entries';
 import type { ResumeSummary } from '../../../db/repositories/resumes';
-import { useStoredImage } from '../../../redux/queries/images';
-import { radius, useColors } from '../../../theme';
+import type { Language } from '../../../domain/language';
+import { contentOf } from '../../../domain/records/kinds';
+import { useSetting } from '../../../redux/settings';
+import { useColors } from '../../../theme';
+import { Thumbnail } from '../../shared/thumbnails/Thumbnail';
 
 type Props = { resume: ResumeSummary; onOpen: () => void; onMenu: () => void };
+
+async function storedDocument({ sql }: Database, id: string, language: Language) {
+  const { openingDocument } = await import('../../../documents/resume/openingDocument');
+  const resume = await findLive(sql, 'resumes', id);
+  return (
+    resume && openingDocument(contentOf<'resumes'>(resume), await resumeEntries(sql, id), language)
+  );
+}
 
 export function ResumeCard({ resume, onOpen, onMenu }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const dates = useDates();
-  const { title, targetPosition, theme, photoUri, updatedAt, unfinished } = resume;
-  const photo = useStoredImage(photoUri);
+  const { id, title, targetPosition, theme, revision, updatedAt, unfinished } = resume;
+  const language = useSetting('uiLanguage');
   const facts = `${t(`theme.${theme}`, { defaultValue: theme })} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
   return (
     <ListCard
@@ -35,13 +48,12 @@ export function ResumeCard({ resume, onOpen, onMenu }: Props) {
         />
       }
     >
-      <View style={[styles.picture, { backgroundColor: colors.tinted }]}>
-        {photo ? (
-          <Image aria-hidden source={{ uri: photo }} style={StyleSheet.absoluteFill} />
-        ) : (
-          <Icon name="document-text-outline" size={24} color={colors.brandText} />
-        )}
-      </View>
+      <Thumbnail
+        name={`resumes/${id}`}
+        version={`${revision}/${language}`}
+        document={database => storedDocument(database, id, language)}
+        width={56}
+      />
       <View style={styles.texts}>
         <Text variant="card" numberOfLines={2}>
           {title}
@@ -57,13 +69,5 @@ export function ResumeCard({ resume, onOpen, onMenu }: Props) {
 }
 
 const styles = StyleSheet.create({
-  picture: {
-    width: 48,
-    height: 64,
-    borderRadius: radius.button,
-    overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   texts: { flex: 1, gap: 2 },
 });

@@ -9,7 +9,6 @@ import { ThemeChips } from './ThemeChips';
 
 type Props = Omit<ResumePagesProps, 'ref'> & { onThemeChange: (theme: ResumeTheme) => void };
 
-const Chips = memo(ThemeChips);
 const Pages = memo(ResumePages);
 
 /** The pages beside an editor, under the theme chips. A new theme shows at once. */
@@ -21,7 +20,7 @@ export function ResumeLivePreview({ resume, entries, onThemeChange, onLayout }: 
   return (
     <View style={styles.fill}>
       <View style={styles.chips}>
-        <Chips theme={resume.theme} onChange={onThemeChange} />
+        <ThemeChips resume={resume} entries={shown.entries} onChange={onThemeChange} />
       </View>
       <Pages {...shown} onLayout={onLayout} />
     </View>

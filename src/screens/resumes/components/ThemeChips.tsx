@@ -1,25 +1,57 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { ChipGroup } from '../../../components/controls/ChipGroup';
+import { Chip } from '../../../components/controls/Chip';
+import { ChipRow } from '../../../components/controls/ChipGroup';
+import { openingDocument } from '../../../documents/resume/openingDocument';
+import { newId } from '../../../domain/ids';
+import type { Content } from '../../../domain/records/kinds';
 import { RESUME_THEMES, type ResumeTheme } from '../../../domain/records/resume';
+import { usePaced } from '../../../hooks/usePaced';
+import { useSetting } from '../../../redux/settings';
+import { PACE } from '../../../utils/pace';
+import { Thumbnail } from '../../shared/thumbnails/Thumbnail';
 
-type Props = { theme: ResumeTheme; onChange: (theme: ResumeTheme) => void };
+type Props = {
+  resume: Content<'resumes'>;
+  entries: readonly Content<'entries'>[];
+  onChange: (theme: ResumeTheme) => void;
+  /** Names only, where the pages need the room. */
+  plain?: boolean;
+};
 
 /** The narrowest window in which all five fit one line. */
 const ONE_LINE_WIDTH = 360;
+const THUMBNAIL_WIDTH = 52;
 
-export function ThemeChips({ theme, onChange }: Props) {
+/** The themes, each with the person's own first page. */
+export function ThemeChips({ resume, entries, onChange, plain }: Props) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const language = useSetting('uiLanguage');
   const fits = width / fontScale >= ONE_LINE_WIDTH;
-  return (
-    <ChipGroup
-      label={t('theme.label')}
-      compact={fits}
-      scroll={!fits}
-      options={RESUME_THEMES.map(value => ({ value, label: t(`theme.${value}`) }))}
-      value={theme}
-      onChange={onChange}
+  const settled = usePaced({ resume, entries, language }, PACE.thumbnail);
+  const pictured = useMemo(() => ({ ...settled, version: newId() }), [settled]);
+  const thumbnail = (theme: ResumeTheme) => (
+    <Thumbnail
+      name={`resumes/${resume.id}/${theme}`}
+      version={pictured.version}
+      document={() => openingDocument({ ...pictured.resume, theme }, pictured.entries, language)}
+      width={THUMBNAIL_WIDTH}
     />
+  );
+  return (
+    <ChipRow label={t('theme.label')} compact={fits} scroll={!fits}>
+      {RESUME_THEMES.map(theme => (
+        <Chip
+          key={theme}
+          label={t(`theme.${theme}`)}
+          compact={fits}
+          picture={!plain && thumbnail(theme)}
+          selected={theme === resume.theme}
+          onPress={() => onChange(theme)}
+        />
+      ))}
+    </ChipRow>
   );
 }
