@@ -32,7 +32,7 @@ test('the keyboard never reaches a tab that is not shown', async ({ page }) => {
 });
 
 test('the focus returns to a button after its screen or its work', async ({ page }) => {
-  await openResume(page);
+  await openResume(page, { personal: { fullName: 'Ada Byron' } });
   await button(page, 'Preview').press('Enter');
   await Promise.all([page.waitForEvent('download'), button(page, 'Save PDF').press('Enter')]);
   await expect(button(page, 'Save PDF')).toBeEnabled();

@@ -107,10 +107,10 @@ test("a starter's date and sender fill themselves, unless a column does", async 
   await openManager(page);
   await button(page, 'New').click();
   await button(page, 'Follow-up').click();
-  await button(page, 'Use').waitFor();
+  await field(page, 'Name').fill('Reminder');
   await button(page, 'Back').click();
   await button(page, 'Mail merge').click();
-  await button(page, 'Follow-up on an application').click();
+  await button(page, 'Reminder').click();
   await chooseCsv(page, 'Company,Your phone\nAcme,0456\n');
   await expect(field(page, 'Text for Your name')).toHaveValue('Ada Byron');
   await button(page, 'Export PDF').click();
