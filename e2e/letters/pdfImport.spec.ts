@@ -104,7 +104,18 @@ test('what the import left out or joined is listed, and can be put back', async 
     write('DRAFT', 200, 500, { size: 80, rotate: degrees(45), opacity: 0.2 });
     write(`Page ${number} of 2`, 270, 800);
   };
-  await importPdf(page, await drawPdf(numbered(1), numbered(2)));
+  const bytes = await drawPdf(numbered(1), numbered(2));
+  const named = page.getByText(/Left out: .*Jane Smithson.*lines: application/s);
+  // Nothing is stored while the guesses are on show, and an untouched import is stored on leaving.
+  await importPdf(page, bytes, 'Unseen.pdf');
+  await expect(named).toBeVisible();
+  await page.reload();
+  await importPdf(page, bytes, 'Seen.pdf');
+  await expect(named).toBeVisible();
+  await button(page, 'Back').click();
+  expect((await exportedBackup(page)).templates).toMatchObject([{ name: 'Seen' }]);
+
+  await importPdf(page, bytes);
   await expect(editorText(page)).toContainText('Dear Bo Li,');
   await expect(editorText(page)).toContainText('an application for');
   await expect(editorText(page)).not.toContainText(/Jane|DRAFT|of 2/);

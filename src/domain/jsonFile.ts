@@ -17,10 +17,12 @@ export function parseJsonFile(bytes: Uint8Array): unknown {
   if (kind) throw new UserError(`error.jsonIs.${kind}`);
   const text = decode(bytes).trim();
   if (text === '') throw new UserError('error.fileEmpty');
+  if (/^\/[/*]/.test(text) && text.endsWith('}')) throw new UserError('error.jsonComments');
   if (!/^[[{]/.test(text)) throw new UserError('error.jsonNotJson');
   try {
     return JSON.parse(text);
   } catch (error) {
+    if (hasComments(text)) throw new UserError('error.jsonComments');
     if (isCutShort(text)) throw new UserError('error.jsonCutShort');
     throw new UserError('error.jsonDamaged', { cause: (error as Error).message });
   }
@@ -35,4 +37,13 @@ function isCutShort(text: string): boolean {
     else if (!quoted && token.length === 1) depth += token === '{' || token === '[' ? 1 : -1;
   }
   return quoted || depth > 0;
+}
+
+function hasComments(text: string): boolean {
+  let quoted = false;
+  for (const [token] of text.matchAll(/\\.|"|(?<=[\s,[{])\/[/*]/g)) {
+    if (token === '"') quoted = !quoted;
+    else if (!quoted && token.startsWith('/')) return true;
+  }
+  return false;
 }

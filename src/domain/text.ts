@@ -60,3 +60,9 @@ export function joined(texts: readonly (string | undefined)[], separator: string
     .filter(Boolean)
     .join(separator);
 }
+
+// eslint-disable-next-line no-control-regex
+const TERMINAL_COLOUR = /\x1b\[[\d;]*m/g;
+
+/** Text that was copied from a terminal, without the codes that coloured it. */
+export const withoutColourCodes = (text: string) => text.replace(TERMINAL_COLOUR, '');

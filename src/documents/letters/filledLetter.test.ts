@@ -61,10 +61,29 @@ test.each([
   expect(plainText(templateOf(retype(LETTER, from, to)))).toBe(plainText(SOURCE).replace(was, is));
 });
 
+test.each([
+  ['reworded with its neighbours', 'Dear Ann Müller,', 'Hi Ann!', ['name'], ['Ann']],
+  ['replaced with its neighbours', 'Dear Ann Müller,', 'Hello Bo!', ['name'], []],
+  ['repeated in part', 'Thanks', 'Greetings to Mr Müller', [], ['Müller']],
+  ['left alone', 'would like', 'hope', [], []],
+])('what may stay of an answer that was %s is named', (_, from, to, names, words) => {
+  expect(reopened(retype(LETTER, from, to), EN).remains).toEqual({
+    fields: names.map(name => ({ name })),
+    words,
+  });
+});
+
+test('a Japanese surname that was typed again is named, but no word that the template had', () => {
+  const source = doc('{{name}} 様', '東京でお会いしました。', '{{town}}');
+  const letter = fill({ body: source }, { name: '山田太郎', town: '東京都港区' });
+  expect(reopened(retype(letter, 'お会い', '山田様にお会い'), EN).remains.words).toEqual(['山田']);
+});
+
 test('a paragraph that was moved keeps its fields', () => {
   const [address, date, text, thanks] = LETTER.body.content;
   const moved = { ...LETTER, body: doc(date, text, thanks, address) };
   expect(plainText(templateOf(moved))).toMatch(/Thanks\n{{company}}\n{{town}}$/);
+  expect(reopened(moved, EN).remains).toEqual({ fields: [], words: [] });
 });
 
 test('filling again changes the answers, but nothing that was edited by hand', () => {

@@ -177,6 +177,22 @@ test.each([
   expect(() => parseJsonFile(Buffer.from(start, 'latin1'))).toThrow(`error.jsonIs.${kind}`),
 );
 
+test.each([
+  '{\n  /* Basic "options */\n  "compilerOptions": {}\n}',
+  '{"extends": "../a", // the base\n"files": []}',
+  '// Settings\n{"editor.tabSize": 2}',
+])('%p is refused for its comments', text =>
+  expect(() => parseJsonFile(Buffer.from(text))).toThrow('error.jsonComments'),
+);
+
+test('slashes within a text are no comment', () =>
+  expect(() => parseJsonFile(Buffer.from('{"a": "b // c", }'))).toThrow('error.jsonDamaged'));
+
+test('the colour codes of a terminal leave no trace', () => {
+  const { resume } = importJsonResume({ basics: { name: '\x1b[1;32mAda\x1b[0m Byron [32m' } });
+  expect(resume.personal.fullName).toBe('Ada Byron [32m');
+});
+
 test('every word and sign of a text reaches the result or the review', () => {
   const piece = fc.constantFrom(
     ...'W|W|W|W| | |\n|\n\n|*|**|_|__|`|\\|# |- |+ |1. |2. |• |<div>|</div>|<b>|</b>|<li>|<br>|<a href="W">|</a>|[|](https://W.example)|&amp;|20 %'.split(

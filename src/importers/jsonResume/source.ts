@@ -1,5 +1,6 @@
 import { isObject } from '../../documents/jsonResume/parts';
 import type { Origin } from '../../documents/jsonResume/readMarkdown';
+import { withoutColourCodes } from '../../domain/text';
 import type { Leftover, Reading, Remark } from '../resume/importedResume';
 
 /** Keys, and positions counted from 1. */
@@ -45,7 +46,7 @@ const CONTROL_CHARACTERS = /(?![\t\r\n])\p{Cc}/gu;
 
 function textOf(value: unknown): string | undefined {
   if (typeof value !== 'string' && typeof value !== 'number') return undefined;
-  return String(value).replace(CONTROL_CHARACTERS, ' ').trim();
+  return withoutColourCodes(String(value)).replace(CONTROL_CHARACTERS, ' ').trim();
 }
 
 /** One object of the file. It remembers which keys were read, so that no other is lost unnoticed. */

@@ -216,6 +216,7 @@ test('each possible encoding shows the lines that tell it from the others', () =
     western: ['Müller', 'Dvoøák'],
   });
   expect(shown('name\rM\x9fller').macWestern).toEqual(['Müller']);
+  expect(shown('name\r\xfcukasz Dvo\xde\x87k').macCentralEuropean).toEqual(['Łukasz Dvořák']);
   expect(shown('name\n\xc8\xe2\xe0\xed').cyrillic).toEqual(['Иван']);
   expect(shown('\xff\xfea\0\n\0b\0')).toEqual({ utf16: ['a'] });
 });

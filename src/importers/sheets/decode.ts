@@ -7,6 +7,7 @@ export const ENCODINGS = {
   western: 'windows-1252',
   centralEuropean: 'windows-1250',
   macWestern: 'macintosh',
+  macCentralEuropean: 'x-mac-ce',
   japanese: 'shift_jis',
   chinese: 'gb18030',
   traditionalChinese: 'big5',
@@ -30,6 +31,18 @@ export class WrongEncoding extends UserError {}
 // UTF-16 read as single bytes is full of NULs, and other text read as Western has C1 controls.
 const GARBLED = /\0[^\0]\0|[\x80-\x9f]/;
 
+/** Bytes 128 to 255 of the one code page here that the WHATWG Encoding Standard lacks. */
+const MAC_CENTRAL_EUROPEAN =
+  'ÄĀāÉĄÖÜáąČäčĆćéŹźĎíďĒēĖóėôöõúĚěü†°Ę£§•¶ß®©™ę¨≠ģĮįĪ≤≥īĶ∂∑łĻļĽľĹĺŅ' +
+  'ņŃ¬√ńŇ∆«»…\u00a0ňŐÕőŌ–—“”‘’÷◊ōŔŕŘ‹›řŖŗŠ‚„šŚśÁŤťÍŽžŪÓÔūŮÚůŰűŲųÝýķŻŁżĢˇ';
+
+const decodeAs = (label: string, bytes: Uint8Array) =>
+  label === ENCODINGS.macCentralEuropean
+    ? Array.from(bytes, byte => MAC_CENTRAL_EUROPEAN[byte - 128] ?? String.fromCharCode(byte)).join(
+        '',
+      )
+    : new TextDecoder(label, { fatal: true }).decode(bytes);
+
 export function decodeCsv(bytes: Uint8Array, encoding?: Encoding): string {
   const kind = binaryKind(bytes);
   if (kind) throw new UserError(kind === 'office' ? 'error.csvSpreadsheet' : 'error.csvNotCsv');
@@ -38,9 +51,7 @@ export function decodeCsv(bytes: Uint8Array, encoding?: Encoding): string {
   if (encoding && marked && (encoding !== 'utf16' || marked === 'utf-8')) throw refusal;
   let text;
   try {
-    text = new TextDecoder(encoding ? (marked ?? ENCODINGS[encoding]) : 'utf-8', {
-      fatal: true,
-    }).decode(bytes);
+    text = decodeAs(encoding ? (marked ?? ENCODINGS[encoding]) : 'utf-8', bytes);
   } catch {
     throw refusal;
   }

@@ -1,5 +1,6 @@
 import type { Table, TableRow } from '../../domain/letters/mailMerge';
 import { sizeLimit } from '../../domain/sizeLimit';
+import { withoutColourCodes } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { findHeader, RECORDS_SEARCHED, type IsField } from './header';
 import { csvRecords } from './csvRecords';
@@ -7,15 +8,18 @@ import { csvRecords } from './csvRecords';
 const MAX_CSV_ROWS = 500;
 export const CSV_LIMIT = sizeLimit(2, 'error.csvTooLarge');
 
-// Terminal colour codes and control characters, which no font prints.
+// Control characters, which no font prints.
 // eslint-disable-next-line no-control-regex
-const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0b\x0c\x0e-\x1f\x7f\uFEFF]/g;
+const UNPRINTABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\uFEFF]/g;
 const SEPARATOR_LINE = /^"?sep=([,;\t|])"?[,;\t ]*$/im;
 const CODE_FENCE = /^```\w*$/gm;
 
 /** Reads a list as people save it. Every value stays text. */
 export function readCsv(raw: string, isField: IsField, chosenHeader?: string[]): Table {
-  const lines = raw.replace(/\r\n?/g, '\n').replace(UNPRINTABLE, '').normalize('NFC');
+  const lines = withoutColourCodes(raw)
+    .replace(/\r\n?/g, '\n')
+    .replace(UNPRINTABLE, '')
+    .normalize('NFC');
   const declared = SEPARATOR_LINE.exec(lines.slice(0, lines.indexOf('\n')));
   const unfenced = lines.startsWith('```') ? lines.replace(CODE_FENCE, '') : lines;
   const text = unfenced.slice(declared?.[0].length);

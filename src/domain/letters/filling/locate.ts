@@ -10,6 +10,8 @@ export interface Found extends Place {
   /** Its text is the writer's own: changed, partly formatted, or typed again elsewhere. */
   byHand: boolean;
   origin?: Place;
+  /** The place that it left, if it was moved as it stood. */
+  moved?: Place;
 }
 
 export interface Comparison {
@@ -92,7 +94,11 @@ export function locate(comparison: Comparison, answers: ReadonlyMap<string, stri
   const printedAt = ({ from, to }: Place) => textOf(draft.units.slice(from, to));
   const answersAt = ({ field }: Place) => answers.get(fieldOf(field).name) ?? [];
 
-  function take(span: Span, place: Place, more: Pick<Found, 'byHand' | 'origin'>): boolean {
+  function take(
+    span: Span,
+    place: Place,
+    more: Pick<Found, 'byHand' | 'origin' | 'moved'>,
+  ): boolean {
     const covered = range(span.from, span.to);
     if (covered.some(at => taken.has(at))) return false;
     covered.forEach(at => taken.add(at));
@@ -122,7 +128,7 @@ export function locate(comparison: Comparison, answers: ReadonlyMap<string, stri
   const isNew = ({ from, to }: Span) => range(from, to).some(at => !old.has(at));
   const unseen = (value: string) => [...occurrences(text, value)].filter(isNew);
   for (const place of lost)
-    unseen(printedAt(place)).some(span => take(span, place, { byHand: false }));
+    unseen(printedAt(place)).some(span => take(span, place, { byHand: false, moved: place }));
   const longestFirst = draft.places
     .flatMap(place => answersAt(place).map(value => ({ place, value })))
     .sort((a, b) => b.value.length - a.value.length);

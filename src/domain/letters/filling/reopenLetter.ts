@@ -7,6 +7,7 @@ import { omitEmpty } from '../fields/omit';
 import { align } from './align';
 import { firstDraft, type Omission } from './firstDraft';
 import { locate, type Comparison, type Found } from './locate';
+import { remainsOf, type Remains } from './remains';
 import { startsBlock, startsLine, treeOf, unitsOf, type Unit } from './units';
 
 export interface Reopened {
@@ -16,6 +17,8 @@ export interface Reopened {
   refillable: RichText;
   /** The fields that have such a value. */
   changedByHand: TemplateField[];
+  /** Absent where nothing was filled. */
+  remains?: Remains;
 }
 
 /** The text with a field for each of `found`, and each omission back at its position. */
@@ -98,8 +101,10 @@ export function reopenLetter(
   const found = locate(comparison, new Map(spellings));
   const omissions = restorable(comparison, found, texts);
   const changed = found.filter(({ byHand, origin }) => byHand && origin);
+  const template = rebuilt(now, found, omissions);
   return {
-    template: rebuilt(now, found, omissions),
+    template,
+    remains: remainsOf({ source, template }, [...given.values()], draft.places, found),
     refillable: rebuilt(
       now,
       found.filter(({ byHand }) => !byHand),

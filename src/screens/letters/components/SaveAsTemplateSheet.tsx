@@ -5,9 +5,10 @@ import { showNotice } from '../../../components/feedback/notices';
 import { useAction } from '../../../hooks/useAction';
 import { createTemplate } from '../../../db/repositories/templates';
 import { reopened } from '../../../documents/letters/filledLetter';
+import { labelOf } from '../../../domain/letters/fields';
 import { CATEGORIES } from '../../../domain/letters/templateCategory';
 import type { Content } from '../../../domain/records/kinds';
-import { titleWithoutAnswer } from '../names';
+import { someOf, titleWithoutAnswer } from '../names';
 import { NameSheet, type Naming } from '../templates/components/NameSheet';
 import { usePaper, useWriting } from '../writing';
 
@@ -19,10 +20,16 @@ export function SaveAsTemplateSheet({ letter, onClose }: Props) {
   const run = useAction();
   const writing = useWriting(letter);
   const paper = usePaper(writing);
-  const { template } = useMemo(
+  const { template, remains } = useMemo(
     () => reopened(letter, { language: writing.language, paper }),
     [letter, writing.language, paper],
   );
+
+  const { fields = [], words = [] } = remains ?? {};
+  const warnings = [
+    fields.length > 0 && t('letters.notFieldsAgain', { names: someOf(fields.map(labelOf)) }),
+    words.length > 0 && t('letters.answersRemain', { words: someOf(words) }),
+  ].filter(Boolean);
 
   const save = (naming: Naming) =>
     run(async database => {
@@ -41,6 +48,7 @@ export function SaveAsTemplateSheet({ letter, onClose }: Props) {
       onClose={onClose}
     >
       {letter.filling && <Notice message={t('letters.fieldsAgain')} />}
+      {warnings.length > 0 && <Notice kind="warning" message={warnings.join('\n')} />}
     </NameSheet>
   );
 }

@@ -2,18 +2,49 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
+import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/layout/Text';
 import { Sheet } from '../../../components/overlays/Sheet';
 import type { LeftOut } from '../../../domain/letters/importReview';
 import { plainText } from '../../../domain/richText/richText';
+import { truncate } from '../../../domain/text';
 import { findCut, toggleHyphen } from '../../../importers/letter/brokenWords';
 import { groupLeftOut, setRestored } from '../../../importers/letter/leftOut';
 import { ASIDE_REASONS } from '../../../importers/source';
+import { someOf } from '../names';
 import type { Reviewed, ReviewProps } from './review';
 import { TickList } from './TickList';
 
 export const countChanges = ({ importReview }: Reviewed) =>
   groupLeftOut(importReview?.leftOut ?? []).length + (importReview?.brokenWords?.length ?? 0);
+
+const textOf = ({ text }: LeftOut) => plainText(text).trim().replace(/\n+/g, ' · ');
+
+const SHOWN_LENGTH = 30;
+const quoted = (texts: string[]) =>
+  someOf(
+    texts.map(text => {
+      const start = truncate(text, SHOWN_LENGTH);
+      return start === text ? text : `${start}…`;
+    }),
+  );
+
+/** Names the changes without being asked, so that none is stored unseen. */
+export function ChangesNotice({ template: { body, importReview } }: { template: Reviewed }) {
+  const { t } = useTranslation();
+  const leftOut = groupLeftOut(importReview?.leftOut ?? []).flatMap(([first]) =>
+    first && !first.restored ? textOf(first) : [],
+  );
+  const words = (importReview?.brokenWords ?? []).flatMap(word => {
+    const cut = findCut(body, word);
+    return cut ? word.start + (cut.hyphenated ? '-' : '') + word.end : [];
+  });
+  const lines = [
+    leftOut.length > 0 && t('pdfImport.leftOutSome', { texts: quoted(leftOut) }),
+    words.length > 0 && t('pdfImport.joinedSome', { words: quoted(words) }),
+  ].filter(Boolean);
+  return lines.length > 0 && <Notice message={lines.join('\n')} />;
+}
 
 /** What the import left out and the hyphens that it guessed. A tick changes the template at once. */
 export function ChangesSheet({
@@ -31,7 +62,7 @@ export function ChangesSheet({
     const where = t('pdfImport.onPages', { count: pages.length, pages: pages.join(', ') });
     const checked = group.every(item => item.restored);
     return {
-      label: plainText(first.text).trim().replace(/\n+/g, ' · '),
+      label: textOf(first),
       detail: `${t(`pdfImport.reason.${reason}`)} · ${where}`,
       checked,
       onPress() {

@@ -8,7 +8,7 @@ import type { Language } from '../../../domain/language';
 import { pagesWithoutText } from '../../../importers/letter/letterDraft';
 import { suggestFields } from '../../../importers/letter/suggestions';
 import { space } from '../../../theme';
-import { ChangesSheet, countChanges } from './ImportChanges';
+import { ChangesNotice, ChangesSheet, countChanges } from './ImportChanges';
 import type { ReviewProps } from './review';
 import { SuggestionSheet } from './SuggestionSheet';
 
@@ -44,6 +44,7 @@ export function ImportNotes({ language, ...props }: ReviewProps & { language: La
                 })}
               />
             )}
+            {changes > 0 && <ChangesNotice template={{ ...props.template, body: searched }} />}
             {changes > 0 && (
               <Button
                 kind="tinted"

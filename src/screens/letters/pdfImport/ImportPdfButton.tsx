@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { useAction } from '../../../hooks/useAction';
 import { startDraft } from '../../../hooks/useDraft';
-import { createTemplate, newTemplate } from '../../../db/repositories/templates';
-import { plainText } from '../../../domain/richText/richText';
+import { newTemplate } from '../../../db/repositories/templates';
 import type { ImportedDraft } from '../../../importers/letter/letterDraft';
 import { checkEnds, PDF_LIMIT } from '../../../importers/pdf/refusals';
 import type { Navigation } from '../../../navigation/types';
@@ -14,7 +13,7 @@ import { ReadingDialog } from './ReadingDialog';
 
 type Props = Pick<ComponentProps<typeof Button>, 'style'>;
 
-/** Turns a PDF into a template and opens it in the editor. */
+/** Turns a PDF into a template and opens it in the editor, which stores it after showing what was guessed. */
 export function ImportPdfButton({ style }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
@@ -28,15 +27,11 @@ export function ImportPdfButton({ style }: Props) {
       setFile(picked);
     });
 
-  const store = (draft: ImportedDraft, sourcePdfName: string) =>
-    run(async database => {
+  const open = (draft: ImportedDraft, sourcePdfName: string) =>
+    run(async () => {
       const name = sourcePdfName.replace(/\.pdf$/i, '').trim() || t('common.untitled');
       const template = { ...draft, name, sourcePdfName };
-      // A scan brought no text, so there is nothing to store until the user writes some.
-      const id = plainText(draft.body).trim()
-        ? await createTemplate(database, template)
-        : startDraft('templates', newTemplate(template));
-      navigation.navigate('TemplateEditor', { id });
+      navigation.navigate('TemplateEditor', { id: startDraft('templates', newTemplate(template)) });
     });
 
   return (
@@ -53,7 +48,7 @@ export function ImportPdfButton({ style }: Props) {
           file={file}
           onEnd={draft => {
             setFile(undefined);
-            if (draft) store(draft, file.name);
+            if (draft) open(draft, file.name);
           }}
         />
       )}

@@ -17,6 +17,7 @@ import { shownName, someOf } from '../names';
 import { useWriting } from '../writing';
 import { ChangesChip } from '../pdfImport/ImportChanges';
 import { ImportNotes } from '../pdfImport/ImportNotes';
+import { useKeptImport } from '../pdfImport/useKeptImport';
 import { categoryLabel } from './categoryLabel';
 import { FieldsSheet } from './fields/FieldsSheet';
 import { NameSheet } from './components/NameSheet';
@@ -31,6 +32,7 @@ function TemplateEditor({ draft }: EditorProps) {
   const body = usePaced(template.body, PACE.warning);
   const broken = useMemo(() => brokenPlaceholders(body), [body]);
   const close = () => setSheet(undefined);
+  useKeptImport(template, draft.keep);
   return (
     <>
       <WritingEditor
