@@ -126,6 +126,53 @@ describe('tables', () => {
     expect(body.content.map(table => table.content.length)).toEqual([3]);
   });
 
+  it('takes the rows from horizontal rules, under centred headings and beside a taller cell', () => {
+    const bold = { bold: true };
+    const found = read(
+      [400, 432, 464, 484, 504].map(y => rule(60, y, 540, y)),
+      [text(120, 420, 'Day', bold), text(290, 420, 'Topic', bold)],
+      lines(440, 414, ['Total', 'price'], bold),
+      text(64, 452, 'Monday'),
+      lines(200, 446, ['Safety and first aid for', 'all new members']),
+      text(510, 452, '30.00'),
+      rows(
+        [64, 200, 510],
+        478,
+        [
+          ['Tuesday', 'Upkeep', '60.00'],
+          ['Friday', '', '90.00'],
+        ],
+        20,
+      ),
+    );
+    expect(found.map(row => row.replace(/ ⏎|[*>^] ?(?=\w)|\*/g, ''))).toEqual([
+      '| Day | Topic | Total price |',
+      '| Monday | Safety and first aid for all new members | 30.00 |',
+      '| Tuesday | Upkeep | 60.00 |',
+      '| Friday |  | 90.00 |',
+    ]);
+  });
+
+  it('keeps unruled columns apart whose headings stand between them', () => {
+    const found = read(
+      rows([160, 340, 480], 400, [['Item', 'Who', 'Sum']]),
+      rows(
+        [62, 294, 515],
+        416,
+        [
+          ['Measuring', 'Tom', '30.00'],
+          ['Sanding', 'Ines', '60.00'],
+        ],
+        16,
+      ),
+    );
+    expect(found.map(row => row.replace(/[>^] /g, ''))).toEqual([
+      '| Item | Who | Sum |',
+      '| Measuring | Tom | 30.00 |',
+      '| Sanding | Ines | 60.00 |',
+    ]);
+  });
+
   it('reads a ruled table with merged cells, an empty cell and a list', () => {
     const parts = [
       [

@@ -38,8 +38,9 @@ function columnsOf(rows: Row[]): Span[] {
   // Neighbours that no row uses together are one column, with its heading at the left and its figures at the right.
   return splitWhere(
     sortBy(columns, [column => column.left]),
-    (column, before) =>
-      columns.length === 2 || rows.some(row => uses(row, column) && uses(row, before)),
+    (column, _, group) =>
+      columns.length === 2 ||
+      rows.some(row => uses(row, column) && group.some(before => uses(row, before))),
   ).map(group => ({ left: group[0].left, right: Math.max(...group.map(({ right }) => right)) }));
 }
 

@@ -14,6 +14,7 @@ import {
 import type { Box, Rule } from '../page';
 import { rowsOf } from '../text/rows';
 import { isHorizontal, SNAP, transposed } from './rules';
+import { bandedGrids } from './bandedTables';
 import { itemTops } from './items';
 
 /** More lines or cells than this make a drawing. */
@@ -158,15 +159,17 @@ export function gatherRuledTables(runs: Run[], rules: readonly Rule[], angle: nu
     return { run, x, y };
   });
   const tables: Run[] = [];
-  for (const lattice of latticesOf(rules)) {
-    const grid = gridOf(lattice, free);
+  const gather = (grid: Grid | undefined) => {
     const inside = grid?.rows.flat().flatMap(cell => cell.content.runs) ?? [];
     const [first] = inside;
-    if (!grid || !first) continue;
+    if (!grid || !first) return;
     const taken = new Set(inside);
     free = free.filter(({ run }) => !taken.has(run));
     const { left, right, top, bottom } = grid;
     tables.push({ ...first, text: '', left, right, top, bottom, baseline: top, angle, grid });
-  }
+  };
+  for (const lattice of latticesOf(rules)) gather(gridOf(lattice, free));
+  const upright = free.flatMap(({ run }) => (run.angle === angle ? run : []));
+  for (const grid of bandedGrids(upright, rules)) gather(grid);
   return [...free.map(({ run }) => run), ...tables];
 }
