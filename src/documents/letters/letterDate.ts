@@ -22,6 +22,9 @@ const STYLES: Record<Language, [pattern: string, locale?: Locale]> = {
   zh: ['yyyy年M月d日'],
 };
 
+/** The part of each of those patterns that gives the day. */
+const DAY = /^d\.? ('de' )?|d日$/;
+
 const MONTHS = Array.from({ length: 12 }, (_, index) => String(index + 1).padStart(2, '0'));
 
 const FIRST_OF_MONTH: Partial<Record<Language, string>> = { fr: '1er', pt: '1º' };
@@ -29,8 +32,9 @@ const FIRST_OF_MONTH: Partial<Record<Language, string>> = { fr: '1er', pt: '1º'
 /** A date as a letter spells it out. English on US paper puts the month first. Other text prints as typed. */
 export function letterDate(date: string, language: Language, paper: Paper): string {
   const parts = dateParts(date);
-  if (!parts?.day) return printedDate(date, language);
+  if (!parts?.month) return printedDate(date, language);
   const [pattern, locale] = STYLES[language];
+  if (!parts.day) return format(localNoon(parts), pattern.replace(DAY, ''), { locale });
   const american = language === 'en' && paper === 'letter';
   return format(localNoon(parts), american ? 'MMMM d, yyyy' : pattern, { locale }).replace(
     /^1(?= )/,

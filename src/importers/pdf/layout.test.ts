@@ -145,7 +145,7 @@ describe('tables', () => {
         20,
       ),
     );
-    expect(found.map(row => row.replace(/ ⏎|[*>^] ?(?=\w)|\*/g, ''))).toEqual([
+    expect(found.map(row => row.replace(/ ⏎|[>^] |\*/g, ''))).toEqual([
       '| Day | Topic | Total price |',
       '| Monday | Safety and first aid for all new members | 30.00 |',
       '| Tuesday | Upkeep | 60.00 |',
