@@ -19,6 +19,9 @@ export interface SourceRun {
   underline?: boolean;
   href?: string;
   size?: number;
+  /** These two only tell one kind of text from another; they are never printed. */
+  font?: string;
+  color?: string;
   position?: Position;
   /** The printed line ended here in a hyphen, and the reader had to guess whether the word has one. */
   hyphen?: 'kept' | 'dropped';

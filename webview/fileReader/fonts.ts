@@ -48,6 +48,8 @@ export function fontOf(font: PdfFont): Font {
       bold: !!font.bold || !!font.black || BOLD.test(name),
       italic: !!font.italic || ITALIC.test(name),
       serif: isSerif(name),
+      // TeX has a font for each size, and a file can embed one font several times.
+      font: name.replace(/\d/g, ''),
     },
     vertical: !!font.vertical,
     icons: /awesome|icons|material ?symbols/i.test(name),

@@ -41,8 +41,12 @@ export function traceText(shown: readonly Shown[], pen: Pen, page: PageContent):
   const angle = font.vertical ? directionOf(-c, -d) : directionOf(a * forward, b * forward);
   const slanted = Math.abs(a * c + b * d) > scale * Math.hypot(c, d) * LEAST_SLANT;
   const outlined = pen.renderingMode === FILL_AND_STROKE;
-  const { bold, italic, serif } = font.face;
-  const face = { bold: bold || outlined, italic: italic || slanted, serif };
+  const face = {
+    ...font.face,
+    bold: font.face.bold || outlined,
+    italic: font.face.italic || slanted,
+    color: pen.fillColor,
+  };
   const ink = inkOf(pen);
 
   for (const glyph of shown) {

@@ -11,6 +11,8 @@ export interface Face {
   bold: boolean;
   italic: boolean;
   serif: boolean;
+  font?: string;
+  color?: string;
 }
 
 export interface Glyph {

@@ -6,11 +6,22 @@ import type { NewEntry } from '../../domain/resume/content';
 
 /** One way to take what the source says, as the fields that it sets. */
 export type Reading = { values: Partial<NewEntry & Personal> } & (
-  | { name: 'formatted' | 'asWritten' | 'standardWord' | 'ongoing' | 'loneDate' | 'noDate' }
+  | {
+      name:
+        'formatted' | 'asWritten' | 'standardWord' | 'ongoing' | 'loneDate' | 'noDate' | 'swapped';
+    }
   | { name: 'date'; date: CalendarDate }
 );
 
-export const REMARK_KINDS = ['ongoing', 'loneDate', 'date', 'word', 'formatting'] as const;
+export const REMARK_KINDS = [
+  'ongoing',
+  'loneDate',
+  'date',
+  'word',
+  'formatting',
+  'titleOrOrganisation',
+  'name',
+] as const;
 
 /** A guess that a reader made. The imported résumé holds the first of its readings. */
 export interface Remark {

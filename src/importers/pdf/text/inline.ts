@@ -69,10 +69,12 @@ function piecesOf(lines: Line[], spelling: Spelling): Piece[] {
   return pieces;
 }
 
-/** Whether a word follows another on the same printed line, in the same size and after no wide gap. */
+/** Whether a word follows another on the same printed line, in the same size, font and colour, and after no wide gap. */
 const goesOn = (before: Run, word: Run) =>
   near(word.baseline, before.baseline, word.size / 2) &&
   near(word.size, before.size, SAME_SIZE) &&
+  word.color === before.color &&
+  word.font === before.font &&
   word.left - before.right < word.size * COLUMN_GAP;
 
 /** The text of wrapped lines, cut where its style changes, at a wide gap and at the end of each printed line. */
@@ -94,6 +96,8 @@ export function sourceRuns(lines: Line[], spelling: Spelling): SourceRun[] {
       underline,
       href,
       size: first?.size,
+      font: first?.font,
+      color: first?.color,
       position: first && { ...boundsOf(words), page: first.page ?? 1 },
       hyphen: lastOf(group).hyphen,
     };

@@ -122,6 +122,8 @@ export function runsOf(glyphs: Glyph[], links: Link[]): Run[] {
         bold: face.bold,
         italic: face.italic,
         serif: face.serif,
+        font: face.font,
+        color: face.color,
         faint: letter.ink === 'faint',
       });
     });

@@ -1,0 +1,69 @@
+import { detectLanguage } from '../../../domain/detectLanguage';
+import { LANGUAGES, type Language } from '../../../domain/language';
+import { MAX_TITLE_LENGTH } from '../../../domain/records/resume';
+import { clean, truncate } from '../../../domain/text';
+import { WORDING } from '../../../documents/resume/wording';
+import type { SourceDocument } from '../../source';
+import type { ImportedResume, Leftover, Reading, Remark } from '../importedResume';
+import { assemble } from './assemble';
+import { richTextOfLines, textOf } from './found';
+import { outlineOf, type Outline } from './outline';
+import { detailsOf } from './personal/details';
+import { settleTopics } from './topics';
+import { lettersOf } from './vocabulary/terms';
+
+/** So many lines are enough to tell the language. */
+const SAMPLE_LINES = 200;
+
+function languageOf({ underName, sections }: Outline): Language | undefined {
+  const headings = sections.map(({ heading }) => lettersOf(heading));
+  const countFor = (language: Language) =>
+    Object.values(WORDING[language].headings).filter(one => headings.includes(lettersOf(one)))
+      .length;
+  const [best = 'en', second = 'en'] = [...LANGUAGES].sort((a, b) => countFor(b) - countFor(a));
+  const lines = [...underName, ...sections.flatMap(section => section.lines)].slice(
+    0,
+    SAMPLE_LINES,
+  );
+  const byText = detectLanguage(lines.map(textOf).join(' '));
+  const lead = countFor(best) - countFor(byText ?? second);
+  return lead > (byText ? 2 : 0) ? best : byText;
+}
+
+function nameRemarks({ name }: Outline): Remark[] {
+  if (!name?.unsure) return [];
+  const readings: Reading[] = [{ name: 'asWritten', values: { fullName: name.text } }];
+  return [{ kind: 'name', entries: [], written: name.text, readings }];
+}
+
+/** Sorts a document's text into the fields of a résumé. What finds no field is among the leftovers. */
+export function classifyResume(source: SourceDocument): ImportedResume {
+  const outline = outlineOf(source);
+  settleTopics(outline);
+  const language = languageOf(outline);
+  const { personal, summary, rest } = detailsOf(outline);
+  const { entries, fields, leftovers } = assemble(outline.sections, language);
+  return {
+    resume: {
+      ...fields,
+      title: truncate(clean(personal.fullName || personal.headline), MAX_TITLE_LENGTH),
+      targetPosition: personal.headline,
+      personal: { ...personal, summary: richTextOfLines(summary) },
+      language,
+    },
+    entries: entries.map(({ entry }) => entry),
+    remarks: [
+      ...nameRemarks(outline),
+      ...entries.flatMap(({ remarks }, index) =>
+        remarks.map(remark => ({ ...remark, entries: [index] })),
+      ),
+    ],
+    leftovers: [
+      ...rest.map((text): Leftover => ({ reason: 'noPlace', text, part: 'personal', place: [] })),
+      ...leftovers,
+      ...entries.flatMap((one, entry) =>
+        one.leftovers.map(leftover => ({ ...leftover, entry, place: [] })),
+      ),
+    ],
+  };
+}

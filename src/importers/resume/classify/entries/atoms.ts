@@ -1,0 +1,173 @@
+import {
+  hasWords,
+  outsideBrackets,
+  phraseOf,
+  slice,
+  styleOf,
+  trimmed,
+  type Phrase,
+} from '../lines/phrase';
+import { entryLabel, type EntryLabel } from '../vocabulary/labels';
+import { anyOf, isOneOf } from '../vocabulary/terms';
+
+/** How surely a separator parts two things, from a comma within a name to the end of a line. */
+export const JOINT = { word: 1, comma: 2, dash: 3, bar: 4, line: 5 } as const;
+
+/** The smallest stretch of an entry's first lines that can be a field. */
+export interface Atom extends Phrase {
+  source: Phrase;
+  from: number;
+  to: number;
+  /** What parts it from the atom before. */
+  joint: number;
+  /** Among the entry's rows. */
+  row: number;
+  /** Among the atoms of its source. */
+  place: number;
+  label?: EntryLabel;
+  /** Where its label starts. */
+  labelFrom?: number;
+}
+
+const CJK = '\\u3040-\\u9fff';
+const SEPARATORS: [number, RegExp][] = [
+  [JOINT.bar, /\s*[\t|｜•●▪◆♦⋅∙]\s*|\s·\s?|\s\/\/\s/g],
+  [JOINT.dash, /\s(?:[-–—@]{1,3}|at|bei|chez)\s|\s\/\s(?!\d)|\s?—\s?|:\s|：|\s@(?=\p{Lu})/gu],
+  [JOINT.comma, new RegExp(`[,;]\\s|[，、·]|\\s?[(（](?=_*\\)\\s*(?:$|[,\\t|]))`, 'g')],
+  [JOINT.word, /\s(?:en|em|na|no|à|for|with)\s(?=\p{Lu})|・/gu],
+];
+/** These keep the text that they match, and cut at its end. */
+const ENDINGS: [number, RegExp][] = [
+  [
+    JOINT.comma,
+    new RegExp(
+      `[\\u4e00-\\u9fff）)] (?=[${CJK}])|[${CJK}] (?=[\\u4e00-\\u9fff])|\\p{Ll}{4}\\. (?=\\p{Lu})`,
+      'gu',
+    ),
+  ],
+  [
+    JOINT.word,
+    /^[BM]\.?(?:Sc?|A|Eng)\.? (?=\p{Lu})|[\p{L})] (?=(?:[BM]\.?(?:Sc|Eng|[AS]\.)|Ph\.?D|MBA)\.?$)/gu,
+  ],
+  [
+    JOINT.word,
+    new RegExp(
+      `[${CJK}] (?=[\\w${CJK}])|\\w (?=[${CJK}])|${anyOf('大学院? 有限公司')}(?=[${CJK}]{2})`,
+      'g',
+    ),
+  ],
+];
+const isLegalForm = isOneOf('inc llc llp ltd limited corp co plc s\\.?a s\\.?l ltda gmbh');
+
+interface Cut {
+  from: number;
+  to: number;
+  joint: number;
+}
+
+function styleCuts({ text, runs }: Phrase): Cut[] {
+  const cuts: Cut[] = [];
+  let at = 0;
+  let before: string | undefined;
+  for (const run of runs) {
+    if (hasWords(run)) {
+      const style = styleOf({ ...phraseOf([{ ...run, size: 0 }]), text });
+      const from = at + run.text.search(/[\p{L}\p{N}(]/u);
+      const gap =
+        /[\s,:;.|·•–—-]*$/.exec(text.slice(Math.max(0, from - 6), from))?.[0].replace(/^\./, '') ??
+        '';
+      if (before && style !== before && gap)
+        cuts.push({ from: from - gap.length, to: from, joint: JOINT.bar });
+      before = style;
+    }
+    at += run.text.length;
+  }
+  return cuts;
+}
+
+function cutsIn(phrase: Phrase): Cut[] {
+  const text = outsideBrackets(phrase.text);
+  const cuts = [
+    ...styleCuts(phrase).filter(({ to }) => text.charAt(to) !== '_'),
+    ...SEPARATORS.flatMap(([joint, pattern]) =>
+      [...text.matchAll(pattern)].map(({ index, 0: { length } }) => ({
+        from: index,
+        to: index + length,
+        joint,
+      })),
+    ),
+    ...ENDINGS.flatMap(([joint, pattern]) =>
+      [...text.matchAll(pattern)].map(({ index, 0: match }) => ({
+        from: index + match.replace(joint === JOINT.comma ? /\.? $/ : / $/, '').length,
+        to: index + match.length,
+        joint,
+      })),
+    ),
+  ];
+  return cuts.sort((a, b) => a.from - b.from || b.joint - a.joint);
+}
+
+export const isBracketed = ({ source, from }: Atom) => /[(（]/.test(source.text.charAt(from - 1));
+
+/** Without a bracket whose partner lies outside. */
+export function balanced(phrase: Phrase): Phrase {
+  const opens = phrase.text.split(/[(（[]/).length - phrase.text.split(/[)）\]]/).length;
+  return opens === 0 ? phrase : trimmed(phrase, opens > 0 ? /[\s(（[]/ : /[\s)）\]]/);
+}
+
+export function atomsOf(source: Phrase, row: number): Atom[] {
+  const atoms: Atom[] = [];
+  let from = 0;
+  let joint: number = JOINT.line;
+  let pending: Pick<Atom, 'label' | 'labelFrom'> | undefined;
+  const { length } = source.text;
+  for (const cut of [...cutsIn(source), { from: length, to: length, joint: 0 }]) {
+    const part = balanced(trimmed(slice(source, from, cut.from)));
+    const before = atoms.at(-1);
+    const label =
+      cut.to < length && !pending ? entryLabel(source.text.slice(from).trimStart()) : undefined;
+    if (cut.from <= from || !hasWords(part)) joint = Math.max(joint, cut.joint);
+    else if (label?.certain && part.text.length <= label.length)
+      pending = { label: label.field, labelFrom: from };
+    else {
+      if (before && joint === JOINT.comma && isLegalForm(part.text))
+        Object.assign(before, slice(source, before.from, cut.from), { to: cut.from });
+      else
+        atoms.push({
+          ...part,
+          source,
+          from,
+          to: cut.from,
+          joint: pending ? JOINT.line : joint,
+          row,
+          place: atoms.length,
+          ...pending,
+        });
+      pending = undefined;
+      joint = cut.joint;
+    }
+    from = Math.max(from, cut.to);
+  }
+  if (pending)
+    atoms.push({
+      ...slice(source, pending.labelFrom ?? 0),
+      source,
+      from: pending.labelFrom ?? 0,
+      to: length,
+      joint,
+      row,
+      place: atoms.length,
+    });
+  return atoms;
+}
+
+/** Neighbouring atoms as they were written, with what stands between them. */
+export function spanOf(atoms: readonly Atom[], withLabel = false): Phrase {
+  const [first] = atoms;
+  const last = atoms.at(-1);
+  if (!first || !last) return phraseOf([]);
+  const from = withLabel ? (first.labelFrom ?? first.from) : first.from;
+  const span = trimmed(slice(first.source, from, last.to));
+  // The bracket that closes the last atom is part of it.
+  return balanced(span);
+}

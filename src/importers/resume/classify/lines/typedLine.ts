@@ -1,0 +1,51 @@
+import { bulletPattern } from '../../../../domain/richText/bullets';
+import { endsCjk, startsCjk } from '../../../pdf/text/characters';
+import { endsSentence, startsLower } from '../../../wording';
+import { joinedBy, phraseOf, slice, trimmed, type Line, type Phrase } from './phrase';
+
+const BULLET = new RegExp(
+  `^(?:${bulletPattern('■□○◎◦·◆◇★→»›>❑⚫⬩⋄∗')}\\s*|[-–—*+o]\\s+|-(?=\\p{Lu}))`,
+  'u',
+);
+
+const evenlySpaced = (text: string) =>
+  text
+    .replace(/\b([12]) (\d) (\d) (\d)\b/g, '$1$2$3$4')
+    .replace(/\s+/g, gap => (/\t|\s{3}|\u3000/.test(gap) ? '\t' : ' '));
+
+/** The line with a typed bullet taken as a list item, and with one tab for each wide gap. */
+export function typedLine<T extends Line>(line: T): T {
+  const text = trimmed(line);
+  const marker = BULLET.exec(text.text)?.[0] ?? '';
+  const isWord = marker.startsWith('o') && startsLower(text.text.slice(marker.length));
+  const isTableRow = /^\|.*\|$/.test(text.text);
+  const indent = /^ */.exec(line.text.replace(/^\t/, '    '))?.[0].length ?? 0;
+  const { runs } = marker && !isWord ? slice(text, marker.length) : text;
+  return {
+    ...line,
+    ...trimmed(
+      phraseOf(
+        runs.map(run => ({
+          ...run,
+          text: evenlySpaced(isTableRow ? run.text.replace(/\|/g, '\t') : run.text),
+        })),
+      ),
+    ),
+    depth: line.depth || (marker && !isWord ? 1 + Math.floor(indent / 2) : 0),
+  };
+}
+
+const DANGLING =
+  /(?:[,&，、]|\p{L}-| (?:and|or|of|the|to|for|with|in|on|at|by|an?|und|für|mit|von|der|die|de|del|la|el|y|en|con|para|et|des|du|le|les|pour|e|em|com|da|do))$/u;
+
+/** Whether the words show that a sentence runs from one line into the next. */
+export const runsOn = (above: string, below: string) =>
+  DANGLING.test(above) || (startsLower(below) && !endsSentence(above));
+
+export function rejoined(above: Phrase, below: Phrase): Phrase {
+  const tight =
+    /\p{L}-$|\S\/$/u.test(above.text) ||
+    !!above.runs.at(-1)?.hyphen ||
+    (endsCjk(above.text) && startsCjk(below.text));
+  return joinedBy([above, below], tight ? '' : ' ');
+}

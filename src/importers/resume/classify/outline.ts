@@ -1,0 +1,111 @@
+import { uniqBy } from 'es-toolkit/array';
+import { phoneIn } from './vocabulary/contacts';
+import { paragraphsIn, type SourceBlock, type SourceDocument } from '../../source';
+import { findHeadings, HISTORY_HEAD } from './findHeadings';
+import { asLine, textOf } from './found';
+import { streamsOf } from './lines/columns';
+import { flowLines } from './lines/flowLines';
+import { fragmentsIn } from './lines/fragments';
+import { pageLines } from './lines/pageLines';
+import { bare, hasWords, joinedBy, slice, type Line } from './lines/phrase';
+import { findName, type Name } from './personal/name';
+import type { Section } from './readSection';
+import { topicNamed } from './vocabulary/headings';
+import { lettersOf } from './vocabulary/terms';
+
+/** A document cut at its name and its headings. */
+export interface Outline {
+  name?: Name;
+  /** The lines after the name, up to the next heading. */
+  underName: Line[];
+  /** Other stretches that stand under no heading. */
+  openings: Line[][];
+  sections: Section[];
+  /** Page headers and footers, each text once. */
+  margins: Line[];
+  /** Watermarks, stamps and covered text. */
+  unseen: string[];
+}
+
+function columnsOf(blocks: SourceBlock[], bodySize: number): Line[][] {
+  const placed = paragraphsIn(blocks).every(({ lines }) =>
+    lines.every(runs => runs.some(run => run.position) || !runs.some(hasWords)),
+  );
+  if (!placed) return [flowLines(blocks, bodySize)];
+  const fragments = fragmentsIn(blocks);
+  // The cells of a form are read across.
+  const isForm = fragments.some(({ text }) => HISTORY_HEAD.test(text));
+  const headings = findHeadings(isForm ? [] : fragments, bodySize);
+  return streamsOf(
+    fragments,
+    fragment => headings.has(fragment) && !!topicNamed(fragment.text)?.exact,
+  ).map(pageLines);
+}
+
+/** A form has a column for the year and one for the month, whose heads say nothing. */
+const withoutDateHeads = (line: Line): Line => ({
+  ...line,
+  ...slice(line, /^年\s?月\t/.exec(line.text)?.[0].length ?? 0),
+});
+
+const ORNAMENTS = /^(?:[^\p{L}\d¿]|\d\d?[.)]\s)+|[^\p{L}\d)）?]+$/gu;
+
+export function outlineOf({ blocks, asides, bodySize }: SourceDocument): Outline {
+  const linesOf = (inMargin: boolean) =>
+    asides
+      .filter(({ reason }) => (reason === 'head' || reason === 'foot') === inMargin)
+      .flatMap(aside => flowLines(aside.blocks, bodySize));
+  const margins = uniqBy(linesOf(true), ({ text }) => (phoneIn(text) ? text : lettersOf(text)));
+  // A Word file can keep its whole sidebar in the page header.
+  const isSidebar = findHeadings(margins, bodySize).size > 1;
+  const columns = [
+    ...columnsOf(blocks, bodySize).map(lines => lines.map(withoutDateHeads)),
+    ...(isSidebar ? [margins.splice(0)] : []),
+  ];
+  const headings = new Map(
+    (isSidebar ? [columns.slice(0, -1), columns.slice(-1)] : [columns]).flatMap(some => [
+      ...findHeadings(some.flat(), bodySize),
+    ]),
+  );
+  const name = findName([...columns, margins], line => !!headings.get(line)?.topic, bodySize);
+  const outline: Outline = {
+    name,
+    underName: [...(name?.lines.values() ?? [])].flatMap(rest =>
+      rest[0] ? asLine(joinedBy(rest, '\t')) : [],
+    ),
+    openings: [],
+    sections: [],
+    margins: margins.filter(line => !name?.lines.has(line)),
+    unseen: linesOf(false).map(textOf),
+  };
+  const nameInMargin = outline.margins.length < margins.length;
+  for (const lines of columns) {
+    let open = nameInMargin && lines === columns[0] ? outline.underName : [];
+    if (open !== outline.underName) outline.openings.push(open);
+    let section: Section | undefined;
+    for (const line of lines) {
+      const heading = headings.get(line);
+      const isLabel = heading?.plain && heading.topic === 'skill' && section?.topic === 'skill';
+      const isHeadline = !heading?.topic && open === outline.underName && open.length === 0;
+      if (name?.lines.has(line)) [open, section] = [outline.underName, undefined];
+      else if (
+        HISTORY_HEAD.test(line.text) &&
+        /^(education|experience)$/.test(section?.topic ?? '')
+      )
+        continue;
+      else if (heading && !isLabel && !isHeadline) {
+        const beside = bare(
+          slice(line, line.text.indexOf(heading.words.text) + heading.words.text.length),
+        );
+        open = hasWords(beside) ? [{ ...line, ...beside, depth: 0 }] : [];
+        section = {
+          topic: heading.topic,
+          heading: textOf(heading.words).replace(ORNAMENTS, ''),
+          lines: open,
+        };
+        outline.sections.push(section);
+      } else open.push(line);
+    }
+  }
+  return outline;
+}

@@ -1,0 +1,68 @@
+import { asLine, textOf } from '../found';
+import { phraseOf, type Line } from '../lines/phrase';
+import type { Outline } from '../outline';
+import { EMAIL, phoneIn } from '../vocabulary/contacts';
+import { lettersOf } from '../vocabulary/terms';
+import { readDetails, type Details } from './readPersonal';
+
+/** In characters. A longer line that holds a number is a sentence. */
+const CONTACT_LINE = 80;
+const PAGE_MARK = /^(page|seite|pagina|ページ|第页共?页?)?(of|von|de|sur)?$/;
+
+const isContact = ({ text }: Line) =>
+  text.length < CONTACT_LINE && (EMAIL.test(text) || !!phoneIn(text));
+
+function dialledIn(text: string): string | undefined {
+  const phone = phoneIn(text);
+  return phone && /^[+(0]/.test(text.slice(phone.from))
+    ? text.slice(phone.from, phone.to)
+    : undefined;
+}
+
+/** The personal details and the summary, from all the text that belongs to no section of entries. */
+export function detailsOf({
+  name,
+  underName,
+  openings,
+  sections,
+  margins,
+  unseen,
+}: Outline): Details {
+  const personal = {
+    fullName: name?.text ?? '',
+    headline: '',
+    email: '',
+    phone: '',
+    city: '',
+    website: '',
+  };
+  const details: Details = { personal, summary: [], rest: [] };
+  const [top = [], ...sidebars] = openings;
+  readDetails(details, top, false);
+  readDetails(details, underName, true);
+  for (const { topic, lines } of sections)
+    if (topic === 'contact') readDetails(details, lines, false);
+  for (const lines of sidebars) readDetails(details, lines, false);
+  sections
+    .filter(({ topic }) => topic === 'summary')
+    .forEach(({ heading, lines }, index) => {
+      if (index > 0) details.summary.push(asLine(phraseOf([{ text: heading, bold: true }])));
+      readDetails(details, lines.filter(isContact), false);
+      details.summary.push(...lines.filter(line => !isContact(line)));
+    });
+  const isPageMark = ({ text }: Line) =>
+    PAGE_MARK.test(lettersOf(text).replace(lettersOf(personal.fullName), '')) && !phoneIn(text);
+  readDetails(
+    details,
+    margins.filter(line => !isPageMark(line)),
+    false,
+  );
+  // Contacts can stand anywhere, but those of referees are not the writer's.
+  const elsewhere = sections.flatMap(({ topic, lines }) =>
+    topic === 'reference' ? [] : lines.map(textOf),
+  );
+  personal.email ||= elsewhere.map(text => EMAIL.exec(text)?.[0]).find(Boolean) ?? '';
+  personal.phone ||= elsewhere.map(dialledIn).find(Boolean) ?? '';
+  details.rest.push(...unseen);
+  return details;
+}

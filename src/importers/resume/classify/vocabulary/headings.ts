@@ -1,0 +1,136 @@
+import { anyOf, lettersOf } from './terms';
+
+/** What headings are made of, without spaces or accents. Each language has a line. */
+const NOUNS = {
+  summary: `summary profile? objectives? about(?:me)? overview statement introduction bio(?:graphy)? whoiam basics highlights
+    (?:kurz)?profil ubermich ziele? zusammenfassung
+    perfil resumen sobremi acercademi extracto objetivos? presentacion
+    apropos(?:demoi)? objectifs? presentation
+    resumo sobre(?:mim)? apresentacao sumario
+    概要 目的 要約 職務要約 職歴要約 自己pr 自己紹介 プロフィール 志望の?動機 略歴
+    简介 自我评价 个人评价 自我介绍 总结 目标 个人优势 自我描述 关于我 概述`,
+  contact: `contacts?(?:me)? personal(?:details|information|info|data|particulars)? profiles links socials?(?:media|networks?)? findmeonline websites? getintouch
+    kontakt(?:daten)? personliche(?:s|daten|angaben) zurperson personalien
+    contacto datospersonales informacionpersonal enlaces redessociales
+    coordonnees informationspersonnelles etatcivil liens reseauxsociaux
+    contatos? dadospessoais informac(?:ao|oes)pessoa(?:l|is) redessociais
+    連絡先 基本情報 個人情報
+    联系方式 联系信息 基本信息 个人信息 个人资料 基本资料 求职意向`,
+  experience: `experiences? employments? work(?:history)? career(?:history)? positions? internships? appointments jobs professional(?:background|history)
+    erfahrung(?:en)? werdegang praktika berufspraxis laufbahn beruf berufs?(?:liche)?tatigkeit(?:en)? nebenjobs
+    experiencias? trayectoria historial(?:laboral|profesional) practicas empleos?
+    parcours(?:professionnel)? stages emplois?
+    historicoprofissional estagios? atuacaoprofissional
+    職歴 職務経歴 経歴 職務経験 業務経歴 実務経験 インターンシップ アルバイト
+    工作经[历验] 实习经[历验] 职业经历 工作履历 实践经[历验] 任职经历 工作背景`,
+  education: `education(?:al)? academics? academic(?:background|history|qualifications?) degrees? studies schooling
+    (?:aus)?bildung bildungs(?:weg|gang) studium hochschul(?:studium|bildung) schule schulischerwerdegang akademischerwerdegang
+    educacion formacion estudios datosacademicos
+    formations? etudes diplomes? cursus scolarite parcours(?:scolaire|academique|universitaire)
+    educacao formacao escolaridade habilitacoes
+    学歴 教育 教育(?:背景|经历) 学历 学习经历`,
+  skill: `skills?(?:et)? competenc(?:e|es|y|ies) expertise technolog(?:y|ies) tools (?:tech)?stack strengths proficienc(?:y|ies) abilities knowledge programming(?:languages)? software toolbox specialt?ies
+    kenntnisse fahigkeiten kompetenzen fertigkeiten starken edv technologien programmiersprachen
+    habilidades competencias conocimientos aptitudes tecnologias herramientas informatica destrezas lenguajes(?:deprogramacion)?
+    informatique outils atouts qualites savoir(?:faire|etre) logiciels langages(?:deprogrammation)? connaissances
+    conhecimentos ferramentas aptidoes qualificacoes linguagens(?:deprogramacao)?
+    スキル 技術 知識 得意分野 技能 技术栈 专长 能力`,
+  language: `languages? sprachen? fremdsprachen? sprach idiomas? lenguas langues? linguistiques? linguas linguisticas
+    語学力? 言語 语言 外语`,
+  project: `projects? portfolio opensource projekte? proyectos projets? realisations projetos projectos
+    プロジェクト 個人開発 制作物 项目 作品集?`,
+  certification: `certifications? certificates? licen[sc]es? licensure credentials accreditations?
+    zertifikate? zertifizierung(?:en)? certificaciones certificados licencias certificats certificacoes licencas
+    資格 免許 認定 证书 认证 资格`,
+  volunteering: `volunteer(?:ing|s)? voluntary community involvement extracurriculars? leadership
+    ehrenamt(?:lich(?:es?)?)? engagements? voluntariado voluntari[oa]s? benevolat benevoles? associati(?:f|ves?)
+    ボランティア 課外活動 志愿者? 社团 校园经历 社会实践 在校经历 学生工作`,
+  award: `awards? hono(?:u)?rs achievements accomplishments scholarships? prizes recognitions? grants fellowships
+    auszeichnungen preise stipendien erfolge premios reconocimientos logros becas distinciones
+    prix distinctions recompenses conquistas honras premiacoes reconhecimentos
+    受賞歴? 表彰 获奖 荣誉 奖项 奖励 奖学金`,
+  publication: `publications? papers patents publikationen veroffentlichungen publicaciones publicacoes
+    パブリケーション 論文 著書 出版物? 執筆 论文 发表 发布 著作 专利`,
+  course: `courses? coursework trainings? professionaldevelopment continuingeducation workshops
+    (?:weiter|fort)bildung(?:en)? kurse seminare schulungen cursos formac(?:ion|ao)complementar(?:ia)? cours formationscomplementaires
+    研修 講座 培训 课程`,
+  reference: `references? referees referenzen referencias 推薦者 照会先 推荐人 证明人`,
+  interest: `interests? hobb(?:y|ies|ys) passions interessen freizeit intereses aficiones pasatiempos
+    (?:centres?d)?interets? loisirs interesses passatempos 趣味 興味 関心 兴趣 爱好`,
+  other: `miscellaneous misc others? additional(?:information|info|details)? activities affiliations memberships talks presentations conferences declaration
+    sonstiges mitgliedschaften otros(?:datos)?(?:deinteres)? informacionadicional divers informationscomplementaires
+    outros informacoes(?:adicionais|complementares) その他 本人希望(?:記入)?欄? 其他`,
+};
+
+export type Topic = keyof typeof NOUNS;
+const TOPICS = Object.keys(NOUNS) as Topic[];
+
+const QUALIFIERS = `and of my me professional relevant related selected select key core technical tech top main recent previous
+  earlier further academic research teaching industry executive computer digital soft hard it foreign spoken areas? notable
+  side history background information info details qualifications? service campus on job social
+  und berufs? berufliche[rs]? praktische schul schulische weitere besondere fach fachliche technische personliche[rs]? meine ausgewahlte
+  tatigkeit(?:en)? informationen arbeits zusatzliche akademische universitare
+  y e de del mis? laboral(?:es)? profesional(?:es)? academic[oa]s? tecnic[oa]s? personales blandas principales destacad[oa]s otras datos informacion
+  et professionnel(?:le)?s? techniques? personnel(?:le)?s? academiques? cles mes autres informations? du d informatiques vie
+  profissiona(?:l|is) pessoa(?:l|is) principais trabalho comportamentais outras
+  情報 事項 保有 活かせる 経験 等 特技 職務 業務 主な テクニカル 活動 詳細 歴
+  个人 专业 职业 相关 主要 经[历验] 情况 及 与 和 清单 特长 技术 水平 服务 活动 开源 所获`;
+
+const NOUN = new RegExp(anyOf(Object.values(NOUNS).join(' ')));
+const TERMS = [...TOPICS, undefined].map(topic => ({
+  topic,
+  pattern: new RegExp(anyOf(topic ? NOUNS[topic] : QUALIFIERS), 'y'),
+}));
+const LONGEST_HEADING = 60;
+/** A shorter noun is met by chance inside other words. */
+const TELLING_LENGTH = 5;
+/** These nouns also serve as adjectives: "software projects", "other skills". */
+const ADJECTIVE =
+  /^(personal|others?|otros|outros|additional|academic|social|software|beruf|work|career|programming|informatique|技術)$/;
+/** "Expérience associative" and "connaissances linguistiques" are about their second word. */
+const SPECIFIC: (Topic | undefined)[] = ['language', 'project', 'volunteering'];
+
+export interface Named {
+  topic: Topic;
+  /** Whether the text says nothing else. */
+  exact: boolean;
+}
+
+function termAt(key: string, at: number) {
+  let longest: { topic?: Topic; text: string } = { text: '' };
+  for (const { topic, pattern } of TERMS) {
+    pattern.lastIndex = at;
+    const text = pattern.exec(key)?.[0] ?? '';
+    if (text.length > longest.text.length) longest = { topic, text };
+  }
+  return longest;
+}
+
+function named(key: string): Named | undefined {
+  if (!NOUN.test(key)) return undefined;
+  const terms: ReturnType<typeof termAt>[] = [];
+  for (let at = 0; at < key.length; at += terms.at(-1)?.text.length || 1)
+    terms.push(termAt(key, at));
+  const exact = terms.every(({ text }) => text);
+  const nouns = terms.filter(
+    ({ topic, text }) => topic && (exact || text.length >= TELLING_LENGTH || text > '\u3000'),
+  );
+  const [first, second] = nouns;
+  if (!first?.topic) return undefined;
+  const follows = second === terms[terms.indexOf(first) + 1];
+  const isWork = /(work|professional)experience/.test(key);
+  const yields = follows
+    ? ADJECTIVE.test(first.text) || SPECIFIC.includes(second?.topic)
+    : /^(other|additional)/.test(first.text);
+  return {
+    topic: isWork && !/^volunt/.test(key) ? 'experience' : (yields && second?.topic) || first.topic,
+    exact,
+  };
+}
+
+/** The topic that a heading names, in any of the seven languages. */
+export function topicNamed(text: string): Named | undefined {
+  if (text.length > LONGEST_HEADING) return undefined;
+  // Some PDFs have no text for a ligature: "Pro les".
+  return named(lettersOf(text)) ?? named(lettersOf(text.replace(/^(pro|certi) (?=l|ca)/i, '$1fi')));
+}

@@ -1,0 +1,77 @@
+import { isOneOf, mentions } from './terms';
+
+export const namesRole = mentions(
+  `engineer developer programmer manager director designer analyst consultant architect intern trainee apprentice assistant
+  associate specialist coordinator administrator officer president vp ceo cto cfo coo cio cmo chief head lead leader founder
+  co-?founder owner partner supervisor executive representative rep agent advis[eo]r scientist researcher fellow postdoc\\w*
+  professor lecturer teacher tutor instructor mentor coach trainer educator nurse physician doctor surgeon therapist pharmacist
+  dentist paramedic caregiver technician mechanic electrician operator driver clerk cashier receptionist secretary accountant
+  auditor bookkeeper controller teller banker broker trader attorney lawyer counsel(?:l?or)? paralegal editor writer copywriter
+  author journalist reporter producer photographer artist animator illustrator chef cook waiter waitress server barista
+  bartender host(?:ess)? recruiter buyer planner strategist marketer salesperson salesman tester volunteer member chair(?:man|person)?
+  treasurer captain organi[sz]er ambassador contributor maintainer freelancer? contractor worker labou?rer foreman inspector
+  superintendent librarian translator interpreter guard lifeguard attendant aide handler expert generalist principal senior
+  junior sr jr swe sde sre devops webmaster \\w+ologist statistician economist pilot student candidate evangelist advocate master
+  aushilfe azubi auszubildender? referent(?:in)? koch kochin arzt arztin inhaber(?:in)? dozent(?:in)? redakteur(?:in)? hiwi
+  ingenier[oa] desarrollador(?:a|/a)? programadora? gerente directora? jef[ea] analista consultora? disenadora? becari[oa] practicante
+  pasante asistente ayudante auxiliar tecnic[oa] coordinadora? responsable encargad[oa] administrativ[oa] administradora? vendedora?
+  dependient[ae] camarer[oa] cajer[oa] profesora? docente enfermer[oa] abogad[oa] contadora? contable especialista supervisora?
+  investigadora? arquitect[oa] (?:co)?fundadora? lider asesora? ejecutiv[oa] operari[oa] recepcionista secretari[oa] gestora? cientific[oa] comercial
+  ingenieure? developpeu(?:r|se) direct(?:eur|rice) chargee? cheffe stagiaire stage alternante? alternance apprentie? assistante consultante
+  technicien(?:ne)? vendeu(?:r|se) serveu(?:r|se) comptable conseill(?:er|ere) analyste architecte concept(?:eur|rice) professeure? enseignante?
+  cherch(?:eur|euse) infirmi(?:er|ere) gestionnaire (?:co)?fondat(?:eur|rice) animat(?:eur|rice) employee? commerciale? graphiste gerante? benevole doctorante?
+  engenheir[oa] desenvolvedora? diretora? estagiari[oa] estagio assistente coordenadora? professora pesquisadora? arquitet[oa] atendente
+  operadora? advogad[oa] enfermeir[oa] bolsista monitora? aprendiz cientista voluntari[oa] soci[oa] pleno`,
+  `entwickler ingenieur leiter leitung berater mitarbeiter praktikant praktikum werkstudent assistent kaufmann kauffrau
+  techniker bearbeiter geschaftsfuhrer kraft\\b mechaniker informatiker lehrer pfleger verkaufer grunder architekt manager
+  spezialist koordinator designer analystin helfer angestellte elektroniker mechatroniker buchhalter erzieher wissenschaftler
+  エンジニア マネー?ジャ デザイナ ディレクタ リーダ コンサルタント プログラマ アナリスト スタッフ インターン アシスタント 担当 主任 課長 部長 係長 店長 講師 研究員 取締役 営業職? 事務職?$ 開発者 責任者
+  工程师 经理 总监 主管 专员 助理 实习生? 设计师 分析师 架构师 顾问 负责人 研究员 教师 画师 开发$ 研发$ 运营$ 会计$ 部长 主席 组长 创始人 专家 程序员 销售$ 干事 志愿者`,
+);
+
+/** A legal form leaves no doubt. */
+export const namesCompany = mentions(
+  `inc llc llp ltd limited corp corporation incorporated plc pvt pty gmbh mbh ag kg ug ohg gbr e\\._?v s\\.?a\\.?s? s\\.?l\\.?u? s\\.?r\\.?l
+  sarl ltda lda eireli s/a b\\.?v n\\.v oy company co\\.`,
+  '株式会社 有限会社 合同会社 \\(株\\) 法人 公司 集团',
+);
+
+export const namesSchool = mentions(
+  `universit\\w+ universidade? univ uni college colegio school institute? institut[oe]s? academy academia academie polytechnic\\w*
+  politecnic[oa] polytechnique conservatory ecole lycee escuela escola facultad faculdade faculty faculte centro campus iut ies
+  mit eth epfl tu th fh lmu rwth kit ucla nyu uc iit nit insa unam usp unicamp uf[a-z]{1,3} puc senai senac fatec etec
+  stanford harvard oxford cambridge berkeley caltech sorbonne yale princeton coursera udemy udacity`,
+  'schule gymnasium universitat akademie kolleg 大学 学院 学校 高校 中学 高専',
+);
+
+export const namesBusiness = mentions(
+  `group holdings? solutions systems technologies labs? laborator(?:y|ies) studios? agency bank hospital clinic cent(?:er|re)
+  foundation association society council ministry department industries enterprises partners associates ventures capital
+  consulting services media networks international global restaurant hotel cafe store club museum library army navy startup
+  grupo banco agencia fundacion fundacao ministerio ayuntamiento prefeitura empresa soluciones solucoes consultoria consultores
+  groupe banque agence societe entreprise cabinet hopital mairie firma
+  google microsoft amazon apple meta facebook ibm intel oracle netflix uber airbnb nvidia tesla siemens bosch sap accenture
+  deloitte pwc kpmg capgemini infosys samsung sony toyota walmart starbucks self-employed`,
+  'agentur klinik krankenhaus verein stiftung werke\\b verlag 銀行 病院 研究所 银行 医院 科技 研究院 实验室 中心 协会 学生会 腾讯 阿里巴巴 百度 字节跳动 华为 美团 京东 网易',
+);
+
+export const namesDegree = mentions(
+  `bachelor\\w* master\\w* doctor\\w* ph\\.?_?d dphil mphil mba emba diplom\\w* degree associates? certificate b\\.?_?sc? m\\.?_?sc? b\\.?_?a m\\.?_?a
+  b\\.?_?eng m\\.?_?eng b\\.?_?tech m\\.?_?tech b\\.e m\\.e b\\.?com bba bca mca bfa mfa bsn ll\\.?[bm] j\\.?d m\\.d a\\.a\\.?s? a\\.s ged gcses? a-?_?levels? hnd hsc ssc
+  undergraduate postgraduate major minor exchange class_x\\w* 1[02]th
+  abitur matura promotion dr ausbildung lehre magister staatsexamen mittlere_reife
+  grado licenciatura licenciad[oa] ingenieria ingenier[oa] maestria bachillerato bachiller tecnic[oa] tecnicatura ciclo posgrado postgrado graduad[oa] eso
+  licence baccalaureat bac bts dut cap deug mastere ingenieur cpge classes?_preparatoires?
+  bacharel(?:ado)? mestrado mestre doutorado (?:pos-)?graduacao tecnologo tecnologia_em especializacao ensino engenharia curso`,
+  'hochschulreife abschluss studium 学士 修士 博士 硕士 本科 专科 大专 研究生$ 学位 学部 学科 専攻 研究科 課程',
+);
+
+/** The last part of a certificate's name, not its issuer. */
+export const isGradeOfCertificate = isOneOf(
+  'associate professional specialty foundational expert advanced fundamentals level_\\w+ アソシエイト プロフェッショナル',
+);
+
+export const isDocumentName = isOneOf(
+  `resume cv c\\.v curriculum_?vitae curriculum curriculo (?:tabellarischer_)?lebenslauf hoja_de_vida europass
+  履_?歴_?書 職_?務_?経_?歴_?書 (?:个_?人_?|求职)?简_?历 personal_resume`,
+);
