@@ -42,15 +42,20 @@ export function letterDate(date: string, language: Language, paper: Paper): stri
   );
 }
 
-function respelled(text: string, from: Language, to: Language, paper: Paper): string {
+/** The day that a text spells out as a letter in this language would, and those words. */
+export function spelledDayIn(text: string, language: Language) {
   const numbers = text.match(/\d+/g) ?? [];
   const year = numbers.filter(digits => digits.length === 4).pop();
-  const candidates = numbers
+  return numbers
     .filter(digits => digits.length <= 2)
     .flatMap(day => MONTHS.map(month => `${year}-${month}-${day.padStart(2, '0')}`))
     .filter(dateParts)
-    .flatMap(date => PAPERS.map(written => ({ date, spelled: letterDate(date, from, written) })));
-  const found = candidates.find(({ spelled }) => text.includes(spelled));
+    .flatMap(date => PAPERS.map(paper => ({ date, spelled: letterDate(date, language, paper) })))
+    .find(({ spelled }) => text.includes(spelled));
+}
+
+function respelled(text: string, from: Language, to: Language, paper: Paper): string {
+  const found = spelledDayIn(text, from);
   return found ? text.replace(found.spelled, letterDate(found.date, to, paper)) : text;
 }
 

@@ -1,11 +1,14 @@
 import { fieldNode, type FieldKind, type TemplateField } from '../../domain/letters/fields';
-import { knownFields } from '../../domain/letters/fields/knownFields';
+import { greetingField, knownFields } from '../../domain/letters/fields/knownFields';
+import { usualCurrency } from '../../domain/letters/fields/numbers';
 import type { Language } from '../../domain/language';
 import { LETTER_ROLES } from '../../domain/letters/letterRoles';
 import type { RichNode, RichText } from '../../domain/richText/richText';
-import type { StarterField, StarterSet } from './starter';
 
-const KINDS: Partial<Record<StarterField, FieldKind>> = {
+/** A label, or a whole definition. */
+export type StarterLabels = Record<string, string | Partial<TemplateField>>;
+
+const KINDS: Partial<Record<string, FieldKind>> = {
   achievement: 'lines',
   motivation: 'lines',
   practice: 'lines',
@@ -25,21 +28,24 @@ const TABLE_BORDER = { borderWidth: 0.5, borderStyle: 'solid', borderColor: '#9c
  * at the start of one gives its part, alignment or type; `**` switches bold; lines that start with a
  * bar are a table; `{{name}}` is a field and `{{name=text}}` gives it a fallback.
  */
-export function starterBody(
-  text: string,
-  labels: StarterSet['labels'],
-  language: Language,
-): RichText {
-  const known = knownFields(language);
+export function starterBody(text: string, labels: StarterLabels, language: Language): RichText {
+  const known = [...knownFields(language), greetingField(language)];
   const fallbacks = new Map(
     [...text.matchAll(/\{\{(\w+)=(.+?)\}\}/g)].map(([, name, fallback]) => [name, fallback]),
   );
 
   function fieldNamed(name: string): TemplateField {
-    const stem = name.replace(/_\d$/, '') as StarterField;
-    const label = `${labels[stem]} ${name.slice(stem.length + 1)}`.trim();
-    const field = known.find(other => other.name === name) ?? { name, label, kind: KINDS[stem] };
-    return { ...field, fallback: fallbacks.get(name) };
+    const stem = name.replace(/_\d$/, '');
+    const spec = labels[stem];
+    const field = known.find(other => other.name === name) ?? {
+      name,
+      kind: KINDS[stem],
+      ...(typeof spec === 'string'
+        ? { label: `${spec} ${name.slice(stem.length + 1)}`.trim() }
+        : spec),
+    };
+    const currency = field.kind === 'money' ? usualCurrency(language) : undefined;
+    return { currency, ...field, fallback: fallbacks.get(name) ?? field.fallback };
   }
 
   const inline = (source: string) =>
@@ -49,8 +55,9 @@ export function starterBody(
         .split(/(\{\{.+?\}\}|\n)/)
         .filter(Boolean)
         .map((piece): RichNode => {
-          const name = /^\{\{(\w+)/.exec(piece)?.[1];
-          if (name) return fieldNode(fieldNamed(name), marks);
+          const [, name, wordings] = /^\{\{(\w+)(?::(.*)\}\})?/.exec(piece) ?? [];
+          if (name)
+            return fieldNode({ ...fieldNamed(name), wordings: wordings?.split('|') }, marks);
           return piece === '\n' ? { type: 'hardBreak' } : { type: 'text', text: piece, marks };
         });
     });

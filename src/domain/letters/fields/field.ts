@@ -1,17 +1,57 @@
+import { omitBy } from 'es-toolkit/object';
+import { isUndefined } from 'es-toolkit/predicate';
 import type { RichMark, RichNode } from '../../richText/richText';
 import { fold } from '../../text';
 
-export const FIELD_KINDS = ['text', 'lines', 'date'] as const;
+export const FIELD_KINDS = [
+  'text',
+  'lines',
+  'date',
+  'money',
+  'choice',
+  'switch',
+  'greeting',
+  'item',
+] as const;
 export type FieldKind = (typeof FIELD_KINDS)[number];
+
+/** What an `item` field shows: whether the form asks for it, and for what its table row repeats. */
+export const ITEM_PARTS = {
+  text: { asked: true, per: 'item' },
+  quantity: { asked: true, per: 'item' },
+  price: { asked: true, per: 'item' },
+  taxRate: { asked: true, per: 'item' },
+  amount: { asked: false, per: 'item' },
+  subtotal: { asked: false, per: 'letter' },
+  rate: { asked: false, per: 'rate' },
+  taxed: { asked: false, per: 'rate' },
+  tax: { asked: false, per: 'rate' },
+  total: { asked: false, per: 'letter' },
+} as const;
+export type ItemPart = keyof typeof ITEM_PARTS;
 
 /** A placeholder. Every use in a body carries the whole definition. */
 export interface TemplateField {
   name: string;
   label?: string;
   kind?: FieldKind;
-  /** Printed where the value is empty. */
+  /** Printed where the value is empty. That of a choice may name an option. */
   fallback?: string;
+  /** The form shows these two, and neither prints. */
+  hint?: string;
+  example?: string;
+  options?: string[];
+  /** What each option prints. Unlike the rest, this differs from place to place. */
+  wordings?: string[];
+  /** A switch that starts on. */
+  on?: boolean;
+  /** A date this many days after the letter's, unless it is answered. */
+  days?: number;
+  currency?: string;
+  part?: ItemPart;
 }
+
+export const MAX_DAYS = 9999;
 
 export const FIELD_NAME = /^[A-Za-z0-9_]+$/;
 
@@ -66,17 +106,47 @@ export function fieldForLabel(label: string, existing: Iterable<TemplateField>):
 
 const textOf = (value: unknown) => (typeof value === 'string' && value !== '' ? value : undefined);
 
+const textsOf = (value: unknown) =>
+  Array.isArray(value) && value.length > 0 && value.every(text => typeof text === 'string')
+    ? value
+    : undefined;
+
+/** The attributes that only one kind has. A choice or an item that has lost them is plain text. */
+function traitsOf(attrs: Record<string, unknown>): Partial<TemplateField> {
+  const kind = FIELD_KINDS.find(known => known === attrs.kind);
+  const currency = textOf(attrs.currency)?.match(/^[A-Z]{3}$/)?.[0];
+  switch (kind) {
+    case 'date': {
+      const days = Number.isInteger(attrs.days) ? Number(attrs.days) : NaN;
+      return { kind, days: Math.abs(days) <= MAX_DAYS ? days : undefined };
+    }
+    case 'money':
+      return { kind, currency };
+    case 'choice': {
+      const options = textsOf(attrs.options);
+      return options ? { kind, options, wordings: textsOf(attrs.wordings) } : {};
+    }
+    case 'switch':
+      return { kind, on: attrs.on === true || undefined, fallback: undefined };
+    case 'item': {
+      const part = (Object.keys(ITEM_PARTS) as ItemPart[]).find(known => known === attrs.part);
+      return part ? { kind, part, currency } : {};
+    }
+    default:
+      return { kind };
+  }
+}
+
 /** The definition that a `field` node carries, without the editor's null attributes. */
 export function fieldOf({ attrs = {} }: RichNode): TemplateField {
-  const label = textOf(attrs.label);
-  const kind = FIELD_KINDS.find(known => known === attrs.kind);
-  const fallback = textOf(attrs.fallback);
-  return {
-    name: textOf(attrs.name) ?? 'field',
-    ...(label && { label }),
-    ...(kind && { kind }),
-    ...(fallback && { fallback }),
+  const all = {
+    label: textOf(attrs.label),
+    fallback: textOf(attrs.fallback),
+    hint: textOf(attrs.hint),
+    example: textOf(attrs.example),
+    ...traitsOf(attrs),
   };
+  return { name: textOf(attrs.name) ?? 'field', ...omitBy(all, isUndefined) };
 }
 
 export function fieldNode(field: TemplateField, marks?: RichMark[]): RichNode {

@@ -1,11 +1,10 @@
 import { hasRightToLeft } from '../../richText/direction';
 import type { RichNode, RichText } from '../../richText/richText';
-import { fieldOf, type TemplateField } from './field';
+import type { TemplateField } from './field';
 import { omitEmpty } from './omit';
+import { nameIn, textAt, type Values } from './place';
 import { hasBrace, listFields, PLACEHOLDER, withFieldNodes } from './placeholders';
 import { isLiteral, LITERAL_MARK, mapInline, textRuns } from './tree';
-
-type Values = ReadonlyMap<string, string>;
 
 const asLiteral = (node: RichNode): RichNode =>
   node.text && !isLiteral(node)
@@ -25,9 +24,7 @@ export function valueNodes(value: string, { marks }: RichNode): RichNode[] {
 }
 
 function fillInline(content: RichNode[], texts: Values): RichNode[] {
-  const values = content.map(node =>
-    node.type === 'field' ? texts.get(fieldOf(node).name) : undefined,
-  );
+  const values = content.map(node => textAt(node, texts));
   // Where directions mix, the mark also keeps a value apart from the words round it.
   const mixed = content.some((node, index) => hasRightToLeft(values[index] ?? node.text ?? ''));
   const filled = content.flatMap((node, index) => {
@@ -45,12 +42,13 @@ function fillInline(content: RichNode[], texts: Values): RichNode[] {
 
 /** What prints for each field that has a value: the value, or in place of an empty one the fallback. */
 export function printedTexts(fields: readonly TemplateField[], values: Values): Values {
-  const texts = new Map<string, string>();
-  for (const { name, fallback = '' } of fields) {
-    const value = values.get(name);
-    if (value !== undefined) texts.set(name, value.trim() === '' ? fallback : value);
-  }
-  return texts;
+  const fallbacks = new Map(fields.map(({ name, fallback }) => [name, fallback]));
+  return new Map(
+    [...values].map(([key, value]) => [
+      key,
+      value.trim() === '' ? (fallbacks.get(nameIn(key)) ?? '') : value,
+    ]),
+  );
 }
 
 /** `fillFields` for many sets of values, with the body read once. */

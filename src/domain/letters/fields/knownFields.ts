@@ -63,6 +63,17 @@ const KNOWN = {
       'Your email|Ihre E-Mail-Adresse|Tu correo|Votre e-mail|あなたのメールアドレス|Seu e-mail|您的邮箱',
     aliases: 'my email',
   },
+  sender_bank: {
+    kind: 'lines',
+    labels:
+      'Your bank details|Ihre Bankverbindung|Tus datos bancarios|Vos coordonnées bancaires|あなたの振込先|Seus dados bancários|您的收款账户',
+    aliases: '',
+  },
+  sender_tax: {
+    labels:
+      'Your tax number|Ihre Steuernummer oder USt-IdNr.|Tu NIF|Votre SIRET|あなたの登録番号|Seu CPF ou CNPJ|您的纳税人识别号',
+    aliases: '',
+  },
 } satisfies Record<string, Known>;
 
 /** The fields whose meaning the app knows, so that it can offer and fill them. */
@@ -75,6 +86,14 @@ export function knownField(name: KnownName, language: Language): TemplateField {
 }
 
 export const knownFields = (language: Language) => NAMES.map(name => knownField(name, language));
+
+const GREETING = 'Greeting|Briefanrede|Saludo|Formule d’appel|宛名|Saudação|称呼语';
+
+export const greetingField = (language: Language): TemplateField => ({
+  name: 'greeting',
+  label: GREETING.split('|')[LANGUAGES.indexOf(language)],
+  kind: 'greeting',
+});
 
 const keyOf = (text: string) => fold(text).replace(/[\s_'’.:-]/g, '');
 

@@ -1,6 +1,6 @@
 import { isEmptyLine, plainText, type RichNode } from '../../richText/richText';
-import { fieldOf } from './field';
-import { holdsInline, nodesOfType } from './tree';
+import { isSwitch, keyOf, textAt, type Values } from './place';
+import { holdsInline, mapInline, nodesOfType } from './tree';
 
 type IsEmpty = (node: RichNode) => boolean;
 
@@ -71,7 +71,28 @@ function closeGaps(line: RichNode[], isEmpty: IsEmpty): RichNode[] {
   return kept.every(isSeparator) ? [] : kept;
 }
 
+/** A choice with no wording here is only a missing ending or word, unless it is all of its line. */
+function withoutBlankWordings(content: RichNode[], texts: Values): RichNode[] {
+  const kept: RichNode[] = [];
+  let gap = false;
+  const endsLine = (at: number) => (content[at]?.type ?? 'hardBreak') === 'hardBreak';
+  for (const [at, node] of content.entries()) {
+    const isBlank = textAt(node, texts) === '' && texts.get(keyOf(node));
+    if (isBlank && !(endsLine(at - 1) && endsLine(at + 1))) {
+      gap = true;
+      continue;
+    }
+    const last = kept[kept.length - 1];
+    const doubled = gap && node.text?.startsWith(' ') && (!last || last.text?.endsWith(' '));
+    if (!doubled) kept.push(node);
+    else if (node.text !== ' ') kept.push({ ...node, text: node.text?.slice(1) });
+    gap = false;
+  }
+  return kept;
+}
+
 function omitInline(content: RichNode[], isEmpty: IsEmpty): RichNode[] | undefined {
+  if (content.some(node => isSwitch(node) && isEmpty(node))) return undefined;
   if (!content.some(isEmpty)) return content;
   const lines: { opener?: RichNode; nodes: RichNode[] }[] = [{ nodes: [] }];
   for (const node of content) {
@@ -134,10 +155,16 @@ function omitIn(node: RichNode, isEmpty: IsEmpty): RichNode | undefined {
 
 /**
  * A body without the fields whose text is empty, and without what only served them: separators,
- * labels, lines, list items and rows. It only ever deletes, and what stays keeps its attributes,
+ * labels, lines, list items and rows; nor the paragraphs that are switched off. It only ever deletes, and what stays keeps its attributes,
  * which is how `reopenLetter` finds what went.
  */
-export function omitEmpty(doc: RichNode, texts: ReadonlyMap<string, string>): RichNode {
-  const isEmpty = (node: RichNode) => node.type === 'field' && texts.get(fieldOf(node).name) === '';
-  return omitIn(doc, isEmpty) ?? cleared(doc);
+export function omitEmpty(doc: RichNode, texts: Values): RichNode {
+  // A switch that is on has done its work. One that is off stays, to take its paragraph along.
+  const switched = mapInline(doc, content =>
+    withoutBlankWordings(
+      content.filter(node => !(isSwitch(node) && textAt(node, texts))),
+      texts,
+    ),
+  );
+  return omitIn(switched, node => textAt(node, texts) === '') ?? cleared(doc);
 }

@@ -1,5 +1,6 @@
 import { linesOf, type RichNode, type RichText } from '../../richText/richText';
 import { FIELD_NAME, fieldNode, fieldOf, FieldSet, labelOf, type TemplateField } from './field';
+import { keyOf, textAt } from './place';
 import { LITERAL_MARK, mapInline, nodesOfType, textRuns } from './tree';
 
 /** `{{name}}` or `{{Any label}}`, also in the full-width braces of a Japanese or Chinese keyboard. Group 1 is the label. */
@@ -42,7 +43,7 @@ function convertRun(nodes: RichNode[], text: string, fields: FieldSet): RichNode
 function uniqueFields(doc: RichNode): TemplateField[] {
   const fields = new Map<string, TemplateField>();
   for (const node of nodesOfType(doc, 'field')) {
-    const field = fieldOf(node);
+    const { wordings, ...field } = fieldOf(node);
     fields.set(field.name, { ...field, ...fields.get(field.name) });
   }
   return [...fields.values()];
@@ -88,23 +89,41 @@ export function brokenPlaceholders(doc: RichNode): string[] {
   return [...broken];
 }
 
-/** Gives every use of the field called `name` a new definition. */
-export function replaceField(doc: RichText, name: string, field: TemplateField): RichText {
+/**
+ * Gives every use of the field called `name` a new definition. `wordingsAt` gives a choice's
+ * wordings for each of its places in reading order; without it they stay.
+ */
+export function replaceField(
+  doc: RichText,
+  name: string,
+  field: TemplateField,
+  wordingsAt?: (place: number) => string[] | undefined,
+): RichText {
+  let place = 0;
   return mapInline(withFieldNodes(doc), content =>
-    content.map(node =>
-      node.type === 'field' && fieldOf(node).name === name ? fieldNode(field, node.marks) : node,
-    ),
+    content.map(node => {
+      if (node.type !== 'field' || fieldOf(node).name !== name) return node;
+      const wordings = wordingsAt ? wordingsAt(place++) : fieldOf(node).wordings;
+      return fieldNode(fieldOf(fieldNode({ ...field, wordings })), node.marks);
+    }),
   );
+}
+
+function unfilledText(node: RichNode): string {
+  const field = fieldOf(node);
+  if (field.kind === 'switch') return '';
+  if (field.fallback) return textAt(node, new Map([[keyOf(node), field.fallback]])) ?? '';
+  return `{{${field.wordings?.join('/') ?? labelOf(field)}}}`;
 }
 
 /** A body as it prints while fields are unfilled: each shows its fallback, or else `{{its label}}`. */
 export function withFieldsAsText(doc: RichText): RichText {
   return mapInline(doc, content =>
-    content.map(node => {
+    content.flatMap(node => {
       if (node.type !== 'field') return node;
-      const field = fieldOf(node);
+      const text = unfilledText(node);
       const marks = [...(node.marks ?? []), { type: LITERAL_MARK }];
-      return { type: 'text', text: field.fallback ?? `{{${labelOf(field)}}}`, marks };
+      return text ? { type: 'text', text, marks } : [];
     }),
   );
 }

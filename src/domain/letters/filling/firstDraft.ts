@@ -1,5 +1,5 @@
 import type { RichNode, RichText } from '../../richText/richText';
-import { fieldOf, valueNodes } from '../fields';
+import { textAt, valueNodes } from '../fields';
 import { omitEmpty } from '../fields/omit';
 import { unitsOf, type Unit } from './units';
 
@@ -52,7 +52,7 @@ export function firstDraft(source: RichText, texts: ReadonlyMap<string, string>)
   };
   function visit(node: RichNode, depth: number) {
     const rest = remains.get(node);
-    const value = node.type === 'field' ? texts.get(fieldOf(node).name) : undefined;
+    const value = textAt(node, texts);
     if (!rest) omit(unitsOf([node], depth));
     else if (value !== undefined) {
       const from = units.length;

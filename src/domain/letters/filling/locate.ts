@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { fieldOf, LITERAL_MARK } from '../fields';
+import { fieldOf, ITEM_PARTS, LITERAL_MARK } from '../fields';
 import { roleOf } from '../letterRoles';
 import { splitsWord } from './align';
 import type { FirstDraft, Place } from './firstDraft';
@@ -92,7 +92,11 @@ export function locate(comparison: Comparison, answers: ReadonlyMap<string, stri
   const found: Found[] = [];
   const taken = new Set<number>();
   const printedAt = ({ from, to }: Place) => textOf(draft.units.slice(from, to));
-  const answersAt = ({ field }: Place) => answers.get(fieldOf(field).name) ?? [];
+  // An option or an item's cell that is typed again elsewhere is an ordinary word there.
+  const answersAt = ({ field }: Place) => {
+    const { name, options, part } = fieldOf(field);
+    return options || (part && ITEM_PARTS[part].per !== 'letter') ? [] : (answers.get(name) ?? []);
+  };
 
   function take(
     span: Span,

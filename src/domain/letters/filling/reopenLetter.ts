@@ -3,6 +3,7 @@ import type { Filling } from '../../records/letter';
 import type { RichText } from '../../richText/richText';
 import { tidyRichText } from '../../richText/tidyRichText';
 import { fieldOf, listFields, printedTexts, withFieldNodes, type TemplateField } from '../fields';
+import { withOneRowEach } from '../fields/itemRows';
 import { omitEmpty } from '../fields/omit';
 import { align } from './align';
 import { firstDraft, type Omission } from './firstDraft';
@@ -103,7 +104,7 @@ export function reopenLetter(
   const changed = found.filter(({ byHand, origin }) => byHand && origin);
   const template = rebuilt(now, found, omissions);
   return {
-    template,
+    template: withOneRowEach(template),
     remains: remainsOf({ source, template }, [...given.values()], draft.places, found),
     refillable: rebuilt(
       now,

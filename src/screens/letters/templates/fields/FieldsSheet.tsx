@@ -25,6 +25,11 @@ const ICONS: Record<FieldKind, IconName> = {
   text: 'text-outline',
   lines: 'reorder-four-outline',
   date: 'calendar-outline',
+  money: 'cash-outline',
+  choice: 'git-branch-outline',
+  switch: 'toggle-outline',
+  greeting: 'hand-left-outline',
+  item: 'calculator-outline',
 };
 
 type Props = {
