@@ -26,7 +26,6 @@ test('a graduate adds sections, moves an entry into one, and prints them', async
     await fillIn(page, values);
     await button(page, 'Done').click();
   };
-  await addSection('Volunteering', {});
   await addSection('Awards', { 'Award or scholarship': 'Goldwater Scholarship', Date: 'Apr 2025' });
   await addSection('Publications', { Title: 'Soil carbon', DOI: '10.1000/182' });
 
@@ -49,7 +48,10 @@ test('a graduate adds sections, moves an entry into one, and prints them', async
   const volunteering = button(page.getByRole('dialog'), 'Volunteering');
   await expect(volunteering).toContainText('not printed there: Employment type');
   await volunteering.click();
-  await expect.poll(async () => (await entryNames(page)).slice(0, 2)).toEqual(['Analyst', 'Tutor']);
+  await expect
+    .poll(async () => (await entryNames(page)).slice(0, 2))
+    .toEqual(['Analyst', 'Goldwater Scholarship']);
+  await button(page, 'Volunteering').click();
   await button(page, 'Tutor').click();
   await expect(page.getByText('They are kept, but not printed.')).toBeVisible();
   await button(page, 'Done').click();
@@ -61,7 +63,7 @@ test('a graduate adds sections, moves an entry into one, and prints them', async
 
   const { text } = await savedPdf(page);
   expect(text).toMatch(
-    /Analyst.*Volunteering.*Read Ahead.*Tutor.*Awards.*Goldwater.*Apr 2025.*Publications.*Soil carbon.*DOI:\s*10.1000\/182.*References are available on request.*Memberships.*Sigma Xi.*associate member/s,
+    /Analyst.*Awards.*Goldwater.*Apr 2025.*Publications.*Soil carbon.*DOI:\s*10.1000\/182.*References are available on request.*Memberships.*Sigma Xi.*associate member.*Volunteering.*Read Ahead.*Tutor/s,
   );
   expect(text).not.toMatch(/Private|555|Part-time/);
 });

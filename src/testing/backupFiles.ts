@@ -3,7 +3,7 @@ import { crc32, deflateSync } from 'node:zlib';
 import { exportBackup } from '../db/backup/exportBackup';
 import { readBackupFile } from '../domain/backup/readBackup';
 import { STATUSES } from '../domain/records/application';
-import { STANDARD_SECTIONS } from '../domain/records/entry';
+import { SECTION_KINDS } from '../domain/records/entry';
 import { KINDS } from '../domain/records/kinds';
 import { richTextOf } from '../domain/richText/richText';
 
@@ -141,8 +141,11 @@ export const anyFile = fc
     resumes: listOf(resume, { title: name, photoUri: image, fromLaterRelease: text }),
     entries: listOf((id, values) => entry(id, '', values), {
       resumeId: parentId,
-      section: fc.constantFrom(...STANDARD_SECTIONS),
+      section: fc.constantFrom(...SECTION_KINDS, 'ownList.2'),
       description: body,
+      hiddenBullets: fc.array(fc.record({ after: fc.nat(3), depth: fc.nat(2), text: body }), {
+        maxLength: 2,
+      }),
     }),
     applications: listOf(application, {
       company: name,

@@ -1,4 +1,6 @@
 import type { SectionId } from '../../domain/records/entry';
+import { endOf } from '../../domain/resume/arrangeLines';
+import { descriptionLines, storedLines, type Line } from '../../domain/resume/descriptionLines';
 import { sectionsOf, withOrder, withoutSection } from '../../domain/resume/sections';
 import type { Change } from '../change';
 import { loadEdit, removeWithUndo, updateWithDraft } from '../drafts';
@@ -35,4 +37,21 @@ export async function removeSection(change: Change, resumeId: string, section: S
     const addedSections = { ...now.addedSections, [section]: settings };
     await updateWithDraft(later, 'resumes', resumeId, withOrder({ ...now, addedSections }, order));
   };
+}
+
+async function editLines(change: Change, id: string, edit: (lines: Line[]) => Line[]) {
+  const entry = (await loadEdit(change.sql, 'entries', id))?.value;
+  if (!entry) return [];
+  const lines = descriptionLines(entry);
+  const removed = edit(lines);
+  await updateWithDraft(change, 'entries', id, storedLines(lines));
+  return removed;
+}
+
+/** Deletes a bullet with those under it. Gives what puts them back into the description as it is by then. */
+export async function removeBullet(change: Change, id: string, index: number) {
+  const removed = await editLines(change, id, lines =>
+    lines.splice(index, endOf(lines, index) - index),
+  );
+  return (later: Change) => editLines(later, id, lines => lines.splice(index, 0, ...removed));
 }

@@ -15,7 +15,7 @@ const MAX_DEPTH = 2;
 const depthAt = (lines: readonly Line[], index: number) => lines[index]?.depth ?? -1;
 
 /** The position after a line and those under it. */
-function endOf(lines: readonly Line[], index: number): number {
+export function endOf(lines: readonly Line[], index: number): number {
   let end = index + 1;
   while (depthAt(lines, end) > depthAt(lines, index)) end++;
   return end;
@@ -95,8 +95,3 @@ export function toggleHidden(lines: readonly Line[], index: number): Arranged {
   }
   return result;
 }
-
-export const removeLine = (lines: readonly Line[], index: number): Line[] => [
-  ...lines.slice(0, index),
-  ...lines.slice(endOf(lines, index)),
-];

@@ -1,5 +1,7 @@
+import { difference } from 'es-toolkit/array';
 import type { Stamp } from '../records/common';
 import { recordName, type Kind } from '../records/kinds';
+import type { Resume } from '../records/resume';
 import { fieldsOf, lostFields, originOf } from './origins';
 import { hasSeen, readMark } from './stamp';
 
@@ -22,6 +24,13 @@ const RESTORED = new Set(['appliedAt', 'letterId']);
 
 const isTyped = (field: string) => !/(Id|Uri)$/.test(field);
 
+const headingsOf = ({ addedSections = {} }: Partial<Resume>) =>
+  Object.values(addedSections).map(({ heading }) => heading);
+
+/** A section outlives the version that added it, but its heading does not. */
+const lostHeadings = (winner: Stamp, loser: Stamp) =>
+  difference(headingsOf(loser), headingsOf(winner));
+
 export function lostChange(
   kind: Kind,
   winner: Stamp,
@@ -38,7 +47,9 @@ export function lostChange(
       readMark(originOf(loser, field)).writer === writer,
   );
   if (fields.length === 0) return undefined;
-  const texts = fields.filter(isTyped).map(field => values[field]);
+  const texts = fields
+    .filter(isTyped)
+    .flatMap(field => (field === 'addedSections' ? lostHeadings(winner, loser) : [values[field]]));
   return {
     kind,
     name: recordName(winner),

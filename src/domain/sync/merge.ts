@@ -4,6 +4,7 @@ import type { Conflict, Stamp } from '../records/common';
 import type { Entry } from '../records/entry';
 import { contentOf, type Content, type Kind, type Records, type Tagged } from '../records/kinds';
 import type { Resume } from '../records/resume';
+import { wholeDescription } from '../resume/descriptionLines';
 import { isBlank, plainText, richTextOf, type RichText } from '../richText/richText';
 import { knowsField } from './origins';
 import { beats, hasSeen, isSameVersion, markOf, MAX_AHEAD_MS, rankOf, readMark } from './stamp';
@@ -21,7 +22,7 @@ export interface Merged<K extends Kind> {
 
 const PROSE: { [K in Kind]?: (content: Content<K>) => Partial<Record<Field, RichText>> } = {
   resumes: ({ personal }) => ({ summary: personal.summary }),
-  entries: ({ description }) => ({ description }),
+  entries: entry => ({ description: wholeDescription(entry) }),
   applications: ({ jobDescription, notes }) => ({
     jobDescription: richTextOf(jobDescription),
     notes: richTextOf(notes),
@@ -120,7 +121,7 @@ function wentWith({ updatedAt, entriesSeen }: DeletedResume, entry: Entry): bool
 /** A description that the résumé's deletion did not know of would vanish with it, so it becomes a letter. */
 export function orphanCopies(resume: DeletedResume, entry: Entry): Tagged[] {
   const { deleted, entriesSeen, title } = resume;
-  const { description } = entry;
+  const description = wholeDescription(entry);
   if (!deleted || !entriesSeen || entry.deleted || !description || isBlank(description)) return [];
   if (wentWith(resume, entry)) return [];
   return [

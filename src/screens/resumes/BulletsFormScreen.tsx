@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { DraftFallback } from '../../components/feedback/LoadState';
 import { Text } from '../../components/layout/Text';
-import { updateWithDraft } from '../../db/drafts';
-import { removeLine, toggleHidden, type Arranged } from '../../domain/resume/arrangeLines';
+import { removeBullet } from '../../db/repositories/sections';
+import { toggleHidden, type Arranged } from '../../domain/resume/arrangeLines';
 import { descriptionLines, storedLines } from '../../domain/resume/descriptionLines';
 import { useDraft } from '../../hooks/useDraft';
 import { useUndoable } from '../../hooks/useUndoable';
@@ -35,11 +35,7 @@ export default function BulletsFormScreen({ route }: ScreenProps<'BulletsForm'>)
     setChosen(arranged.index);
   }
 
-  const remove = () =>
-    undoable(t('bullets.deleted'), async change => {
-      await updateWithDraft(change, 'entries', id, storedLines(removeLine(lines, selected)));
-      return later => updateWithDraft(later, 'entries', id, storedLines(lines));
-    });
+  const remove = () => undoable(t('bullets.deleted'), change => removeBullet(change, id, selected));
 
   return (
     <FormFrame

@@ -28,7 +28,7 @@ import { ProfileHeader } from './editor/ProfileHeader';
 import { ShowPagesButton } from './editor/ShowPagesButton';
 import { useResumeDraft, type ReadyResume } from './editor/useResumeDraft';
 import { AddSection } from './sections/AddSection';
-import { NO_ENTRIES } from './sections/EntryList';
+import { EntryList, NO_ENTRIES } from './sections/EntryList';
 import { EntrySection } from './sections/EntrySection';
 import { SectionOrder } from './sections/SectionOrder';
 
@@ -106,7 +106,11 @@ function Sections({ draft, language, entries }: Props) {
               />
             ))}
             <AddSection sections={sections} update={draft.update} onAdded={setAdded} />
-            <SectionOrder draft={draft} sections={sections} />
+            <View>
+              <SectionOrder draft={draft} sections={sections} />
+              {/* A deleted section takes its own `ListStandIn` along. */}
+              <EntryList key={cards.length} entries={NO_ENTRIES} />
+            </View>
           </View>
         </View>
       </ShiftingPage>

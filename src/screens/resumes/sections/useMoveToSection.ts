@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { choose } from '../../../components/overlays/prompts';
 import { editedEntries } from '../../../db/repositories/entries';
 import { moveToSection } from '../../../db/repositories/sections';
+import { EXTRA_KINDS } from '../../../domain/records/entry';
 import type { Content } from '../../../domain/records/kinds';
 import { sectionsOf } from '../../../domain/resume/sections';
 import { useAction } from '../../../hooks/useAction';
@@ -22,11 +23,17 @@ export function useMoveToSection() {
   return (entry: Content<'entries'>) =>
     run(async ({ sql }) => {
       const entries = (await editedEntries(sql, resumeId)).map(({ value }) => value);
-      const choices = sectionsOf(resume.state.value ?? {}, entries)
+      // A ready-made section that the résumé lacks comes with its first entry.
+      const offered = [...entries, ...EXTRA_KINDS.map(section => ({ section }))];
+      const choices = sectionsOf(resume.state.value ?? {}, offered)
         .filter(({ id }) => id !== entry.section)
         .map(section => {
           const stray = strayFieldSpecs({ ...entry, section: section.id });
-          const fields = stray.map(field => t(fieldLabel(entry.section, field))).join(', ');
+          const fields = stray
+            .map(field =>
+              t(field.name === 'current' ? 'entry.present' : fieldLabel(entry.section, field)),
+            )
+            .join(', ');
           const warning = fields && t('sections.wouldNotPrint', { fields });
           return {
             value: section,
