@@ -37,6 +37,21 @@ async function expectLeftToRight(page, ...texts) {
   expect(shown.map(({ text }) => text)).toEqual(texts);
 }
 
+test('a link that is too wide for the room beside the photo stays whole beneath it', async ({
+  paginator,
+  pdfOf,
+}) => {
+  paginator.images.photo = LOGO;
+  const website =
+    'linkedin.com/in/maximiliane-hohenzollern-sigmaringen-1a2b3c4d5e6f/details/projects';
+  for (const theme of RESUME_THEMES) {
+    const [resume, entries] = english({ theme, photoUri: 'photo' });
+    Object.assign(resume.personal, { website });
+    const pdf = await pdfOf(documentOf([resume, entries]));
+    expect(pdf.text, theme).toContain(website);
+  }
+});
+
 for (const theme of RESUME_THEMES) {
   test(`${theme}: each contact, employer and place is a run of its own, and bullets are text`, async ({
     paginator,

@@ -11,6 +11,10 @@ import type { Theme } from './themes/theme';
 const LONG_NAME = 24;
 /** About how many characters of contacts a line holds, and how many a photo and a separator take. */
 const CONTACT_LINE = { characters: 108, photo: 24, separator: 4 };
+/** A contact of more characters may not fit beside a photo, so all go beneath it. */
+const LONG_CONTACT = 70;
+
+const lengthOf = ({ label = '', text }: Piece) => label.length + text.length;
 
 /** The second column drops below the first when both do not fit. */
 function contactColumns(contacts: Piece[]): Html {
@@ -30,7 +34,7 @@ function contactColumns(contacts: Piece[]): Html {
 /** Where one line is too short, the links get the second. */
 function contactLines({ contacts, photo }: Outline): Html[] {
   const length = contacts.reduce(
-    (sum, { label = '', text }) => sum + label.length + text.length + CONTACT_LINE.separator,
+    (sum, piece) => sum + lengthOf(piece) + CONTACT_LINE.separator,
     photo ? CONTACT_LINE.photo : 0,
   );
   const lines =
@@ -42,16 +46,21 @@ function contactLines({ contacts, photo }: Outline): Html[] {
 
 export function headerMarkup(outline: Outline, theme: Theme): Html {
   const { photo, nameReading, name, headline, contacts, facts } = outline;
+  const details = [
+    theme.contactIcons ? contactColumns(contacts) : contactLines(outline),
+    tag('p', 'facts', pieces(facts)),
+  ];
+  const beneath = photo && contacts.some(piece => lengthOf(piece) > LONG_CONTACT);
   const texts = tag('div', 'who', [
     tag('p', 'reading', textHtml(nameReading)),
     tag('h1', 'name', name.length > LONG_NAME ? span('long', textHtml(name)) : textHtml(name)),
     tag('p', 'headline', textHtml(headline)),
-    theme.contactIcons ? contactColumns(contacts) : contactLines(outline),
-    tag('p', 'facts', pieces(facts)),
+    !beneath && details,
   ]);
   return tag('header', photo ? 'top with-photo' : 'top', [
     texts,
     photo && html`<img class="photo" alt="" data-image="${photo}" />`,
+    beneath && tag('div', 'who beneath', details),
   ]);
 }
 

@@ -13,6 +13,8 @@ test.each([
   [['3. März', '9. Mai'], 'p(3. März) p(9. Mai)'],
   [['-', '--', '*note', 'o no'], 'p(-) p(--) p(*note) p(o no)'],
   [['- 20 % Kosten', '- 5 °C'], 'p(- 20 % Kosten) p(- 5 °C)'],
+  [['- 20 % Rabatt', '* nur online'], 'p(- 20 % Rabatt) p(* nur online)'],
+  [['* a', '  - b'], 'ul(li(p(a) ul(li(p(b)))))'],
   [['- 3 projects', '- a team'], 'ul(li(p(3 projects)) li(p(a team)))'],
   [['Yours', '– Ann', 'Total*', '* plus tax'], 'p(Yours) p(– Ann) p(Total*) p(* plus tax)'],
   [['— Oui.', '— Non.'], 'p(— Oui.) p(— Non.)'],

@@ -14,6 +14,7 @@ interface Item {
   number?: number;
   /** A dash or star is also a minus, a footnote or a signer's dash. Before an amount it is most doubtful. */
   doubt?: 'sign' | 'amount';
+  sign?: string;
 }
 
 const leadingText = ({ content = [] }: RichNode) =>
@@ -42,6 +43,7 @@ function itemOf(block: RichNode | undefined): Item | undefined {
     indent: indent.replace(/\t/g, '    ').length + hollow * 2,
     number: number ? Number(number) : undefined,
     doubt: sign ? (AMOUNT.test(leadingText(line)) ? 'amount' : 'sign') : undefined,
+    sign,
   };
 }
 
@@ -57,7 +59,7 @@ function countsOn(items: (Item | undefined)[], index: number): boolean {
   });
 }
 
-/** The item that each line plainly is. Dashes and stars need company, and more than amounts in it. */
+/** The item that each line plainly is. Dashes and stars need company of their own kind, and more than amounts in it. */
 function itemsIn(lines: readonly RichNode[]): (Item | undefined)[] {
   const items = lines.map(itemOf);
   const counted = items.map((item, index) =>
@@ -67,7 +69,10 @@ function itemsIn(lines: readonly RichNode[]): (Item | undefined)[] {
     while (counted[end]) end++;
     const run = counted.slice(start, end);
     const doubtful = run.length === 1 ? run[0]?.doubt : run.every(item => item?.doubt === 'amount');
-    if (doubtful) counted.fill(undefined, start, end);
+    const unlike =
+      run.every(item => item?.sign && item.indent === run[0]?.indent) &&
+      new Set(run.map(item => item?.sign)).size === run.length;
+    if (doubtful || unlike) counted.fill(undefined, start, end);
   }
   return counted;
 }

@@ -25,7 +25,9 @@ export const BASE_CSS = `
 .page .prose a { text-decoration: underline; text-decoration-color: var(--soft); text-underline-offset: 0.15em; }
 
 .top { display: flex; align-items: center; gap: 2em; }
+.top.with-photo { flex-wrap: wrap; row-gap: 0; }
 .who { flex: 1; min-width: 0; }
+.who.beneath { flex-basis: 100%; }
 .name { line-height: 1.15; }
 .long { display: block; font-size: 0.76em; }
 .reading { font-size: 0.85em; color: var(--quiet); margin-bottom: 0.2em; }

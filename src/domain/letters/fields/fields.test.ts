@@ -96,6 +96,8 @@ describe('filling', () => {
     ['- {{title}}{{name}} -', '- Ada -'],
     ['Tax number: {{title}}\n登録番号：{{title}}\nEnd', 'End'],
     ['Tel. no.: {{title}} · Town: {{city}} · Fax: {{line2}}', 'Town: Paris'],
+    ['Tel. {{zero}} | Fax {{title}}\nE-Mail {{line2}}', 'Tel. 0'],
+    ['Dear {{title}}\nWrite by fax {{title}}', 'Dear\nWrite by fax'],
     ['Note: {{title}} is late', 'Note: is late'],
     ['Thanks for writing. Ref: {{title}}', 'Thanks for writing. Ref:'],
   ])('empty fields in %j leave %j', (text, expected) => {

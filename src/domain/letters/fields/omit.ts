@@ -20,8 +20,14 @@ const isLabel = (text: string) =>
   text.trim().split(/[ \t]+/).length <= LABEL_WORDS &&
   !/[!?。\n]|\p{Ll}{4}\.\s/u.test(text);
 
+/** Letterheads give these without a colon. Any other word might be the start of a sentence. */
+const BARE_LABELS = 't[eé]l|telefon|telefax|fax|phone|mobile?|e-?mail|iban|bic';
+
 /** `Fax: ` before empty fields (`\0`) that end the line, or a stretch of it between dots or bars. */
-const LABELLED_GAP = /(?:^|[·•|])([^·•|:：\0\ufffc]+)[:：]\s*(?=\0[\0\s]*(?:$|[·•|]))/g;
+const LABELLED_GAP = new RegExp(
+  `(?:^|[·•|])(?:([^·•|:：\\0\\ufffc]+)[:：]|\\s*(?:${BARE_LABELS})\\.?)\\s*(?=\\0[\\0\\s]*(?:$|[·•|]))`,
+  'gi',
+);
 
 function withoutLabels(line: RichNode[], isEmpty: IsEmpty): RichNode[] {
   const texts = line.map(node => node.text ?? (isEmpty(node) ? '\0' : '\ufffc'));
