@@ -4,6 +4,7 @@ import type { ScreenProps } from './types';
 
 const Forms = createStack({
   ResumeSections: () => import('../screens/resumes/ResumeSectionsScreen'),
+  FormatForm: () => import('../screens/resumes/format/FormatFormScreen'),
   PersonalForm: () => import('../screens/resumes/PersonalFormScreen'),
   EntryForm: () => import('../screens/resumes/EntryFormScreen'),
   SkillsForm: () => import('../screens/resumes/SkillsFormScreen'),

@@ -13,6 +13,7 @@ export type Routes = {
 
   // Inside the résumé editor, beside its live preview.
   ResumeSections: undefined;
+  FormatForm: undefined;
   PersonalForm: { focus?: string };
   /** `isNew` offers to add another. */
   EntryForm: { section: SectionId; id: string; isNew?: boolean; focus?: string };

@@ -15,6 +15,7 @@ export interface ResumeSummary {
   title: string;
   targetPosition: string;
   theme: ResumeTheme;
+  format: string | null;
   /** Differs after any change to the résumé or its entries, also one that sync brings late. */
   revision: string;
   /** The latest change to the résumé or to one of its entries. */
@@ -31,6 +32,7 @@ export async function listResumes(sql: Sql): Promise<ResumeSummary[]> {
   const rows = await sql
     .selectFrom('resumes')
     .select(['id', 'title', 'targetPosition', 'theme', 'updatedAt'])
+    .select(raw<string | null>`data ->> 'format'`.as('format'))
     .select(query =>
       query
         .selectFrom('entries')

@@ -1,7 +1,9 @@
+import { pick } from 'es-toolkit/object';
 import { partition } from 'es-toolkit/array';
 import type { Language } from '../../domain/language';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
+import { RIREKISHO_ONLY } from '../../domain/resume/format';
 import { specOf } from '../../domain/resume/sectionTable';
 import { clean } from '../../domain/text';
 import { groupBy } from '../../utils/collections';
@@ -45,6 +47,7 @@ function basics(personal: Partial<Personal>, image: string | undefined): Json {
       .map(link => ({ network: link.label, ...formatted('url', link.url, asUri) })),
     birthDate: personal.birthDate,
     birthPlace: personal.birthPlace,
+    ...pick(personal, RIREKISHO_ONLY),
     nationality: personal.nationality,
     image,
   };

@@ -52,6 +52,7 @@ export function headerMarkup(outline: Outline, theme: Theme): Html {
   ];
   const beneath = photo && contacts.some(piece => lengthOf(piece) > LONG_CONTACT);
   const texts = tag('div', 'who', [
+    tag('p', 'document-title', outline.title),
     tag('p', 'reading', textHtml(nameReading)),
     tag('h1', 'name', name.length > LONG_NAME ? span('long', textHtml(name)) : textHtml(name)),
     tag('p', 'headline', textHtml(headline)),

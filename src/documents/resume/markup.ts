@@ -4,6 +4,7 @@ import { html, type Html } from '../html';
 import { richTextBlocks } from '../richTextHtml';
 import { textHtml } from '../textHtml';
 import { headerMarkup } from './headerMarkup';
+import type { Closing } from './lebenslauf';
 import type { Outline } from './outline';
 import { linked, pieceMarkup, pieces, separated, span, tag } from './pieceMarkup';
 import { piece, type Piece } from './pieces';
@@ -108,6 +109,11 @@ function itemBlocks(item: OutlineItem, theme: Theme, words: Wording, section: st
   }
 }
 
+function closingMarkup({ line, signature, name }: Closing): Html {
+  const image = signature && html`<img alt="" data-image="${signature}" />`;
+  return html`<div class="signed" data-keep-lines><p>${textHtml(line)}</p><div class="signature">${image}</div>${tag('p', 'signer', textHtml(name))}</div>`;
+}
+
 /** One flat run of blocks in reading order, which the paginator may break between or within. */
 export function resumeBlocks(outline: Outline, theme: Theme): string[] {
   const words = WORDING[outline.language];
@@ -117,6 +123,7 @@ export function resumeBlocks(outline: Outline, theme: Theme): string[] {
       tag('h2', 'heading', span('words', textHtml(heading)), true),
       ...items.flatMap(item => itemBlocks(item, theme, words, section)),
     ]),
+    ...(outline.closing ? [closingMarkup(outline.closing)] : []),
   ]
     .map(block => block.markup)
     .filter(Boolean);

@@ -2,6 +2,8 @@ import type { Language } from '../../domain/language';
 import type { SectionId } from '../../domain/records/entry';
 import { isBlank } from '../../domain/richText/richText';
 import { clean } from '../../domain/text';
+import { inUsWording } from './conventions';
+import { closingOf, LEBENSLAUF, personalData, type Closing } from './lebenslauf';
 import { contactsOf, personalFactsOf } from './personalOutline';
 import type { Piece } from './pieces';
 import { sectionItems, type OutlineItem } from './sectionOutline';
@@ -9,8 +11,8 @@ import type { VisibleResume } from './visible';
 import type { Heading } from './wording';
 
 export interface OutlineSection {
-  id: SectionId | 'summary';
-  section: Heading;
+  id: SectionId | 'summary' | 'personal';
+  section: Heading | 'personal';
   heading: string;
   items: OutlineItem[];
 }
@@ -18,6 +20,8 @@ export interface OutlineSection {
 /** Every word that a résumé prints, in reading order. A theme adds only the look. */
 export interface Outline {
   language: Language;
+  /** The document's own name, above the person's, where a format has one. */
+  title: string;
   name: string;
   nameReading: string;
   headline: string;
@@ -25,15 +29,19 @@ export interface Outline {
   contacts: Piece[];
   facts: Piece[];
   sections: OutlineSection[];
+  closing?: Closing;
 }
 
 export function outlineOf(visible: VisibleResume): Outline {
   const { language, personal, photo, summaryHeading } = visible;
+  const { format } = visible.convention;
   const sections = visible.sections.map((section): OutlineSection => ({
     id: section.id,
     section: section.section,
     heading: section.heading,
-    items: sectionItems(section, language),
+    items: sectionItems(section, language).map(item =>
+      format === 'us' ? inUsWording(item) : item,
+    ),
   }));
   if (personal.summary && !isBlank(personal.summary)) {
     sections.unshift({
@@ -43,8 +51,9 @@ export function outlineOf(visible: VisibleResume): Outline {
       items: [{ shape: 'text', text: personal.summary }],
     });
   }
-  return {
+  const outline: Outline = {
     language,
+    title: '',
     name: clean(personal.fullName),
     nameReading: clean(personal.nameReading),
     headline: clean(personal.headline),
@@ -53,9 +62,19 @@ export function outlineOf(visible: VisibleResume): Outline {
     facts: personalFactsOf(personal, language),
     sections,
   };
+  if (format !== 'lebenslauf') return outline;
+  return {
+    ...outline,
+    title: LEBENSLAUF,
+    contacts: [],
+    facts: [],
+    sections: [...personalData(outline), ...sections],
+    closing: closingOf(visible),
+  };
 }
 
 export function hasHeader({
+  title,
   name,
   nameReading,
   headline,
@@ -63,5 +82,7 @@ export function hasHeader({
   contacts,
   facts,
 }: Outline): boolean {
-  return !!(name || nameReading || headline || photo) || contacts.length + facts.length > 0;
+  return (
+    !!(title || name || nameReading || headline || photo) || contacts.length + facts.length > 0
+  );
 }

@@ -1,11 +1,14 @@
 import type { Language } from '../../domain/language';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { ResumeTheme } from '../../domain/records/resume';
+import { isJapaneseForm, printedLanguage, type JapaneseForm } from '../../domain/resume/format';
 import { fold, joined } from '../../domain/text';
 import type { PrintDocument } from '../printDocument';
 import { RICH_TEXT_CSS } from '../richTextHtml';
 import { spacingOf } from './density';
 import { PAGE_NUMBER, runningHead } from './headerMarkup';
+import { japaneseForm } from './japanese/form';
+import { formDocument } from './japanese/formDocument';
 import { gutterWidth, resumeBlocks } from './markup';
 import { hasHeader, outlineOf } from './outline';
 import { BASE_CSS, CJK_CSS } from './themes/base';
@@ -21,13 +24,18 @@ import { WORDING } from './wording';
 
 const THEMES: Record<ResumeTheme, Theme> = { classic, modern, minimalist, skin, pink };
 
+const FORM_NAMES: Record<JapaneseForm, string> = { rirekisho: '履歴書', shokumu: '職務経歴書' };
+
 /**
  * What an employer sees as the file's name. The résumé's title is the user's own note, such as
  * "Copy of Acme", so it serves only when there is no name to print, and gives no hidden name away.
  */
 export function documentTitle(resume: Content<'resumes'>, fallbackLanguage: Language): string {
-  const { title, personal, hiddenFields, language } = withKnownValues('resumes', resume);
-  const { documentName } = WORDING[language ?? fallbackLanguage];
+  const known = withKnownValues('resumes', resume);
+  const { title, personal, hiddenFields, format } = known;
+  const documentName = isJapaneseForm(format)
+    ? FORM_NAMES[format]
+    : WORDING[printedLanguage(known, fallbackLanguage)].documentName;
   const name = personal.fullName.trim();
   if (name && !hiddenFields?.includes('fullName')) return joined([name, documentName], ' - ');
   const parts = fold(name).match(/[\p{L}\p{M}]{2,}/gu) ?? [];
@@ -42,7 +50,10 @@ export function resumeDocument(
   overrides: LookOverrides = {},
 ): PrintDocument {
   const resume = withKnownValues('resumes', stored);
-  const outline = outlineOf(visibleResume(resume, entries, fallbackLanguage));
+  const visible = visibleResume(resume, entries, fallbackLanguage);
+  const form = japaneseForm(visible);
+  if (form) return formDocument(form, documentTitle(resume, fallbackLanguage));
+  const outline = outlineOf(visible);
   const { language, photo } = outline;
   const theme = THEMES[resume.theme];
   const eastAsian = language === 'ja' || language === 'zh';
@@ -70,7 +81,7 @@ export function resumeDocument(
         footer: PAGE_NUMBER,
       },
     ],
-    images: photo ? [photo] : [],
+    images: [photo, outline.closing?.signature].flatMap(image => image ?? []),
     onePageSteps: resume.fitOnePage ? spacing.onePageSteps : undefined,
   };
 }

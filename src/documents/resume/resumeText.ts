@@ -9,7 +9,7 @@ import { bracketed, WORDING, type Wording } from './wording';
 const line = (pieces: Piece[]) => pieces.map(pieceText).join(' · ');
 const lines = (texts: string[], separator = '\n') => texts.filter(Boolean).join(separator);
 
-function proseText(node: RichNode): string {
+export function proseText(node: RichNode): string {
   const children = node.content ?? [];
   if (node.type === 'doc' || node.type === 'listItem') return lines(children.map(proseText));
   if (!LISTS.has(node.type)) return plainText(node).trim();
@@ -57,7 +57,13 @@ function itemText(item: OutlineItem, words: Wording): string {
 /** The words of the pages without their look, as hiring software reads them. */
 export function resumeText(outline: Outline): string {
   const { nameReading, name, headline, contacts, facts, sections, language } = outline;
-  const header = lines([nameReading, name, headline, ...[...contacts, ...facts].map(pieceText)]);
+  const header = lines([
+    outline.title,
+    nameReading,
+    name,
+    headline,
+    ...[...contacts, ...facts].map(pieceText),
+  ]);
   const bodies = sections.map(({ heading, items }) => {
     const gap = items[0]?.shape === 'listing' ? '\n' : '\n\n';
     return `${heading}\n${lines(
@@ -65,5 +71,6 @@ export function resumeText(outline: Outline): string {
       gap,
     )}`;
   });
-  return lines([header, ...bodies], '\n\n');
+  const closing = outline.closing ? lines([outline.closing.line, outline.closing.name]) : '';
+  return lines([header, ...bodies, closing], '\n\n');
 }

@@ -3,12 +3,14 @@ import type { Language } from '../../domain/language';
 import { isSectionId, type SectionId, type SectionKind } from '../../domain/records/entry';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
+import { printedLanguage } from '../../domain/resume/format';
 import { byOrder } from '../../domain/resume/order';
 import { sectionsOf } from '../../domain/resume/sections';
 import { saysSomething, strayFields } from '../../domain/resume/sectionTable';
 import { clean, fold } from '../../domain/text';
 import { groupBy } from '../../utils/collections';
 import { memoized } from '../../utils/memoized';
+import { conventionOf, type Convention } from './conventions';
 import { defaultHeading, type Heading } from './wording';
 
 type Entry = Content<'entries'>;
@@ -25,6 +27,7 @@ export interface VisibleSection {
 /** A résumé without what is hidden or empty. Pages, plain text and the export all start here. */
 export interface VisibleResume {
   language: Language;
+  convention: Convention;
   personal: Partial<Personal>;
   photo?: string;
   summaryHeading: string;
@@ -40,13 +43,22 @@ const visibleEntry = memoized((stored: Entry): Entry | undefined => {
   return omit(entry, ['hiddenBullets', ...stray]) as Entry;
 });
 
+/** A reading would spell out what is hidden. */
+const READINGS: Record<string, string | undefined> = {
+  fullName: 'nameReading',
+  region: 'addressReading',
+  city: 'addressReading',
+  street: 'addressReading',
+  contactAddress: 'contactAddressReading',
+};
+
 /** A hidden city also takes along a region or country of the same name, as Berlin's or Singapore's. */
 function visiblePersonal({ personal, hiddenFields = [] }: Content<'resumes'>): Partial<Personal> {
   const city = hiddenFields.includes('city') && fold(clean(personal.city));
   const namesakes = (['region', 'country'] as const).filter(
     field => city && fold(clean(personal[field])) === city,
   );
-  const hidden = [...hiddenFields, ...namesakes];
+  const hidden = [...hiddenFields, ...namesakes, ...hiddenFields.map(field => READINGS[field])];
   return Object.fromEntries(Object.entries(personal).filter(([field]) => !hidden.includes(field)));
 }
 
@@ -56,12 +68,13 @@ export function visibleResume(
   fallbackLanguage: Language,
 ): VisibleResume {
   const resume = withKnownValues('resumes', stored);
-  const language = resume.language ?? fallbackLanguage;
+  const language = printedLanguage(resume, fallbackLanguage);
   const headingOf = (kind: Heading, own?: string) => own?.trim() || defaultHeading(kind, language);
   const shown = entries.flatMap(entry => visibleEntry(entry) ?? []).sort(byOrder);
   const bySection = groupBy(shown, ({ section }) => section);
   return {
     language,
+    convention: conventionOf(resume, entries, fallbackLanguage),
     personal: visiblePersonal(resume),
     photo: resume.photoHidden ? undefined : resume.photoUri || undefined,
     summaryHeading: headingOf('summary', resume.headings?.summary),

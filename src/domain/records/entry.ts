@@ -106,6 +106,11 @@ export const entrySchema = openObject({
   role: optionalText,
   technologies: z.array(z.string()).optional(),
   credentialId: optionalText,
+  /** On a 履歴書, the person's own words in place of 入学 or 入社, and of 卒業 or 退社. */
+  joinedAs: optionalText,
+  leftAs: optionalText,
+  /** On a 職務経歴書, the employer's business and size. */
+  employerProfile: optionalText,
   /** The time that volunteering or a course takes. */
   commitment: optionalText,
   /** An award's rank or amount. */

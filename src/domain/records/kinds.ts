@@ -17,7 +17,7 @@ const ARTWORK = ['logoUri', 'signatureUri'];
 
 /** Every kind of record, parents before their children. A new one is a row here and a table in a migration. */
 const KIND_TABLE = {
-  resumes: { schema: resumeSchema, images: ['photoUri'] },
+  resumes: { schema: resumeSchema, images: ['photoUri', 'signatureUri'] },
   entries: { schema: entrySchema, parent: { kind: 'resumes', field: 'resumeId' } },
   applications: { schema: applicationSchema },
   statusEvents: {

@@ -10,6 +10,10 @@ import { STANDARD_SECTIONS } from './entry';
 export const RESUME_THEMES = ['classic', 'modern', 'minimalist', 'skin', 'pink'] as const;
 export type ResumeTheme = (typeof RESUME_THEMES)[number];
 
+/** The conventions of a country. The last two are Japan's 履歴書 and 職務経歴書. */
+export const RESUME_FORMATS = ['standard', 'us', 'lebenslauf', 'rirekisho', 'shokumu'] as const;
+export type ResumeFormat = (typeof RESUME_FORMATS)[number];
+
 export const DENSITIES = ['compact', 'normal', 'airy'] as const;
 export type Density = (typeof DENSITIES)[number];
 
@@ -36,6 +40,12 @@ const personalSchema = openObject({
   birthDate: calendarDateSchema.optional(),
   birthPlace: optionalText,
   nationality: optionalText,
+  gender: optionalText,
+  addressReading: optionalText,
+  /** Where an employer should write or call, if not at home. */
+  contactAddress: optionalText,
+  contactAddressReading: optionalText,
+  contactPhone: optionalText,
 });
 export type Personal = z.infer<typeof personalSchema>;
 export type PersonalField = keyof Personal;
@@ -63,6 +73,17 @@ export const resumeSchema = openObject({
   createdAt: instantSchema,
   /** Absent in a résumé from elsewhere, which then follows the interface. */
   language: z.enum(LANGUAGES).optional(),
+  format: z.enum(RESUME_FORMATS).optional(),
+  /** The date on a Japanese form or under a Lebenslauf. Without one, the day of printing. */
+  statedDate: calendarDateSchema.optional(),
+  eraYears: z.boolean().optional(),
+  /** 志望の動機, 本人希望記入欄 and 自己PR, as plain lines. */
+  motivation: optionalText,
+  requests: optionalText,
+  selfPromotion: optionalText,
+  withClosing: z.boolean().optional(),
+  closingPlace: optionalText,
+  signatureUri: imageSchema.optional(),
   density: z.enum(DENSITIES).optional(),
   fitOnePage: z.boolean().optional(),
   photoHidden: z.boolean().optional(),

@@ -10,6 +10,7 @@ import {
   type Personal,
 } from '../../domain/records/resume';
 import { isFilled, type NewEntry } from '../../domain/resume/content';
+import { RIREKISHO_ONLY } from '../../domain/resume/format';
 import { withSection } from '../../domain/resume/sections';
 import { clean, fold, truncate } from '../../domain/text';
 import { UserError } from '../../domain/userError';
@@ -68,6 +69,7 @@ function readBasics(basics: Source): { personal: Personal; photoUri?: string } {
       ...basics.object('location', readAddress, 'city'),
       links: links.length > 0 ? links : undefined,
       birthDate: readDate(basics, 'birthDate', 'birthDate', 'dateOfBirth', 'birthday'),
+      ...Object.fromEntries(RIREKISHO_ONLY.map(name => [name, basics.text(name)])),
       birthPlace: basics.text('birthPlace', 'placeOfBirth'),
       nationality: basics.text('nationality'),
       summary: readProse(basics, ['summary'], ['highlights'], 'summary'),

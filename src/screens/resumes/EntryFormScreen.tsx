@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
@@ -7,7 +7,6 @@ import { Notice } from '../../components/feedback/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useDraft, useDraftSelector } from '../../hooks/useDraft';
 import { discardIfEmpty } from '../../db/repositories/entries';
-import { kindOf } from '../../domain/records/entry';
 import type { Content } from '../../domain/records/kinds';
 import { isEmptyEntry, isFilled } from '../../domain/resume/content';
 import { hiddenAfterEdit } from '../../domain/resume/descriptionLines';
@@ -15,12 +14,12 @@ import { sectionOf } from '../../domain/resume/sections';
 import type { ScreenProps } from '../../navigation/types';
 import { useResumeEditor, useOpenForm } from './editor/editorContext';
 import { newEntryRoute, useEntryActions } from './editor/useEntryActions';
-import { useResumeLanguage } from './editor/useResumeDraft';
+import { useResumeFormat, useResumeLanguage } from './editor/useResumeDraft';
 import { ArrangeButton } from './form/ArrangeButton';
-import { ENTRY_FORMS } from './form/entryFields';
 import { FieldsForm } from './form/FieldsForm';
 import { FormFrame } from './form/FormFrame';
 import { StrayFields } from './form/StrayFields';
+import { entryFieldsIn } from './format/entryFieldsIn';
 import { sectionName } from './sections/sectionNames';
 
 type Props = ScreenProps<'EntryForm'>;
@@ -48,6 +47,8 @@ function EntryFields({ route }: Props) {
   const { t } = useTranslation();
   const run = useAction();
   const language = useResumeLanguage();
+  const format = useResumeFormat();
+  const fields = useMemo(() => entryFieldsIn(format, section), [format, section]);
   const draft = useDraft('entries', id);
   const entry = draft.value;
 
@@ -99,7 +100,7 @@ function EntryFields({ route }: Props) {
       {entry.hidden && !entry.conflictOf && <Notice message={t('resume.hiddenNote')} />}
       <FieldsForm
         {...form}
-        fields={ENTRY_FORMS[kindOf(section)].fields}
+        fields={fields}
         expanded={hiddenCount > 0 && !entry.description}
         under={{ description: arrange }}
       />

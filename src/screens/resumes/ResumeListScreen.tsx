@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { showNotice } from '../../components/feedback/notices';
 import { showMenu } from '../../components/overlays/prompts';
+import { FIRST_FORMAT } from '../../domain/resume/format';
 import { useAction } from '../../hooks/useAction';
 import { startDraft } from '../../hooks/useDraft';
 import {
@@ -30,7 +31,10 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
   function create() {
     // The second half of a double tap must not start a second résumé.
     if (!navigation.isFocused()) return;
-    const resume = newResume({ title: t('resume.defaultTitle'), language, paperSize }, Date.now());
+    const resume = newResume(
+      { title: t('resume.defaultTitle'), language, paperSize, format: FIRST_FORMAT[language] },
+      Date.now(),
+    );
     navigation.navigate('ResumeEditor', { id: startDraft('resumes', resume), isNew: true });
   }
 

@@ -66,9 +66,7 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
     },
   ];
 
-  const chips = (
-    <ThemeChips {...printed} plain={!wide && setupOpen} onChange={theme => update({ theme })} />
-  );
+  const chips = <ThemeChips {...printed} plain={!wide && setupOpen} onChange={update} />;
   const setup = <PageSetup resume={resume} onChange={update} />;
   const warning = unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />;
   const buttons = <OutputButtons pages={pages} />;

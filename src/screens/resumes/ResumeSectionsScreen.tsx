@@ -27,6 +27,7 @@ import { PersonalSection } from './editor/PersonalSection';
 import { ProfileHeader } from './editor/ProfileHeader';
 import { ShowPagesButton } from './editor/ShowPagesButton';
 import { useResumeDraft, type ReadyResume } from './editor/useResumeDraft';
+import { FormatCard } from './format/FormatCard';
 import { AddSection } from './sections/AddSection';
 import { EntryList, NO_ENTRIES } from './sections/EntryList';
 import { EntrySection } from './sections/EntrySection';
@@ -89,6 +90,7 @@ function Sections({ draft, language, entries }: Props) {
               contents={{ resumes: [draft.value], entries: entries.map(({ value }) => value) }}
             />
             <DetailsSection titleRef={titleInput} draft={draft} language={language} />
+            <FormatCard draft={draft} />
             <CompletenessCard
               onTitle={() => titleInput.current?.focus()}
               draft={draft}

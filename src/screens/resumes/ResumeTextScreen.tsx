@@ -6,10 +6,9 @@ import { DraftFallback } from '../../components/feedback/LoadState';
 import { Notice } from '../../components/feedback/Notice';
 import { FormScreen } from '../../components/layout/Screen';
 import { Text } from '../../components/layout/Text';
+import { visibleText } from '../../documents/resume/japanese/form';
 import { useAction } from '../../hooks/useAction';
-import { outlineOf } from '../../documents/resume/outline';
 import { documentTitle } from '../../documents/resume/resumeDocument';
-import { resumeText } from '../../documents/resume/resumeText';
 import { visibleResume } from '../../documents/resume/visible';
 import { fileName } from '../../domain/fileName';
 import type { ScreenProps } from '../../navigation/types';
@@ -31,7 +30,7 @@ export default function ResumeTextScreen({ route }: ScreenProps<'ResumeText'>) {
     );
 
   const visible = visibleResume(printed.resume, printed.entries, language);
-  const text = resumeText(outlineOf(visible));
+  const text = visibleText(visible);
   const name = fileName(documentTitle(printed.resume, language), 'txt');
   const share = () => run(() => shareFile({ name, type: 'text/plain', text: `${text}\n` }));
   return (

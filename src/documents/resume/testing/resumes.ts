@@ -1,6 +1,5 @@
 import { bullets, doc, marked, p } from '../../../testing/richText';
-import { outlineOf } from '../outline';
-import { resumeText } from '../resumeText';
+import { visibleText } from '../japanese/form';
 import { visibleResume } from '../visible';
 
 /** The first two arguments of `resumeDocument`, from as few fields as a test cares about. */
@@ -289,4 +288,4 @@ export const chinese = (more = {}) =>
   );
 
 export const textOf = ([resume, entries]: [any, any[]], interfaceLanguage: any = 'en') =>
-  resumeText(outlineOf(visibleResume(resume, entries, interfaceLanguage)));
+  visibleText(visibleResume(resume, entries, interfaceLanguage));

@@ -73,6 +73,16 @@ export const BASE_CSS = `
 .listing { padding-top: calc(var(--gap) * 0.3); }
 .group, .in-language .what { font-weight: 600; }
 
+.document-title { font-size: 1.3em; font-weight: 600; letter-spacing: 0.03em; color: var(--quiet); }
+.who > .document-title { margin-bottom: 0.35em; }
+.listing.in-personal { display: flex; }
+.listing.in-personal + .in-personal { padding-top: calc(var(--gap) * 0.1); }
+.in-personal > .group { flex: none; width: 12.5em; padding-right: var(--apart); }
+.in-personal > .item { min-width: 0; }
+.signed { padding-top: calc(var(--gap) * 2); break-inside: avoid; }
+.signature { display: flex; align-items: center; height: 60px; }
+.signature img { max-width: 220px; max-height: 54px; }
+
 .running, .folio { padding: 0 var(--right) 0 var(--left); font-size: 10.5px; line-height: 14px; color: var(--quiet); text-align: right; }
 .running { padding-top: 22px; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; }
 .folio { padding-bottom: 18px; }

@@ -2,7 +2,7 @@ import { CJK, type Wording } from './shape';
 
 export const ja: Wording = {
   ...CJK,
-  documentName: '履歴書',
+  documentName: 'レジュメ',
   headings: {
     summary: '職務要約',
     experience: '職歴',

@@ -4,6 +4,7 @@ import { AttentionMark } from '../../../components/feedback/AttentionMark';
 import { ListCard } from '../../../components/layout/Card';
 import { IconButton } from '../../../components/controls/IconButton';
 import { Text } from '../../../components/layout/Text';
+import { isJapaneseForm } from '../../../domain/resume/format';
 import { useDates } from '../../../hooks/useDates';
 import type { Database } from '../../../db/database';
 import { findLive } from '../../../db/records';
@@ -29,9 +30,12 @@ export function ResumeCard({ resume, onOpen, onMenu }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const dates = useDates();
-  const { id, title, targetPosition, theme, revision, updatedAt, unfinished } = resume;
+  const { id, title, targetPosition, theme, format, revision, updatedAt, unfinished } = resume;
   const language = useSetting('uiLanguage');
-  const facts = `${t(`theme.${theme}`, { defaultValue: theme })} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
+  const look = isJapaneseForm(format)
+    ? t(`format.${format}`)
+    : t(`theme.${theme}`, { defaultValue: theme });
+  const facts = `${look} · ${t('common.updated', { date: dates.day(updatedAt) })}`;
   return (
     <ListCard
       label={title}

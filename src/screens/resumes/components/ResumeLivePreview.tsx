@@ -1,20 +1,21 @@
-import { memo } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ResumeTheme } from '../../../domain/records/resume';
 import { usePaced } from '../../../hooks/usePaced';
 import { PACE } from '../../../utils/pace';
 import { space } from '../../../theme';
 import { ResumePages, type ResumePagesProps } from './ResumePages';
 import { ThemeChips } from './ThemeChips';
 
-type Props = Omit<ResumePagesProps, 'ref'> & { onThemeChange: (theme: ResumeTheme) => void };
+type Props = Omit<ResumePagesProps, 'ref'> & {
+  onThemeChange: ComponentProps<typeof ThemeChips>['onChange'];
+};
 
 const Pages = memo(ResumePages);
 
 /** The pages beside an editor, under the theme chips. A new theme shows at once. */
 export function ResumeLivePreview({ resume, entries, onThemeChange, onLayout }: Props) {
   const shown = {
-    resume: usePaced(resume, PACE.preview, resume.theme),
+    resume: usePaced(resume, PACE.preview, `${resume.theme} ${resume.format}`),
     entries: usePaced(entries, PACE.preview),
   };
   return (

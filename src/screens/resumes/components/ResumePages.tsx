@@ -5,9 +5,11 @@ import { Notice } from '../../../components/feedback/Notice';
 import type { PageLayout } from '../../../documents/printDocument';
 import { resumeDocument } from '../../../documents/resume/resumeDocument';
 import type { Content } from '../../../domain/records/kinds';
+import { isJapaneseForm } from '../../../domain/resume/format';
 import { useSetting } from '../../../redux/settings';
 import { space, useColors } from '../../../theme';
 import { PagePreview, type PagePreviewHandle } from '../../shared/PagePreview';
+import { FormatNotice } from '../format/FormatNotice';
 
 export type ResumePagesProps = {
   resume: Content<'resumes'>;
@@ -27,7 +29,7 @@ export function ResumePages({ resume, entries, onLayout, ref }: ResumePagesProps
   );
   const [fits, setFits] = useState(true);
   const empty = document.parts.every(part => part.blocks.length === 0);
-  const overflows = resume.fitOnePage && !fits;
+  const overflows = resume.fitOnePage && !fits && !isJapaneseForm(resume.format);
   return (
     <View style={[styles.fill, { backgroundColor: colors.recessed }]}>
       {empty || overflows ? (
@@ -38,6 +40,7 @@ export function ResumePages({ resume, entries, onLayout, ref }: ResumePagesProps
           />
         </View>
       ) : null}
+      <FormatNotice resume={resume} entries={entries} />
       <PagePreview
         ref={ref}
         document={document}

@@ -1,21 +1,24 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipRow } from '../../../components/controls/ChipGroup';
 import { openingDocument } from '../../../documents/resume/openingDocument';
 import { newId } from '../../../domain/ids';
 import type { Content } from '../../../domain/records/kinds';
 import { RESUME_THEMES, type ResumeTheme } from '../../../domain/records/resume';
+import { isJapaneseForm, withTheme } from '../../../domain/resume/format';
 import { usePaced } from '../../../hooks/usePaced';
 import { useSetting } from '../../../redux/settings';
+import { space } from '../../../theme';
 import { PACE } from '../../../utils/pace';
 import { Thumbnail } from '../../shared/thumbnails/Thumbnail';
+import { FormatChips } from '../format/FormatChips';
 
 type Props = {
   resume: Content<'resumes'>;
   entries: readonly Content<'entries'>[];
-  onChange: (theme: ResumeTheme) => void;
+  onChange: (patch: Partial<Pick<Content<'resumes'>, 'theme' | 'format'>>) => void;
   /** Names only, where the pages need the room. */
   plain?: boolean;
 };
@@ -24,34 +27,46 @@ type Props = {
 const ONE_LINE_WIDTH = 360;
 const THUMBNAIL_WIDTH = 52;
 
-/** The themes, each with the person's own first page. */
+/** The themes, each with the person's own first page, under the formats of the résumé's language. */
 export function ThemeChips({ resume, entries, onChange, plain }: Props) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const language = useSetting('uiLanguage');
   const fits = width / fontScale >= ONE_LINE_WIDTH;
+  const themed = !isJapaneseForm(resume.format);
   const settled = usePaced({ resume, entries, language }, PACE.thumbnail);
   const pictured = useMemo(() => ({ ...settled, version: newId() }), [settled]);
   const thumbnail = (theme: ResumeTheme) => (
     <Thumbnail
       name={`resumes/${resume.id}/${theme}`}
       version={pictured.version}
-      document={() => openingDocument({ ...pictured.resume, theme }, pictured.entries, language)}
+      document={() =>
+        openingDocument(
+          { ...pictured.resume, ...withTheme(pictured.resume, theme) },
+          pictured.entries,
+          language,
+        )
+      }
       width={THUMBNAIL_WIDTH}
     />
   );
   return (
-    <ChipRow label={t('theme.label')} compact={fits} scroll={!fits}>
-      {RESUME_THEMES.map(theme => (
-        <Chip
-          key={theme}
-          label={t(`theme.${theme}`)}
-          compact={fits}
-          picture={!plain && thumbnail(theme)}
-          selected={theme === resume.theme}
-          onPress={() => onChange(theme)}
-        />
-      ))}
-    </ChipRow>
+    <View style={styles.rows}>
+      <FormatChips resume={resume} onChange={onChange} />
+      <ChipRow label={t('theme.label')} compact={fits} scroll={!fits}>
+        {RESUME_THEMES.map(theme => (
+          <Chip
+            key={theme}
+            label={t(`theme.${theme}`)}
+            compact={fits}
+            picture={themed && !plain && thumbnail(theme)}
+            selected={themed && theme === resume.theme}
+            onPress={() => onChange(withTheme(resume, theme))}
+          />
+        ))}
+      </ChipRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ rows: { gap: space.sm } });

@@ -6,6 +6,7 @@ import { choose } from '../../../components/overlays/prompts';
 import { Row } from '../../../components/controls/Row';
 import { TextField } from '../../../components/controls/TextField';
 import { LANGUAGE_CHOICES, LANGUAGE_NAMES, type Language } from '../../../domain/language';
+import { withLanguage } from '../../../domain/resume/format';
 import { describeInvalid } from '../../../i18n/describeError';
 import { space } from '../../../theme';
 import { nextKey } from '../form/textFields';
@@ -31,7 +32,7 @@ export function DetailsSection({ draft, language, titleRef }: Props) {
       t('resume.language'),
       LANGUAGE_CHOICES.map(choice => ({ ...choice, selected: choice.value === language })),
     );
-    if (chosen) draft.update({ language: chosen });
+    if (chosen) draft.update(withLanguage(draft.value, chosen));
   }
 
   return (

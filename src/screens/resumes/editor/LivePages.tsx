@@ -1,7 +1,5 @@
 import { DraftFallback, QueryState } from '../../../components/feedback/LoadState';
 import { useDraft } from '../../../hooks/useDraft';
-import { useLatestCallback } from '../../../hooks/useLatestCallback';
-import type { ResumeTheme } from '../../../domain/records/resume';
 import type { PageFill } from '../../../domain/resume/advice';
 import { isEmptyEntry } from '../../../domain/resume/content';
 import { useResumeEntries } from '../../../redux/queries/resumes';
@@ -20,7 +18,6 @@ export function LivePages({ resumeId, entryId = '', onLayout }: Props) {
   const query = useResumeEntries(resumeId);
   const others = query.data?.filter(({ id }) => id !== edited?.id);
   const entries = others && edited && !isEmptyEntry(edited) ? [...others, edited] : others;
-  const changeTheme = useLatestCallback((theme: ResumeTheme) => draft.update({ theme }));
 
   if (!draft.finished) return <DraftFallback draft={draft} />;
   if (!entries) return <QueryState query={query} />;
@@ -28,7 +25,7 @@ export function LivePages({ resumeId, entryId = '', onLayout }: Props) {
     <ResumeLivePreview
       resume={draft.finished}
       entries={entries}
-      onThemeChange={changeTheme}
+      onThemeChange={draft.update}
       onLayout={onLayout}
     />
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/controls/IconButton';
 import { Icon } from '../../../components/layout/Icon';
 import { offerUndo } from '../../../components/feedback/notices';
 import { showMenu } from '../../../components/overlays/prompts';
@@ -10,7 +11,7 @@ import { useImagePicker } from '../../../hooks/useImagePicker';
 import type { Navigation } from '../../../navigation/types';
 import { useStoredImage } from '../../../redux/queries/images';
 import { column, radius, shadows, space, useColors } from '../../../theme';
-import type { ReadyResume } from './useResumeDraft';
+import { useResumeFormat, type ReadyResume } from './useResumeDraft';
 
 /** The brand-coloured head of the editor: the photo with its sheet, the name and the headline. */
 export function ProfileHeader({ draft }: { draft: ReadyResume }) {
@@ -20,6 +21,7 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
   const { pickPhoto, overlay } = useImagePicker();
   const { photoUri, photoHidden, personal } = draft.value;
   const photo = useStoredImage(photoUri);
+  const photoless = useResumeFormat() === 'us' && !photoUri;
   const name = personal.fullName.trim() || t('personal.yourName');
 
   async function pick(source: 'camera' | 'library') {
@@ -41,7 +43,7 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
     { label: t('resume.photo.remove'), icon: 'trash-outline', danger: true, onPress: remove },
   ];
   const openSheet = () =>
-    showMenu(t('resume.photo.title'), [
+    showMenu(t(photoless ? 'resume.photo.unusual' : 'resume.photo.title'), [
       {
         label: t('resume.photo.camera'),
         icon: 'camera-outline',
@@ -58,34 +60,36 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
   return (
     <View style={[styles.header, { backgroundColor: colors.brand }]}>
       <View style={[column, styles.content]}>
-        <Pressable
-          role="button"
-          aria-label={photoUri ? t('resume.photo.change') : t('resume.photo.add')}
-          onPress={openSheet}
-          style={({ pressed }) => pressed && styles.pressed}
-        >
-          <View
-            style={[
-              styles.centred,
-              styles.frame,
-              { borderColor: colors.onBrand, backgroundColor: colors.brandPressed },
-            ]}
+        {!photoless && (
+          <Pressable
+            role="button"
+            aria-label={photoUri ? t('resume.photo.change') : t('resume.photo.add')}
+            onPress={openSheet}
+            style={({ pressed }) => pressed && styles.pressed}
           >
-            {photo ? (
-              <Image
-                aria-hidden
-                source={{ uri: photo }}
-                style={[StyleSheet.absoluteFill, photoHidden && styles.faded]}
-              />
-            ) : (
-              <Icon name="person" size={36} color={colors.onBrand} />
-            )}
-            {photo && photoHidden && <Icon name="eye-off" size={26} color={colors.onBrand} />}
-          </View>
-          <View style={[styles.centred, styles.badge, { backgroundColor: colors.onBrand }]}>
-            <Icon name="camera" size={16} color={colors.brand} />
-          </View>
-        </Pressable>
+            <View
+              style={[
+                styles.centred,
+                styles.frame,
+                { borderColor: colors.onBrand, backgroundColor: colors.brandPressed },
+              ]}
+            >
+              {photo ? (
+                <Image
+                  aria-hidden
+                  source={{ uri: photo }}
+                  style={[StyleSheet.absoluteFill, photoHidden && styles.faded]}
+                />
+              ) : (
+                <Icon name="person" size={36} color={colors.onBrand} />
+              )}
+              {photo && photoHidden && <Icon name="eye-off" size={26} color={colors.onBrand} />}
+            </View>
+            <View style={[styles.centred, styles.badge, { backgroundColor: colors.onBrand }]}>
+              <Icon name="camera" size={16} color={colors.brand} />
+            </View>
+          </Pressable>
+        )}
         <Pressable
           role="button"
           aria-label={name}
@@ -102,6 +106,14 @@ export function ProfileHeader({ draft }: { draft: ReadyResume }) {
             </Text>
           ) : null}
         </Pressable>
+        {photoless && (
+          <IconButton
+            icon="camera-outline"
+            color={colors.onBrand}
+            label={t('resume.photo.add')}
+            onPress={openSheet}
+          />
+        )}
       </View>
       {overlay}
     </View>

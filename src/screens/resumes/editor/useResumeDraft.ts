@@ -1,4 +1,5 @@
 import { LANGUAGES } from '../../../domain/language';
+import { formatOf, printedLanguage } from '../../../domain/resume/format';
 import { useDraft, useDraftSelector, type Draft } from '../../../hooks/useDraft';
 import { useSetting } from '../../../redux/settings';
 import { useResumeEditor } from './editorContext';
@@ -7,9 +8,20 @@ export type ReadyResume = Draft<'resumes'> & { status: 'ready' };
 
 /** The language that the editor's résumé prints in. */
 export function useResumeLanguage() {
-  const own = useDraftSelector('resumes', useResumeEditor().resumeId, ({ language }) => language);
   const uiLanguage = useSetting('uiLanguage');
+  const own = useDraftSelector('resumes', useResumeEditor().resumeId, resume =>
+    printedLanguage(resume, uiLanguage),
+  );
   return LANGUAGES.find(known => known === own) ?? uiLanguage;
+}
+
+export function useResumeFormat() {
+  const uiLanguage = useSetting('uiLanguage');
+  return (
+    useDraftSelector('resumes', useResumeEditor().resumeId, resume =>
+      formatOf(resume, uiLanguage),
+    ) ?? 'standard'
+  );
 }
 
 /** The résumé that the editor has open, and its language. */
