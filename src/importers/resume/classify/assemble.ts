@@ -9,6 +9,7 @@ import {
 import { WORDING } from '../../../documents/resume/wording';
 import { isCapitals } from '../../wording';
 import type { Leftover } from '../importedResume';
+import type { Styles } from './entries/names';
 import type { Found } from './found';
 import { readSection, type Section } from './readSection';
 import { lettersOf, plain } from './vocabulary/terms';
@@ -55,6 +56,7 @@ export function assemble(sections: Section[], language: Language | undefined) {
   const all: Found[] = [];
   const leftovers: Leftover[] = [];
   const headings = new Map<SectionId | 'summary', string>();
+  const styles: Styles = new Map();
   let fields: SectionFields = {};
   const leave = (text: string, place: string[]) =>
     leftovers.push({ reason: 'noPlace', text, place });
@@ -72,7 +74,7 @@ export function assemble(sections: Section[], language: Language | undefined) {
       fields = { ...fields, ...withSection(fields, topic, { onRequest: true }) };
       return void headings.set(topic, heading);
     }
-    const { entries, rest } = readSection({ ...section, group: section.group && heading });
+    const { entries, rest } = readSection({ ...section, group: section.group && heading }, styles);
     for (const text of rest) leave(text, [heading]);
     const kind = entries[0] && kindOf(entries[0].entry.section);
     const own = entries.filter(({ entry }) => entry.section === kind);

@@ -11,7 +11,8 @@ import { bare, hasWords, joinedBy, slice, type Line } from './lines/phrase';
 import { findName, type Name } from './personal/name';
 import type { Section } from './readSection';
 import { topicNamed } from './vocabulary/headings';
-import { lettersOf } from './vocabulary/terms';
+import { isDocumentName } from './vocabulary/work';
+import { lettersOf, plain } from './vocabulary/terms';
 
 /** A document cut at its name and its headings. */
 export interface Outline {
@@ -48,6 +49,19 @@ const withoutDateHeads = (line: Line): Line => ({
   ...slice(line, /^年\s?月\t/.exec(line.text)?.[0].length ?? 0),
 });
 
+const PAGE_NUMBER =
+  /(?:\b(?:page|seite|pagina) |第)?\b\d\d?\b(?: ?(?:\/|of|von|de|sur) ?\d\d?\b)?(?: ?(?:ページ|页))?/;
+
+/** "Ann Lee – Page 2 of 3", which the reader leaves in the text where only one page has it. */
+function isPageMark(text: string, name: string): boolean {
+  if (text.length > name.length + 50) return false;
+  const number = PAGE_NUMBER.exec(plain(text));
+  const rest = plain(text).replace(PAGE_NUMBER, '');
+  const words = lettersOf(rest).replace(lettersOf(name), '');
+  const isMarked = /\p{L}/u.test(number?.[0] ?? '') || words !== lettersOf(rest);
+  return isMarked && !/\d/.test(rest) && (!words || isDocumentName(words));
+}
+
 const ORNAMENTS = /^(?:[^\p{L}\d¿]|\d\d?[.)]\s)+|[^\p{L}\d)）?]+$/gu;
 
 export function outlineOf({ blocks, asides, bodySize }: SourceDocument): Outline {
@@ -75,10 +89,12 @@ export function outlineOf({ blocks, asides, bodySize }: SourceDocument): Outline
     ),
     openings: [],
     sections: [],
-    margins: margins.filter(line => !name?.lines.has(line)),
+    margins: margins.filter(
+      line => !name?.lines.has(line) && !isPageMark(line.text, name?.text ?? ''),
+    ),
     unseen: linesOf(false).map(textOf),
   };
-  const nameInMargin = outline.margins.length < margins.length;
+  const nameInMargin = margins.some(line => name?.lines.has(line));
   for (const lines of columns) {
     let open = nameInMargin && lines === columns[0] ? outline.underName : [];
     if (open !== outline.underName) outline.openings.push(open);
@@ -88,6 +104,8 @@ export function outlineOf({ blocks, asides, bodySize }: SourceDocument): Outline
       const isLabel = heading?.plain && heading.topic === 'skill' && section?.topic === 'skill';
       const isHeadline = !heading?.topic && open === outline.underName && open.length === 0;
       if (name?.lines.has(line)) [open, section] = [outline.underName, undefined];
+      else if (isPageMark(line.text, name?.text ?? '') && (section || /\d/.test(line.text)))
+        continue;
       else if (
         HISTORY_HEAD.test(line.text) &&
         /^(education|experience)$/.test(section?.topic ?? '')

@@ -1,6 +1,7 @@
 import { groupBy, shareOf } from '../../../utils/collections';
 import { isHistory, readHistory, withFormDate } from './entries/history';
 import { readItems } from './entries/items';
+import type { Styles } from './entries/names';
 import { readPosts } from './entries/posts';
 import { rowsOf } from './entries/rows';
 import { asLine, found, richTextOfLines, textOf, type Found } from './found';
@@ -94,16 +95,16 @@ function readOwn(lines: Line[]): Found[] {
     : [found('ownText', { description: richTextOfLines(lines) })];
 }
 
-export function readSection(section: Section): Read {
+export function readSection(section: Section, styles: Styles): Read {
   const { topic, heading } = section;
   const isPost = topic === 'experience' || topic === 'education' || topic === 'volunteering';
   const lines = (isPost ? section.lines : downColumns(section.lines)).map(withFormDate);
   switch (topic) {
     case 'experience':
     case 'education':
-      return only(isHistory(lines) ? readHistory(lines, topic) : readPosts(lines, topic));
+      return only(isHistory(lines) ? readHistory(lines, topic) : readPosts(lines, topic, styles));
     case 'volunteering':
-      return only(readPosts(lines, topic));
+      return only(readPosts(lines, topic, styles));
     case 'project':
     case 'certification':
     case 'award':

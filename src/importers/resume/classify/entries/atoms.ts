@@ -115,7 +115,7 @@ export function balanced(phrase: Phrase): Phrase {
   return opens === 0 ? phrase : trimmed(phrase, opens > 0 ? /[\s(（[]/ : /[\s)）\]]/);
 }
 
-export function atomsOf(source: Phrase, row: number): Atom[] {
+export function atomsOf(source: Phrase, row: number, opensLine: boolean): Atom[] {
   const atoms: Atom[] = [];
   let from = 0;
   let joint: number = JOINT.line;
@@ -127,7 +127,11 @@ export function atomsOf(source: Phrase, row: number): Atom[] {
     const label =
       cut.to < length && !pending ? entryLabel(source.text.slice(from).trimStart()) : undefined;
     if (cut.from <= from || !hasWords(part)) joint = Math.max(joint, cut.joint);
-    else if (label?.certain && part.text.length <= label.length)
+    else if (
+      label?.certain &&
+      part.text.length <= label.length &&
+      (/[:：]/.test(source.text.slice(cut.from, cut.to)) || (from === 0 && opensLine))
+    )
       pending = { label: label.field, labelFrom: from };
     else {
       if (before && joint === JOINT.comma && isLegalForm(part.text))

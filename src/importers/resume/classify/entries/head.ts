@@ -30,6 +30,8 @@ export interface Head {
   body: Line[];
   period?: Period & { written: string };
   values: Partial<NewEntry>;
+  /** The row in which its place stood. */
+  placeRow?: number;
   leftovers: Found['leftovers'];
 }
 
@@ -98,7 +100,12 @@ function takePlace(head: Head): void {
     }),
   );
   const [best] = places.sort((a, b) => b.length - a.length);
-  if (best && best.length < head.atoms.length) head.values.location = take(head, best);
+  if (best && best.length < head.atoms.length) takeAsPlace(head, best);
+}
+
+export function takeAsPlace(head: Head, atoms: Atom[]): void {
+  head.placeRow = atoms[0]?.row;
+  head.values.location = take(head, atoms);
 }
 
 const GRADE = /^(?:C?GPA|Note|Nota|Grade)\s+(?=\d)|\s+C?GPA$/i;
@@ -205,7 +212,7 @@ export function headOf(rows: Row[], details: Details): Head {
         entryLabel(part.text)?.length === part.text.length
       )
         continue;
-      const atoms = atomsOf(part, index);
+      const atoms = atomsOf(part, index, !takes);
       if (atoms.length > MOST_ATOMS) head.body.push(asLine(part));
       else head.atoms.push(...atoms);
     }

@@ -67,7 +67,12 @@ function takeProjectFacts(head: Head): void {
       values.technologies = unit.map(textOf);
       take(head, unit);
     } else if (!isName(unit)) continue;
-    else if (!values.role && namesRole(text) && wordCount(text) <= 5)
+    else if (
+      !values.role &&
+      (namesRole(text)
+        ? wordCount(text) <= 5
+        : unit[0].row === 1 && wordCount(text) <= 3 && head.rows[1]?.line.text.includes(' · '))
+    )
       values.role = take(head, unit);
     else if (!values.organisation && (withRole || (postLeaning(text) < 0 && wordCount(text) <= 4)))
       values.organisation = take(head, unit);

@@ -57,9 +57,11 @@ export interface Names {
   unsure: boolean;
 }
 
+export type Styles = Map<string, number>;
+
 /** What the section's entries have in common, each from -1 (organisation) to 1 (title). */
-export interface Habits {
-  styles: Map<string, number>;
+interface Habits {
+  styles: Styles;
   titleFirst: number;
 }
 
@@ -185,9 +187,12 @@ function habitsOf(chosen: Names[]): Habits {
 }
 
 /** Gives a way to name each of the heads, once their words have shown the section's habits. */
-export function namer(heads: Head[], leaning: Leaning) {
+export function namer(heads: Head[], leaning: Leaning, known: Styles) {
   const spans = new Map(heads.map(head => [head, spansOf(head, leaning)]));
   const namesOf = (head: Head, habits: Habits) => choose(head, spans.get(head) ?? [], habits);
   const habits = habitsOf(heads.map(head => namesOf(head, { styles: new Map(), titleFirst: 0 })));
+  for (const [style, vote] of known)
+    if (!habits.styles.has(style)) habits.styles.set(style, vote / 2);
+  for (const [style, vote] of habits.styles) if (!known.has(style)) known.set(style, vote);
   return (head: Head) => namesOf(head, habits);
 }

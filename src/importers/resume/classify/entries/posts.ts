@@ -1,12 +1,14 @@
 import type { NewEntry } from '../../../../domain/resume/content';
 import { hasCjk } from '../../../pdf/text/characters';
-import { textOf, type Found } from '../found';
+import { joined } from '../../../../domain/text';
+import type { Found } from '../found';
+import { withEmployers } from './employers';
 import { hrefOf, isProse, wordCount, type Line } from '../lines/phrase';
 import { namesDegree } from '../vocabulary/work';
 import { isBracketed, JOINT, spanOf, type Atom } from './atoms';
 import { finish } from './finish';
-import { couldBeTown, headOf, take, unitsOf, type Details, type Head } from './head';
-import { degreeLeaning, namer, postLeaning, type Names } from './names';
+import { couldBeTown, headOf, take, takeAsPlace, unitsOf, type Details, type Head } from './head';
+import { degreeLeaning, namer, postLeaning, type Names, type Styles } from './names';
 import { rowsOf } from './rows';
 import { segment } from './segment';
 
@@ -74,99 +76,27 @@ function takeNames(head: Head, { title, organisation }: Names, isDegree: boolean
       all.indexOf(first) > Math.min(title?.to ?? 9, organisation?.to ?? 9) &&
       (inRowOf(organisation) || inRowOf(title) || !!head.rows[first.row]?.period)
     )
-      values.location = take(head, unit);
+      takeAsPlace(head, unit);
   }
 }
 
-/** An employer with its roles beneath: the first entry names it, and the others do not. */
-function shareEmployers(heads: Head[], nameOf: (head: Head) => Names): [Head, Names][] {
-  const named: [Head, Names][] = [];
-  let employer: Head | undefined;
-  let shared: Partial<NewEntry> | undefined;
-  heads.forEach((head, index) => {
-    let names = nameOf(head);
-    const next = heads[index + 1];
-    const isEmployer = (one: Names) =>
-      !!one.organisation &&
-      (!one.title ||
-        (one.title.asTitle < 2.5 && one.title.atoms[0]?.row === one.organisation.atoms[0]?.row));
-    const isRole = (one: Names, of: Head) =>
-      !!one.title &&
-      !of.values.organisation &&
-      (!one.organisation ||
-        (one.organisation.asOrganisation < 4.5 &&
-          one.organisation.atoms[0]?.source === one.title.atoms[0]?.source &&
-          one.organisation.style === one.title.style));
-    const standsAlone =
-      !names.organisation &&
-      !!names.title &&
-      names.title.asTitle < 2.5 &&
-      head.rows[0]?.style !== next?.rows[0]?.style;
-    if (
-      next &&
-      (isEmployer(names) || standsAlone) &&
-      isRole(nameOf(next), next) &&
-      !head.body.some(line => line.depth)
-    ) {
-      takeNames(
-        head,
-        standsAlone
-          ? { ...names, title: undefined, organisation: names.title }
-          : { ...names, title: undefined },
-        false,
-      );
-      employer = head;
-      shared = head.values;
-      return;
-    }
-    if (shared && isRole(names, head)) {
-      head.values = {
-        organisation: shared.organisation,
-        url: shared.url,
-        ...(employer && { location: shared.location }),
-        ...head.values,
-      };
-      names = nameOf(head);
-      if (employer) {
-        head.atoms.push(...employer.atoms);
-        head.body.unshift(...employer.body);
-        head.leftovers.push(...employer.leftovers);
-        if (employer.period)
-          head.leftovers.push({ reason: 'noPlace', text: employer.period.written });
-        if (shared.location && head.values.location !== shared.location)
-          head.leftovers.push({ reason: 'noPlace', text: shared.location });
-        Object.assign(employer, { atoms: [], body: [], leftovers: [], period: undefined });
-      }
-    } else {
-      const { title, organisation } = names;
-      const leads =
-        !!title && !!organisation && (organisation.atoms[0]?.row ?? 0) < (title.atoms[0]?.row ?? 0);
-      employer = undefined;
-      shared = leads
-        ? {
-            organisation: textOf(spanOf(organisation.atoms)),
-            url: head.values.url ?? hrefOf(spanOf(organisation.atoms)),
-          }
-        : undefined;
-    }
-    named.push([head, names]);
-  });
-  return named;
-}
-
-/** Jobs, volunteering or degrees. */
-export function readPosts(lines: Line[], section: NewEntry['section']): Found[] {
+/** Jobs, volunteering or degrees. `styles` carries what other sections have shown, and learns from this one. */
+export function readPosts(
+  lines: Line[],
+  section: NewEntry['section'],
+  styles: Styles = new Map(),
+): Found[] {
   const isDegree = section === 'education';
   const heads = segment(rowsOf(lines), 'posts').map(rows => headOf(rows, isDegree ? DEGREE : JOB));
-  return shareEmployers(heads, namer(heads, isDegree ? degreeLeaning : postLeaning)).map(
-    ([head, names]) => {
-      takeNames(head, names, isDegree);
+  const nameOf = namer(heads, isDegree ? degreeLeaning : postLeaning, styles);
+  return withEmployers(heads, nameOf, (head, names) => takeNames(head, names, isDegree)).map(
+    ({ head, unsure }) => {
       const result = finish(head, section, isDegree ? 'end' : 'both');
       const { title, organisation } = result.entry;
-      if (names.unsure)
+      if (unsure)
         result.remarks.push({
           kind: 'titleOrOrganisation',
-          written: [title, organisation].filter(Boolean).join(' · '),
+          written: joined([title, organisation], ' · '),
           readings: [
             { name: 'asWritten', values: { title, organisation } },
             {

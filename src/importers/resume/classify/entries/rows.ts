@@ -6,6 +6,7 @@ import {
   firstRun,
   hasWords,
   isProse,
+  phraseOf,
   slice,
   styleOf,
   type Line,
@@ -139,6 +140,13 @@ export function rowsOf(written: readonly Line[]): Row[] {
   const listed = lines.filter(line => line.depth === depth);
   const flat =
     lines.every(line => line.depth === depth) && shareOf(listed, line => isProse(line.text)) < 0.4;
+  // The dots of a timeline are bullets too, before names that are set unlike the items below them.
+  const style = styleOf(listed[0] ?? phraseOf([]));
+  const isMarked =
+    outer > 0 &&
+    listed.some(line => styleOf(line) !== style) &&
+    !!listed[0] &&
+    !!firstRun(listed[0]).bold;
   const dated = lines.some(line => periodsIn(line.text).some(one => one.range));
   return lines.map((line, index) => {
     const heads =
@@ -146,7 +154,7 @@ export function rowsOf(written: readonly Line[]): Row[] {
       isDated(line) ||
       (outer > 0 &&
         (flat || !dated || ((lines[index + 1]?.depth ?? depth) !== depth && !isProse(line.text))));
-    const opens = line.depth === depth && heads;
+    const opens = line.depth === depth && (isMarked ? styleOf(line) === style : heads);
     return rowOf(opens ? { ...line, depth: 0 } : line, opens);
   });
 }

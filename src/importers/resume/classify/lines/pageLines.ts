@@ -75,7 +75,9 @@ function wraps(
     return false;
   const alike =
     lastStyle(last) === styleOf(next) ||
-    (hasCjk(both) && !firstRun(next).bold === !last.runs.at(-1)?.bold);
+    (hasCjk(both) &&
+      !firstRun(next).bold === !last.runs.at(-1)?.bold &&
+      firstRun(next).color === last.runs.at(-1)?.color);
   if (alike && wordCount(line.text) < 3 && topicNamed(both)?.exact && !line.depth)
     return (
       !(topicNamed(line.text)?.exact && topicNamed(next.text)?.exact) || /^work$/i.test(line.text)

@@ -49,7 +49,7 @@ const levelIn = (text: string) => (/^\d$/.test(text) ? undefined : skillLevelOf(
 
 function labelled(line: Line): Listed {
   const { text, runs } = line;
-  const colon = /[:：](?!\/\/)/.exec(outsideBrackets(text))?.index;
+  const colon = /^[^\t]*?(?=\t[^\t,]*[:：]|[:：](?!\/\/))/.exec(outsideBrackets(text))?.[0].length;
   const style = styleOf(line);
   const other = runs.findIndex(
     run => /[\p{L}\d]/u.test(run.text) && styleOf({ text, runs: [run] }) !== style,
@@ -146,7 +146,9 @@ export function readSkills(listed: Listed[], heading?: string): Found[] {
       [group, shared] = label ? withLevel(textOf(label)) : [heading, undefined];
       first = skills.length;
     }
-    for (const written of itemsIn(one.rest)) {
+    const [lead = '', named = ''] = /^([^:：,]+?) ?[:：]\s*/.exec(one.rest.text) ?? [];
+    shared = levelOf(named) ?? shared;
+    for (const written of itemsIn(slice(one.rest, levelOf(named) ? lead.length : 0))) {
       const item = slice(written, /^keywords: /i.exec(written.text)?.[0].length ?? 0);
       const level = levelOf(item.text);
       const last = skills.length > first ? skills.at(-1)?.entry : undefined;

@@ -33,7 +33,7 @@ export function isAddress(text: string): boolean {
 /** Adds the parts of an address to those found so far, and gives back the ones that have no field left. */
 export function addAddress(address: Address, text: string): string[] {
   const parts = partsOf(text);
-  if (address.street && parts.some(isStreet))
+  if (address.street && parts.some(part => isStreet(withoutPostcode(part))))
     return text.includes(address.street) && parts.length === 1 ? [] : [text];
   const put = (field: keyof Address, value: string) =>
     !address[field] && !!(address[field] = value);
@@ -45,6 +45,7 @@ export function addAddress(address: Address, text: string): string[] {
         !/\d/.test(withoutPostcode(other)) &&
         withoutPostcode(other),
     );
+    if (/^〒\d{3}-?\d{4}$/.test(part)) return !put('postcode', part.slice(1));
     if (isStreet(part) && put('street', part)) return false;
     // "Calle Mayor, 12" and "12, rue Haute" are one street.
     if (address.street && !address.city && /^(n[º°o.]* ?)?\d{1,3}\b.{0,6}$/i.test(part))

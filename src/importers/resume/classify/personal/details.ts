@@ -2,12 +2,10 @@ import { asLine, textOf } from '../found';
 import { phraseOf, type Line } from '../lines/phrase';
 import type { Outline } from '../outline';
 import { EMAIL, phoneIn } from '../vocabulary/contacts';
-import { lettersOf } from '../vocabulary/terms';
 import { readDetails, type Details } from './readPersonal';
 
 /** In characters. A longer line that holds a number is a sentence. */
 const CONTACT_LINE = 80;
-const PAGE_MARK = /^(page|seite|pagina|ページ|第页共?页?)?(of|von|de|sur)?$/;
 
 const isContact = ({ text }: Line) =>
   text.length < CONTACT_LINE && (EMAIL.test(text) || !!phoneIn(text));
@@ -50,11 +48,9 @@ export function detailsOf({
       readDetails(details, lines.filter(isContact), false);
       details.summary.push(...lines.filter(line => !isContact(line)));
     });
-  const isPageMark = ({ text }: Line) =>
-    PAGE_MARK.test(lettersOf(text).replace(lettersOf(personal.fullName), '')) && !phoneIn(text);
   readDetails(
     details,
-    margins.filter(line => !isPageMark(line)),
+    margins.filter(({ text }) => !/^[\d\s/–-]{1,7}$/.test(text)),
     false,
   );
   // Contacts can stand anywhere, but those of referees are not the writer's.

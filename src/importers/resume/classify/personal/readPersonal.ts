@@ -191,7 +191,14 @@ function readLine(details: Details, line: Line, underName: boolean): void {
     !/[:：@]|\d{3}/.test(text) &&
     (untouched || namesRole(text)) &&
     !safeHref(text);
-  if (!isHeadline || (isProse(text) && /[.。]$/.test(text))) details.rest.push(text);
+  if (
+    !personal.nameReading &&
+    hasCjk(personal.fullName) &&
+    /^[ぁ-ゖー ]+$|^[ァ-ヺー]+ [ァ-ヺー]+$/.test(text) &&
+    !namesRole(text)
+  )
+    personal.nameReading = text;
+  else if (!isHeadline || (isProse(text) && /[.。]$/.test(text))) details.rest.push(text);
   else if (!personal.headline) personal.headline = text;
   else if (underName && namesRole(text) && !namesRole(personal.headline)) {
     details.rest.push(personal.headline);

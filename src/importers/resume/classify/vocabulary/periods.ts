@@ -44,7 +44,7 @@ const PRESENT = `${anyOf(`presente? current(?:ly)? now today (?:(?:to|till)_)?da
   (?:la_)?actualidad actual(?:mente)? hoy (?:la_)?fecha en_curso aujourd'_?hui actuel(?:lement)? ce_jour en_cours maintenant
   atual(?:mente|idade)? hoje (?:o_)?momento em_andamento cursando 現在(?:に至る)? 在職中 在学中 至今 现在 今 目前`)}(?![a-z])`;
 const EXPECTED = anyOf(
-  `(?:expected|anticipated)(?:_graduation)?(?:_date|_in)? exp\\. est\\. voraussichtlich vsl\\. previst[oa] previsao(?:_de_conclusao)? prevue? 見込み? 予定 预计`,
+  `(?:expected|anticipated)(?:_graduation)?(?:_date|_in)? exp\\. est\\. voraussichtlich vsl\\. previst[oa] previsao(?:_de_conclusao)? prevue? (?:卒業|修了)?見込み? (?:卒業|修了)?予定 预计`,
 );
 
 const JOINS = new RegExp(`^(?:${TO}|\\t-|/)\\s*(?:(${EXPECTED}:? ?)|([a-z]{3,10}\\.? (?:de )?))?$`);

@@ -50,7 +50,9 @@ const namesStreet = mentions(
 );
 
 export const isStreet = (text: string) =>
-  /\d/.test(plain(text)) && (namesStreet(text) || /^\d{1,5},? \p{Lu}\p{L}+ \p{Lu}/u.test(text));
+  /\d/.test(plain(text)) &&
+  !text.startsWith('〒') &&
+  (namesStreet(text) || /^\d{1,5},? \p{Lu}\p{L}+ \p{Lu}/u.test(text));
 
 export const POSTCODE =
   /〒\s?\d{3}-?\d{4}|\b(?:[A-Z]{1,2}-)?\d{4,6}(?:-\d{3,4})?\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b/;

@@ -1,0 +1,83 @@
+import type { Head } from './head';
+import type { Names } from './names';
+
+// Several roles at one employer name it once: in lines of its own above them, or above the first role.
+
+/** Scores of `Names`: a title above the first has a word for a post; an organisation above the second, a legal form. */
+const [PLAIN_TITLE, PLAIN_ORGANISATION] = [2.5, 4.5];
+
+const rowOf = (span: Names['title']) => span?.atoms[0]?.row ?? 0;
+
+/** "Engineer, Payments" is a role, though its second half could be a firm. */
+const isRole = ({ title, organisation }: Names, head: Head) =>
+  !!title &&
+  !head.values.organisation &&
+  (!organisation ||
+    (organisation.asOrganisation < PLAIN_ORGANISATION &&
+      organisation.atoms[0]?.source === title.atoms[0]?.source &&
+      organisation.style === title.style));
+
+/** The names of a head that is only an employer. */
+function asEmployer(names: Names, head: Head, next: Head): Names | undefined {
+  const { title, organisation } = names;
+  if (head.body.some(line => line.depth) || (title && title.asTitle >= PLAIN_TITLE))
+    return undefined;
+  if (organisation)
+    return !title || rowOf(title) === rowOf(organisation)
+      ? { ...names, title: undefined }
+      : undefined;
+  const isSetApart = title && head.rows[0]?.style !== next.rows[0]?.style;
+  return isSetApart ? { ...names, title: undefined, organisation: title } : undefined;
+}
+
+/** What else the employer's lines say goes to its first role. */
+function handDown(employer: Head, role: Head): void {
+  const { atoms, body, leftovers, period, values } = employer;
+  role.atoms.push(...atoms);
+  role.body.unshift(...body);
+  const unused = [
+    period?.written,
+    role.values.location === values.location ? undefined : values.location,
+  ];
+  role.leftovers.push(
+    ...leftovers,
+    ...unused.flatMap(text => (text ? { reason: 'noPlace' as const, text } : [])),
+  );
+}
+
+/** Names each head, and gives roles the employer that they stand under. */
+export function withEmployers(
+  heads: Head[],
+  nameOf: (head: Head) => Names,
+  takeNames: (head: Head, names: Names) => void,
+): { head: Head; unsure: boolean }[] {
+  let employer: Head | undefined;
+  let shared: Head['values'] | undefined;
+  return heads.flatMap((head, index) => {
+    const next = heads[index + 1];
+    let names = nameOf(head);
+    const alone = next && !employer && isRole(nameOf(next), next) && asEmployer(names, head, next);
+    if (alone) {
+      takeNames(head, alone);
+      [employer, shared] = [head, head.values];
+      return [];
+    }
+    const inherited = shared && (employer || isRole(names, head)) ? shared : undefined;
+    if (inherited) {
+      head.values.organisation = inherited.organisation;
+      names = nameOf(head);
+    }
+    takeNames(head, names);
+    const { values, placeRow } = head;
+    if (inherited) {
+      values.location ??= inherited.location;
+      values.url ??= inherited.url;
+    } else if (names.organisation && rowOf(names.organisation) < rowOf(names.title)) {
+      const isEmployers = placeRow !== undefined && placeRow < rowOf(names.title);
+      shared = { ...values, location: isEmployers ? values.location : undefined };
+    } else shared = undefined;
+    if (employer) handDown(employer, head);
+    employer = undefined;
+    return { head, unsure: names.unsure };
+  });
+}
