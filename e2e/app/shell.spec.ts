@@ -1,4 +1,5 @@
-import { button, chooseFile, expect, field, openTab, test } from '../support/app';
+import { button, expect, field, openTab, test } from '../support/app';
+import { chooseResume } from '../support/resumeImport';
 import { seed } from '../support/backup';
 import { openResume } from '../support/resumes';
 
@@ -19,7 +20,7 @@ test('a second tab says so, and takes over when the first closes', async ({ page
 });
 
 test('the keyboard never reaches a tab that is not shown', async ({ page }) => {
-  await button(page, 'Import JSON Resume').waitFor();
+  await button(page, 'Import résumé').waitFor();
   await openTab(page, 'Letters');
   await button(page, 'Templates').waitFor();
   const reached = [];
@@ -28,7 +29,7 @@ test('the keyboard never reaches a tab that is not shown', async ({ page }) => {
     reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
   }
   expect(reached).toContain('Templates');
-  expect(reached).not.toContain('Import JSON Resume');
+  expect(reached).not.toContain('Import résumé');
 });
 
 test('the focus returns to a button after its screen or its work', async ({ page }) => {
@@ -100,15 +101,10 @@ test('a screen that crashes offers another try, with what was typed', async ({ p
 });
 
 test('a refusal goes when the next file is chosen', async ({ page }) => {
-  const choose = text =>
-    chooseFile(page, button(page, 'Import JSON Resume'), {
-      name: 'resume.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(text),
-    });
-  await choose('Not JSON');
-  await expect(page.getByText('This is not a JSON file.')).toBeVisible();
-  await choose('{"basics":{"name":"Ada"}}');
+  await button(page, 'Import résumé').click();
+  await chooseResume(page, '{"basics":');
+  await expect(page.getByText('This file is cut short')).toBeVisible();
+  await chooseResume(page, { basics: { name: 'Ada' } });
   await button(page, 'Import').waitFor();
-  expect(await page.getByText('This is not a JSON file.').count()).toBe(0);
+  expect(await page.getByText('This file is cut short').count()).toBe(0);
 });

@@ -10,7 +10,7 @@ async function restart(page) {
   const paths = [];
   page.context().on('request', request => paths.push(new URL(request.url()).pathname));
   await page.reload();
-  await expect(button(page, 'Import JSON Resume').first()).toBeVisible();
+  await expect(button(page, 'Import résumé').first()).toBeVisible();
   await page.waitForLoadState('networkidle');
   return paths;
 }

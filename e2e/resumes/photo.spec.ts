@@ -1,4 +1,5 @@
 import { button, chooseFile, download, expect, openTab, pickFromMenu, test } from '../support/app';
+import { reviewResume } from '../support/resumeImport';
 import { exportedBackup } from '../support/backup';
 import { readPdf } from '../support/pdf';
 import { openResume } from '../support/resumes';
@@ -104,11 +105,7 @@ test('a large photo in a backup is scaled down, and stays upright', async ({ pag
 test('a large photo in a JSON Resume is scaled down', async ({ page }) => {
   const png = await picture(page, 1500, 2000, 'image/png');
   const basics = { name: 'Ada', image: `data:image/png;base64,${png.toString('base64')}` };
-  await chooseFile(page, button(page, 'Import JSON Resume'), {
-    name: 'resume.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify({ basics })),
-  });
+  await reviewResume(page, { basics });
   await button(page, 'Import').click();
   expect(await storedPhoto(page)).toMatchObject({ size: [900, 1200], bottomLeft: 'f00' });
 });

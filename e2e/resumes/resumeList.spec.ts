@@ -4,7 +4,7 @@ import { addEntry, entryNames, openResume } from '../support/resumes';
 
 test('a fresh install has no résumé, and offers to create or import one', async ({ page }) => {
   await expect(page.getByText('No résumés yet')).toBeVisible();
-  await expect(button(page, 'Import JSON Resume')).toBeVisible();
+  await expect(button(page, 'Import résumé')).toBeVisible();
   await button(page, 'Create your first résumé').dblclick();
   await fillIn(page, { Title: 'For Berlin', 'Target position': 'Product manager' });
   await button(page, 'Back').click();

@@ -7,6 +7,7 @@ import type { SectionId } from '../domain/records/entry';
 
 export type Routes = {
   ResumeList: undefined;
+  ResumeImport: undefined;
   ResumeEditor: { id: string; isNew?: boolean };
   ResumePreview: { id: string };
   ResumeText: { id: string };

@@ -4,8 +4,10 @@ import type { Remote } from '../../src/bridge/contracts/channel';
 import type { FileReaderApp, FileReaderPage } from '../../src/bridge/contracts/fileReaderContract';
 import { connect } from '../shared/connect';
 import { readPdf } from './readPdf';
+import { readResume } from './readResume';
 
 const app: Remote<FileReaderApp> = connect<FileReaderPage, FileReaderApp>({
   // Waiting for the app's answer after each page lets a press on Cancel through.
   read: ({ base64 }) => readPdf(fromBase64(base64), done => app.progress(done)),
+  readResume: input => readResume(input, done => app.progress(done)),
 });

@@ -13,7 +13,8 @@ class BundledData {
   }
 }
 
-export const openPdf = (data: Uint8Array) =>
+/** Pictures of more than `maxImageSize` pixels are skipped without being decoded. */
+export const openPdf = (data: Uint8Array, maxImageSize = 0) =>
   getDocument({
     data,
     BinaryDataFactory: BundledData,
@@ -21,7 +22,6 @@ export const openPdf = (data: Uint8Array) =>
     useWasm: false,
     // Gives fonts their names, which tell bold and italic.
     fontExtraProperties: true,
-    // Pictures are skipped without being decoded.
-    maxImageSize: 0,
+    maxImageSize,
     disableWorkerRendering: true,
   });

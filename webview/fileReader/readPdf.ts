@@ -9,10 +9,9 @@ import { readPage } from './readPage';
 
 const PDF_ERRORS = ['InvalidPDFException', 'UnknownErrorException'];
 
-async function readSheets(
-  data: Uint8Array,
-  onPage: (done: Parameters<FileReaderApp['progress']>[0]) => Promise<void>,
-): Promise<Sheet[] | Refusal> {
+export type OnPage = (done: Parameters<FileReaderApp['progress']>[0]) => Promise<void>;
+
+export async function readSheets(data: Uint8Array, onPage: OnPage): Promise<Sheet[] | Refusal> {
   const watch = watchForLoss();
   const task = openPdf(data);
   try {

@@ -7,7 +7,7 @@ import { arbitraryResume, WORD } from '../resume/testing/arbitraryResume';
 import { chinese, english, german, japanese, records } from '../resume/testing/resumes';
 import { exportJsonResume } from './exportJsonResume';
 import { importJsonResume } from '../../importers/jsonResume/importJsonResume';
-import { reviewed } from '../../importers/resume/reviewed';
+import { reviewed, startReview } from '../../importers/resume/review/review';
 import { mergedRuns } from './readMarkdown';
 
 const exported = ([resume, entries]) => JSON.parse(exportJsonResume(resume, entries, 'en'));
@@ -18,7 +18,7 @@ function backAgain(original) {
   const imported = importJsonResume(file);
   expect([imported.leftovers, imported.remarks]).toEqual([[], []]);
   const { language } = imported.resume;
-  const { resume, entries } = reviewed(imported, { language, readings: new Map(), kept: [] });
+  const { resume, entries } = reviewed(startReview(imported, language));
   return records(resume, entries);
 }
 

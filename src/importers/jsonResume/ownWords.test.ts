@@ -4,18 +4,30 @@ import { records, textOf } from '../../documents/resume/testing/resumes';
 import { parseJsonFile } from '../../domain/jsonFile';
 import { plainText } from '../../domain/richText/richText';
 import { doc, outline } from '../../testing/richText';
-import { endsBeforeStart, reviewed } from '../resume/reviewed';
+import { place } from '../resume/review/placing';
+import {
+  chooseReading,
+  endsBeforeStart,
+  reviewed,
+  startReview,
+  withResume,
+} from '../resume/review/review';
 import { importJsonResume } from './importJsonResume';
 
 /** The result of a review in which the readings at these positions were chosen. */
 function decided(imported, { language = 'en', choices = [], kept = [] } = {}) {
-  const readings = new Map(
-    choices.map((choice, index) => [
-      imported.remarks[index],
-      imported.remarks[index].readings[choice],
-    ]),
+  let review = withResume(startReview(imported, language), { language });
+  choices.forEach(
+    (choice, index) => (review = chooseReading(review, review.doubts[index], choice)),
   );
-  const { resume, entries } = reviewed(imported, { language, readings, kept });
+  for (const text of kept) {
+    const target =
+      text.entry === undefined
+        ? { personal: 'summary' }
+        : { key: text.entry, field: 'description' };
+    review = place(review, text, target);
+  }
+  const { resume, entries } = reviewed(review);
   return records({ ...resume, title: 'T' }, entries);
 }
 const printed = (file, decisions) => textOf(decided(importJsonResume(file), decisions));

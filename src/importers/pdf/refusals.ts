@@ -18,10 +18,12 @@ const [HEAD, TAIL] = [1024, 16_384];
 
 const ascii = (bytes: Uint8Array) => String.fromCharCode(...bytes);
 
+export const hasPdfHeader = (bytes: Uint8Array) => ascii(bytes.subarray(0, HEAD)).includes('%PDF-');
+
 /** Refuses what the two ends of the file give away. pdf.js would read part of a cut-off file without a word. */
 export function checkEnds(bytes: Uint8Array): void {
   if (bytes.length === 0) throw new UserError('error.pdfFileEmpty');
-  if (!ascii(bytes.subarray(0, HEAD)).includes('%PDF-')) throw new UserError('error.notPdf');
+  if (!hasPdfHeader(bytes)) throw new UserError('error.notPdf');
   let end = bytes.length;
   while (bytes[end - 1] === 0) end--;
   const tail = ascii(bytes.subarray(Math.max(0, end - TAIL), end));

@@ -16,6 +16,8 @@ export interface Sheet {
   /** The runs in the main direction, from the top. */
   rows: Row[];
   rules: Rule[];
+  /** Where the page shows pictures, whatever its direction of writing. */
+  pictures: Box[];
   asides: { reason: AsideReason; runs: Run[] }[];
 }
 
@@ -90,6 +92,7 @@ export function sheetOf(page: PageContent): Sheet {
     runs: [...words, ...bullets],
     rows: rowsOf(main),
     rules,
+    pictures: page.fills.filter(fill => fill.picture),
     asides,
   };
 }

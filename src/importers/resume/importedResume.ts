@@ -54,4 +54,6 @@ export interface ImportedResume {
   entries: NewEntry[];
   remarks: Remark[];
   leftovers: Leftover[];
+  /** The pages without text, which may be scans. */
+  emptyPages?: number[];
 }

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { filledCount, csvRecords, type CsvRecord } from './csvRecords';
 
-const DELIMITERS = [',', ';', '\t'];
+export const DELIMITERS = [',', ';', '\t'];
 export const RECORDS_SEARCHED = 30;
 /** How many lines as wide as the table can still be details of the export, and not its rows. */
 const MAX_DETAIL_LINES = 3;

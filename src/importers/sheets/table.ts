@@ -14,15 +14,20 @@ const UNPRINTABLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\uFEFF]/g;
 const SEPARATOR_LINE = /^"?sep=([,;\t|])"?[,;\t ]*$/im;
 const CODE_FENCE = /^```\w*$/gm;
 
-/** Reads a list as people save it. Every value stays text. */
-export function readCsv(raw: string, isField: IsField, chosenHeader?: string[]): Table {
-  const lines = withoutColourCodes(raw)
+/** The text with plain line ends, without what no font prints, and out of a chat's code fence. */
+export function csvText(raw: string): string {
+  const text = withoutColourCodes(raw)
     .replace(/\r\n?/g, '\n')
     .replace(UNPRINTABLE, '')
     .normalize('NFC');
+  return text.startsWith('```') ? text.replace(CODE_FENCE, '') : text;
+}
+
+/** Reads a list as people save it. Every value stays text. */
+export function readCsv(raw: string, isField: IsField, chosenHeader?: string[]): Table {
+  const lines = csvText(raw);
   const declared = SEPARATOR_LINE.exec(lines.slice(0, lines.indexOf('\n')));
-  const unfenced = lines.startsWith('```') ? lines.replace(CODE_FENCE, '') : lines;
-  const text = unfenced.slice(declared?.[0].length);
+  const text = lines.slice(declared?.[0].length);
   const found = findHeader(text, { isField, chosen: chosenHeader }, declared?.[1]);
   const records = found ? csvRecords(text, found.delimiter) : [];
   const broken = records.find(({ badQuote }) => badQuote);

@@ -1,3 +1,4 @@
+import { withoutColourCodes } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { MAX_PAGES } from '../pdf/refusals';
 import type { SourceDocument, SourceParagraph, SourceRun } from '../source';
@@ -8,7 +9,7 @@ const [BODY_SIZE, EMPTY_LINE] = [11, 12];
 const CHARACTERS_A_PAGE = 6000;
 
 // eslint-disable-next-line no-control-regex
-const UNPRINTABLE = /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\ufeff]/g;
+const UNPRINTABLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\ufeff]/g;
 const LINE_END = /\r\n|[\n\r\v\f\u2028\u2029]/;
 const CODE_FENCE = /^```\w*$/;
 const MARKDOWN_HEADING = /^(#{1,4}) +(\S.*)/;
@@ -48,7 +49,9 @@ export function readText(text: string): SourceDocument {
   checkLength(text.length);
   const blocks: SourceParagraph[] = [];
   let spaceAbove = 0;
-  const tidy = text.replace(UNPRINTABLE, '').replace(/\u00a0/g, ' ');
+  const tidy = withoutColourCodes(text)
+    .replace(UNPRINTABLE, '')
+    .replace(/\u00a0/g, ' ');
   for (const line of tidy.normalize('NFC').split(LINE_END)) {
     if (line.trim() === '' || CODE_FENCE.test(line)) {
       if (blocks.length > 0) spaceAbove += EMPTY_LINE;

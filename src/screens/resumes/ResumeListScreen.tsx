@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
@@ -16,8 +17,8 @@ import {
 import type { ScreenProps } from '../../navigation/types';
 import { useResumeList } from '../../redux/queries/resumes';
 import { useSetting } from '../../redux/settings';
+import { radius, space } from '../../theme';
 import { confirmDeletion } from '../shared/confirmDeletion';
-import { ImportJsonResume } from './import/ImportJsonResume';
 import { ResumeCard } from './components/ResumeCard';
 
 export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList'>) {
@@ -68,12 +69,22 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
       },
     ]);
 
+  const importButton = (style?: ViewStyle) => (
+    <Button
+      kind="tinted"
+      icon="download-outline"
+      label={t('bring.title')}
+      onPress={() => navigation.navigate('ResumeImport')}
+      style={style}
+    />
+  );
+
   return (
     <ListScreen
       root
       title={t('tab.resumes')}
       actions={<Button icon="add" label={t('common.new')} onPress={create} />}
-      controls={<ImportJsonResume onImported={open} />}
+      controls={query.data?.length ? importButton() : undefined}
       query={query}
       renderItem={resume => (
         <ResumeCard
@@ -88,9 +99,29 @@ export default function ResumeListScreen({ navigation }: ScreenProps<'ResumeList
           title={t('resumes.empty')}
           message={t('resumes.emptyHint')}
         >
-          <Button label={t('resumes.createFirst')} onPress={create} />
+          <View style={styles.starts}>
+            <Button
+              icon="create-outline"
+              label={t('resumes.createFirst')}
+              onPress={create}
+              style={styles.start}
+            />
+            {importButton(styles.start)}
+          </View>
         </EmptyState>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  starts: { flexDirection: 'row', gap: 12, width: 360, maxWidth: '100%' },
+  start: {
+    flex: 1,
+    flexDirection: 'column',
+    justifyContent: 'flex-start',
+    borderRadius: radius.card,
+    paddingVertical: space.md,
+    paddingHorizontal: space.sm,
+  },
+});

@@ -1,6 +1,12 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { appendFile, read, readFile, stat, unlink, writeFile } from 'react-native-fs';
 import { openShareSheet, sharingPath } from './shareSheet';
@@ -53,19 +59,11 @@ export async function writeBytes(path: string, bytes: Uint8Array): Promise<void>
   await appendBytes(path, bytes);
 }
 
-/** Lets the user choose a file of any type, since Android's labels cannot be trusted. Nothing means cancelled. */
-export async function pickFile({
-  maxBytes,
-  tooLarge,
-}: PickOptions): Promise<PickedFile | undefined> {
-  const picked = await pick().catch((error: unknown) => {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return undefined;
-    throw error;
-  });
-  if (!picked) return undefined;
-  const gone = pickerGone();
-  const [{ uri, name, size }] = picked;
-  if (size !== null && size > maxBytes) throw tooLarge(size);
+async function readPicked(
+  { uri, name, size }: DocumentPickerResponse,
+  check: (size: number) => void,
+): Promise<PickedFile> {
+  check(size ?? 0);
   // The copy gets a plain name, because Android misreads a path with # or ? in it.
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
@@ -75,13 +73,38 @@ export async function pickFile({
   const path = pathOf(copy.localUri);
   try {
     const copiedSize = Number((await stat(path)).size);
-    if (copiedSize > maxBytes) throw tooLarge(copiedSize);
+    check(copiedSize);
     return { name: name ?? '', bytes: await readBytes(path, copiedSize) };
   } finally {
     await unlink(path.slice(0, path.lastIndexOf('/')));
-    await gone;
   }
 }
+
+/**
+ * Lets the user choose files of any type, since Android's labels cannot be trusted. The limit is
+ * for all of them together. None means cancelled.
+ */
+export async function pickFiles(
+  { maxBytes, tooLarge }: PickOptions,
+  several = true,
+): Promise<PickedFile[]> {
+  const picked = await pick({ allowMultiSelection: several }).catch((error: unknown) => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return undefined;
+    throw error;
+  });
+  if (!picked) return [];
+  const gone = pickerGone();
+  const files: PickedFile[] = [];
+  const check = (size: number) => {
+    const total = files.reduce((sum, { bytes }) => sum + bytes.length, size);
+    if (total > maxBytes) throw tooLarge(total);
+  };
+  for (const file of picked) files.push(await readPicked(file, check));
+  await gone;
+  return files;
+}
+
+export const pickFile = async (options: PickOptions) => (await pickFiles(options, false))[0];
 
 /** `name` comes from `fileName`. */
 type Shared = { name: string; type: string };

@@ -1,15 +1,16 @@
 import type * as Phone from './files';
 
-/** Opens the browser's file chooser. Nothing means cancelled. */
-export function chooseBrowserFile(accept = ''): Promise<File | undefined> {
+/** Opens the browser's file chooser. None means cancelled. */
+export function chooseBrowserFiles({ accept = '', multiple = false }): Promise<File[]> {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
       accept,
+      multiple,
       hidden: true,
     });
     input.onchange = input.oncancel = () => {
-      resolve(input.files?.[0]);
+      resolve(Array.from(input.files ?? []));
       input.remove();
     };
     document.body.append(input);
@@ -25,12 +26,20 @@ export function downloadBlob(name: string, blob: Blob): void {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
 }
 
-export const pickFile: typeof Phone.pickFile = async ({ maxBytes, tooLarge }) => {
-  const file = await chooseBrowserFile();
-  if (!file) return undefined;
-  if (file.size > maxBytes) throw tooLarge(file.size);
-  return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+export const pickFiles: typeof Phone.pickFiles = async (
+  { maxBytes, tooLarge },
+  multiple = true,
+) => {
+  const files = await chooseBrowserFiles({ multiple });
+  const total = files.reduce((sum, { size }) => sum + size, 0);
+  if (total > maxBytes) throw tooLarge(total);
+  return Promise.all(
+    files.map(async file => ({ name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) })),
+  );
 };
+
+export const pickFile: typeof Phone.pickFile = async options =>
+  (await pickFiles(options, false))[0];
 
 export const shareFile: typeof Phone.shareFile = ({ name, type, text }) => {
   downloadBlob(name, new Blob([text], { type }));

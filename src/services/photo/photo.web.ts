@@ -1,7 +1,7 @@
 import type { Area } from 'react-easy-crop';
 import { ARTWORK_SIDE, PHOTO } from '../../domain/images/picking';
 import { UserError } from '../../domain/userError';
-import { chooseBrowserFile } from '../files/files.web';
+import { chooseBrowserFiles } from '../files/files.web';
 import type * as Phone from './photo';
 
 const TYPES = 'image/jpeg,image/png';
@@ -34,7 +34,7 @@ function draw(
 }
 
 export const pickPicture: typeof Phone.pickPicture = async () => {
-  const file = await chooseBrowserFile(TYPES);
+  const [file] = await chooseBrowserFiles({ accept: TYPES });
   return file && URL.createObjectURL(file);
 };
 
@@ -51,7 +51,7 @@ export const cropPhoto: typeof Phone.cropPhoto = async (uri, labels) => {
 };
 
 export const pickArtwork: typeof Phone.pickArtwork = async () => {
-  const file = await chooseBrowserFile(TYPES);
+  const [file] = await chooseBrowserFiles({ accept: TYPES });
   if (!file) return undefined;
   const uri = URL.createObjectURL(file);
   try {

@@ -22,7 +22,7 @@ import { someOf } from '../../names';
 import { usePaper, useWriting, type Writing } from '../../writing';
 import { FillFields } from './FillFields';
 import { useAnswers } from './useAnswers';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
 
 type Props<Result> = {
   title: string;
