@@ -1,4 +1,17 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // Metro bundles all that a module exports, so each function is taken from its own file.
+    [
+      'transform-imports',
+      {
+        '^es-toolkit/(\\w+)$': {
+          transform: (name, [, group]) => `es-toolkit/${group}/${name}`,
+          skipDefaultConversion: true,
+        },
+      },
+    ],
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
 };
