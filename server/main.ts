@@ -2,10 +2,11 @@ import { addUser, normalEmail, removeUser, resetPassword } from './accounts';
 import { createApp } from './app';
 import { readConfig, UsageError, type Config } from './config';
 import { openDatabase } from './database';
+import { logFailure } from './log';
 import { readPassword } from './readPassword';
 import { scrub } from './scrub';
 import type { Db } from './tables';
-import { startUpkeep } from './upkeep';
+import { countStop, startUpkeep } from './upkeep';
 
 const USAGE = `Usage: resume-job-tracker-server [COMMAND EMAIL]
 
@@ -43,6 +44,7 @@ const COMMANDS = new Map<string, (db: Db, email: string) => Promise<string>>([
 async function serve(db: Db, config: Config) {
   const app = await createApp(db, config);
   const stopped = new Promise(resolve => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  await countStop(db, Date.now()).catch((error: unknown) => logFailure('Upkeep', error));
   console.log(
     `The sync server is at ${await app.listen({ host: config.HOST, port: config.PORT })}`,
   );

@@ -67,8 +67,12 @@ async function purgeAccount(tx: Db, user_id: string, age: number) {
   await noteRemoval(tx);
 }
 
-/** Dates new deletions by the server's `age`, and removes what was deleted 30 days ago and every image that is not in use. */
-export async function purge(db: Db, age: number, signal?: AbortSignal): Promise<void> {
+/** Runs `work` on each account that has something to purge, now or later. */
+async function eachAccount(
+  db: Db,
+  work: (tx: Db, user_id: string) => Promise<unknown>,
+  signal?: AbortSignal,
+) {
   const accounts = await db
     .selectFrom('records')
     .select('user_id')
@@ -77,23 +81,40 @@ export async function purge(db: Db, age: number, signal?: AbortSignal): Promise<
     .execute();
   for (const { user_id } of accounts) {
     if (signal?.aborted) return;
-    await withAccount(db, user_id, async tx => {
-      await tx
-        .updateTable('records')
-        .set({ deleted_at: age })
-        .where('user_id', '=', user_id)
-        .where(
-          'key',
-          'in',
-          inState(tx, 'deleted')
-            .select('key')
-            .where('user_id', '=', user_id)
-            .where('deleted_at', 'is', null),
-        )
-        .execute();
-      await purgeAccount(tx, user_id, age);
-    });
+    await withAccount(db, user_id, tx => work(tx, user_id));
     // SQLite's driver never yields by itself.
     await setImmediate();
   }
+}
+
+/** A later date than `age` came from a clock that has been set back since. */
+function dateAccount(tx: Db, user_id: string, age: number) {
+  const undated = inState(tx, 'deleted')
+    .select('key')
+    .where('user_id', '=', user_id)
+    .where(eb => eb.or([eb('deleted_at', 'is', null), eb('deleted_at', '>', age)]));
+  return tx
+    .updateTable('records')
+    .set({ deleted_at: age })
+    .where('user_id', '=', user_id)
+    .where('key', 'in', undated)
+    .execute();
+}
+
+/** Starts the 30 days of new deletions at this age of the server. */
+export function dateDeletions(db: Db, age: number): Promise<void> {
+  return eachAccount(db, (tx, user_id) => dateAccount(tx, user_id, age));
+}
+
+/** Dates new deletions by the most that the server's age can be, and removes what surely was deleted 30 days ago and every image that is not in use. */
+export function purge(
+  db: Db,
+  age: { least: number; most: number },
+  signal?: AbortSignal,
+): Promise<void> {
+  async function work(tx: Db, user_id: string) {
+    await dateAccount(tx, user_id, age.most);
+    await purgeAccount(tx, user_id, age.least);
+  }
+  return eachAccount(db, work, signal);
 }

@@ -39,6 +39,9 @@ export interface Tables {
     /** Milliseconds that have passed for certain, and the time at which they were last counted. */
     age: number;
     counted_at: number;
+    /** Time during which the server was stopped, if its clock is right, and when it started again. */
+    doubted: number;
+    doubted_at: number;
     /** Above zero while removed content may still be in the files. */
     removals: number;
     scrubbed_at: number | null;

@@ -45,6 +45,7 @@ export const second = [
   `CREATE TABLE images (${OWNER}, name TEXT NOT NULL, size INTEGER NOT NULL, data TEXT NOT NULL,
     PRIMARY KEY (user_id, name))`,
   `CREATE TABLE upkeep (age DOUBLE PRECISION NOT NULL, counted_at DOUBLE PRECISION NOT NULL,
+    doubted DOUBLE PRECISION NOT NULL DEFAULT 0, doubted_at DOUBLE PRECISION NOT NULL DEFAULT 0,
     removals INTEGER NOT NULL, scrubbed_at DOUBLE PRECISION, probe TEXT NOT NULL)`,
   // Accounts that were removed earlier are still in the files.
   `INSERT INTO upkeep (age, counted_at, removals, probe) VALUES (0, 0, 1, '')`,
