@@ -15,6 +15,7 @@ export async function openAsync({ name }) {
         ? { rows: statement.all(values), rowsAffected: 0 }
         : { rows: [], rowsAffected: statement.run(values).changes };
     },
+    getDbPath: () => `/data/databases/${name}`,
     closeAsync: async () => void db.close(),
   };
 }
