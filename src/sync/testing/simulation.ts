@@ -13,7 +13,6 @@ import { STATUSES } from '../../domain/records/application';
 import { KINDS } from '../../domain/records/kinds';
 import { richTextOf } from '../../domain/richText/richText';
 import { FIRST_DATABASE } from '../../domain/settings';
-import { testDatabase } from '../../testing/testDatabase';
 import { claimDatabase, placeAccount } from '../accountDatabase';
 import { authorized } from '../authorized';
 import { listDirty } from '../outbox';
@@ -21,6 +20,7 @@ import { SyncClient } from '../syncClient';
 import { CONTENT, TIME, visibleRecords } from './contents';
 import { Expectations, keysIn } from './expectations';
 import { PIXELS } from './images';
+import { recycledDatabase } from './recycledDatabase';
 
 const STEPS = 50;
 const DAY = 24 * 60 * 60_000;
@@ -83,7 +83,7 @@ class World {
 
   async open(device, name = device.name) {
     if (!device.databases.has(name)) {
-      const database = await testDatabase({
+      const database = await recycledDatabase({
         writer: device.writer,
         now: () => this.time + device.skew,
       });
