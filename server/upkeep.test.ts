@@ -2,13 +2,14 @@ import { sql } from 'kysely';
 import { readImage } from '../src/db/images';
 import { KINDS } from '../src/domain/records/kinds';
 import { plainText } from '../src/domain/richText/richText';
+import { freshMemory } from '../src/sync/syncPass';
 import { TIME } from '../src/sync/testing/contents';
 import { largeImage } from '../src/sync/testing/images';
 import { newAccount } from './testing/account';
 import { onEachDatabase } from './testing/databases';
 import { serveHere } from './testing/inProcess';
 import { runCommand } from './testing/serverProcess';
-import { upkeep } from './upkeep';
+import { countStop, upkeep } from './upkeep';
 
 jest.setTimeout(120_000);
 
@@ -100,6 +101,48 @@ onEachDatabase(cluster => {
     expect(await leftIn('Secret')).toEqual([]);
   });
 
+  /** The clock moves by `days` while the server is stopped. */
+  async function restartAfter(days) {
+    await countStop(server.db, (time += days * DAY));
+    await pass(0);
+  }
+
+  test('a long stop counts once the clock has held for a day, but not for what is deleted after it', async () => {
+    await a.save('letters', 'l', 'Later letter');
+    await restartAfter(0);
+    await a.remove('resumes', 'r');
+    await a.sync();
+    await restartAfter(31);
+    await a.remove('letters', 'l');
+    await a.sync();
+    await pass(0.9);
+    expect(await leftIn('Secret job')).toHaveLength(1);
+    await pass(0.1);
+    expect(await leftIn('Secret', 'Later letter')).toEqual(['Later letter']);
+    await pass(29);
+    expect(await leftIn('Later letter')).toHaveLength(1);
+    await pass(1);
+    expect(await leftIn('Later letter')).toEqual([]);
+  });
+
+  test('a start with a wrong clock purges nothing, and a server that runs an hour a week does purge', async () => {
+    await restartAfter(0);
+    await a.remove('resumes', 'r');
+    await a.sync();
+    await restartAfter(60);
+    await pass(0.04, -60);
+    await restartAfter(3650);
+    await pass(2);
+    await restartAfter(-3650);
+    const weeksKept = [];
+    for (let week = 1; week <= 5; week++) {
+      await restartAfter(7);
+      await pass(0.04);
+      if ((await leftIn('Secret job')).length > 0) weeksKept.push(week);
+    }
+    expect(weeksKept).toEqual([1, 2, 3, 4]);
+  });
+
   async function deleteAndPurge() {
     await a.remove('resumes', 'r');
     await a.sync();
@@ -110,10 +153,10 @@ onEachDatabase(cluster => {
   test('a device that was away longer learns of the deletion, and what it sends for it goes again', async () => {
     const away = await account.newDevice('away');
     await away.sync();
-    await away.update('entries', 'e', { title: 'Secret title' });
+    await away.update('entries', 'e', { title: 'Late title' });
     await deleteAndPurge();
     await away.sync();
-    expect((await away.visible()).resumes).toEqual([]);
+    expect(await away.visible()).toMatchObject({ resumes: [], letters: [{ title: 'Late title' }] });
     await pass(1);
     const keys = await server.db
       .selectFrom('records')
@@ -147,6 +190,21 @@ onEachDatabase(cluster => {
         expect((await a.visible())[kind]).toEqual((await fresh.visible())[kind]);
     },
   );
+
+  test('purged records that come back on separate pages do so in one pass', async () => {
+    await a.save('resumes', 'second', 'Summary');
+    await a.save('entries', 'f', 'Second job', 'second');
+    await a.sync();
+    const away = await account.newDevice('away', { now: () => Date.now() + 60_000 });
+    await away.sync();
+    await a.remove('resumes', 'second');
+    await deleteAndPurge();
+    for (const id of ['r', 'second']) await away.update('resumes', id, { title: 'Still wanted' });
+    await away.sync(away.send, { ...freshMemory(), pageBytes: 100 });
+    await a.sync();
+    expect((await a.visible()).entries.map(({ id }) => id)).toEqual(['e', 'f']);
+    expect(await a.visible()).toEqual(await away.visible());
+  });
 
   test('removing a user clears the files at once, while the server runs, and spares the others', async () => {
     const bob = await (

@@ -4,10 +4,11 @@ import { test as base, button, expect, field, openTab } from './app';
 
 /** Adds `server`, a real one with an empty database. */
 export const test = base.extend({
-  server: async ({ page: _page }, run) => {
+  serverSettings: [{}, { option: true }],
+  server: async ({ page: _page, serverSettings }, run) => {
     const cluster = await startSqlite();
     const settings = await cluster.newDatabase();
-    const server = await startServer(settings);
+    const server = await startServer({ ...settings, ...serverSettings });
     await run({
       ...server,
       command: (name, email) => runCommand(settings, [name, email], PASSWORD),

@@ -3,6 +3,7 @@ import { httpBackend } from '../api/httpBackend';
 import { showNotice } from '../components/feedback/notices';
 import { choose, confirm } from '../components/overlays/prompts';
 import type { Account } from '../db/account';
+import { joinData } from '../db/backup/joinData';
 import { UserError } from '../domain/userError';
 import { flushDrafts } from '../hooks/useDraft';
 import { databaseNamed } from '../redux/databases';
@@ -15,16 +16,14 @@ import { claimDatabase, placeAccount, type Place } from '../sync/accountDatabase
 import { revoke } from '../sync/revoke';
 import { loadCredentials, saveCredentials, type Credentials } from '../sync/tokenStore';
 import { syncWith } from './syncSession';
-import { dismissLost } from './syncStatus';
 
-const endSession = ({ serverUrl, refreshToken }: Credentials) =>
-  void revoke(httpBackend(serverUrl), refreshToken);
+const endSession = (credentials: Credentials) => void revoke(httpBackend, credentials);
 
 /** Keeps the data on the device, and does not wait for the server. */
 export async function signOut(): Promise<void> {
   await syncWith(undefined);
   const credentials = await loadCredentials(await installId()).catch(() => undefined);
-  await clearSecret();
+  await clearSecret('sync');
   store.dispatch(settingsChanged({ userId: undefined }));
   if (credentials) endSession(credentials);
 }
@@ -33,15 +32,14 @@ export async function signOut(): Promise<void> {
 export async function openDataSet(databaseName: string): Promise<void> {
   await flushDrafts();
   await signOut();
-  dismissLost();
   store.dispatch(settingsChanged({ databaseName, lastSyncAt: undefined }));
 }
 
-/** Asks what becomes of the open data. Gives the database for the account, or nothing if the user declines. */
+/** Asks what becomes of the open data. Gives the database whose data the account gets, or nothing if the user declines. */
 async function agreedDatabase(place: Place, account: Account, current: string) {
   const values = { email: account.email, server: account.serverUrl };
   if (place.kind === 'own' && place.name === current) return current;
-  if (place.kind !== 'new') {
+  if (place.kind === 'own' || place.kind === 'unclaimed') {
     const question = place.kind === 'unclaimed' ? 'upload' : 'switch';
     const agreed = await confirm({
       icon: question === 'upload' ? 'cloud-upload-outline' : 'people-outline',
@@ -51,13 +49,15 @@ async function agreedDatabase(place: Place, account: Account, current: string) {
     });
     return agreed ? place.name : undefined;
   }
-  const { email: oldEmail, serverUrl: oldServer } = place.owner;
-  const name = await choose(t('account.takeTitle'), [
+  const owner = place.kind === 'new' ? place.owner : undefined;
+  const name = await choose(t(owner ? 'account.takeTitle' : 'account.joinTitle'), [
     {
       value: current,
       icon: 'cloud-upload-outline',
       label: t('account.takeConfirm'),
-      detail: t('account.takeMessage', { ...values, oldEmail, oldServer }),
+      detail: owner
+        ? t('account.takeMessage', { ...values, oldEmail: owner.email, oldServer: owner.serverUrl })
+        : t('account.joinMessage', values),
     },
     {
       value: place.name,
@@ -66,7 +66,7 @@ async function agreedDatabase(place: Place, account: Account, current: string) {
       detail: t('account.switchMessage', values),
     },
   ]);
-  if (name === place.name && place.dataSets >= MAX_DATABASES)
+  if (place.kind === 'new' && name === place.name && place.dataSets >= MAX_DATABASES)
     throw new UserError('error.tooManyAccounts', { limit: MAX_DATABASES });
   return name;
 }
@@ -75,14 +75,15 @@ async function agreedDatabase(place: Place, account: Account, current: string) {
 async function enter(account: Account, credentials: Credentials): Promise<boolean> {
   const { databaseName: current, userId, lastSyncAt } = store.getState().settings;
   const place = await placeAccount(databaseNamed, account, current);
-  const name = await agreedDatabase(place, account, current);
-  if (!name) return false;
+  const agreed = await agreedDatabase(place, account, current);
+  if (!agreed) return false;
   await flushDrafts();
+  const name = place.kind === 'joinable' ? place.name : agreed;
+  if (name !== agreed) await joinData(await databaseNamed(agreed), await databaseNamed(name));
   await syncWith(undefined);
   await claimDatabase(databaseNamed, name, account, name === current);
   const database = await databaseNamed(name);
   await saveCredentials(database.author.writer, credentials);
-  if (name !== current) dismissLost();
   store.dispatch(
     settingsChanged({
       serverUrl: account.serverUrl,

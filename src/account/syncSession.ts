@@ -17,14 +17,13 @@ import { SyncClient } from '../sync/syncClient';
 import type { Report } from '../sync/syncPass';
 import { loadCredentials, saveCredentials } from '../sync/tokenStore';
 import { describeLost } from './describeLost';
-import { publishLost, publishStatus } from './syncStatus';
+import { publishRefusal, publishStatus } from './syncStatus';
 
 let session: { client: SyncClient; end: () => Promise<void> } | undefined;
 /** Starts and stops take turns, so that a late one never undoes the next. */
 let turn = Promise.resolve();
 
 function announceConflicts({ copies, lost, restored: [company] }: Report) {
-  if (lost.length > 0) publishLost(lost);
   const lines = [
     company !== undefined && t('account.restored', { name: company }),
     describeLost(lost.slice(0, 1)),
@@ -34,7 +33,7 @@ function announceConflicts({ copies, lost, restored: [company] }: Report) {
 }
 
 function announce(report: Report, finished: boolean) {
-  const { refused, unreadable, timestamp } = report;
+  const { refused, heldBack, unreadable, timestamp } = report;
   if (finished) store.dispatch(settingsChanged({ lastSyncAt: timestamp }));
   // One toast shows at a time, so the one that matters most comes last.
   if (unreadable > 0) showError(new UserError('error.syncUnreadable'));
@@ -44,8 +43,11 @@ function announce(report: Report, finished: boolean) {
       name: recordName(first.record) || t('common.untitled'),
       field: first.field ?? '',
     };
-    showError(new UserError(refusalMessage(first), values));
+    const refusal = new UserError(refusalMessage(first), values);
+    showError(refusal);
+    publishRefusal(refusal);
   }
+  if (finished && heldBack === 0) publishRefusal(undefined);
   announceConflicts(report);
 }
 
@@ -71,7 +73,7 @@ async function start(database: Database) {
     onReport: announce,
     onStatus(next, asked) {
       if (next.phase === 'signInNeeded') {
-        clearSecret().catch(showError);
+        clearSecret('sync').catch(showError);
         return askToSignIn();
       }
       publishStatus(next);
@@ -106,6 +108,7 @@ export function syncWith(database: Database | undefined): Promise<void> {
       await session?.end();
       session = undefined;
       publishStatus({ phase: 'idle' });
+      publishRefusal(undefined);
       if (database) await start(database);
     })
     .catch(showError);

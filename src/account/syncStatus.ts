@@ -1,14 +1,14 @@
 import { useSyncExternalStore } from 'react';
-import type { LostChange } from '../domain/sync/lostChanges';
+import type { UserError } from '../domain/userError';
 import type { SyncStatus } from '../sync/syncClient';
 
 interface SyncState {
   status: SyncStatus;
-  /** Since the app started, until they are dismissed. */
-  lost: readonly LostChange[];
+  /** Why a change stays on this device, for as long as one does. */
+  refusal?: UserError;
 }
 
-let state: SyncState = { status: { phase: 'idle' }, lost: [] };
+let state: SyncState = { status: { phase: 'idle' } };
 const listeners = new Set<() => void>();
 
 function subscribe(listener: () => void) {
@@ -22,7 +22,6 @@ function publish(next: Partial<SyncState>) {
 }
 
 export const publishStatus = (status: SyncStatus) => publish({ status });
-export const publishLost = (lost: LostChange[]) => publish({ lost: [...state.lost, ...lost] });
-export const dismissLost = () => publish({ lost: [] });
+export const publishRefusal = (refusal: UserError | undefined) => publish({ refusal });
 
 export const useSyncState = () => useSyncExternalStore(subscribe, () => state);

@@ -15,14 +15,12 @@ import {
   findRecord,
   findRecords,
   parseRecord,
+  RECORDS_AT_ONCE,
   tableOf,
   type Sql,
 } from './records';
 
 export type Topic = Kind | 'drafts' | 'meta';
-
-/** With more, the texts of a large import outlive the engine's quick collections, and its memory doubles. */
-const ROWS_AT_ONCE = 50;
 
 const LIVE = { deleted: false, entriesSeen: undefined, origins: undefined };
 
@@ -41,7 +39,7 @@ export class Change {
     records: readonly Records[K][],
     { dirty }: { dirty: boolean },
   ): Promise<void> {
-    for (const batch of chunk(records, ROWS_AT_ONCE)) {
+    for (const batch of chunk(records, RECORDS_AT_ONCE)) {
       const rows = batch.map(record => ({
         id: record.id,
         updatedAt: record.updatedAt,

@@ -16,7 +16,8 @@ import {
 import { testDatabase } from '../testing/testDatabase';
 import { linkAccount } from './account';
 import { mergeBackup, replaceWithBackup } from './backup/importBackup';
-import { expire } from './expire';
+import { expire, noteServerTime } from './expire';
+import { noteLost, readLost } from './lostChanges';
 import { mergeIn } from './mergeRecords';
 import { writeMeta } from './meta';
 import { findRecord } from './records';
@@ -165,4 +166,34 @@ test('a thumbnail goes with the words that it pictures, and any after 30 days', 
   await draw('resumes/forgotten', 'FORGOTTEN');
   await daily(31);
   expect(holds('FORGOTTEN')).toBe(false);
+});
+
+test('the server’s clock confirms a long absence at once, and exposes a clock that stays ahead', async () => {
+  const { database, move, openAfter, holds, deleteAll } = await device();
+  const start = database.author.now();
+  async function syncAndTidy(days, serverDay) {
+    move(days);
+    const timestamp = new Date(start + serverDay * DAY).toISOString();
+    await database.write(change => noteServerTime(change, timestamp));
+    await openAfter(0);
+  }
+  await deleteAll();
+  await syncAndTidy(60, 0);
+  for (const day of [1, 2, 3]) await syncAndTidy(1, day);
+  expect(holds('SECRET')).toBe(true);
+  await syncAndTidy(28, 31);
+  expect(holds('SECRET')).toBe(false);
+});
+
+test('the list of what lost in a conflict goes after 30 days, since its record may be deleted', async () => {
+  const { database, daily, holds } = await device();
+  const note = text =>
+    database.write(change => noteLost(change, [{ kind: 'letters', name: '', texts: [text] }]));
+  await note('EARLIER');
+  await daily(29);
+  await note('Recent');
+  expect(holds('EARLIER')).toBe(true);
+  await daily(1);
+  expect(holds('EARLIER')).toBe(false);
+  expect(await readLost(database.sql)).toMatchObject([{ texts: ['Recent'] }]);
 });

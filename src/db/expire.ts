@@ -1,16 +1,28 @@
 import { sql } from 'kysely';
-import { surelyBefore, withReading, type ClockLog } from '../domain/believedTime';
+import {
+  surelyBefore,
+  withReading,
+  witnessed,
+  type ClockLog,
+  type ServerTime,
+} from '../domain/believedTime';
 import { STORED_KINDS } from '../domain/records/kinds';
 import { linkedAccount } from './account';
 import { dropSnapshot, snapshotTime } from './backup/snapshot';
 import type { Change } from './change';
 import type { Database } from './database';
 import { removeUnusedImages } from './images';
+import { forgetLost } from './lostChanges';
 import { readMeta, writeMeta } from './meta';
 import { KEEP_MS, purge } from './purge';
 import { dropThumbnails } from './thumbnails';
 
 const instant = (time: number) => new Date(time).toISOString();
+
+export function noteServerTime({ sql: db, author }: Change, timestamp: string): Promise<void> {
+  const time: ServerTime = { server: Date.parse(timestamp), device: author.now() };
+  return writeMeta(db, 'serverTime', JSON.stringify(time));
+}
 
 /** Without an account, the wait starts with the deletion. Whatever its stamp says, that came after the last look. */
 async function startWaiting(change: Change, lastLook: number) {
@@ -40,8 +52,12 @@ async function expireRecords(change: Change): Promise<string> {
   const linked = !!(await linkedAccount(change.sql));
   if (!linked) await startWaiting(change, before?.seen ?? now);
   await bringForward(change, instant(Math.max(now, log.steadySince)));
-  const cutoff = instant(surelyBefore(log, KEEP_MS));
+  const sync = JSON.parse(
+    (await readMeta(change.sql, 'serverTime')) ?? 'null',
+  ) as ServerTime | null;
+  const cutoff = instant(surelyBefore(witnessed(log, sync ?? undefined), KEEP_MS));
   await purge(change, cutoff);
+  await forgetLost(change, cutoff);
   const snapshotAt = await snapshotTime(change.sql);
   if (snapshotAt && snapshotAt <= cutoff) await dropSnapshot(change);
   // Any thumbnail may show words that have just been removed; an old one, words that went in another way.

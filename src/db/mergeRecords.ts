@@ -8,7 +8,7 @@ import { STORED_KINDS, type Kind, type Records, type Tagged } from '../domain/re
 import { hasSeen, isSameVersion } from '../domain/sync/stamp';
 import type { Change } from './change';
 import { orphanedProse, takeOrphanedDrafts } from './orphans';
-import { anyKind, batches, findRecords, tableOf } from './records';
+import { anyKind, batches, findRecords, RECORDS_AT_ONCE, tableOf } from './records';
 import { Clues, restoreApplications } from './restoreApplications';
 import { findTombstones } from './tombstones';
 
@@ -23,8 +23,6 @@ export interface MergeResult {
 }
 
 type Tally = Omit<MergeResult, 'restored'> & { clues: Clues };
-
-const RECORDS_AT_ONCE = 100;
 
 async function markClean({ sql, author }: Change, kind: Kind, ids: string[]) {
   const now = new Date(author.now()).toISOString();

@@ -10,8 +10,10 @@ type MetaKey =
   | 'clues'
   | 'cursor'
   | 'foreignSnapshot'
+  | 'lost'
   | 'pullAgain'
   | 'server'
+  | 'serverTime'
   | 'timeReached'
   | 'skipped'
   | 'snapshotAt';

@@ -26,6 +26,9 @@ export function parseDraft<K extends Kind>(row: { shown: string | null; data: st
   };
 }
 
+/** How many whole records an import holds at a time. With more, their texts outlive the engine's quick collections, and its memory doubles. */
+export const RECORDS_AT_ONCE = 50;
+
 const BATCH = 500;
 
 export const batches = <T>(items: readonly T[]) => chunk(items, BATCH);

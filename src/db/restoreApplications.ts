@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { chunk, groupBy } from 'es-toolkit/array';
 import { calendarDay } from '../domain/dates/calendarDate';
 import type { Application, StatusEvent } from '../domain/records/application';
 import { contentOf, type Content, type Tagged } from '../domain/records/kinds';
@@ -6,7 +6,7 @@ import { inHistoryOrder, wasLogged } from '../domain/records/statusHistory';
 import { lostFields } from '../domain/sync/origins';
 import { Change } from './change';
 import { readMeta, writeMeta } from './meta';
-import { batches, findLive, findRecords, parseRecord, type Sql } from './records';
+import { findLive, findRecords, parseRecord, RECORDS_AT_ONCE, type Sql } from './records';
 import { findTombstones } from './tombstones';
 
 /** What a merge has seen that an application may have lost. */
@@ -94,7 +94,7 @@ export async function restoreApplications(
   if (more) return [];
 
   const contents: Content<'applications'>[] = [];
-  for (const ids of batches([...clues.keys()])) {
+  for (const ids of chunk([...clues.keys()], RECORDS_AT_ONCE)) {
     const rows = await sql
       .selectFrom('statusEvents')
       .select('data')

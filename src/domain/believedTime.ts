@@ -29,6 +29,20 @@ export function withReading(log: ClockLog | undefined, now: number): ClockLog {
   return { seen: now, believed: now, steadySince };
 }
 
+/** The two clocks at the last sync. */
+export interface ServerTime {
+  server: number;
+  device: number;
+}
+
+/** After a recent sync, a time has come exactly when the server's clock has reached it too. */
+export function witnessed(log: ClockLog, sync: ServerTime | undefined): ClockLog {
+  if (!sync || Math.abs(log.seen - sync.device) > DAY) return log;
+  // One of the clocks is plainly wrong, and waiting for it could take years.
+  if (Math.abs(sync.server - sync.device) > IMPLAUSIBLE_GAP) return log;
+  return { ...log, believed: Math.min(log.seen, sync.server) };
+}
+
 /** The latest time that surely lies `duration` back; long ago while that cannot be known. */
 export function surelyBefore({ believed, steadySince }: ClockLog, duration: number): number {
   return believed - duration >= steadySince ? believed - duration : 0;

@@ -1,6 +1,9 @@
+import { joinData } from '../db/backup/joinData';
+import { readImage, storeImage } from '../db/images';
 import { testDatabase } from '../testing/testDatabase';
 import { claimDatabase, listDataSets, placeAccount } from './accountDatabase';
-import { CONTENT } from './testing/contents';
+import { CONTENT, visibleRecords } from './testing/contents';
+import { PIXELS } from './testing/images';
 
 let databases, current;
 const open = name => (databases[name] ??= testDatabase());
@@ -12,7 +15,7 @@ beforeEach(() => {
 });
 
 async function signIn(serverUrl, userId, takeOver = false) {
-  const place = await placeAccount(open, { serverUrl, userId }, current);
+  const place = await placeAccount(open, { serverUrl, userId, email: '' }, current);
   if (!takeOver) current = place.name;
   await claimDatabase(open, current, { serverUrl, userId, email: '' }, takeOver);
   return place;
@@ -52,4 +55,29 @@ test('every data set is listed with its size, also beside one that does not open
   const { name } = await signIn('one', 'bob');
   const failing = each => (each === name ? Promise.reject(new Error('Damaged')) : open(each));
   expect(await listDataSets(failing, 'local')).toMatchObject([{ records: 1 }, { name }]);
+});
+
+test('the same person’s data can join an account that has its own here, and deletes nothing in it', async () => {
+  await signIn('one', 'ada');
+  const { name } = await signIn('one', 'new ada');
+  const [old, own] = [await open('local'), await open(name)];
+  const photoUri = await storeImage(old, PIXELS[0]);
+  await own.write(change => change.save('letters', CONTENT.letters('l')));
+  await old.write(async change => {
+    await change.save('resumes', { ...CONTENT.resumes('r'), photoUri });
+    await change.save('entries', CONTENT.entries('e'));
+    await change.save('letters', CONTENT.letters('l'));
+    await change.remove('letters', 'l');
+  });
+  const place = email =>
+    placeAccount(open, { serverUrl: 'one', userId: 'new ada', email }, 'local');
+  expect(await place('someone@else.org')).toEqual({ kind: 'own', name });
+  expect(await place('')).toEqual({ kind: 'joinable', name });
+
+  await joinData(old, own);
+  expect(await visibleRecords(own)).toMatchObject({
+    ...(await visibleRecords(old)),
+    letters: [{ id: 'l' }],
+  });
+  expect(await readImage(own, photoUri)).toBe(PIXELS[0]);
 });

@@ -1,11 +1,5 @@
 import { v5 } from 'uuid';
-import {
-  isSameAccount,
-  linkAccount,
-  linkedAccount,
-  type Account,
-  type Identity,
-} from '../db/account';
+import { isSameAccount, linkAccount, linkedAccount, type Account } from '../db/account';
 import type { Database } from '../db/database';
 import { readMeta, writeMeta } from '../db/meta';
 import { FIRST_DATABASE } from '../domain/settings';
@@ -62,14 +56,22 @@ export async function listDataSets(open: Open, current: string): Promise<DataSet
 /** Where an account's records can live on this device. */
 export type Place =
   | { kind: 'own' | 'unclaimed'; name: string }
+  /** The account has the database `name`, and the open data looks like the same person's. */
+  | { kind: 'joinable'; name: string }
   /** The open data is another account's. It can be taken over, or the account starts the database `name`. */
   | { kind: 'new'; name: string; owner: Account; dataSets: number };
 
-export async function placeAccount(open: Open, account: Identity, current: string): Promise<Place> {
+export async function placeAccount(open: Open, account: Account, current: string): Promise<Place> {
   const sets = await listDataSets(open, current);
   const own = sets.find(({ owner }) => isSameAccount(account, owner));
-  if (own) return { kind: 'own', name: own.name };
-  const owner = sets.find(({ name }) => name === current)?.owner;
+  const { owner, records } = sets.find(({ name }) => name === current) ?? {};
+  if (own) {
+    const samePerson = !owner || owner.email.toLowerCase() === account.email.toLowerCase();
+    return {
+      kind: own.name !== current && records && samePerson ? 'joinable' : 'own',
+      name: own.name,
+    };
+  }
   if (!owner) return { kind: 'unclaimed', name: current };
   let name = `account-${v5(JSON.stringify([account.serverUrl, account.userId]), v5.URL)}`;
   // The database that was named after this account may have been taken into another.

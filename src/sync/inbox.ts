@@ -1,6 +1,8 @@
 import { dequal } from 'dequal';
 import { startOver } from '../db/account';
 import type { Database } from '../db/database';
+import { noteServerTime } from '../db/expire';
+import { noteLost } from '../db/lostChanges';
 import { mergeIn, type MergeResult } from '../db/mergeRecords';
 import { readMeta, writeMeta } from '../db/meta';
 import type { Tagged } from '../domain/records/kinds';
@@ -67,6 +69,8 @@ export async function applyReply(
   return database.write(async change => {
     if (reply.restored) await startOver(change);
     const merged = await mergeIn(change, records, { dirty: false, more: reply.more });
+    await noteLost(change, merged.lost);
+    await noteServerTime(change, reply.timestamp);
     await settleImages(change, images);
     await noteReply(change, reply, records);
     if (unreadable.size > 0) await writeMeta(change.sql, 'skipped', 'yes');

@@ -1,7 +1,12 @@
 import { StandIn } from '../api/standIn';
-import { revoke } from './revoke';
+import { readSecret } from '../services/storage/keystore';
+import { revoke, revokeWaiting } from './revoke';
+
+jest.mock('../services/storage/keystore', () => require('../services/storage/keystore.web'));
 
 let server, tokens;
+const connect = () => server;
+const signOut = () => revoke(connect, { ...tokens, serverUrl: 'https://example.org' });
 const pull = () => server.sync(tokens.accessToken, { cursor: 0, records: {} });
 
 beforeEach(async () => {
@@ -14,7 +19,7 @@ afterEach(() => jest.useRealTimers());
 
 test('a session that is ended offline is revoked once the server can be reached', async () => {
   server.offline = true;
-  await revoke(server, tokens.refreshToken);
+  await signOut();
   await jest.advanceTimersByTimeAsync(10_000);
   server.offline = false;
   await expect(pull()).resolves.toMatchObject({ more: false });
@@ -24,6 +29,21 @@ test('a session that is ended offline is revoked once the server can be reached'
 
 test('a server without the call is not asked again', async () => {
   server.refusal = 404;
-  await revoke(server, tokens.refreshToken);
-  expect(jest.getTimerCount()).toBe(0);
+  await signOut();
+  expect([jest.getTimerCount(), await readSecret('endedSessions')]).toEqual([0, undefined]);
+});
+
+test.each([
+  ['is revoked at a later start', 5, 1],
+  ['is forgotten once its token has run out', 91, 0],
+])('a session that outlasts the app %s', async (_fate, days, calls) => {
+  server.offline = true;
+  await signOut();
+  jest.clearAllTimers();
+  jest.setSystemTime(Date.now() + days * 86_400_000);
+  server.offline = false;
+  const told = jest.spyOn(server, 'signOut');
+  await revokeWaiting(connect);
+  expect(told.mock.calls).toEqual(Array(calls).fill([{ refreshToken: tokens.refreshToken }]));
+  expect(await readSecret('endedSessions')).toBeUndefined();
 });

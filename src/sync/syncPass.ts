@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { BackendError, failureOf } from '../api/backend';
 import type { Database } from '../db/database';
 import type { LostChange } from '../domain/sync/lostChanges';
@@ -36,6 +37,8 @@ export interface Report {
   unreadable: number;
   /** Without a field, the record is too large. */
   refused: { record: Outgoing['stored']; field?: string; reason?: string }[];
+  /** After a whole pass, the changes that stay on this device, whichever pass refused them. */
+  heldBack: number;
 }
 
 export const emptyReport = (): Report => ({
@@ -44,6 +47,7 @@ export const emptyReport = (): Report => ({
   restored: [],
   unreadable: 0,
   refused: [],
+  heldBack: 0,
 });
 
 /**
@@ -58,10 +62,8 @@ export async function syncPass(
 ): Promise<boolean> {
   const done = new Set<string>();
   const isOpen = ({ kind, id }: Dirty) => !done.has(keyOf(kind, id));
-  const sendable = async () =>
-    (await listDirty(database)).filter(
-      ({ kind, id, updatedAt }) => memory.refused.get(keyOf(kind, id)) !== updatedAt,
-    );
+  const isSendable = ({ kind, id, updatedAt }: Dirty) =>
+    memory.refused.get(keyOf(kind, id)) !== updatedAt;
   function refuse({ key, updatedAt, stored }: Outgoing, refusal?: Refusal) {
     done.add(key);
     memory.refused.set(key, updatedAt);
@@ -74,7 +76,8 @@ export async function syncPass(
   let restarted = false;
   for (;;) {
     if (queue.length === 0) {
-      const dirty = await sendable();
+      const [dirty, heldBack] = partition(await listDirty(database), isSendable);
+      report.heldBack = heldBack.length;
       queue = dirty.filter(isOpen);
       if (queue.length === 0 && !more) return dirty.length > 0;
     }
@@ -113,6 +116,7 @@ export async function syncPass(
     report.restored.push(...applied.restored);
     report.unreadable += applied.unreadable.size;
     report.timestamp = reply.timestamp;
+    if (reply.revived) restarted = false;
     if (reply.restored) {
       restarted = true;
       done.clear();

@@ -5,15 +5,15 @@ import { clearSecret, readSecret, writeSecret } from '../services/storage/keysto
 export type Credentials = Tokens & Pick<Account, 'serverUrl'>;
 
 export function saveCredentials(installId: string, credentials: Credentials): Promise<void> {
-  return writeSecret(JSON.stringify({ installId, credentials }));
+  return writeSecret('sync', JSON.stringify({ installId, credentials }));
 }
 
 /** The iOS keychain outlives the app, so what an earlier install left there is cleared. */
 export async function loadCredentials(installId: string): Promise<Credentials | undefined> {
-  const secret = await readSecret();
+  const secret = await readSecret('sync');
   if (!secret) return undefined;
   const saved = JSON.parse(secret) as { installId: string; credentials: Credentials };
   if (saved.installId === installId) return saved.credentials;
-  await clearSecret();
+  await clearSecret('sync');
   return undefined;
 }

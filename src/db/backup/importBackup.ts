@@ -1,9 +1,15 @@
-import { uniqBy } from 'es-toolkit/array';
+import { chunk, uniqBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { Backup, RecordLists } from '../../domain/backup/format';
 import { liveRecords } from '../../domain/backup/liveRecords';
 import type { Stamp } from '../../domain/records/common';
-import { contentOf, PARENTS, STORED_KINDS, type Kind } from '../../domain/records/kinds';
+import {
+  contentOf,
+  PARENTS,
+  STORED_KINDS,
+  type Kind,
+  type Records,
+} from '../../domain/records/kinds';
 import { originsOf } from '../../domain/sync/origins';
 import { keyOf } from '../../domain/sync/protocol';
 import { rankOf } from '../../domain/sync/stamp';
@@ -12,7 +18,7 @@ import type { Change } from '../change';
 import type { Database } from '../database';
 import { keepImage } from '../images';
 import { readMeta, writeMeta } from '../meta';
-import { anyKind, findRecords, tableOf, type Sql } from '../records';
+import { anyKind, findRecords, RECORDS_AT_ONCE, tableOf, type Sql } from '../records';
 import { mergeLists, reviveLists, type MergeCounts } from './mergeLists';
 import { readSnapshot, replaceDrafts, snapshotTime, takeSnapshot } from './snapshot';
 
@@ -56,13 +62,18 @@ async function noteSources(change: Change, kind: Kind, before: Stored, sources: 
 /** With the file's own stamps, the next sync would undo the import, so these are ordinary edits. */
 async function editInto(change: Change, wanted: RecordLists) {
   for (const kind of STORED_KINDS) {
-    const unwanted = await unwantedIds(change, kind, wanted);
-    const sources: Stored = new Map(wanted[kind].map(record => [record.id, record]));
-    const ids = [...unwanted, ...sources.keys()];
-    const stored = await findRecords(change.sql, kind, ids);
-    await change.remove(kind, unwanted);
-    await change.saveOver(kind, wanted[kind].map(contentOf), stored);
-    await noteSources(change, kind, new Map(ids.map(id => [id, stored.get(id)])), sources);
+    for (const ids of chunk(await unwantedIds(change, kind, wanted), RECORDS_AT_ONCE)) {
+      const stored = await findRecords(change.sql, kind, ids);
+      await change.remove(kind, ids);
+      await noteSources(change, kind, stored, new Map());
+    }
+    for (const part of chunk<Records[Kind]>(wanted[kind], RECORDS_AT_ONCE)) {
+      const sources = new Map(part.map(record => [record.id, record]));
+      const ids = [...sources.keys()];
+      const stored = await findRecords(change.sql, kind, ids);
+      await change.saveOver(kind, part.map(contentOf), stored);
+      await noteSources(change, kind, new Map(ids.map(id => [id, stored.get(id)])), sources);
+    }
   }
 }
 

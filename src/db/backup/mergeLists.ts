@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { sql as raw } from 'kysely';
 import type { RecordLists } from '../../domain/backup/format';
 import { liveRecords } from '../../domain/backup/liveRecords';
@@ -16,7 +17,7 @@ import { keyOf } from '../../domain/sync/protocol';
 import { beats, hasSeenMark, rankOf } from '../../domain/sync/stamp';
 import type { Change } from '../change';
 import { keepCopies, mergeIn } from '../mergeRecords';
-import { anyKind, findRecords, tableOf, type Sql } from '../records';
+import { anyKind, findRecords, RECORDS_AT_ONCE, tableOf, type Sql } from '../records';
 
 export interface MergeCounts {
   added: number;
@@ -31,19 +32,27 @@ export interface MergeCounts {
 const tagged = (lists: RecordLists) =>
   STORED_KINDS.flatMap(kind => lists[kind].map(record => ({ kind, record }) as Tagged));
 
+/** The records that Replace all may have written here. Only these are read, since all texts can fill the memory. */
+async function maybeReplaced<K extends Kind>(sql: Sql, kind: K, records: Records[K][]) {
+  const rows = await anyKind(sql)
+    .selectFrom(tableOf(kind))
+    .select('id')
+    .where(raw<boolean>`instr(data, '"backup":')`)
+    .execute();
+  const ids = new Set(rows.map(({ id }) => id));
+  return records.filter(({ id }) => ids.has(id));
+}
+
 /**
  * Replace all on a linked device gives old contents new stamps. Where such a version is untouched since,
  * the file's is compared with the one that it was made from, and saved over it if newer.
  */
 async function overtakeReplaced<K extends Kind>(change: Change, kind: K, records: Records[K][]) {
-  const candidates = await anyKind(change.sql)
-    .selectFrom(tableOf(kind))
-    .select('id')
-    .where(raw<boolean>`instr(data, '"backup":')`)
-    .execute();
-  // Only these are read, since the texts of all records can fill the memory.
-  const ids = candidates.map(({ id }) => id);
-  const stored = await findRecords(change.sql, kind, ids);
+  const stored = await findRecords(
+    change.sql,
+    kind,
+    records.map(({ id }) => id),
+  );
   const copies: Tagged[] = [];
   const newer = records.filter(record => {
     const local = stored.get(record.id);
@@ -93,9 +102,11 @@ export async function mergeLists(change: Change, lists: RecordLists): Promise<Me
   const live = liveRecords(lists);
   let replacedCopies = 0;
   for (const kind of STORED_KINDS) {
-    const { changed, copies } = await overtakeReplaced(change, kind, live[kind]);
-    for (const { id } of changed) overtaken.add(keyOf(kind, id));
-    replacedCopies += await keepCopies(change, copies);
+    for (const part of chunk(await maybeReplaced(change.sql, kind, live[kind]), RECORDS_AT_ONCE)) {
+      const { changed, copies } = await overtakeReplaced(change, kind, part);
+      for (const { id } of changed) overtaken.add(keyOf(kind, id));
+      replacedCopies += await keepCopies(change, copies);
+    }
   }
   const records = tagged(lists);
   const { taken, copies, lost } = await mergeIn(change, records, { dirty: true });
@@ -113,9 +124,10 @@ export async function reviveLists(change: Change, lists: RecordLists): Promise<v
   // Parents come first, and their return may be all that a child needs.
   for (const kind of STORED_KINDS) {
     const gone = (await stillDeleted(change.sql, lists)).filter(each => each.kind === kind);
-    await change.save(
-      kind,
-      gone.map(({ record }) => contentOf(record)),
-    );
+    for (const part of chunk(gone, RECORDS_AT_ONCE))
+      await change.save(
+        kind,
+        part.map(({ record }) => contentOf(record)),
+      );
   }
 }

@@ -75,6 +75,7 @@ export async function exchange(
       {
         ...base,
         restored: false,
+        revived: push.revived || undefined,
         epoch: push.revived ? newId() : head.epoch,
         cursor: end ?? head.stamp,
         more: end !== undefined || push.revived,

@@ -87,6 +87,8 @@ export const syncReplySchema = z.object({
   protocol: z.int().optional(),
   /** The server no longer has the history that the request's epoch names, and did nothing. */
   restored: z.boolean(),
+  /** This request brought back a purged record, so the next will be told `restored`. */
+  revived: z.boolean().optional(),
   epoch: z.string(),
   /** The request's cursor. */
   since: z.int(),

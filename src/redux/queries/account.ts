@@ -1,4 +1,5 @@
 import { linkedAccount } from '../../db/account';
+import { readLost } from '../../db/lostChanges';
 import { KINDS } from '../../domain/records/kinds';
 import { listDataSets } from '../../sync/accountDatabase';
 import { databaseNamed } from '../databases';
@@ -7,6 +8,8 @@ import { defineQuery } from './defineQuery';
 export const useLinkedAccount = defineQuery('accountOfDatabase', ['meta'], ({ sql }) =>
   linkedAccount(sql),
 );
+
+export const useLostChanges = defineQuery('lostChanges', ['meta'], ({ sql }) => readLost(sql));
 
 export const useDataSets = defineQuery(
   'dataSets',

@@ -5,19 +5,20 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 
-const service = 'sync';
+/** The tokens in use, and those that the server has yet to be told to end. */
+export type Secret = 'sync' | 'endedSessions';
 
-export async function readSecret(): Promise<string | undefined> {
+export async function readSecret(service: Secret): Promise<string | undefined> {
   const found = await getGenericPassword({ service });
   return found ? found.password : undefined;
 }
 
-export async function writeSecret(secret: string): Promise<void> {
+export async function writeSecret(service: Secret, secret: string): Promise<void> {
   const accessible = ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
   if (!(await setGenericPassword('tokens', secret, { service, accessible })))
     throw new Error('The keystore refused the tokens');
 }
 
-export async function clearSecret(): Promise<void> {
+export async function clearSecret(service: Secret): Promise<void> {
   await resetGenericPassword({ service });
 }

@@ -1,14 +1,14 @@
 import type * as Phone from './keystore';
 
-// A browser has no keystore, so the secret lasts only as long as the page.
-let secret: string | undefined;
+// A browser has no keystore, so a secret lasts only as long as the page.
+const secrets = new Map<Phone.Secret, string>();
 
-export const readSecret: typeof Phone.readSecret = async () => secret;
+export const readSecret: typeof Phone.readSecret = async name => secrets.get(name);
 
-export const writeSecret: typeof Phone.writeSecret = async value => {
-  secret = value;
+export const writeSecret: typeof Phone.writeSecret = async (name, value) => {
+  secrets.set(name, value);
 };
 
-export const clearSecret: typeof Phone.clearSecret = async () => {
-  secret = undefined;
+export const clearSecret: typeof Phone.clearSecret = async name => {
+  secrets.delete(name);
 };

@@ -6,9 +6,10 @@ import { showNotice } from '../../../components/feedback/notices';
 import { FormScreen } from '../../../components/layout/Screen';
 import { signOut } from '../../../account/signIn';
 import { describeLost } from '../../../account/describeLost';
-import { dismissLost, useSyncState } from '../../../account/syncStatus';
+import { useSyncState } from '../../../account/syncStatus';
+import { forgetLost } from '../../../db/lostChanges';
 import { useAction } from '../../../hooks/useAction';
-import { useLinkedAccount } from '../../../redux/queries/account';
+import { useLinkedAccount, useLostChanges } from '../../../redux/queries/account';
 import { useSetting } from '../../../redux/settings';
 import { DataSets } from './components/DataSets';
 import { SignInForm } from './components/SignInForm';
@@ -20,10 +21,12 @@ export default function AccountScreen() {
   const run = useAction();
   const query = useLinkedAccount();
   const userId = useSetting('userId');
-  const { status, lost } = useSyncState();
+  const { status, refusal } = useSyncState();
+  const lost = useLostChanges().data ?? [];
   const online = useOnline();
 
   const account = query.data ?? undefined;
+  const dismissLost = () => run(database => database.write(forgetLost));
   const leave = () =>
     run(async () => {
       await signOut();
@@ -36,9 +39,14 @@ export default function AccountScreen() {
         <QueryState query={query} />
       ) : (
         <>
-          <SyncCard account={userId ? account : undefined} status={status} online={online} />
+          <SyncCard
+            account={userId ? account : undefined}
+            status={status}
+            refusal={refusal}
+            online={online}
+          />
           {lost.length > 0 && (
-            <Notice kind="warning" message={describeLost(lost)}>
+            <Notice kind="warning" message={describeLost(lost, { whole: true })}>
               <Button kind="tinted" label={t('common.done')} onPress={dismissLost} />
             </Notice>
           )}

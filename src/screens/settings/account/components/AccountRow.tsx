@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncState } from '../../../../account/syncStatus';
 import { Row } from '../../../../components/controls/Row';
 import { useOnline } from '../useOnline';
-import { useLinkedAccount } from '../../../../redux/queries/account';
+import { useLinkedAccount, useLostChanges } from '../../../../redux/queries/account';
 import { useSetting } from '../../../../redux/settings';
 
 /** The way to the Account screen, which says at a glance whether sync is running. */
@@ -10,7 +10,8 @@ export function AccountRow({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const account = useLinkedAccount().data;
   const userId = useSetting('userId');
-  const { status, lost } = useSyncState();
+  const { status, refusal } = useSyncState();
+  const lost = useLostChanges().data ?? [];
   const online = useOnline();
 
   function state() {
@@ -19,6 +20,7 @@ export function AccountRow({ onPress }: { onPress: () => void }) {
     if (status.phase === 'signInNeeded') return { detail: t('account.statePaused'), alert: true };
     if (!online) return { detail: t('account.stateOffline') };
     if (status.error) return { detail: t('account.stateFailing'), alert: true };
+    if (refusal) return { detail: t('account.stateHeldBack'), alert: true };
     if (lost.length > 0) return { detail: t('account.stateLost'), alert: true };
     return { detail: t('account.stateOn', { email: account.email }) };
   }

@@ -16,16 +16,17 @@ import { explained, mayHaveMoved } from '../../../../sync/failures';
 import type { SyncStatus } from '../../../../sync/syncClient';
 import { space } from '../../../../theme';
 
-type Props = { account?: Account; status: SyncStatus; online: boolean };
+type Props = { account?: Account; status: SyncStatus; refusal?: Error; online: boolean };
 
-function Trouble({ account, status, online }: Props) {
+function Trouble({ account, status, refusal, online }: Props) {
   const { t } = useTranslation();
   const run = useAction();
   if (!online) return <Notice kind="warning" message={t('account.offline')} />;
   if (!account) return null;
   if (status.phase === 'signInNeeded')
     return <Notice kind="warning" message={t('account.signInAgain')} />;
-  if (!status.error) return null;
+  if (!status.error)
+    return refusal ? <Notice kind="warning" message={describeError(refusal)} /> : null;
   const cause = describeError(explained(status.error));
   return (
     <Notice
@@ -40,7 +41,7 @@ function Trouble({ account, status, online }: Props) {
 }
 
 export function SyncCard(props: Props) {
-  const { account, status, online } = props;
+  const { account, status, refusal, online } = props;
   const { t } = useTranslation();
   const dates = useDates();
   const run = useAction();
@@ -52,7 +53,9 @@ export function SyncCard(props: Props) {
         <IconTile
           round
           size={52}
-          icon={canSync && !status.error ? 'cloud-done-outline' : 'cloud-offline-outline'}
+          icon={
+            canSync && !status.error && !refusal ? 'cloud-done-outline' : 'cloud-offline-outline'
+          }
         />
         <View style={styles.texts}>
           <Text variant="card">{account?.email ?? t('account.notSignedIn')}</Text>
