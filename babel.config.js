@@ -6,7 +6,8 @@ module.exports = {
       'transform-imports',
       {
         '^es-toolkit/(\\w+)$': {
-          transform: (name, [, group]) => `es-toolkit/${group}/${name}`,
+          transform: (name, [, group]) =>
+            `es-toolkit/${group}/${name[0].toLowerCase()}${name.slice(1)}`,
           skipDefaultConversion: true,
         },
       },
