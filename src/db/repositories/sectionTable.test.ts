@@ -5,7 +5,7 @@ import { entrySchema, SECTION_KINDS } from '../../domain/records/entry';
 import { fieldErrors } from '../../domain/records/kinds';
 import { SECTION_TABLE } from '../../domain/resume/sectionTable';
 import { importJsonResume } from '../../importers/jsonResume/importJsonResume';
-import { reviewed } from '../../importers/resume/reviewed';
+import { reviewed } from '../../';
 import { bullets, doc } from '../../testing/richText';
 import { testDatabase } from '../../testing/testDatabase';
 import { resumeEntries } from './entries';
