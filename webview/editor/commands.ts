@@ -10,6 +10,7 @@ import {
 } from '../../src/bridge/contracts/editorContract';
 import type { TemplateField } from '../../src/domain/letters/fields';
 import { borderOf, type TableBorder } from '../../src/domain/richText/richTable';
+import type { RichNode } from '../../src/domain/richText/richText';
 import { ALIGNMENTS } from '../../src/domain/richText/tidyNodes';
 import { textblocksBetween } from './textblocks';
 
@@ -37,6 +38,24 @@ function insertField(tr: Transaction, field: TemplateField) {
   if (text.trim() && before + after > 0 && $from.sameParent($to))
     tr.replaceWith(from + before, to - after, node);
   else tr.replaceSelectionWith(node, false);
+}
+
+/** A switch heads each selected paragraph, and replaces nothing. */
+function insertSwitch(tr: Transaction, field: TemplateField) {
+  const node = tr.doc.type.schema.node('field', field);
+  for (const block of textblocksBetween(tr.doc, tr.selection.from, tr.selection.to).reverse())
+    if (block.node.firstChild?.attrs.name !== field.name) tr.insert(block.start, node);
+}
+
+function insertBlock(tr: Transaction, block: RichNode) {
+  const { $to } = tr.selection;
+  const { schema } = tr.doc.type;
+  const onEmptyLine = $to.depth === 1 && $to.parent.content.size === 0;
+  const at = $to.depth === 0 ? $to.pos : onEmptyLine ? $to.before(1) : $to.after(1);
+  const line = at === tr.doc.content.size ? [schema.node('paragraph')] : [];
+  const node = schema.nodeFromJSON(block);
+  tr.insert(at, [node, ...line]);
+  tr.setSelection(Selection.near(tr.doc.resolve(at + node.nodeSize)));
 }
 
 /** Divides the paragraph at the caret; from a list or a table the break goes behind it. */
@@ -89,7 +108,11 @@ function chainFor(editor: Editor, command: EditorCommand): ChainedCommands {
     case 'unlink':
       return chain.unsetLink();
     case 'field':
-      return edit(tr => insertField(tr, command.field));
+      return edit(tr =>
+        (command.field.kind === 'switch' ? insertSwitch : insertField)(tr, command.field),
+      );
+    case 'block':
+      return edit(tr => insertBlock(tr, command.block));
     case 'pageBreak':
       return edit(insertPageBreak);
     case 'insertTable':

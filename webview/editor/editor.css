@@ -52,6 +52,21 @@ h2,
 h3,
 ul,
 ol,
+.rt-field:is([data-kind='choice'], [data-kind='switch']) {
+  box-shadow: inset 0 0 0 1px var(--brand);
+  cursor: pointer;
+}
+.rt-field[data-kind='switch'] {
+  margin-inline-end: 0.3em;
+  font-size: 0.85em;
+}
+.rt-field[data-kind='switch']::before {
+  content: '✓ ';
+}
+p:has(> .rt-field[data-kind='switch']) {
+  padding-inline-start: 8px;
+  border-inline-start: 2px dashed var(--brand);
+}
 .rt-notice {
   margin: 0 0 0.6em;
 }

@@ -2,7 +2,9 @@ import { Mark, Node as TiptapNode } from '@tiptap/core';
 import { isHistoryTransaction } from '@tiptap/pm/history';
 import { Fragment, Slice, type Node } from '@tiptap/pm/model';
 import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
-import { Decoration, DecorationSet } from '@tiptap/pm/view';
+import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
+import { isEqual } from 'es-toolkit/predicate';
+import { attempt } from 'es-toolkit/util';
 import {
   BROKEN_BRACES,
   fieldOf,
@@ -23,22 +25,60 @@ const dataAttribute = (name: string) => ({
   renderHTML: (attrs: Record<string, unknown>) => ({ [`data-${name}`]: attrs[name] }),
 });
 
+/** For lists, numbers and flags. `fieldOf` checks whatever a pasted page gives. */
+const jsonAttribute = (name: string) => ({
+  default: null,
+  parseHTML(element: HTMLElement): unknown {
+    const [, value] = attempt<unknown, Error>(() =>
+      JSON.parse(element.getAttribute(`data-${name}`) ?? 'null'),
+    );
+    return value;
+  },
+  renderHTML: (attrs: Record<string, unknown>) =>
+    attrs[name] === null ? {} : { [`data-${name}`]: JSON.stringify(attrs[name]) },
+});
+
+const TEXTS = ['name', 'label', 'kind', 'fallback', 'hint', 'example', 'currency', 'part'];
+const OTHERS = ['options', 'wordings', 'on', 'days'];
+
+/** A choice shows the words that may print in its place. */
+function shownAs(field: TemplateField) {
+  return (
+    (field.wordings ?? field.options)?.map(words => words || '–').join(' / ') ?? labelOf(field)
+  );
+}
+
 export const Field = TiptapNode.create({
   name: 'field',
   group: 'inline',
   inline: true,
   atom: true,
   selectable: false,
-  addAttributes: () =>
-    Object.fromEntries(['name', 'label', 'kind', 'fallback'].map(key => [key, dataAttribute(key)])),
+  addAttributes: () => ({
+    ...Object.fromEntries(TEXTS.map(key => [key, dataAttribute(key)])),
+    ...Object.fromEntries(OTHERS.map(key => [key, jsonAttribute(key)])),
+  }),
   parseHTML: () => [{ tag: 'span.rt-field[data-name]' }],
   renderHTML: ({ node, HTMLAttributes }) => [
     'span',
     { ...HTMLAttributes, class: 'rt-field', spellcheck: 'false' },
-    labelOf(definitionOf(node)),
+    shownAs(definitionOf(node)),
   ],
   renderText: ({ node }) => `{{${labelOf(definitionOf(node))}}}`,
 });
+
+/** The choice or switch that an element draws, and how many of its places come before. */
+export function pressedField(view: EditorView, target: Element) {
+  const element = target.closest('.rt-field:is([data-kind=choice], [data-kind=switch])');
+  const at = element && view.posAtDOM(element, 0);
+  const pressed = at === null ? undefined : view.state.doc.nodeAt(at);
+  if (!pressed) return undefined;
+  let place = 0;
+  view.state.doc.nodesBetween(0, at ?? 0, node => {
+    if (node.type === pressed.type && node.attrs.name === pressed.attrs.name) place++;
+  });
+  return { field: definitionOf(pressed), place };
+}
 
 export const Literal = Mark.create({
   name: LITERAL_MARK,
@@ -50,7 +90,7 @@ export const Literal = Mark.create({
 function fieldsIn(doc: Node): FieldSet {
   const fields: TemplateField[] = [];
   doc.descendants(node => {
-    if (node.type.name === 'field') fields.push(definitionOf(node));
+    if (node.type.name === 'field') fields.push({ ...definitionOf(node), wordings: undefined });
   });
   return new FieldSet(fields);
 }
@@ -87,11 +127,9 @@ function adopt(content: Fragment, fields: () => FieldSet): Fragment {
       if (node.type.name !== 'field')
         return node.isLeaf ? node : node.copy(adopt(node.content, fields));
       const copied = definitionOf(node);
-      return node.type.create(
-        { ...copied, ...fields().forLabel(labelOf(copied)) },
-        null,
-        node.marks,
-      );
+      const adopted = { ...copied, ...fields().forLabel(labelOf(copied)) };
+      const wordings = isEqual(adopted.options, copied.options) ? copied.wordings : undefined;
+      return node.type.create({ ...adopted, wordings }, null, node.marks);
     }),
   );
 }

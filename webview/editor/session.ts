@@ -10,6 +10,7 @@ import type {
 } from '../../src/bridge/contracts/editorContract';
 import { statusOf } from './commands';
 import { extensionsFor } from './extensions';
+import { pressedField } from './fields';
 import { showLook } from './look';
 import { pasteProps } from './paste';
 import { deviceSpelling, spellingKey } from './spelling';
@@ -105,6 +106,8 @@ export class Session {
     // A tap on a link puts the caret in it; the page goes nowhere.
     editor.view.dom.addEventListener('click', event => {
       if ((event.target as Element).closest('a')) event.preventDefault();
+      const pressed = pressedField(editor.view, event.target as Element);
+      if (pressed) void app.fieldPressed(pressed);
     });
     // The window shrinks when the keyboard rises.
     window.addEventListener('resize', () => editor.isFocused && editor.commands.scrollIntoView());

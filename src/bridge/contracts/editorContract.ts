@@ -1,7 +1,7 @@
 import type { TemplateField } from '../../domain/letters/fields';
 import type { Language } from '../../domain/language';
 import type { TableBorder } from '../../domain/richText/richTable';
-import type { RichText } from '../../domain/richText/richText';
+import type { RichNode, RichText } from '../../domain/richText/richText';
 import type { RichTextPatch } from '../../domain/richText/richTextPatch';
 import type { Misspelling } from '../../domain/richText/spelling';
 import type { Alignment } from '../../domain/richText/tidyNodes';
@@ -45,7 +45,9 @@ export type EditorCommand =
   | { name: 'role'; role: string | null }
   | { name: 'link'; href: string; text: string }
   | { name: 'border'; border: Partial<TableBorder> }
-  | { name: 'field'; field: TemplateField };
+  | { name: 'field'; field: TemplateField }
+  /** Goes behind the block that the caret is in. */
+  | { name: 'block'; block: RichNode };
 
 /** Borders are set from a sheet that stays open, and the keyboard would cover it. */
 export const takesFocus = (command: EditorCommand) => command.name !== 'border';
@@ -92,6 +94,8 @@ export interface EditorApp {
   /** A description's height, and the bottom of its caret while it has the focus. */
   measured(size: { height: number; caret?: number }): void;
   picturesLeftOut(): void;
+  /** A choice or a switch was pressed. `place` counts the uses of that field before this one. */
+  fieldPressed(pressed: { field: TemplateField; place: number }): void;
   checkSpelling(texts: string[]): Misspelling[][];
   /** Answers with the chosen replacement, `ignore`, or nothing. */
   offerSuggestions(word: string): { replacement: string } | 'ignore' | undefined;

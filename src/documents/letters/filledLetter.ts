@@ -9,7 +9,7 @@ import {
   type TemplateField,
   type Values,
 } from '../../domain/letters/fields';
-import { inputsOf, readsWellEmpty, switchWord } from '../../domain/letters/fields/inputs';
+import { inputsOf, readsWellEmpty, startingSwitches } from '../../domain/letters/fields/inputs';
 import { withRows } from '../../domain/letters/fields/itemRows';
 import { hasItems, ITEMS_KEY } from '../../domain/letters/fields/items';
 import { kindOf, meaningOf } from '../../domain/letters/fields/knownFields';
@@ -123,7 +123,5 @@ export function commonValues(
   );
   const values = suggestedValues(own, sources);
   if (values.has('date')) values.set('date', letterDate(sources.today, sources.language, paper));
-  for (const { name, kind, on = false } of fields)
-    if (kind === 'switch') values.set(name, switchWord(on, sources.language));
-  return values;
+  return new Map([...values, ...startingSwitches(fields, sources.language)]);
 }

@@ -150,4 +150,16 @@ export function greetingFor(given: Addressee, language: Language, forNobody?: st
   return (known && to(person)) || (forNobody ?? nobody);
 }
 
+/** An offer for the form, never used unseen: a name from its particle on, or else its last word. */
+export function likelySurname(contact: string, language: Language): string {
+  const words = splitName(contact, language).name.split(' ');
+  if (isEastern(language)) return words[0] ?? '';
+  if (language === 'es')
+    return words
+      .slice(-2)
+      .slice(words.length === 2 ? 1 : 0)
+      .join(' ');
+  return words.slice(words.findIndex(word => /^\p{Ll}/u.test(word))).join(' ');
+}
+
 export const formOf = (given: Addressee, language: Language) => personOf(given, language).form;

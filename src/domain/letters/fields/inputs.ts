@@ -83,6 +83,27 @@ export function inputsOf(body: RichText, language: Language): Input[] {
   });
 }
 
+/** The form asks for a greeting's parts together. */
+export const isGreetingPart = ({ name }: Input) => name.includes('.');
+
+export type InputGroup = 'recipient' | 'letter' | 'paragraphs' | 'items' | 'sender';
+
+export function groupOf(input: Input, language: Language): InputGroup {
+  const meaning = meaningOf(input, language) ?? '';
+  if (input.part) return 'items';
+  if (input.kind === 'switch') return 'paragraphs';
+  if (meaning.startsWith('sender_')) return 'sender';
+  return input.kind === 'greeting' || /^(company|contact|recipient_)/.test(meaning)
+    ? 'recipient'
+    : 'letter';
+}
+
+/** Each switch as it starts. */
+export const startingSwitches = (fields: readonly TemplateField[], language: Language) =>
+  fields.flatMap(({ name, kind, on = false }) =>
+    kind === 'switch' ? [[name, switchWord(on, language)] as const] : [],
+  );
+
 export const readsWellEmpty = ({ fallback, spare, kind }: Input) =>
   !!fallback || !!spare || kind === 'switch' || kind === 'greeting';
 

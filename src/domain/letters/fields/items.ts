@@ -47,6 +47,19 @@ function filledItems(fields: readonly TemplateField[], values: Values): number[]
 export const hasItems = (fields: readonly TemplateField[], values: Values) =>
   filledItems(fields, values).length > 0;
 
+/** The answers that add an item, under a number that none has had, with the last one's tax rate. */
+export function newItem(fields: readonly TemplateField[], values: Values) {
+  const numbers = itemNumbers(values);
+  const used = [...values.keys()].map(key => Number(/#(\d+)$/.exec(key)?.[1] ?? 0));
+  const number = [...numbers, ...used].reduce((highest, other) => Math.max(highest, other)) + 1;
+  const answers = new Map([[ITEMS_KEY, [...numbers, number].join()]]);
+  for (const { name, part } of fields.filter(field => field.part && isAsked(field))) {
+    const last = values.get(keyFor(name, numbers[numbers.length - 1]));
+    answers.set(keyFor(name, number), part === 'taxRate' ? (last ?? '') : '');
+  }
+  return { number, answers };
+}
+
 type Texts = Partial<Record<ItemPart, string>>;
 
 /** An item without a price is a note, and counts for nothing. */
@@ -119,5 +132,5 @@ export function itemTexts(all: readonly TemplateField[], values: Values, languag
     item: numbers.length > 0 ? numbers : [0],
     rate: taxes.length > 0 ? taxes.map((_, number) => number) : [0],
   };
-  return { texts, rows, addsUp };
+  return { texts, rows };
 }

@@ -8,17 +8,20 @@ import type {
 } from '../../../bridge/contracts/editorContract';
 import { PageView } from '../../../bridge/PageView';
 import { Loading } from '../../../components/feedback/LoadState';
+import type { Language } from '../../../domain/language';
 import { listFields, type TemplateField } from '../../../domain/letters/fields';
 import type { RichText } from '../../../domain/richText/richText';
 import { useColors } from '../../../theme';
-import { FieldSheet } from './FieldSheet';
+import { InsertFieldSheet } from '../../letters/templates/fields/InsertFieldSheet';
+import { useFieldEditing } from '../../letters/templates/fields/useFieldEditing';
 import { LetterToolbar, type LetterSheet } from './LetterToolbar';
 import { LinkSheet } from './LinkSheet';
 import { TableSheet } from './TableSheet';
 import { useOtherPlaces } from './useOtherPlaces';
 import { useRichTextEditor, type EditorProps } from './useRichTextEditor';
 
-type Props = Pick<EditorProps, 'onChange' | 'language'> & {
+type Props = Pick<EditorProps, 'onChange'> & {
+  language: Language;
   value: RichText;
   /** Takes a text that was changed outside the editor, and passes it back as `value`. */
   onRewrite: (value: RichText) => void;
@@ -32,15 +35,24 @@ export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: 
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
   const otherPlaces = useOtherPlaces(onRewrite);
-  const { view, control, status, ready } = useRichTextEditor('letter', {
-    ...props,
-    onChange(body) {
-      props.onChange(body);
-      otherPlaces.edited(body);
-    },
-    label: t('editor.letterText'),
-    placeholder: t('editor.letterPlaceholder'),
+  const editing = useFieldEditing({
+    body: props.value,
+    language: props.language,
+    onChange: onRewrite,
   });
+  const { view, control, status, ready } = useRichTextEditor(
+    'letter',
+    {
+      ...props,
+      onChange(body) {
+        props.onChange(body);
+        otherPlaces.edited(body);
+      },
+      label: t('editor.letterText'),
+      placeholder: t('editor.letterPlaceholder'),
+    },
+    { fieldPressed: editing.open },
+  );
   const onOpen = useCallback(
     (name: LetterSheet) =>
       void control.selectedText().then(selected => setSheet({ name, selected })),
@@ -48,7 +60,8 @@ export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: 
   );
   const onDone = (command: EditorCommand) => {
     setSheet(undefined);
-    if (command.name === 'field') otherPlaces.expect(sheet?.selected ?? '', command.field);
+    if (command.name === 'field' && command.field.kind !== 'switch')
+      otherPlaces.expect(sheet?.selected ?? '', command.field);
     control.run(command);
   };
   return (
@@ -64,7 +77,8 @@ export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: 
       <LetterToolbar status={status} control={control} onOpen={onOpen} />
       {sheet?.name === 'link' && <LinkSheet href={status.href} onDone={onDone} />}
       {sheet?.name === 'field' && (
-        <FieldSheet
+        <InsertFieldSheet
+          language={props.language}
           selected={sheet.selected}
           used={listFields(props.value)}
           suggested={suggestedFields}
@@ -72,6 +86,7 @@ export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: 
         />
       )}
       {otherPlaces.sheet}
+      {editing.sheet}
       {sheet?.name === 'table' && status.table && (
         <TableSheet
           table={status.table}

@@ -40,10 +40,8 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
   const [linking, setLinking] = useState(false);
   const frame = useRef<View>(null);
   const reveal = useContext(RevealContext);
-  const { view, control, status } = useRichTextEditor(
-    'description',
-    props,
-    ({ height: needed, caret }) => {
+  const { view, control, status } = useRichTextEditor('description', props, {
+    measured: ({ height: needed, caret }) => {
       setHeight(needed);
       if (caret === undefined || !frame.current) return reveal();
       const { above, below, toolbar } = AROUND_CARET;
@@ -53,7 +51,7 @@ export function RichTextField({ hint, error, accessory, ref, ...props }: Props) 
         bottom: Math.min(caret + below, needed + toolbar),
       });
     },
-  );
+  });
   const box = useFieldBox({ focused: status.focused, error });
   useImperativeHandle(ref, () => ({ focus: () => control.run({ name: 'focus' }) }), [control]);
   const onLink = useCallback(() => setLinking(true), []);

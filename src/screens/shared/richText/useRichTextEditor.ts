@@ -48,7 +48,7 @@ function report(error: unknown) {
 export function useRichTextEditor(
   kind: EditorKind,
   { value, onChange, ...appearance }: EditorProps,
-  measured: EditorApp['measured'] = () => undefined,
+  listeners: Partial<Pick<EditorApp, 'measured' | 'fieldPressed'>>,
 ) {
   const change = useLatestCallback((doc: RichText) => {
     onChange(doc);
@@ -82,7 +82,9 @@ export function useRichTextEditor(
 
   const handlers: Handlers<EditorApp> = {
     ...spellingHandlers,
-    measured,
+    measured: () => undefined,
+    fieldPressed: () => undefined,
+    ...listeners,
     picturesLeftOut: () => showNotice(t('editor.picturesLeftOut')),
     statusChanged: setStatus,
     edited: edit => text.take(edit),

@@ -1,92 +1,95 @@
-import { partition } from 'es-toolkit/array';
-import { useMemo, useRef } from 'react';
+import { groupBy } from 'es-toolkit/array';
+import { Fragment, useRef, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { RowGroup } from '../../../../components/controls/Row';
 import { QueryState } from '../../../../components/feedback/LoadState';
 import { Notice } from '../../../../components/feedback/Notice';
-import { choose } from '../../../../components/overlays/prompts';
-import { Row, RowGroup } from '../../../../components/controls/Row';
 import { ScrollContent } from '../../../../components/layout/Screen';
 import { Text } from '../../../../components/layout/Text';
 import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
+import { groupOf, type InputGroup } from '../../../../domain/letters/fields/inputs';
+import { CURRENCY_KEY, currencyOf, hasMoney } from '../../../../domain/letters/fields/items';
 import { someOf } from '../../names';
+import { CurrencyField } from '../fields/CurrencyField';
 import { FieldInput } from './FieldInput';
-import { isAboutSender, type useAnswers } from './useAnswers';
+import { ItemCards } from './ItemCards';
+import { SenderRow } from './SenderRow';
+import type { Answers } from './useAnswers';
 
-type Props = { answers: ReturnType<typeof useAnswers>; changedByHand: TemplateField[] };
+/** In the form's order. `Lead` stands above a group's inputs. */
+const GROUPS: { name: InputGroup; Lead?: ComponentType<{ answers: Answers }> }[] = [
+  { name: 'recipient' },
+  { name: 'letter' },
+  { name: 'paragraphs' },
+  { name: 'items' },
+  { name: 'sender', Lead: SenderRow },
+];
+
+/** Up to this many fields read as one list, in the order of the text. */
+const SHORT_FORM = 5;
+
+type Props = { answers: Answers; changedByHand: TemplateField[] };
 
 /** One input for each field: first what changes with every letter, then the sender. */
 export function FillFields({ answers, changedByHand }: Props) {
   const { t } = useTranslation();
-  const { sources, fields, values, missing, wrong, language } = answers;
-  const inputs = useRef(new Map<string, TextInput | null>());
-  const needed = new Set(missing.map(({ name }) => name));
-  const [aboutLetter, aboutSender] = useMemo(
-    () => partition(fields, field => !isAboutSender(field, language)),
-    [fields, language],
-  );
+  const { sources, fields, inputs, values, language } = answers;
+  const elements = useRef(new Map<string, TextInput | null>());
   if (!sources.data) return <QueryState query={sources} />;
-  const { resume, resumes } = sources.data;
 
-  async function chooseResume() {
-    const id = await choose(
-      t('fill.fromResume'),
-      resumes.map(other => ({
-        value: other.id,
-        label: other.title,
-        selected: other.id === resume?.id,
-      })),
-    );
-    if (id) answers.takeSenderFrom(id);
+  const isLong = inputs.length > SHORT_FORM;
+  const members = groupBy(inputs, field => {
+    const group = groupOf(field, language);
+    return group === 'recipient' && !isLong ? 'letter' : group;
+  });
+  const groups = GROUPS.filter(({ name }) => members[name]);
+  const order = groups.flatMap(({ name }) => members[name]);
+  const focusAfter = (field: TemplateField) =>
+    order
+      .slice(order.indexOf(field) + 1)
+      .map(({ name }) => elements.current.get(name))
+      .find(Boolean)
+      ?.focus();
+
+  function inputsIn(group: InputGroup) {
+    if (group === 'items') return <ItemCards inputs={members.items} answers={answers} />;
+    const list = members[group].map(field => (
+      <FieldInput
+        key={field.name}
+        ref={element => void elements.current.set(field.name, element)}
+        field={field}
+        answers={answers}
+        onNext={() => focusAfter(field)}
+      />
+    ));
+    return group === 'paragraphs' ? <RowGroup>{list}</RowGroup> : list;
   }
 
-  function focusAfter(field: TemplateField) {
-    const order = [...aboutLetter, ...aboutSender];
-    inputs.current.get(order[order.indexOf(field) + 1]?.name ?? '')?.focus();
-  }
-
-  const input = (field: TemplateField) => (
-    <FieldInput
-      key={field.name}
-      ref={element => void inputs.current.set(field.name, element)}
-      field={field}
-      language={language}
-      error={wrong.includes(field) ? t('validation.date') : undefined}
-      value={values.get(field.name) ?? ''}
-      optional={!needed.has(field.name)}
-      onChange={value => answers.answer(field.name, value)}
-      onNext={() => focusAfter(field)}
-    />
-  );
-
+  const withCurrency = fields.some(hasMoney) && (members.items ? 'items' : 'letter');
   return (
     <ScrollContent>
       {changedByHand.length > 0 && (
         <Notice message={t('fill.changedByHand', { names: someOf(changedByHand.map(labelOf)) })} />
       )}
-      {fields.length === 0 && <Notice message={t('fill.noFields')} />}
-      {aboutLetter.map(input)}
-      {aboutSender.length > 0 && (
-        <>
-          <Text role="heading" aria-level={2} variant="section">
-            {t('fill.sender')}
-          </Text>
-          {resume ? (
-            <RowGroup>
-              <Row
-                icon="person-outline"
-                label={t('fill.fromResume')}
-                detail={resume.title}
-                chevron
-                onPress={() => void chooseResume()}
-              />
-            </RowGroup>
-          ) : (
-            <Text tone="quiet">{t('fill.noResume')}</Text>
+      {inputs.length === 0 && <Notice message={t('fill.noFields')} />}
+      {groups.map(({ name, Lead }) => (
+        <Fragment key={name}>
+          {(isLong || name !== 'letter') && (
+            <Text role="heading" aria-level={2} variant="section">
+              {t(`fill.group.${name}`)}
+            </Text>
           )}
-          {aboutSender.map(input)}
-        </>
-      )}
+          {Lead && <Lead answers={answers} />}
+          {inputsIn(name)}
+          {name === withCurrency && (
+            <CurrencyField
+              value={currencyOf(fields, values, language)}
+              onChange={currency => answers.answer(CURRENCY_KEY, currency)}
+            />
+          )}
+        </Fragment>
+      ))}
     </ScrollContent>
   );
 }

@@ -59,9 +59,9 @@ export function FillForm<Result>({
   const paper = usePaper(writing);
   const form = useMemo(() => reopened(source, { language, paper }), [source, language, paper]);
   const { filling } = source;
-  const answers = useAnswers({ body: form.refillable, language, filling, applicationId });
+  const answers = useAnswers({ body: form.refillable, language, paper, filling, applicationId });
   const release = useDiscardGuard(answers.hasTyped);
-  const { values, missing, empty, wrong } = answers;
+  const { values, missing, empty, mistakes } = answers;
   const fill = useCallback(
     (keep: TemplateField[]) => ({
       ...writing,
@@ -70,14 +70,22 @@ export function FillForm<Result>({
     }),
     [writing, form, values, language, paper],
   );
-  const filled = useMemo(() => fill([...missing, ...wrong]), [fill, missing, wrong]);
+  const filled = useMemo(
+    () => fill([...missing, ...mistakes.map(({ field }) => field)]),
+    [fill, missing, mistakes],
+  );
   const previewOnly = previewing && !split;
   useBackButton(previewOnly, () => setPreviewing(false));
 
   async function submit(database: Database) {
-    if (wrong.length > 0) {
+    const [mistake] = mistakes;
+    if (mistake) {
       setPreviewing(false);
-      throw new UserError('error.fillDate', { names: someOf(wrong.map(labelOf)) });
+      const alike = mistakes.filter(({ reason }) => reason === mistake.reason);
+      const names = someOf([...new Set(alike.map(({ field }) => labelOf(field)))]);
+      throw new UserError(mistake.reason === 'date' ? 'error.fillDate' : 'error.fillNumber', {
+        names,
+      });
     }
     const detail = someOf(empty.map(labelOf));
     const gaps =

@@ -1,37 +1,48 @@
 import { useMemo, useState } from 'react';
-import { answersOf, neededFields } from '../../../../documents/letters/filledLetter';
-import { calendarDay, dateParts } from '../../../../domain/dates/calendarDate';
+import { useTranslation } from 'react-i18next';
+import {
+  answersOf,
+  neededFields,
+  printedAnswers,
+} from '../../../../documents/letters/filledLetter';
+import { calendarDay } from '../../../../domain/dates/calendarDate';
 import type { Language } from '../../../../domain/language';
-import { listFields, type TemplateField } from '../../../../domain/letters/fields';
-import { kindOf, meaningOf } from '../../../../domain/letters/fields/knownFields';
+import { listFields } from '../../../../domain/letters/fields';
+import { emptyInputs, mistakesIn } from '../../../../domain/letters/fields/gaps';
+import {
+  groupOf,
+  inputsOf,
+  isGreetingPart,
+  startingSwitches,
+} from '../../../../domain/letters/fields/inputs';
 import { suggestedValues } from '../../../../domain/letters/fields/suggestedValues';
+import type { Paper } from '../../../../domain/paper';
 import type { Filling } from '../../../../domain/records/letter';
 import type { RichText } from '../../../../domain/richText/richText';
 import { useFillSources } from '../../../../redux/queries/letters';
 import { useTypedAnswers } from './useTypedAnswers';
 
-export const isAboutSender = (field: TemplateField, language: Language) =>
-  !!meaningOf(field, language)?.startsWith('sender_');
-
-/** Words such as "as soon as possible" may stand for a date. What has digits must be one. */
-const isWrongDate = (value = '') => /\p{Nd}/u.test(value) && !dateParts(value);
-
 interface Form {
   body: RichText;
   language: Language;
+  paper: Paper;
   /** Given when a letter is filled again. */
   filling: Filling | undefined;
   applicationId: string | undefined;
 }
 
 /** A fill-in form's values: what the user typed, over the letter's earlier answers, over what fills itself. */
-export function useAnswers({ body, language, filling, applicationId }: Form) {
+export function useAnswers({ body, language, paper, filling, applicationId }: Form) {
+  const { t } = useTranslation();
   const [resumeId, setResumeId] = useState<string>();
   const sources = useFillSources({ applicationId, resumeId });
   const { application, resume } = sources.data ?? {};
   const fields = useMemo(() => listFields(body), [body]);
   const senderNames = useMemo(
-    () => new Set(fields.filter(field => isAboutSender(field, language)).map(({ name }) => name)),
+    () =>
+      new Set(
+        fields.filter(field => groupOf(field, language) === 'sender').map(({ name }) => name),
+      ),
     [fields, language],
   );
   const [typed, setTyped] = useTypedAnswers(
@@ -40,24 +51,36 @@ export function useAnswers({ body, language, filling, applicationId }: Form) {
   const values = useMemo(() => {
     const today = calendarDay(Date.now());
     return new Map([
+      ...startingSwitches(fields, language),
       ...suggestedValues(fields, { today, language, application, personal: resume?.personal }),
       ...[...answersOf(filling)].filter(([name]) => !(resumeId && senderNames.has(name))),
       ...typed,
     ]);
   }, [fields, language, application, resume, filling, resumeId, senderNames, typed]);
-  const needed = useMemo(() => neededFields(body, language), [body, language]);
-  const gaps = useMemo(() => {
-    const isEmpty = ({ name }: TemplateField) => !values.get(name)?.trim();
+  const inputs = useMemo(
+    () => inputsOf(body, language).filter(input => !isGreetingPart(input)),
+    [body, language],
+  );
+  const needed = useMemo(
+    () => new Set(neededFields(body, language).map(({ name }) => name)),
+    [body, language],
+  );
+  const outcome = useMemo(() => {
+    const empty = emptyInputs(inputs, values);
+    const mistakes = mistakesIn(inputs, values, language);
+    const { texts, rows } = printedAnswers(fields, values, { language, paper });
     return {
-      missing: needed.filter(isEmpty),
-      empty: fields.filter(field => isEmpty(field) && !field.fallback),
-      wrong: fields.filter(
-        field => kindOf(field, language) === 'date' && isWrongDate(values.get(field.name)),
-      ),
+      texts,
+      rows,
+      empty,
+      mistakes,
+      missing: empty.filter(({ name }) => needed.has(name)),
+      errors: new Map(mistakes.map(({ key, reason }) => [key, t(`validation.${reason}`)])),
     };
-  }, [needed, fields, language, values]);
+  }, [needed, inputs, fields, language, paper, values, t]);
   return {
-    ...gaps,
+    ...outcome,
+    inputs,
     language,
     sources,
     fields,
@@ -70,3 +93,5 @@ export function useAnswers({ body, language, filling, applicationId }: Form) {
     },
   };
 }
+
+export type Answers = ReturnType<typeof useAnswers>;

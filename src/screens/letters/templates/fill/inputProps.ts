@@ -1,0 +1,22 @@
+import type { Ref } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import type { Input } from '../../../../domain/letters/fields/inputs';
+import type { Answers } from './useAnswers';
+
+export interface InputProps {
+  field: Input;
+  answers: Answers;
+  /** Moves on to the next field. */
+  onNext: () => void;
+  ref: Ref<TextInput>;
+}
+
+/** Digits, both decimal marks and a minus, which the decimal pad of iOS lacks. */
+export const NUMBER_KEYPAD: TextInputProps = {
+  autoCorrect: false,
+  keyboardType: Platform.select({
+    ios: 'numbers-and-punctuation',
+    android: 'numeric',
+    default: 'decimal-pad',
+  }),
+};
