@@ -5,7 +5,7 @@ import { entrySchema, SECTION_KINDS } from '../../domain/records/entry';
 import { fieldErrors } from '../../domain/records/kinds';
 import { SECTION_TABLE } from '../../domain/resume/sectionTable';
 import { importJsonResume } from '../../importers/jsonResume/importJsonResume';
-import { reviewed } from '../../';
+import { reviewed, startReview } from '../../importers/resume/review/review';
 import { bullets, doc } from '../../testing/richText';
 import { testDatabase } from '../../testing/testDatabase';
 import { resumeEntries } from './entries';
@@ -60,13 +60,14 @@ test.each(rows)(
 
     const imported = importJsonResume(JSON.parse(exportJsonResume(...after, 'en')));
     expect([imported.leftovers, imported.remarks]).toEqual([[], []]);
-    const { entries } = reviewed(imported, { language: 'en', readings: new Map(), kept: [] });
+    const { entries } = reviewed(startReview(imported, 'en'));
     expect(entries).toMatchObject([{ section, [name]: value }]);
   },
 );
 
 test('every field of an entry that holds its words is in some section’s table', () => {
-  const inTables = new Set(rows.map(([, name]) => name));
+  const onlyOnJapaneseForms = ['joinedAs', 'leftAs', 'employerProfile'];
+  const inTables = new Set([...rows.map(([, name]) => name), ...onlyOnJapaneseForms]);
   const loose = Object.keys(entrySchema.shape).filter(
     name =>
       !inTables.has(name) &&
