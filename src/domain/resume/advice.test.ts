@@ -87,3 +87,12 @@ test.each([
   expect(kinds(input)).toEqual(expected);
   expect(judge(input).done).toBeLessThan(1);
 });
+
+test('a 履歴書 is judged by its own boxes, and its second sheet is not too short', () => {
+  const entries = [{ ...job, description: undefined }, others[0]];
+  const pages = { pageCount: 2, lastPageLines: 5 };
+  expect(kinds({ resume: { format: 'rirekisho' }, entries, pages })).toEqual([
+    'birthDate',
+    'motivation',
+  ]);
+});

@@ -4,10 +4,14 @@ import { isSectionId, kindOf, type SectionKind, type StandardSection } from '../
 import type { Content } from '../records/kinds';
 import type { PersonalField } from '../records/resume';
 import { isFilled } from './content';
+import { isJapaneseForm } from './format';
 import { sectionOf, sectionsOf, type SectionFields } from './sections';
 
 type Entry = Content<'entries'>;
-type Advised = Pick<Content<'resumes'>, 'personal' | 'hiddenFields' | 'fitOnePage'> &
+type Advised = Pick<
+  Content<'resumes'>,
+  'personal' | 'hiddenFields' | 'fitOnePage' | 'format' | 'motivation'
+> &
   SectionFields & {
     /** The dotted paths of its wrong or half-typed fields. */
     wrong?: readonly string[];
@@ -20,12 +24,12 @@ export interface PageFill {
 
 /** Something that would improve the résumé, with the place where it is done. */
 export type Advice =
-  | { kind: 'name' | 'contact' | 'email' | 'summary'; personal: PersonalField }
+  | { kind: 'name' | 'contact' | 'email' | 'summary' | 'birthDate'; personal: PersonalField }
   | { kind: 'experience' | 'education' | 'skill'; section: StandardSection }
   | { kind: 'title' | 'dates' | 'description' | 'expired'; entry: Entry; field: keyof Entry }
   | { kind: 'unfinished'; entry: Entry; field?: undefined }
   | { kind: 'wrongField'; path: string }
-  | { kind: 'nameHidden' | 'allHidden' | 'lastPage' | 'fitOnePage' };
+  | { kind: 'motivation' | 'nameHidden' | 'allHidden' | 'lastPage' | 'fitOnePage' };
 
 const SHORT_PAGE_LINES = 8;
 
@@ -77,6 +81,17 @@ export function review(
   const lists = (kind: SectionKind) => printed.some(({ value }) => kindOf(value.section) === kind);
   const has = (kind: StandardSection) => sectionOf(resume, kind).hidden || lists(kind);
 
+  // A 履歴書 has no place for skills, a summary or descriptions, and has boxes of its own to fill.
+  const ruled = resume.format === 'rirekisho';
+  const ofFormat: [boolean, Advice][] = ruled
+    ? [
+        [prints('birthDate') || hidden('birthDate'), { kind: 'birthDate', personal: 'birthDate' }],
+        [isFilled(resume.motivation), { kind: 'motivation' }],
+      ]
+    : [
+        [has('skill'), { kind: 'skill', section: 'skill' }],
+        [prints('summary') || hidden('summary'), { kind: 'summary', personal: 'summary' }],
+      ];
   const essentials: [boolean, Advice][] = [
     [
       prints('fullName'),
@@ -88,15 +103,21 @@ export function review(
       { kind: 'experience', section: 'experience' },
     ],
     [has('education'), { kind: 'education', section: 'education' }],
-    [has('skill'), { kind: 'skill', section: 'skill' }],
-    [prints('summary') || hidden('summary'), { kind: 'summary', personal: 'summary' }],
+    ...ofFormat,
   ];
   const missing = essentials.flatMap(([met, advice]) => (met ? [] : [advice]));
   const flaws = printed.flatMap(({ value, unfinished }): Advice[] =>
-    unfinished ? [{ kind: 'unfinished', entry: value }] : entryAdvice(value, today),
+    unfinished
+      ? [{ kind: 'unfinished', entry: value }]
+      : entryAdvice(value, today).filter(({ kind }) => !ruled || kind !== 'description'),
   );
   if (prints('email') && !isEmail(personal.email)) flaws.push({ kind: 'email', personal: 'email' });
-  if (pages && pages.pageCount > 1 && pages.lastPageLines <= SHORT_PAGE_LINES)
+  if (
+    !isJapaneseForm(resume.format) &&
+    pages &&
+    pages.pageCount > 1 &&
+    pages.lastPageLines <= SHORT_PAGE_LINES
+  )
     flaws.push({ kind: pages.pageCount === 2 && !fitOnePage ? 'fitOnePage' : 'lastPage' });
   if (printed.length === 0 && (entries.length > 0 || hiddenSections.length > 0))
     flaws.push({ kind: 'allHidden' });

@@ -12,6 +12,7 @@ export function usePrintedResume(id: string) {
     printed: resume && entries && { resume, entries },
     unfinished:
       !!draft.errors['personal.birthDate'] ||
+      !!draft.errors.statedDate ||
       !!query.data?.some(entry => entry.unfinished && !entry.value.hidden),
     update: draft.update,
     /** For `DraftFallback`, while there is nothing to show. */

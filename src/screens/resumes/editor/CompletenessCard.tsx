@@ -47,6 +47,7 @@ export function CompletenessCard({ draft, language, entries, onTitle }: Props) {
     personalFields(language).find(({ name }) => path === `personal.${name}`);
 
   function nameOf(item: Advice) {
+    if ('path' in item && item.path === 'statedDate') return t('format.date');
     if ('path' in item) return t(personalAt(item.path)?.label ?? 'resume.title');
     return 'entry' in item ? text.name(item.entry) : '';
   }
@@ -54,6 +55,7 @@ export function CompletenessCard({ draft, language, entries, onTitle }: Props) {
   function correct(path: string) {
     const field = personalAt(path);
     if (field) navigation.navigate('PersonalForm', { focus: field.name });
+    else if (path === 'statedDate') navigation.navigate('FormatForm');
     else onTitle();
   }
 
@@ -62,6 +64,7 @@ export function CompletenessCard({ draft, language, entries, onTitle }: Props) {
     else if ('section' in item) actions.add(item.section);
     else if ('entry' in item) actions.open(item.entry, item.field);
     else if ('path' in item) correct(item.path);
+    else if (item.kind === 'motivation') navigation.navigate('FormatForm');
     else if (item.kind === 'fitOnePage') draft.update({ fitOnePage: true });
     else if (item.kind === 'nameHidden')
       draft.update({ hiddenFields: toggled(resume.hiddenFields, 'fullName') });
