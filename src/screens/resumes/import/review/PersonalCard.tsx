@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../components/controls/IconButton';
@@ -42,7 +43,9 @@ export function PersonalCard({ photoUri, onlyDoubts, ...props }: Props) {
   const doubts = review.doubts.filter(({ entries }) => entries.length === 0);
   if (onlyDoubts && doubts.length === 0) return null;
 
-  const details = personalFields(language).flatMap(
+  // The Japanese form has fields that the others lack, and all that will be stored must show.
+  const fields = uniqBy([...personalFields(language), ...personalFields('ja')], ({ name }) => name);
+  const details = fields.flatMap(
     ({ name, label }): { label: string; text: string; spot: Spot }[] => {
       if (name === 'summary') return [];
       if (name === 'links')
