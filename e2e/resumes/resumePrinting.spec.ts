@@ -225,3 +225,18 @@ test('bold shows in both scripts, and kanji keep their code points', async ({ pd
     for (const item of items.slice(start + 1, end + 1)) expect(item.font).toMatch(/Bold/);
   }
 });
+
+test('a group of skills that is several pages long prints each once, in order', async ({
+  paginator,
+  page,
+}) => {
+  const titles = Array.from({ length: 1200 }, (_, index) => `w${index}q`);
+  const skills = titles.map(title => ({ section: 'skill', group: 'Tools', title }));
+  for (const theme of ['classic', 'minimalist']) {
+    await paginator.show(
+      documentOf(records({ theme }, [...skills, { section: 'project', title: 'w1200q' }])),
+    );
+    expect((await pageTexts(page)).join('\n').match(WORD)).toEqual([...titles, 'w1200q']);
+    expect(await page.locator('.page').evaluateAll(clippedTexts)).toEqual([]);
+  }
+});

@@ -6,6 +6,8 @@ const FIRST_HELPING = 400;
 const PORTION = 3000;
 const NODE_COST = 60;
 const LONG_CONTAINERS = 'ul, ol, tbody, p';
+/** With more children, any box is a long container, such as a group of skills. */
+const MANY_CHILDREN = 100;
 
 const sizeOf = (node: Node) => NODE_COST + (node.textContent?.length ?? 0);
 
@@ -30,7 +32,9 @@ function longContainerIn(block: Element): Element | undefined {
     const inner = longContainerIn(child);
     if (inner) return inner;
   }
-  return block.matches(LONG_CONTAINERS) ? block : undefined;
+  return block.matches(LONG_CONTAINERS) || block.childNodes.length > MANY_CHILDREN
+    ? block
+    : undefined;
 }
 
 /** Hands a part's blocks to its pages a little at a time, so that the work for a page does not grow with what follows it. */
