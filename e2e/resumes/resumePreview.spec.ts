@@ -49,7 +49,7 @@ for (const width of [390, 1280]) {
 test('paper and fitting reach the PDF', async ({ page }) => {
   await openPreview(page, {}, jobs(15));
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
-  await button(page, 'Paper and spacing').click();
+  await button(page, 'Design').click();
   await button(page, 'Letter').click();
   await page.getByRole('checkbox', { name: 'Fit to one page' }).click();
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
@@ -60,7 +60,7 @@ test('a résumé that cannot fit one page says so', async ({ page }) => {
   await openPreview(page, { fitOnePage: true }, jobs(40));
   const warning = page.getByText('This does not fit on one page');
   await expect(warning).toBeVisible();
-  await button(page, 'Paper and spacing').click();
+  await button(page, 'Design').click();
   await page.getByRole('checkbox', { name: 'Fit to one page' }).click();
   await expect(warning).toBeHidden();
 });

@@ -1,5 +1,6 @@
 import type { Language } from '../domain/language';
 import type { Paper } from '../domain/paper';
+import type { Typeface } from '../domain/records/design';
 
 /** In CSS pixels, 96 to the inch. */
 export interface Margins {
@@ -9,7 +10,7 @@ export interface Margins {
   left: number;
 }
 
-export type Typeface = 'sans' | 'serif' | 'poppins' | 'inter' | 'source-sans' | 'garamond' | 'lora';
+export type { Typeface };
 
 /** A run of pages that starts on a new sheet: a résumé, a letter, or one row of a mail merge. */
 export interface PrintPart {

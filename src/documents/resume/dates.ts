@@ -1,40 +1,74 @@
 import { format } from 'date-fns/format';
 import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import type { Locale } from 'date-fns/locale';
+import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
+import { ptBR } from 'date-fns/locale/pt-BR';
 import { dateParts, localNoon } from '../../domain/dates/calendarDate';
 import type { Language } from '../../domain/language';
+import type { DateStyle } from '../../domain/records/design';
 import { isOpenEnded, type Period } from '../../domain/resume/period';
 import { WORDING } from './wording';
 
-interface DateStyle {
+/** The patterns of a month and of a day. */
+type Patterns = [month: string, day: string];
+
+interface Calendar extends Record<Exclude<DateStyle, 'year'>, Patterns> {
+  usual: 'short' | 'numeric';
   year: string;
-  month: string;
-  day: string;
   to: string;
   locale?: Locale;
 }
 
-const WESTERN = { year: 'yyyy', month: 'MMM yyyy', day: 'd MMM yyyy', to: ' – ' };
-const EASTERN = { year: 'yyyy年', month: 'yyyy年M月', day: 'yyyy年M月d日', to: ' – ' };
+const WESTERN: Calendar = {
+  usual: 'short',
+  year: 'yyyy',
+  short: ['MMM yyyy', 'd MMM yyyy'],
+  long: ['MMMM yyyy', 'd MMMM yyyy'],
+  numeric: ['MM/yyyy', 'dd/MM/yyyy'],
+  to: ' – ',
+};
+const IBERIAN: Calendar = { ...WESTERN, long: ["MMMM 'de' yyyy", "d 'de' MMMM 'de' yyyy"] };
+const EASTERN: Calendar = {
+  ...WESTERN,
+  year: 'yyyy年',
+  short: ['yyyy年M月', 'yyyy年M月d日'],
+  long: ['yyyy年M月', 'yyyy年M月d日'],
+  numeric: ['yyyy/MM', 'yyyy/MM/dd'],
+};
 
-const STYLES: Record<Language, DateStyle> = {
-  en: { ...WESTERN, locale: enUS },
-  de: { ...WESTERN, month: 'MM/yyyy', day: 'dd.MM.yyyy' },
-  es: { ...WESTERN, locale: es },
+const CALENDARS: Record<Language, Calendar> = {
+  // 03/11 is March to some readers of English and November to others.
+  en: { ...WESTERN, numeric: ['MM/yyyy', 'yyyy-MM-dd'], locale: enUS },
+  de: {
+    ...WESTERN,
+    usual: 'numeric',
+    short: ['MMM yyyy', 'd. MMM yyyy'],
+    long: ['MMMM yyyy', 'd. MMMM yyyy'],
+    numeric: ['MM/yyyy', 'dd.MM.yyyy'],
+    locale: de,
+  },
+  es: { ...IBERIAN, locale: es },
   fr: { ...WESTERN, locale: fr },
   ja: { ...EASTERN, to: '〜' },
-  pt: { ...WESTERN, month: 'MM/yyyy', day: 'dd/MM/yyyy' },
+  pt: { ...IBERIAN, usual: 'numeric', locale: ptBR },
   zh: EASTERN,
 };
 
 /** Text that is not a date yet, in a draft, prints as it was typed. */
-export function printedDate(date: string | undefined, language: Language, withDay = true): string {
+export function printedDate(
+  date: string | undefined,
+  language: Language,
+  withDay = true,
+  style?: DateStyle,
+): string {
   const parts = dateParts(date ?? '');
   if (!parts) return date?.trim() ?? '';
-  const { year, month, day, locale } = STYLES[language];
+  const calendar = CALENDARS[language];
+  const { year, usual, locale } = calendar;
+  const [month, day] = style === 'year' ? [year, year] : calendar[style ?? usual];
   const pattern = parts.day && withDay ? day : parts.month ? month : year;
   return format(localNoon(parts), pattern, { locale });
 }
@@ -51,9 +85,16 @@ export function namesDays(periods: readonly Period[]): boolean {
   });
 }
 
-export function printedPeriod(period: Period, language: Language, withDays: boolean): string {
+export function printedPeriod(
+  period: Period,
+  language: Language,
+  withDays: boolean,
+  style?: DateStyle,
+): string {
   const words = WORDING[language];
-  const start = printedDate(period.startDate, language, withDays);
-  const end = isOpenEnded(period) ? words.present : printedDate(period.endDate, language, withDays);
-  return start && end && start !== end ? start + STYLES[language].to + end : start || end;
+  const start = printedDate(period.startDate, language, withDays, style);
+  const end = isOpenEnded(period)
+    ? words.present
+    : printedDate(period.endDate, language, withDays, style);
+  return start && end && start !== end ? start + CALENDARS[language].to + end : start || end;
 }

@@ -1,4 +1,4 @@
-import type { Density } from '../../domain/records/resume';
+import type { Density, Resume } from '../../domain/records/resume';
 import type { Margins } from '../printDocument';
 import type { Theme } from './themes/theme';
 
@@ -29,14 +29,36 @@ const TIGHTER: Setting[] = [
   { size: 11.34, leading: 1.22, space: 0.4, margins: 0.66 },
 ];
 
+const TEXT_SIZES = { small: 0.93, normal: 1, large: 1.08 };
+const MARGIN_WIDTHS = { narrow: 0.72, normal: 1, wide: 1.35 };
+/** Room for the running head and the page number, and what an office printer cannot reach. */
+const LEAST_MARGIN = 36;
+
+type Spaced = Pick<Resume, 'density' | 'design'>;
+
+export function settingOf({ density = 'normal', design }: Spaced): Setting {
+  const setting = DENSITY[density];
+  return {
+    ...setting,
+    size: setting.size * TEXT_SIZES[design?.textSize ?? 'normal'],
+    margins: setting.margins * MARGIN_WIDTHS[design?.margins ?? 'normal'],
+  };
+}
+
 function marginsOf({ margins }: Theme, setting: Setting): Margins {
-  const side = (name: keyof Margins) => Math.round(margins[name] * setting.margins);
+  const side = (name: keyof Margins) =>
+    Math.max(LEAST_MARGIN, Math.round(margins[name] * setting.margins));
   return { top: side('top'), right: side('right'), bottom: side('bottom'), left: side('left') };
 }
 
-/** The margins and styles of a density, and the ever tighter styles with which to try for one page. */
-export function spacingOf(theme: Theme, density: Density, firstPageTop: number | undefined) {
-  const chosen = DENSITY[density];
+/** The margins and styles of a résumé, and the ever tighter styles with which to try for one page. */
+export function spacingOf(theme: Theme, resume: Spaced, firstPageTop: number | undefined) {
+  const chosen = settingOf(resume);
+  const noLooser = (setting: Setting) => ({
+    ...setting,
+    size: Math.min(setting.size, chosen.size),
+    margins: Math.min(setting.margins, chosen.margins),
+  });
   const variables = (setting: Setting) => {
     const { left, right } = marginsOf(theme, setting);
     return `.page { --base: ${setting.size}px; --leading: ${setting.leading}; --space: ${setting.space}; --left: ${left}px; --right: ${right}px; }`;
@@ -48,6 +70,8 @@ export function spacingOf(theme: Theme, density: Density, firstPageTop: number |
   return {
     margins: marginsOf(theme, chosen),
     css: variables(chosen),
-    onePageSteps: TIGHTER.filter(({ space }) => space < chosen.space).map(step),
+    onePageSteps: TIGHTER.filter(({ space }) => space < chosen.space)
+      .map(noLooser)
+      .map(step),
   };
 }

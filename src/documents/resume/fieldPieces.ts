@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/language';
+import type { DateStyle } from '../../domain/records/design';
 import { phoneLinks, safeHref } from '../../domain/links';
 import type { NewEntry } from '../../domain/resume/content';
 import { specOf, valueIn, type EntryField, type Place } from '../../domain/resume/sectionTable';
@@ -24,7 +25,13 @@ function doiPiece(text: string, label?: string): Piece[] {
   return piece(text, { href, kind: 'link', label: doi && doi !== text ? undefined : label });
 }
 
-function piecesOf(field: EntryField, entry: NewEntry, language: Language, withDays: boolean) {
+function piecesOf(
+  field: EntryField,
+  entry: NewEntry,
+  language: Language,
+  withDays: boolean,
+  style?: DateStyle,
+) {
   const words = WORDING[language];
   const text = fieldText(field, entry, words);
   if (!text) return [];
@@ -36,7 +43,7 @@ function piecesOf(field: EntryField, entry: NewEntry, language: Language, withDa
   if (keyboard === 'phone')
     return piece(text, { label, kind: 'phone', stretches: phoneLinks(text) });
   if (field.name === 'endDate' && entry.current) return [];
-  return piece(field.kind === 'date' ? printedDate(text, language, withDays) : text, {
+  return piece(field.kind === 'date' ? printedDate(text, language, withDays, style) : text, {
     label,
     kind: field.print === 'lead' ? 'lead' : undefined,
   });
@@ -51,8 +58,9 @@ export function piecesAt(
   entry: NewEntry,
   language: Language,
   withDays: boolean,
+  style?: DateStyle,
 ): Piece[] {
   return specOf(entry.section)
     .fields.filter(({ print }) => places.includes(print))
-    .flatMap(field => piecesOf(field, entry, language, withDays));
+    .flatMap(field => piecesOf(field, entry, language, withDays, style));
 }

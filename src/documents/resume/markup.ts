@@ -15,6 +15,10 @@ import { bracketed, WORDING, type Wording } from './wording';
 /** An entry whose description takes up to about this many lines is not divided between pages. */
 const BRIEF = { lines: 9, charactersPerLine: 100 };
 
+export const PAGE_BREAK = html`<div data-page-break></div>`;
+
+const breakIf = (newPage?: boolean) => (newPage ? [PAGE_BREAK] : []);
+
 const proseBlocks = memoized((text: RichText) => richTextBlocks(text));
 
 const isBrief = (text: RichText) =>
@@ -49,23 +53,29 @@ function employerHeading({ name, context }: Employer): Html {
 }
 
 /** Under its employer's heading a role has little context, which then shares the title's line. */
-const postBlocks = memoized((post: Post, theme: Theme, place: string, isRole: boolean): Html[] => {
-  const { title, dates, datesNote, context, description, closing } = post;
-  const rest = [
-    ...prose(description, place, closing.length > 0),
-    tag('p', `closing ${place}`, pieces(closing)),
-  ].filter(block => block.markup);
-  // The column of dates has no room for a note.
-  const inGutter = theme.dates === 'left';
-  const aside = [...piece(inGutter ? datesNote : ''), ...(isRole ? context : [])];
-  const name = tag('h3', 'title', withAside(title, aside));
-  const when = span('dates', [dates, !inGutter && datesNote]);
-  const head = [
-    tag('div', 'line', inGutter ? [html`<span class="gutter">${when}</span>`, name] : [name, when]),
-    !isRole && tag('p', 'context', pieces(context)),
-  ];
-  return [tag('div', `head ${place}`, head, rest.length > 0), ...rest];
-});
+const postBlocks = memoized(
+  (post: Post, side: Theme['dates'], place: string, isRole: boolean): Html[] => {
+    const { title, dates, datesNote, context, description, closing } = post;
+    const rest = [
+      ...prose(description, place, closing.length > 0),
+      tag('p', `closing ${place}`, pieces(closing)),
+    ].filter(block => block.markup);
+    // The column of dates has no room for a note.
+    const inGutter = side === 'left';
+    const aside = [...piece(inGutter ? datesNote : ''), ...(isRole ? context : [])];
+    const name = tag('h3', 'title', withAside(title, aside));
+    const when = span('dates', [dates, !inGutter && datesNote]);
+    const head = [
+      tag(
+        'div',
+        'line',
+        inGutter ? [html`<span class="gutter">${when}</span>`, name] : [name, when],
+      ),
+      !isRole && tag('p', 'context', pieces(context)),
+    ];
+    return [...breakIf(post.newPage), tag('div', `head ${place}`, head, rest.length > 0), ...rest];
+  },
+);
 
 function listingBlocks(listing: Listing, theme: Theme, words: Wording, section: string): Html[] {
   const { note, items, descriptions } = listing;
@@ -100,11 +110,12 @@ function itemBlocks(item: OutlineItem, theme: Theme, words: Wording, section: st
     case 'listing':
       return listingBlocks(item, theme, words, section);
     case 'post':
-      return postBlocks(item, theme, `of-post in-${section}`, false);
+      return postBlocks(item, theme.dates, `of-post in-${section}`, false);
     case 'employer':
       return [
+        ...breakIf(item.newPage),
         employerHeading(item),
-        ...item.roles.flatMap(role => postBlocks(role, theme, 'of-post of-role', true)),
+        ...item.roles.flatMap(role => postBlocks(role, theme.dates, 'of-post of-role', true)),
       ];
   }
 }
@@ -119,7 +130,8 @@ export function resumeBlocks(outline: Outline, theme: Theme): string[] {
   const words = WORDING[outline.language];
   return [
     headerMarkup(outline, theme),
-    ...outline.sections.flatMap(({ section, heading, items }) => [
+    ...outline.sections.flatMap(({ section, heading, items, newPage }) => [
+      ...breakIf(newPage),
       tag('h2', 'heading', span('words', textHtml(heading)), true),
       ...items.flatMap(item => itemBlocks(item, theme, words, section)),
     ]),

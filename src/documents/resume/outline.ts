@@ -6,7 +6,7 @@ import { inUsWording } from './conventions';
 import { closingOf, LEBENSLAUF, personalData, type Closing } from './lebenslauf';
 import { contactsOf, personalFactsOf } from './personalOutline';
 import type { Piece } from './pieces';
-import { sectionItems, type OutlineItem } from './sectionOutline';
+import { sectionItems, startsPage, withoutBreak, type OutlineItem } from './sectionOutline';
 import type { VisibleResume } from './visible';
 import type { Heading } from './wording';
 
@@ -15,6 +15,7 @@ export interface OutlineSection {
   section: Heading | 'personal';
   heading: string;
   items: OutlineItem[];
+  newPage?: boolean;
 }
 
 /** Every word that a résumé prints, in reading order. A theme adds only the look. */
@@ -32,14 +33,15 @@ export interface Outline {
   closing?: Closing;
 }
 
-export function outlineOf(visible: VisibleResume): Outline {
+function draftOutline(visible: VisibleResume): Outline {
   const { language, personal, photo, summaryHeading } = visible;
   const { format } = visible.convention;
   const sections = visible.sections.map((section): OutlineSection => ({
     id: section.id,
     section: section.section,
     heading: section.heading,
-    items: sectionItems(section, language).map(item =>
+    newPage: section.newPage,
+    items: sectionItems(section, language, visible.dateStyle).map(item =>
       format === 'us' ? inUsWording(item) : item,
     ),
   }));
@@ -59,7 +61,7 @@ export function outlineOf(visible: VisibleResume): Outline {
     headline: clean(personal.headline),
     photo,
     contacts: contactsOf(personal, language),
-    facts: personalFactsOf(personal, language),
+    facts: personalFactsOf(personal, language, visible.dateStyle),
     sections,
   };
   if (format !== 'lebenslauf') return outline;
@@ -71,6 +73,17 @@ export function outlineOf(visible: VisibleResume): Outline {
     sections: [...personalData(outline), ...sections],
     closing: closingOf(visible),
   };
+}
+
+/** No heading is left behind by its first entry's new page, and no first page stays empty. */
+export function outlineOf(visible: VisibleResume): Outline {
+  const outline = draftOutline(visible);
+  const sections = outline.sections.map((section, index) => ({
+    ...section,
+    newPage: (index > 0 || hasHeader(outline)) && (section.newPage || startsPage(section.items[0])),
+    items: section.items.map((item, place) => (place === 0 ? withoutBreak(item) : item)),
+  }));
+  return { ...outline, sections };
 }
 
 export function hasHeader({

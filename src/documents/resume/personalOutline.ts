@@ -1,4 +1,5 @@
 import type { Language } from '../../domain/language';
+import type { DateStyle } from '../../domain/records/design';
 import { phoneLinks, safeHref } from '../../domain/links';
 import type { Personal } from '../../domain/records/resume';
 import { clean, fold, joined } from '../../domain/text';
@@ -53,10 +54,20 @@ export function contactsOf(personal: Partial<Personal>, language: Language): Pie
   ];
 }
 
-export function personalFactsOf(personal: Partial<Personal>, language: Language): Piece[] {
+export function personalFactsOf(
+  personal: Partial<Personal>,
+  language: Language,
+  style?: DateStyle,
+): Piece[] {
   const { labels, colon } = WORDING[language];
+  const born = printedDate(
+    personal.birthDate,
+    language,
+    true,
+    style === 'year' ? undefined : style,
+  );
   return [
-    ...piece(printedDate(personal.birthDate, language), { label: labels.birthDate + colon }),
+    ...piece(born, { label: labels.birthDate + colon }),
     ...piece(personal.birthPlace, { label: labels.birthPlace + colon }),
     ...piece(personal.nationality, { label: labels.nationality + colon }),
   ];

@@ -1,6 +1,5 @@
 import type { Language } from '../../domain/language';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
-import type { ResumeTheme } from '../../domain/records/resume';
 import { isJapaneseForm, printedLanguage, type JapaneseForm } from '../../domain/resume/format';
 import { fold, joined } from '../../domain/text';
 import type { PrintDocument } from '../printDocument';
@@ -12,17 +11,10 @@ import { formDocument } from './japanese/formDocument';
 import { gutterWidth, resumeBlocks } from './markup';
 import { hasHeader, outlineOf } from './outline';
 import { BASE_CSS, CJK_CSS } from './themes/base';
-import { classic } from './themes/classic';
-import { lookCss, type LookOverrides } from './themes/look';
-import { minimalist } from './themes/minimalist';
-import { modern } from './themes/modern';
-import { pink } from './themes/pink';
-import { skin } from './themes/skin';
-import type { Theme } from './themes/theme';
+import { designedTheme } from './themes/designed';
+import { lookCss } from './themes/look';
 import { visibleResume } from './visible';
 import { WORDING } from './wording';
-
-const THEMES: Record<ResumeTheme, Theme> = { classic, modern, minimalist, skin, pink };
 
 const FORM_NAMES: Record<JapaneseForm, string> = { rirekisho: '履歴書', shokumu: '職務経歴書' };
 
@@ -47,7 +39,6 @@ export function resumeDocument(
   stored: Content<'resumes'>,
   entries: readonly Content<'entries'>[],
   fallbackLanguage: Language,
-  overrides: LookOverrides = {},
 ): PrintDocument {
   const resume = withKnownValues('resumes', stored);
   const visible = visibleResume(resume, entries, fallbackLanguage);
@@ -55,10 +46,10 @@ export function resumeDocument(
   if (form) return formDocument(form, documentTitle(resume, fallbackLanguage));
   const outline = outlineOf(visible);
   const { language, photo } = outline;
-  const theme = THEMES[resume.theme];
+  const theme = designedTheme(resume);
   const eastAsian = language === 'ja' || language === 'zh';
   const firstPageTop = hasHeader(outline) ? theme.firstPageTop : undefined;
-  const spacing = spacingOf(theme, resume.density ?? 'normal', firstPageTop);
+  const spacing = spacingOf(theme, resume, firstPageTop);
   return {
     title: documentTitle(resume, fallbackLanguage),
     language,
@@ -67,7 +58,7 @@ export function resumeDocument(
     firstPageTop,
     css: [
       RICH_TEXT_CSS,
-      lookCss(theme.look, overrides, eastAsian),
+      lookCss(theme.look, eastAsian),
       spacing.css,
       theme.dates === 'left' ? `.page { --gutter: ${gutterWidth(outline)}; }` : '',
       BASE_CSS,

@@ -1,5 +1,6 @@
 import { groupBy, splitWhere } from '../../utils/collections';
 import type { Language } from '../../domain/language';
+import type { DateStyle } from '../../domain/records/design';
 import { safeHref } from '../../domain/links';
 import { memoized } from '../../utils/memoized';
 import type { Content } from '../../domain/records/kinds';
@@ -29,6 +30,7 @@ export interface Post {
   description?: RichText;
   /** The line after the description. */
   closing: Piece[];
+  newPage?: boolean;
 }
 
 /** An employer or a school, over the consecutive roles or the course there. */
@@ -38,6 +40,7 @@ export interface Employer {
   /** Beside the name: the place, if every role has the same. */
   context: Piece[];
   roles: Post[];
+  newPage?: boolean;
 }
 
 /** A group of skills, the languages or the interests. */
@@ -82,7 +85,7 @@ function organisationOf({ organisation, url }: Entry): Piece[] {
     : [...piece(organisation, { kind: 'lead' }), ...linkPiece(url)];
 }
 
-function listing(label: string, entries: Entry[], language: Language): Listing {
+function listing(label: string, entries: Entry[], language: Language, style?: DateStyle): Listing {
   const words = WORDING[language];
   const withDays = namesDays(entries);
   const levels = entries.map(entry => fluencyText(entry, words));
@@ -91,8 +94,10 @@ function listing(label: string, entries: Entry[], language: Language): Listing {
     const { title, startDate, endDate, url } = entry;
     const href = safeHref(url);
     const dates =
-      startDate || (endDate && !isOpenEnded(entry)) ? printedPeriod(entry, language, withDays) : '';
-    const facts = piecesAt(REMARKS, entry, language, withDays).map(pieceText);
+      startDate || (endDate && !isOpenEnded(entry))
+        ? printedPeriod(entry, language, withDays, style)
+        : '';
+    const facts = piecesAt(REMARKS, entry, language, withDays, style).map(pieceText);
     const remarks = [shared ? '' : levels[index], ...facts, dates, href ? '' : url];
     return { name: clean(title), note: joined(remarks, words.comma), href };
   };
@@ -109,8 +114,14 @@ function listing(label: string, entries: Entry[], language: Language): Listing {
 type Said = 'nothing' | 'organisation' | 'organisationAndPlace';
 
 /** What a post says besides its description. */
-function partsOf(entry: Entry, language: Language, withDays: boolean, said: Said) {
-  const at = (places: Place[], from = entry) => piecesAt(places, from, language, withDays);
+function partsOf(
+  entry: Entry,
+  language: Language,
+  withDays: boolean,
+  said: Said,
+  style?: DateStyle,
+) {
+  const at = (places: Place[], from = entry) => piecesAt(places, from, language, withDays, style);
   const titles = at(['title']).map(pieceText);
   const { layout } = specOf(entry.section);
   const location = said === 'organisationAndPlace' ? undefined : entry.location;
@@ -129,28 +140,37 @@ function partsOf(entry: Entry, language: Language, withDays: boolean, said: Said
         ? titles.reverse().join(' ')
         : titles.join(WORDING[language].comma),
     dates: hasField(entry.section, 'current')
-      ? printedPeriod(entry, language, withDays)
-      : printedDate(entry.startDate, language, withDays),
+      ? printedPeriod(entry, language, withDays, style)
+      : printedDate(entry.startDate, language, withDays, style),
     context,
     closing: at(['closing']),
   };
 }
 
 /** While one entry is typed, the others stay the same objects, and so do their posts. */
-const postOf = memoized((entry: Entry, language: Language, withDays: boolean, said: Said): Post => {
-  const words = WORDING[language];
-  const { title, dates, context, closing } = partsOf(entry, language, withDays, said);
-  return {
-    shape: 'post',
-    // Without a title of its own, a post is headed by the first thing it says.
-    title: clean(title) ? piece(title) : context.slice(0, 1),
-    dates,
-    datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
-    context: clean(title) ? context : context.slice(1),
-    description: descriptionOf(entry),
-    closing,
-  };
-});
+const postOf = memoized(
+  (entry: Entry, language: Language, withDays: boolean, said: Said, style?: DateStyle): Post => {
+    const words = WORDING[language];
+    const { title, dates, context, closing } = partsOf(entry, language, withDays, said, style);
+    return {
+      shape: 'post',
+      // Without a title of its own, a post is headed by the first thing it says.
+      title: clean(title) ? piece(title) : context.slice(0, 1),
+      dates,
+      datesNote: entry.endExpected && entry.endDate ? bracketed(words.expected, words) : '',
+      context: clean(title) ? context : context.slice(1),
+      description: descriptionOf(entry),
+      closing,
+      newPage: entry.newPage,
+    };
+  },
+);
+
+/** For the first item under a heading, whose new page starts above that heading. */
+export const withoutBreak = <Item extends OutlineItem>(item: Item): Item =>
+  startsPage(item) ? { ...item, newPage: undefined } : item;
+
+export const startsPage = (item?: OutlineItem) => !!item && 'newPage' in item && !!item.newPage;
 
 const employerKey = memoized((entry: Entry) => fold(clean(entry.organisation)));
 
@@ -164,21 +184,25 @@ function atOrganisation(
   const isUntitled = entries.length === 1 && !clean(first.title) && !clean(first.fieldOfStudy);
   if (!name || !clean(first.organisation) || isUntitled) return post(first, 'nothing');
   const onePlace = entries.every(role => clean(role.location) === clean(first.location));
+  const roles = entries.map(role => post(role, onePlace ? 'organisationAndPlace' : 'organisation'));
   return {
     shape: 'employer',
     name,
     context: [...rest, ...(onePlace ? piece(first.location) : [])],
-    roles: entries.map(role => post(role, onePlace ? 'organisationAndPlace' : 'organisation')),
+    roles: roles.map((role, index) => (index === 0 ? withoutBreak(role) : role)),
+    newPage: first.newPage,
   };
 }
 
 export function sectionItems(
   { id, entries, onRequest }: VisibleSection,
   language: Language,
+  style?: DateStyle,
 ): OutlineItem[] {
   if (onRequest) return [{ shape: 'text', text: richTextOf(WORDING[language].onRequest) }];
   const withDays = namesDays(entries);
-  const post = (entry: Entry, said: Said = 'nothing') => postOf(entry, language, withDays, said);
+  const post = (entry: Entry, said: Said = 'nothing') =>
+    postOf(entry, language, withDays, said, style);
   switch (specOf(id).layout) {
     case 'employers':
       return splitWhere(
@@ -188,9 +212,9 @@ export function sectionItems(
     case 'schools':
       return entries.map(entry => atOrganisation([entry], post));
     case 'groups':
-      return skillGroups(entries).map(([label, skills]) => listing(label, skills, language));
+      return skillGroups(entries).map(([label, skills]) => listing(label, skills, language, style));
     case 'names':
-      return [listing('', entries, language)];
+      return [listing('', entries, language, style)];
     case 'posts':
       return entries.map(entry => post(entry));
     case 'bullets':

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit/object';
 import type { Language } from '../../domain/language';
+import type { DateStyle } from '../../domain/records/design';
 import { isSectionId, type SectionId, type SectionKind } from '../../domain/records/entry';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
@@ -21,6 +22,7 @@ export interface VisibleSection {
   heading: string;
   /** One sentence prints, and there are no entries. */
   onRequest: boolean;
+  newPage: boolean;
   entries: Entry[];
 }
 
@@ -30,6 +32,7 @@ export interface VisibleResume {
   convention: Convention;
   personal: Partial<Personal>;
   photo?: string;
+  dateStyle?: DateStyle;
   summaryHeading: string;
   sections: VisibleSection[];
 }
@@ -77,14 +80,16 @@ export function visibleResume(
     convention: conventionOf(resume, entries, fallbackLanguage),
     personal: visiblePersonal(resume),
     photo: resume.photoHidden ? undefined : resume.photoUri || undefined,
+    dateStyle: resume.design?.dateStyle,
     summaryHeading: headingOf('summary', resume.headings?.summary),
     sections: sectionsOf(resume, shown)
       .filter(({ id, hidden, onRequest }) => !hidden && (onRequest || bySection.has(id)))
-      .map(({ id, kind, heading, onRequest }) => ({
+      .map(({ id, kind, heading, onRequest, newPage }) => ({
         id,
         section: kind,
         heading: headingOf(kind, heading),
         onRequest,
+        newPage,
         entries: onRequest ? [] : (bySection.get(id) ?? []),
       })),
   };

@@ -85,6 +85,12 @@ const isFrameHeader = ([, marker = 0]: Uint8Array) =>
 /** Whether a part of a JPEG is the one that says which way is up. */
 export const isOrientation = (part: Uint8Array) => part[0] === 0xff && part[1] === APP1;
 
+/** The Exif orientation, from 1 (upright) to 8, of the image that has these parts. */
+export function orientationOf(parts: Uint8Array[]): number {
+  const segment = parts.find(isOrientation);
+  return segment ? orientationIn(segment.subarray(10)) : 1;
+}
+
 /** The size in pixels, before any turning, of the image that has these parts. */
 export function pixelSize(parts: Uint8Array[]): { width: number; height: number } {
   const isJpeg = parts[0]?.[0] === 0xff;

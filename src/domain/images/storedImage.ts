@@ -40,7 +40,7 @@ function joined(parts: Uint8Array[], format: Format): StoredImage {
   return { name: `${toHex(sha256(bytes))}.${format}`, base64: toBase64(bytes) };
 }
 
-function partsOfUri(dataUri: string) {
+export function partsOfUri(dataUri: string) {
   const header = /^data:[^,]{0,100};base64,/i.exec(dataUri)?.[0];
   if (!header) throw new UserError('error.imageUnreadable');
   return partsOf(() => fromBase64(dataUri.slice(header.length).replace(/\s/g, '')));

@@ -94,6 +94,7 @@ export const entrySchema = openObject({
   levelText: optionalText,
   url: optionalText,
   hidden: z.boolean().optional(),
+  newPage: z.boolean().optional(),
   location: optionalText,
   employmentType: z.enum(EMPLOYMENT_TYPES).optional(),
   fieldOfStudy: optionalText,

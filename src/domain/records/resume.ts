@@ -5,6 +5,7 @@ import { PAPERS } from '../paper';
 import { richTextSchema } from '../richText/richText';
 import { characterCount } from '../text';
 import { imageSchema, instantSchema, openObject, requiredText, stampShape } from './common';
+import { designSchema } from './design';
 import { STANDARD_SECTIONS } from './entry';
 
 export const RESUME_THEMES = ['classic', 'modern', 'minimalist', 'skin', 'pink'] as const;
@@ -85,6 +86,9 @@ export const resumeSchema = openObject({
   closingPlace: optionalText,
   signatureUri: imageSchema.optional(),
   density: z.enum(DENSITIES).optional(),
+  design: designSchema.optional(),
+  /** The ids of the sections that start a new page. */
+  newPageSections: z.array(z.string()).optional(),
   fitOnePage: z.boolean().optional(),
   photoHidden: z.boolean().optional(),
   hiddenFields: z.array(z.string()).optional(),

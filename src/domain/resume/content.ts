@@ -20,6 +20,7 @@ const SETTINGS = [
   'section',
   'order',
   'hidden',
+  'newPage',
   'current',
   'endExpected',
 ] as const;

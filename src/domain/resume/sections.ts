@@ -16,7 +16,7 @@ import type { AddedSection, Resume } from '../records/resume';
 /** The fields in which a résumé describes its sections. */
 export type SectionFields = Pick<
   Resume,
-  'sectionOrder' | 'hiddenSections' | 'headings' | 'addedSections'
+  'sectionOrder' | 'hiddenSections' | 'headings' | 'addedSections' | 'newPageSections'
 >;
 
 export interface Section {
@@ -27,6 +27,7 @@ export interface Section {
   hidden: boolean;
   /** References print one sentence in place of their entries. */
   onRequest: boolean;
+  newPage: boolean;
 }
 
 function settingsOf(resume: SectionFields, id: SectionId): AddedSection {
@@ -37,7 +38,8 @@ function settingsOf(resume: SectionFields, id: SectionId): AddedSection {
 
 export function sectionOf(resume: SectionFields, id: SectionId): Section {
   const { heading, hidden = false, onRequest = false } = settingsOf(resume, id);
-  return { id, kind: kindOf(id), heading, hidden, onRequest };
+  const newPage = !!resume.newPageSections?.includes(id);
+  return { id, kind: kindOf(id), heading, hidden, onRequest, newPage };
 }
 
 /**

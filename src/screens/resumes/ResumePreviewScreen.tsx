@@ -6,7 +6,7 @@ import { IconButton } from '../../components/controls/IconButton';
 import { DraftFallback } from '../../components/feedback/LoadState';
 import { Notice } from '../../components/feedback/Notice';
 import { showMenu } from '../../components/overlays/prompts';
-import { Row, RowGroup, type RowProps } from '../../components/controls/Row';
+import type { RowProps } from '../../components/controls/Row';
 import { Screen } from '../../components/layout/Screen';
 import { useIsSplit } from '../../components/layout/useIsSplit';
 import { useAction } from '../../hooks/useAction';
@@ -15,13 +15,13 @@ import { documentTitle } from '../../documents/resume/resumeDocument';
 import { fileName } from '../../domain/fileName';
 import type { ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
-import { shareFile } from '../../services/files/files';
+import { shareFile, shareWritten } from '../../services/files/files';
 import { space, useColors } from '../../theme';
 import { OutputButtons } from '../shared/OutputButtons';
 import type { PagePreviewHandle } from '../shared/PagePreview';
-import { PageSetup } from './components/PageSetup';
 import { ResumePages } from './components/ResumePages';
 import { ThemeChips } from './components/ThemeChips';
+import { DesignSheet } from './design/DesignSheet';
 import { usePrintedResume } from './usePrintedResume';
 
 export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'ResumePreview'>) {
@@ -51,7 +51,20 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
         text: exportJsonResume(await inlineImages(database, 'resumes', resume), entries, language),
       });
     });
+  const exportWord = () =>
+    run(async database => {
+      const { resumeDocx, DOCX_TYPE } = await import('../../documents/word/resumeDocx');
+      const bytes = resumeDocx(await inlineImages(database, 'resumes', resume), entries, language);
+      const name = fileName(documentTitle(resume, language), 'docx');
+      await shareWritten({ name, type: DOCX_TYPE }, write => write(bytes));
+    });
   const formats: RowProps[] = [
+    {
+      icon: 'create-outline',
+      label: t('word.export'),
+      detail: t('word.exportHint'),
+      onPress: exportWord,
+    },
     {
       icon: 'document-text-outline',
       label: t('resumeText.title'),
@@ -67,17 +80,20 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
   ];
 
   const chips = <ThemeChips {...printed} plain={!wide && setupOpen} onChange={update} />;
-  const setup = <PageSetup resume={resume} onChange={update} />;
+  const setup = <DesignSheet resume={resume} update={update} />;
   const warning = unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />;
   const buttons = <OutputButtons pages={pages} />;
-  const menus = (
+  const designButton = (
+    <IconButton
+      icon={setupOpen ? 'color-palette' : 'color-palette-outline'}
+      color={setupOpen ? colors.brandText : undefined}
+      label={t('design.title')}
+      onPress={() => setSetupOpen(!setupOpen)}
+    />
+  );
+  const actions = (
     <>
-      <IconButton
-        icon={setupOpen ? 'options' : 'options-outline'}
-        color={setupOpen ? colors.brandText : undefined}
-        label={t('resumePreview.setup')}
-        onPress={() => setSetupOpen(!setupOpen)}
-      />
+      {wide ? buttons : designButton}
       <IconButton
         icon="ellipsis-horizontal"
         label={t('resumePreview.otherFormats')}
@@ -90,7 +106,7 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
     <Screen
       wide
       title={resume.title.trim() || t('common.untitled')}
-      actions={wide ? buttons : menus}
+      actions={actions}
       footer={!wide && buttons}
     >
       <View style={[styles.fill, wide && styles.beside]}>
@@ -99,11 +115,6 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
             {warning}
             <Field label={t('theme.label')}>{chips}</Field>
             {setup}
-            <RowGroup title={t('resumePreview.otherFormats')}>
-              {formats.map(row => (
-                <Row key={row.label} {...row} />
-              ))}
-            </RowGroup>
           </ScrollView>
         ) : (
           <View style={styles.above}>
@@ -113,7 +124,11 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
         )}
         <ResumePages ref={pages} resume={resume} entries={entries} />
         {!wide && setupOpen && (
-          <ScrollView style={styles.drawer} contentContainerStyle={styles.panel}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={[styles.drawer, { backgroundColor: colors.card, borderColor: colors.hairline }]}
+            contentContainerStyle={styles.panel}
+          >
             {setup}
           </ScrollView>
         )}
@@ -125,8 +140,8 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
-  side: { width: 360, flexGrow: 0 },
+  side: { width: 380, flexGrow: 0 },
   above: { paddingHorizontal: space.md, paddingBottom: space.sm, gap: space.sm },
-  drawer: { flexGrow: 0, maxHeight: '50%' },
+  drawer: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1 },
   panel: { padding: space.md, gap: space.md },
 });

@@ -11,6 +11,13 @@ import {
   PUBLICATION_STATUSES,
   STANDARD_SECTIONS,
 } from '../../../domain/records/entry';
+import {
+  DATE_STYLES,
+  MARGIN_WIDTHS,
+  PHOTO_SHAPES,
+  SIZES,
+  TYPEFACES,
+} from '../../../domain/records/design';
 import { DENSITIES } from '../../../domain/records/resume';
 import { toggleHidden } from '../../../domain/resume/arrangeLines';
 import { descriptionLines, storedLines } from '../../../domain/resume/descriptionLines';
@@ -51,6 +58,7 @@ const lengths = (most: number) => fc.array(fc.integer({ min: 1, max: most }), { 
 const entryPlan = fc.record({
   section: fc.oneof(fc.constantFrom(...STANDARD_SECTIONS), fc.constantFrom<any>(...ADDED)),
   hidden: rarely,
+  newPage: rarely,
   sameAsBefore: fc.boolean(),
   title: fc.oneof(fc.integer({ min: 1, max: 3 }), fc.integer({ min: 1, max: 12 })),
   fields: fc.array(fc.nat(3), { minLength: 12, maxLength: 12 }),
@@ -75,6 +83,16 @@ const resumePlan = fc.record({
   language: fc.constantFrom(...LANGUAGES),
   density: fc.constantFrom(...DENSITIES),
   fitOnePage: rarely,
+  design: fc.record({
+    accent: maybe(fc.stringMatching(/^#[0-9a-f]{6}$/)),
+    typeface: maybe(fc.constantFrom(...TYPEFACES)),
+    textSize: maybe(fc.constantFrom(...SIZES)),
+    margins: maybe(fc.constantFrom(...MARGIN_WIDTHS)),
+    dateStyle: maybe(fc.constantFrom(...DATE_STYLES)),
+    photoShape: maybe(fc.constantFrom(...PHOTO_SHAPES)),
+    photoSize: maybe(fc.constantFrom(...SIZES)),
+  }),
+  newPageSections: fc.subarray([...STANDARD_SECTIONS, ...ADDED], { maxLength: 2 }),
   hiddenFields: fc.subarray([...PERSONAL, 'summary', 'email', 'links'], { maxLength: 4 }),
   hiddenSections: fc.subarray([...STANDARD_SECTIONS], { maxLength: 2 }),
   sectionOrder: fc.shuffledSubarray([...STANDARD_SECTIONS]),
@@ -167,6 +185,7 @@ export const arbitraryResume = resumePlan.map(({ personal: sizes, entries: plans
     return {
       section,
       hidden,
+      newPage: plan.newPage,
       ...Object.fromEntries(
         fields.map((field, index) => [field.name, valueOf(field, plan.fields[index % 12])]),
       ),

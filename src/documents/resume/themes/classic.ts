@@ -8,6 +8,7 @@ export const classic: Theme = {
   },
   margins: { top: 54, right: 62, bottom: 56, left: 62 },
   dates: 'right',
+  photoShape: 'portrait',
   css: `
 .top, .running, .folio { text-align: center; }
 .top.with-photo { text-align: left; }

@@ -1,4 +1,5 @@
 import type { Typeface } from '../../printDocument';
+import { mixed, tintOf } from './colors';
 
 /** Colours as `#rrggbb`. Rules, tints and the header band are shades of the accent. */
 export interface Palette {
@@ -13,9 +14,6 @@ export interface Look {
   typefaces: { text: Typeface; display: Typeface };
 }
 
-/** What a résumé sets differently from its theme. */
-export type LookOverrides = { [Part in keyof Look]?: Partial<Look[Part]> };
-
 /** Factors that make each typeface look as large, and its lines as open, as Noto Sans. */
 const METRICS: Record<Typeface, { scale: number; leading: number }> = {
   sans: { scale: 1, leading: 0 },
@@ -27,24 +25,14 @@ const METRICS: Record<Typeface, { scale: number; leading: number }> = {
   lora: { scale: 0.99, leading: 0.02 },
 };
 
-/** Older WebViews lack CSS `color-mix`. */
-function mixed(from: string, to: string, share: number): string {
-  const channels = [1, 3, 5].map(at => {
-    const [start = 0, end = 0] = [from, to].map(color => parseInt(color.slice(at, at + 2), 16));
-    return Math.round(start + (end - start) * share);
-  });
-  return `rgb(${channels.join()})`;
-}
-
-export function lookCss(look: Look, overrides: LookOverrides, eastAsian: boolean): string {
-  const { ink, quiet, accent, paper } = { ...look.palette, ...overrides.palette };
-  const typefaces = { ...look.typefaces, ...overrides.typefaces };
+export function lookCss({ palette, typefaces }: Look, eastAsian: boolean): string {
+  const { ink, quiet, accent, paper } = palette;
   // Garamond's small letters are lost among ideographs.
   const usable = (face: Typeface) => (eastAsian && face === 'garamond' ? 'serif' : face);
   const [text, display] = [usable(typefaces.text), usable(typefaces.display)];
   return `.page {
   --ink: ${ink}; --quiet: ${quiet}; --accent: ${accent}; --paper: ${paper};
-  --soft: ${mixed(accent, paper, 0.68)}; --tint: ${mixed(accent, paper, 0.91)}; --deep: ${mixed(accent, '#0f131c', 0.7)};
+  --soft: ${mixed(accent, paper, 0.68)}; --tint: ${tintOf(accent, paper)}; --deep: ${mixed(accent, '#0f131c', 0.7)};
   --text: var(--${text}); --text-wide: var(--${text}-wide);
   --display: var(--${display}); --display-wide: var(--${display}-wide);
   --scale: ${METRICS[text].scale}; --extra-leading: ${METRICS[text].leading};

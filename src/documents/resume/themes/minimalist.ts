@@ -8,11 +8,12 @@ export const minimalist: Theme = {
   },
   margins: { top: 60, right: 60, bottom: 56, left: 60 },
   dates: 'left',
+  photoShape: 'portrait',
   css: `
 .page { --column: calc(var(--size) * clamp(10.2, var(--gutter) * 0.9 + 2, 17)); }
 .top { align-items: flex-start; gap: 0; padding-bottom: calc(var(--gap) * 0.3); }
 .top.with-photo { flex-direction: row-reverse; }
-.photo { width: 8.1em; height: 10.8em; margin-right: calc(var(--column) - 8.1em); }
+.photo { width: 8.1em; height: 10.8em; margin-right: max(1em, var(--column) - 8.1em); }
 .name { font-size: 2.9em; font-weight: 400; letter-spacing: -0.025em; line-height: 1.08; color: var(--accent); }
 .headline { font-size: 1.2em; color: var(--quiet); margin-top: 0.4em; }
 .heading { display: flex; align-items: center; gap: 0.8em; font-size: 1.45em; font-weight: 400; letter-spacing: -0.015em; color: var(--accent); }

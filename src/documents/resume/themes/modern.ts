@@ -9,6 +9,7 @@ export const modern: Theme = {
   margins: { top: 56, right: 56, bottom: 56, left: 56 },
   firstPageTop: 0,
   dates: 'right',
+  photoShape: 'circle',
   contactIcons: true,
   css: `
 .top {

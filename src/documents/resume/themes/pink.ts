@@ -9,6 +9,7 @@ export const pink: Theme = {
   margins: { top: 56, right: 58, bottom: 56, left: 58 },
   firstPageTop: 36,
   dates: 'right',
+  photoShape: 'rounded',
   contactIcons: true,
   css: `
 .top { flex-direction: row-reverse; margin: 0 -22px calc(var(--gap) * 0.1); padding: calc(var(--gap) * 1.2 + 0.6em) 22px; border-radius: 22px; background: var(--tint); }

@@ -8,6 +8,7 @@ export const skin: Theme = {
   },
   margins: { top: 54, right: 64, bottom: 56, left: 64 },
   dates: 'right',
+  photoShape: 'rounded',
   css: `
 .top { margin-left: calc(var(--left) * -1); padding: 0.3em 0 0.3em calc(var(--left) * 0.42); border-left: calc(var(--left) * 0.58) solid var(--soft); }
 .name { font-size: 3.1em; font-weight: 400; line-height: 1.1; }

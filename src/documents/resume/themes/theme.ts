@@ -1,3 +1,4 @@
+import type { PhotoShape } from '../../../domain/records/design';
 import type { Margins } from '../../printDocument';
 import type { Look } from './look';
 
@@ -9,6 +10,8 @@ export interface Theme {
   firstPageTop?: number;
   /** Dates stand at the right edge, or share a column on the left with the names of skill groups. */
   dates: 'right' | 'left';
+  /** The nearest to what `css` draws, for files that have no styles of ours. */
+  photoShape: PhotoShape;
   contactIcons?: boolean;
   /** Names no colour and no typeface, only the variables of `lookCss`. */
   css: string;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
 import type { PageLayout } from '../../../documents/printDocument';
+import { PAGE_BREAK } from '../../../documents/resume/markup';
 import { resumeDocument } from '../../../documents/resume/resumeDocument';
 import type { Content } from '../../../domain/records/kinds';
 import { isJapaneseForm } from '../../../domain/resume/format';
@@ -30,13 +31,15 @@ export function ResumePages({ resume, entries, onLayout, ref }: ResumePagesProps
   const [fits, setFits] = useState(true);
   const empty = document.parts.every(part => part.blocks.length === 0);
   const overflows = resume.fitOnePage && !fits && !isJapaneseForm(resume.format);
+  const breaks = document.parts.some(part => part.blocks.includes(PAGE_BREAK.markup));
+  const obstacle = breaks ? 'design.breakStopsFit' : 'resumePreview.cannotFit';
   return (
     <View style={[styles.fill, { backgroundColor: colors.recessed }]}>
       {empty || overflows ? (
         <View style={styles.notice}>
           <Notice
             kind={empty ? 'info' : 'warning'}
-            message={t(empty ? 'resumePreview.empty' : 'resumePreview.cannotFit')}
+            message={t(empty ? 'resumePreview.empty' : obstacle)}
           />
         </View>
       ) : null}

@@ -25,7 +25,7 @@ type Props = {
 
 /** The narrowest window in which all five fit one line. */
 const ONE_LINE_WIDTH = 360;
-const THUMBNAIL_WIDTH = 52;
+const THUMBNAIL_WIDTH = 48;
 
 /** The themes, each with the person's own first page, under the formats of the résumé's language. */
 export function ThemeChips({ resume, entries, onChange, plain }: Props) {

@@ -65,6 +65,10 @@ export function useEntryActions() {
         write(change =>
           updateWithDraft(change, 'entries', id, { hidden: hidden ? undefined : true }),
         ),
+      toggleNewPage: ({ id, newPage }: Entry) =>
+        write(change =>
+          updateWithDraft(change, 'entries', id, { newPage: newPage ? undefined : true }),
+        ),
       remove: ({ id }: { id: string }) =>
         undoable(t('entry.deleted'), change => removeWithUndo(change, 'entries', id)),
       removeSection: (section: SectionId) =>

@@ -13,6 +13,7 @@ import { isFilled } from '../../../domain/resume/content';
 import { wholeDescription } from '../../../domain/resume/descriptionLines';
 import { moved } from '../../../domain/resume/order';
 import { size, useColors } from '../../../theme';
+import { canStartPage, newPageRow } from '../design/newPageRow';
 import { BlockRow, VisibilityButton } from '../editor/BlockRow';
 import { PageShiftContext } from '../editor/editorContext';
 import { useEntryActions } from '../editor/useEntryActions';
@@ -37,7 +38,10 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
   const moveToSection = useMoveToSection();
   const text = useEntryText();
   const name = text.name(value);
-  const details = text.details(value);
+  const details = [
+    ...text.details(value),
+    ...(value.newPage && canStartPage(value) ? [t('design.onNewPage')] : []),
+  ];
 
   const arrange = {
     label: t('bullets.arrange'),
@@ -59,6 +63,9 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
         disabled: index === count - 1,
         onPress: () => onMove(index, index + 1),
       },
+      ...(canStartPage(value)
+        ? [newPageRow(t, value.newPage, () => actions.toggleNewPage(value))]
+        : []),
       { label: t('sections.moveTo'), icon: 'enter-outline', onPress: () => moveToSection(value) },
       {
         label: t('common.duplicate'),

@@ -9,9 +9,11 @@ import type { Draft } from '../../../hooks/useDraft';
 import type { EditedEntry } from '../../../db/repositories/entries';
 import { isStandard } from '../../../domain/records/entry';
 import type { AddedSection } from '../../../domain/records/resume';
+import { toggled } from '../../../domain/resume/content';
 import { withSection, type Section } from '../../../domain/resume/sections';
 import { isDated } from '../../../domain/resume/sectionTable';
 import { sectionColors, space } from '../../../theme';
+import { newPageRow } from '../design/newPageRow';
 import { CopyEntriesSheet } from './CopyEntriesSheet';
 import { EntryList, ListStandIn } from './EntryList';
 import { HeadingSheet } from './HeadingSheet';
@@ -31,7 +33,7 @@ type Props = Section & {
 };
 
 function Block({ entries, isNew, update, ...section }: Props) {
-  const { id, kind, heading, hidden, onRequest } = section;
+  const { id, kind, heading, hidden, onRequest, newPage } = section;
   const { t } = useTranslation();
   const actions = useEntryActions();
   const text = useEntryText();
@@ -42,6 +44,7 @@ function Block({ entries, isNew, update, ...section }: Props) {
   const names = entries.slice(0, NAMED).map(({ value }) => text.name(value));
   const summary = [
     hidden && t('resume.hidden'),
+    newPage && t('design.onNewPage'),
     isStandard(id) && heading?.trim() && t('resume.printedAs', { name: heading }),
     (onRequest && t('sections.onRequest')) || names.join(', ') || t('resume.nothingYet'),
   ];
@@ -69,6 +72,9 @@ function Block({ entries, isNew, update, ...section }: Props) {
         icon: hidden ? 'eye-outline' : 'eye-off-outline',
         onPress: () => change({ hidden: !hidden }),
       },
+      newPageRow(t, newPage, () =>
+        update(resume => ({ newPageSections: toggled(resume.newPageSections, id) })),
+      ),
       ...(isStandard(id) ? [] : [remove]),
     ]);
 
