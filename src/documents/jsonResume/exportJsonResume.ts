@@ -4,12 +4,13 @@ import type { Language } from '../../domain/language';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
 import { RIREKISHO_ONLY } from '../../domain/resume/format';
-import { specOf } from '../../domain/resume/sectionTable';
+import { isFilled } from '../../domain/resume/content';
+import { canStartPage, specOf } from '../../domain/resume/sectionTable';
 import { clean } from '../../domain/text';
 import { groupBy } from '../../utils/collections';
 import { visibleResume, type VisibleResume, type VisibleSection } from '../resume/visible';
 import { defaultHeading, WORDING } from '../resume/wording';
-import { asEmail, asUri, formatted, SETTINGS_KEY } from './formats';
+import { asEmail, asUri, formatted, pageStartOf, SETTINGS_KEY } from './formats';
 import { withoutEmpty, type Json } from './parts';
 import { writeEntries } from './writeEntries';
 import { writeMarkdown } from './writeMarkdown';
@@ -64,6 +65,13 @@ function renamedHeadings({ sections, summaryHeading, personal, language }: Visib
   );
 }
 
+const pageStarts = ({ id, newPage, entries }: VisibleSection) => [
+  ...(newPage ? [id] : []),
+  ...entries.flatMap((entry, index) =>
+    entry.newPage && canStartPage(entry) ? [pageStartOf(id, index)] : [],
+  ),
+];
+
 /** What is visible, as the text of a JSON Resume file. The résumé's photo must be a `data:` URI. */
 export function exportJsonResume(
   stored: Content<'resumes'>,
@@ -73,7 +81,8 @@ export function exportJsonResume(
   const resume = withKnownValues('resumes', stored);
   const visible = visibleResume(resume, entries, fallbackLanguage);
   const { language, personal, photo, sections } = visible;
-  const { theme, paperSize, density, fitOnePage } = resume;
+  const { theme, paperSize, density, fitOnePage, design } = resume;
+  const newPages = sections.flatMap(pageStarts);
   const [ours, official] = partition(sections, ({ id }) => !!specOf(id).json.ours);
   const file = {
     $schema: SCHEMA,
@@ -86,6 +95,8 @@ export function exportJsonResume(
         paperSize,
         density,
         fitOnePage,
+        design: isFilled(design) ? design : undefined,
+        newPages: newPages.length > 0 ? newPages : undefined,
         sectionOrder: sections.map(({ id }) => id),
         headings: renamedHeadings(visible),
         lists: listsOf(ours, language),

@@ -42,3 +42,6 @@ export const SECTION_KEY = 'sectionId';
 
 /** The key under `meta` for the theme, paper, headings and other choices of this app, and the lists that the format lacks. */
 export const SETTINGS_KEY = 'resumeJobTracker';
+
+/** How the settings name an entry that starts a new page: by its place in its section. */
+export const pageStartOf = (section: string, index: number) => `${section} #${index + 1}`;

@@ -118,7 +118,9 @@ function closingXml(file: WordPackage, { line: placeAndDate, signature, name }: 
 
 /** An outline in one column, as hiring software reads it best. */
 export function outlineXml(file: WordPackage, outline: Outline, frame: Frame): HtmlPart {
-  const photo = outline.photo ? pictureXml(file, outline.photo, { ...frame, floats: true }) : undefined;
+  const photo = outline.photo
+    ? pictureXml(file, outline.photo, { ...frame, floats: true })
+    : undefined;
   return [
     headerXml(file, outline, photo),
     outline.sections.map(({ heading, newPage, items }) => [

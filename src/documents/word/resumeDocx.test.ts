@@ -109,8 +109,17 @@ test('markup and control characters in a text do not break the file', () => {
 });
 
 test('a Lebenslauf has its title, its personal data and the signature under its closing', () => {
-  const { paragraphs, text } = opened(german({ format: 'lebenslauf', closing: { place: 'Kiel', date: '2026-05-04' }, signatureUri: greyPixel(2) }));
-  expect(text).toMatch(/^Lebenslauf\nJördis[^]*Persönliche Daten\n[^]*Lübeck[^]*\nKiel, .*\n\nJördis Weißmüller$/);
+  const { paragraphs, text } = opened(
+    german({
+      format: 'lebenslauf',
+      withClosing: true,
+      closingPlace: 'Kiel',
+      signatureUri: greyPixel(2),
+    }),
+  );
+  expect(text).toMatch(
+    /^Lebenslauf\nJördis[^]*Persönliche Daten\n[^]*Lübeck[^]*\nKiel, .*\n\nJördis Weißmüller$/,
+  );
   expect(all(paragraphs.at(-2).node, 'wp:inline')).toHaveLength(1);
 });
 

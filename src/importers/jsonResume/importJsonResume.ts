@@ -16,6 +16,7 @@ import { clean, fold, truncate } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { asEmail, SETTINGS_KEY } from '../../documents/jsonResume/formats';
 import { isObject } from '../../documents/jsonResume/parts';
+import { readDesign } from './readDesign';
 import { LISTS, readEntries } from './readEntries';
 import { readDate, readFormatted, readProse, readUrl } from './readFields';
 import type { ImportedResume } from '../resume/importedResume';
@@ -83,6 +84,7 @@ function readSettings(settings: Source, entries: NewEntry[]): Partial<Content<'r
     paperSize: settings.oneOf('paperSize', PAPERS),
     density: settings.oneOf('density', DENSITIES),
     fitOnePage: settings.flag('fitOnePage'),
+    ...readDesign(settings, entries),
     ...readSections(settings, entries),
   };
 }

@@ -45,3 +45,7 @@ export const saysSomething = (entry: NewEntry) =>
       field.print !== 'group' &&
       isFilled(valueIn(entry, field)),
   );
+
+/** Skills and the like share their lines, so only their section can start a new page. */
+export const canStartPage = ({ section }: NewEntry) =>
+  ['employers', 'schools', 'posts'].includes(specOf(section).layout);
