@@ -5,7 +5,9 @@ import { strFromU8, unzipSync } from 'fflate';
 import { greyPixel } from '../../testing/backupFiles';
 import { anyStoredTree, bullets, doc, marked, p, wordsIn } from '../../testing/richText';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
+import { japaneseApplicant } from '../resume/testing/applicants';
 import { arbitraryResume, WORD } from '../resume/testing/arbitraryResume';
+import { countedWords, formattedResume } from '../resume/testing/formattedResume';
 import { english, german, records } from '../resume/testing/resumes';
 import { resumeDocx } from './resumeDocx';
 
@@ -131,4 +133,28 @@ test('a hidden photo is left out, and an empty résumé is refused', () => {
   expect(media({})).toEqual(['word/media/image1.png']);
   expect(media({ photoHidden: true })).toEqual([]);
   expect(() => opened(records())).toThrow('error.wordEmpty');
+});
+
+test('in every format each word is in the file once, or is reported in the preview', () => {
+  fc.assert(
+    fc.property(formattedResume, ({ resume, entries, once, twice }) => {
+      expect(countedWords(opened([resume, entries]).text, twice)).toEqual(once);
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
+
+test('a 履歴書 is tables whose rows fill their grid, with a photo of 30 by 40 mm and a second sheet', () => {
+  const body = opened(japaneseApplicant({ photoUri: greyPixel(1) })).trees['word/document.xml'];
+  const tables = all(body, 'w:tbl');
+  expect(tables).toHaveLength(6);
+  for (const table of tables) {
+    const spans = all(table, 'w:tr').map(row =>
+      all(row, 'w:tc').reduce((sum, cell) => sum + Number(valueOf(cell, 'w:gridSpan')), 0),
+    );
+    expect(new Set(spans)).toEqual(new Set([all(table, 'w:gridCol').length]));
+  }
+  const { cx, cy } = all(body, 'wp:extent')[0].attributes;
+  expect([cx, cy].map(emu => Math.round(emu / 36_000))).toEqual([30, 40]);
+  expect(all(body, 'w:pageBreakBefore')).toHaveLength(1);
 });

@@ -1,12 +1,15 @@
 import type { Language } from '../../domain/language';
 import type { PhotoShape } from '../../domain/records/design';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
+import { clean } from '../../domain/text';
 import { UserError } from '../../domain/userError';
 import { settingOf, spacingOf } from '../resume/density';
+import { japaneseForm } from '../resume/japanese/form';
 import { hasHeader, outlineOf } from '../resume/outline';
 import { documentTitle } from '../resume/resumeDocument';
 import { designedTheme, photoFrame } from '../resume/themes/designed';
 import { visibleResume } from '../resume/visible';
+import { formDocx } from './formDocx';
 import { outlineXml } from './outlineXml';
 import { WordPackage } from './WordPackage';
 
@@ -26,7 +29,11 @@ export function resumeDocx(
   fallbackLanguage: Language,
 ): Uint8Array {
   const resume = withKnownValues('resumes', stored);
-  const outline = outlineOf(visibleResume(resume, entries, fallbackLanguage));
+  const visible = visibleResume(resume, entries, fallbackLanguage);
+  const title = documentTitle(resume, fallbackLanguage);
+  const form = japaneseForm(visible);
+  if (form) return formDocx(form, title, clean(visible.personal.fullName));
+  const outline = outlineOf(visible);
   if (!hasHeader(outline) && outline.sections.length === 0) throw new UserError('error.wordEmpty');
   const theme = designedTheme(resume);
   const { size, space } = settingOf(resume);
@@ -40,6 +47,5 @@ export function resumeDocx(
   });
   const { shape, width, height } = photoFrame(resume);
   const frame = { width: width * size, height: height * size, rounding: ROUNDINGS[shape] };
-  const title = documentTitle(resume, fallbackLanguage);
   return file.pack(outlineXml(file, outline, frame), title, outline.name);
 }

@@ -17,16 +17,19 @@ export interface RunLook {
   bold?: boolean;
   italic?: boolean;
   underline?: boolean;
+  /** In pixels. */
+  size?: number;
 }
 
 const CONTROLS: Record<string, Xml | undefined> = { '\t': xml`<w:tab/>`, '\n': xml`<w:br/>` };
 
-export function run(text: string, { style, bold, italic, underline }: RunLook = {}): Xml {
+export function run(text: string, { style, bold, italic, underline, size }: RunLook = {}): Xml {
   if (!text) return xml``;
   const look = [
     style && value('rStyle', style),
     bold !== undefined && [value('b', Number(bold)), value('bCs', Number(bold))],
     italic && xml`<w:i/><w:iCs/>`,
+    !!size && value('sz', Math.round(size * 1.5)),
     underline && value('u', 'single'),
     hasRightToLeft(text) && directionOf(text) === 'rtl' && xml`<w:rtl/>`,
   ];
