@@ -17,15 +17,17 @@ test('an invoice keeps all its placeholders, and gets back what was left out', a
   await button(page, 'Create letter').click();
   await button(page, 'Keep as placeholders').click();
   const text = editorText(page);
-  for (const label of ['Recipient’s address', 'Description 4', 'Payment details'])
+  for (const label of ['Recipient’s address', 'Taxed amount', 'Your bank details'])
     await expect(text).toContainText(label);
 
   await button(page, 'Fill in').click();
   await expect(field(page, 'Invoice number')).toHaveValue('2027-001');
-  await fillIn(page, { 'Total due': '90' });
+  await fillIn(page, { 'Item 1: Unit price': '90' });
+  await field(page, 'Invoice number').fill('');
   await button(page, 'Done').click();
   await button(page, 'Leave them out').click();
-  await expect(text).not.toContainText('Tax');
+  await expect(text).toContainText('Total$90.00');
+  await expect(text).not.toContainText(/Tax (on|number)/);
   await button(page, 'Undo').last().click();
   await expect(text).toContainText('Your tax number');
 });

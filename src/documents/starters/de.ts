@@ -1,33 +1,45 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = 'Ganze Sätze: Der Text wird als eigener Absatz gedruckt.';
 
 const labels = {
-  salutation: 'Anrede',
-  expertise: 'Ihr Fachgebiet',
-  achievement: 'Ein Erfolg, auf den Sie stolz sind',
-  motivation: 'Warum dieses Unternehmen',
-  degree: 'Studien- oder Ausbildungsfach',
-  school: 'Hochschule oder Schule',
-  practice: 'Ein Praktikum oder Projekt und was Sie gelernt haben',
+  expertise: { label: 'Ihr Fachgebiet', example: 'Einkauf und Logistik' },
+  achievement: {
+    label: 'Ein Erfolg, auf den Sie stolz sind',
+    hint: SENTENCES,
+    example: 'In meiner jetzigen Stelle habe ich die Lieferzeiten um ein Drittel verkürzt.',
+  },
+  motivation: {
+    label: 'Warum dieses Unternehmen',
+    hint: SENTENCES,
+    example: 'Zu Ihnen möchte ich, weil Ihre Produkte auf Langlebigkeit ausgelegt sind.',
+  },
+  degree: { label: 'Studien- oder Ausbildungsfach', example: 'Maschinenbau' },
+  school: { label: 'Hochschule oder Schule', example: 'TU Dresden' },
+  practice: {
+    label: 'Ein Praktikum oder Projekt und was Sie gelernt haben',
+    hint: SENTENCES,
+    example: 'Im Praktikum habe ich ein Werkzeug entwickelt, das das Team bis heute nutzt.',
+  },
   interview_date: 'Datum des Gesprächs',
-  topic: 'Ein Thema des Gesprächs',
+  topic: { label: 'Ein Thema des Gesprächs', example: 'das neue Lager' },
   applied_date: 'Datum der Bewerbung',
   last_day: 'Letzter Tag des Arbeitsverhältnisses',
-  person: 'Empfohlene Person',
-  period: 'Dauer der Zusammenarbeit',
-  strengths: 'Stärken der Person',
-  example: 'Ein Beispiel ihrer Arbeit',
-  invoice_number: 'Rechnungsnummer',
-  service_date: 'Leistungsdatum oder -zeitraum',
-  tax_id: 'Steuernummer oder USt-IdNr.',
-  item: 'Leistung',
-  quantity: 'Menge',
-  amount: 'Betrag',
-  subtotal: 'Nettobetrag',
-  tax_rate: 'Steuersatz',
-  tax: 'Umsatzsteuer',
-  total: 'Rechnungsbetrag',
+  person: { label: 'Empfohlene Person', example: 'Kim Weber' },
+  pronoun: { label: 'Pronomen', options: ['sie', 'er', 'neutral'] },
+  context: { label: 'Woher Sie die Person kennen', example: 'in meinem Seminar' },
+  strengths: { label: 'Stärken der Person', example: 'die Neugier und die Ausdauer' },
+  work: 'Qualität der Arbeit',
+  team: 'Zusammenarbeit',
+  lead: 'Verantwortung',
+  example: {
+    label: 'Ein Beispiel ihrer Arbeit',
+    hint: SENTENCES,
+    example: 'Die Abschlussarbeit war die beste des Jahrgangs.',
+  },
+  invoice_number: { label: 'Rechnungsnummer', example: '2027-001' },
+  service_date: { label: 'Leistungsdatum oder -zeitraum', example: 'März 2027' },
   due_date: 'Zahlbar bis',
-  payment: 'Bankverbindung',
 };
 
 const HEAD = `@sender {{sender_name}}
@@ -41,7 +53,7 @@ const HEAD = `@sender {{sender_name}}
 
 @date {{date}}`;
 
-const GREETING = `{{salutation=Sehr geehrte Damen und Herren}},`;
+const GREETING = `{{greeting}},`;
 
 const FOOT = `@closing Mit freundlichen Grüßen
 
@@ -149,11 +161,17 @@ ${FOOT}`,
 
 ${GREETING}
 
-sehr gern empfehle ich Ihnen {{person}}. Wir haben {{period}} lang zusammengearbeitet. In dieser Zeit habe ich vor allem {{strengths=die sorgfältige Arbeitsweise und das sichere Urteil}} schätzen gelernt.
+sehr gern empfehle ich Ihnen {{person}}. Ich habe {{pronoun:sie|ihn|diese Person}} {{context=in unserer gemeinsamen Arbeit}} gut kennengelernt und schätze an {{pronoun:ihr|ihm|ihr}} vor allem {{strengths=die Sorgfalt und das sichere Urteil}}.
+
+{{work}}{{pronoun:Sie arbeitet|Er arbeitet|Die Arbeitsweise ist}} gründlich und termintreu. Neues {{pronoun:erfasst sie schnell|erfasst er schnell|wird schnell erfasst}}, und auch schwierige Aufgaben {{pronoun:bringt sie zu Ende|bringt er zu Ende|werden zu Ende gebracht}}.
+
+{{team}}Andere arbeiten gern mit {{person}} zusammen. Dazu tragen {{pronoun:ihre|seine|die}} Hilfsbereitschaft und {{pronoun:ihr offener|sein offener|der offene}} Umgang mit Kritik bei.
+
+{{lead}}Wenn eine Gruppe Orientierung braucht, übernimmt {{person}} Verantwortung und behält das Ziel im Blick.
 
 {{example}}
 
-Ich würde jederzeit wieder mit {{person}} zusammenarbeiten und spreche diese Empfehlung ohne Einschränkung aus. Ihre Fragen beantworte ich gern persönlich.
+Ich empfehle {{person}} ohne Einschränkung. Ihre Fragen beantworte ich gern persönlich.
 
 ${FOOT}`,
     },
@@ -164,13 +182,13 @@ ${FOOT}`,
 @subject Rechnung Nr. {{invoice_number}}
 
 Leistungszeitraum: {{service_date=entspricht dem Rechnungsdatum}}
-Steuernummer/USt-IdNr.: {{tax_id}}
+Steuernummer/USt-IdNr.: {{sender_tax}}
 
-${invoiceTable(labels)}
+@items
 
 Vielen Dank für Ihren Auftrag. Bitte überweisen Sie den Rechnungsbetrag bis zum {{due_date}} unter Angabe der Rechnungsnummer.
 
-{{payment}}
+{{sender_bank}}
 
 ${FOOT}`,
     },

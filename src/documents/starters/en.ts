@@ -1,33 +1,45 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = 'Whole sentences: this prints as a paragraph of its own.';
 
 const labels = {
-  salutation: 'Greeting',
-  expertise: 'Your field of work',
-  achievement: 'A result you are proud of',
-  motivation: 'Why this company',
-  degree: 'Your degree or training',
-  school: 'School or university',
-  practice: 'An internship or project, and what you learned',
+  expertise: { label: 'Your field of work', example: 'supply chain planning' },
+  achievement: {
+    label: 'A result you are proud of',
+    hint: SENTENCES,
+    example: 'At Northwind I cut delivery times by a third in one year.',
+  },
+  motivation: {
+    label: 'Why this company',
+    hint: SENTENCES,
+    example: 'I want to join you because your products make repairs affordable.',
+  },
+  degree: { label: 'Your degree or training', example: 'degree in chemistry' },
+  school: { label: 'School or university', example: 'Leeds University' },
+  practice: {
+    label: 'An internship or project, and what you learned',
+    hint: SENTENCES,
+    example: 'During my internship I built a tool that the team still uses.',
+  },
   interview_date: 'Date of the interview',
-  topic: 'A topic you discussed',
+  topic: { label: 'A topic you discussed', example: 'the new warehouse' },
   applied_date: 'Date you applied',
   last_day: 'Last working day',
-  person: 'Person you recommend',
-  period: 'How long you worked together',
-  strengths: 'Their strengths',
-  example: 'An example of their work',
-  invoice_number: 'Invoice number',
-  service_date: 'Date or period of service',
-  tax_id: 'Your tax number',
-  item: 'Description',
-  quantity: 'Quantity',
-  amount: 'Amount',
-  subtotal: 'Subtotal',
-  tax_rate: 'Tax rate',
-  tax: 'Tax',
-  total: 'Total due',
+  person: { label: 'Person you recommend', example: 'Alex Rivera' },
+  pronoun: { label: 'Pronoun', options: ['she', 'he', 'they'] },
+  context: { label: 'How you know them', example: 'as a student in my chemistry class' },
+  strengths: { label: 'Their strengths', example: 'curiosity and perseverance' },
+  work: 'Quality of work',
+  team: 'Working with others',
+  lead: 'Taking the lead',
+  example: {
+    label: 'An example of their work',
+    hint: SENTENCES,
+    example: 'The final project was the best of its year.',
+  },
+  invoice_number: { label: 'Invoice number', example: '2027-001' },
+  service_date: { label: 'Date or period of service', example: 'March 2027' },
   due_date: 'Due date',
-  payment: 'Payment details',
 };
 
 const HEAD = `@sender {{sender_name}}
@@ -54,7 +66,7 @@ export const starters: StarterSet = {
 
 @subject Application for {{role}}
 
-Dear {{contact=Hiring Manager}},
+{{greeting=Dear Hiring Manager}},
 
 I am applying for the {{role}} position at {{company}}. My background is in {{expertise}}, where I have learned to take responsibility for results, set clear priorities and work well with the people who depend on them.
 
@@ -72,7 +84,7 @@ ${FOOT}`,
 
 @subject Application for {{role}}
 
-Dear {{contact=Hiring Manager}},
+{{greeting=Dear Hiring Manager}},
 
 I am applying for the {{role}} position at {{company}}. My {{degree}} at {{school}} has given me a solid grounding in the field, and I am eager to put it to work.
 
@@ -90,7 +102,7 @@ ${FOOT}`,
 
 @subject Thank you for the interview
 
-Dear {{contact=Hiring Team}},
+{{greeting=Dear Hiring Team}},
 
 Thank you for meeting with me on {{interview_date}} about the {{role}} position. I especially enjoyed our discussion of {{topic=the work ahead}}, and I left with a clear picture of the team and its goals.
 
@@ -106,7 +118,7 @@ ${FOOT}`,
 
 @subject My application for {{role}}
 
-Dear {{contact=Hiring Manager}},
+{{greeting=Dear Hiring Manager}},
 
 On {{applied_date}} I applied for the {{role}} position at {{company}}. I remain very interested and would like to ask where the search stands.
 
@@ -122,7 +134,7 @@ ${FOOT}`,
 
 @subject Notice of resignation
 
-Dear {{contact=Human Resources}},
+{{greeting=Dear Human Resources}},
 
 Please accept this letter as notice of my resignation from my position as {{role}} at {{company}}. My last working day will be {{last_day}}.
 
@@ -138,13 +150,19 @@ ${FOOT}`,
 
 @subject Reference for {{person}}
 
-Dear {{contact=Hiring Manager}},
+{{greeting=To whom it may concern}},
 
-I am pleased to recommend {{person}}, with whom I worked for {{period}}. In that time I came to rely on {{person}} for {{strengths=careful work and sound judgment}}.
+I am pleased to recommend {{person}}. I have come to know {{pronoun:her|him|them}} well {{context=through our work together}}, and I value {{pronoun:her|his|their}} {{strengths=care and sound judgment}}.
+
+{{work}}{{pronoun:Her|His|Their}} work is thorough and on time. {{pronoun:She grasps|He grasps|They grasp}} new ideas quickly and {{pronoun:does|does|do}} not give up on a hard problem.
+
+{{team}}Others like working with {{pronoun:her|him|them}}. {{pronoun:She listens, shares what she knows and takes|He listens, shares what he knows and takes|They listen, share what they know and take}} criticism well.
+
+{{lead}}When a group needs direction, {{pronoun:she takes|he takes|they take}} responsibility and {{pronoun:sees|sees|see}} the task through.
 
 {{example}}
 
-I would gladly work with {{person}} again, and I make this recommendation without reservation. Please contact me if you would like to know more.
+I recommend {{person}} without reservation. Please contact me if you would like to know more about {{pronoun:her|him|them}}.
 
 ${FOOT}`,
     },
@@ -156,13 +174,13 @@ ${FOOT}`,
 
 For services provided: {{service_date=as listed below}}
 
-${invoiceTable(labels)}
+@items
 
 Please pay the total by {{due_date}} and quote the invoice number with your payment.
 
-{{payment}}
+{{sender_bank}}
 
-Tax number: {{tax_id}}
+Tax number: {{sender_tax}}
 
 Thank you for your business.`,
     },

@@ -1,33 +1,45 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = 'Frases completas: se imprime como un párrafo aparte.';
 
 const labels = {
-  salutation: 'Saludo',
-  expertise: 'Tu especialidad',
-  achievement: 'Un logro del que te enorgulleces',
-  motivation: 'Por qué esta empresa',
-  degree: 'Tus estudios',
-  school: 'Centro o universidad',
-  practice: 'Unas prácticas o un proyecto, y qué aprendiste',
+  expertise: { label: 'Tu especialidad', example: 'la logística' },
+  achievement: {
+    label: 'Un logro del que te enorgulleces',
+    hint: SENTENCES,
+    example: 'En mi puesto actual reduje un tercio los plazos de entrega.',
+  },
+  motivation: {
+    label: 'Por qué esta empresa',
+    hint: SENTENCES,
+    example: 'Quiero unirme a su equipo porque sus productos están hechos para durar.',
+  },
+  degree: { label: 'Tus estudios', example: 'Ingeniería Química' },
+  school: { label: 'Centro o universidad', example: 'Universidad de Sevilla' },
+  practice: {
+    label: 'Unas prácticas o un proyecto, y qué aprendiste',
+    hint: SENTENCES,
+    example: 'En mis prácticas creé una herramienta que el equipo sigue usando.',
+  },
   interview_date: 'Fecha de la entrevista',
-  topic: 'Un tema del que se habló',
+  topic: { label: 'Un tema del que se habló', example: 'el nuevo almacén' },
   applied_date: 'Fecha de la candidatura',
   last_day: 'Último día de trabajo',
-  person: 'Persona recomendada',
-  period: 'Tiempo de trabajo en común',
-  strengths: 'Sus puntos fuertes',
-  example: 'Un ejemplo de su trabajo',
-  invoice_number: 'Número de factura',
-  service_date: 'Fecha o periodo del servicio',
-  tax_id: 'Tu NIF',
-  item: 'Concepto',
-  quantity: 'Cantidad',
-  amount: 'Importe',
-  subtotal: 'Base imponible',
-  tax_rate: 'Tipo de IVA',
-  tax: 'IVA',
-  total: 'Total',
+  person: { label: 'Persona recomendada', example: 'Álex Ruiz' },
+  pronoun: { label: 'Pronombre', options: ['ella', 'él', 'neutro'] },
+  context: { label: 'De qué conoces a la persona', example: 'en mis clases de química' },
+  strengths: { label: 'Sus puntos fuertes', example: 'su curiosidad y su constancia' },
+  work: 'Calidad del trabajo',
+  team: 'Trabajo en equipo',
+  lead: 'Iniciativa',
+  example: {
+    label: 'Un ejemplo de su trabajo',
+    hint: SENTENCES,
+    example: 'Su proyecto final fue el mejor del curso.',
+  },
+  invoice_number: { label: 'Número de factura', example: '2027-001' },
+  service_date: { label: 'Fecha o periodo del servicio', example: 'marzo de 2027' },
   due_date: 'Fecha de vencimiento',
-  payment: 'Datos de pago',
 };
 
 const HEAD = `@sender **{{sender_name}}**
@@ -40,7 +52,7 @@ const HEAD = `@sender **{{sender_name}}**
 
 @date @right {{sender_city}}, {{date}}`;
 
-const GREETING = `{{salutation=Estimados señores}}:`;
+const GREETING = `{{greeting}}:`;
 
 const FOOT = `@closing Atentamente,
 
@@ -140,13 +152,19 @@ ${FOOT}`,
 
 @subject Asunto: recomendación de {{person}}
 
-{{salutation=A quien corresponda}}:
+{{greeting=A quien corresponda}}:
 
-Me complace recomendar a {{person}}, con quien trabajé durante {{period}}. En ese tiempo destacó por {{strengths=su rigor y su buen criterio}}.
+Me complace recomendar a {{person}}. He llegado a {{pronoun:conocerla|conocerlo|conocer a esta persona}} bien {{context=en nuestro trabajo en común}} y valoro especialmente {{strengths=su rigor y su buen criterio}}.
+
+{{work}}Es {{pronoun:meticulosa|meticuloso|una persona meticulosa}} y cumple los plazos. Asimila con rapidez las ideas nuevas y no se rinde ante un problema difícil.
+
+{{team}}Es fácil trabajar {{pronoun:con ella|con él|a su lado}}: escucha, comparte lo que sabe y acepta bien las críticas.
+
+{{lead}}Cuando un grupo necesita orientación, asume la responsabilidad y lleva la tarea hasta el final.
 
 {{example}}
 
-Volvería a trabajar con {{person}} sin dudarlo y hago esta recomendación sin reservas. Quedo a su disposición para cualquier consulta.
+Recomiendo a {{person}} sin reservas y quedo a su disposición para cualquier consulta.
 
 ${FOOT}`,
     },
@@ -156,14 +174,14 @@ ${FOOT}`,
 
 @heading Factura n.º {{invoice_number}}
 
-NIF del emisor: {{tax_id}}
+NIF del emisor: {{sender_tax}}
 Fecha de la operación: {{service_date=la de esta factura}}
 
-${invoiceTable(labels)}
+@items
 
 Les ruego que abonen el total antes del {{due_date}} e indiquen el número de factura en el pago.
 
-{{payment}}
+{{sender_bank}}
 
 Gracias por su confianza.`,
     },

@@ -1,33 +1,45 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = 'Des phrases complètes\u00a0: ce texte forme un paragraphe à part.';
 
 const labels = {
-  salutation: 'Formule d’appel',
-  expertise: 'Votre domaine',
-  achievement: 'Une réussite dont vous êtes fier ou fière',
-  motivation: 'Pourquoi cette entreprise',
-  degree: 'Votre discipline',
-  school: 'École ou université',
-  practice: 'Un stage ou un projet, et ce qu’il vous a appris',
+  expertise: { label: 'Votre domaine', example: 'logistique' },
+  achievement: {
+    label: 'Une réussite dont vous êtes fier ou fière',
+    hint: SENTENCES,
+    example: 'À mon poste actuel, j’ai réduit d’un tiers les délais de livraison.',
+  },
+  motivation: {
+    label: 'Pourquoi cette entreprise',
+    hint: SENTENCES,
+    example: 'Je souhaite vous rejoindre parce que vos produits sont faits pour durer.',
+  },
+  degree: { label: 'Votre discipline', example: 'génie chimique' },
+  school: { label: 'École ou université', example: 'université de Lille' },
+  practice: {
+    label: 'Un stage ou un projet, et ce qu’il vous a appris',
+    hint: SENTENCES,
+    example: 'Pendant mon stage, j’ai créé un outil que l’équipe utilise encore.',
+  },
   interview_date: 'Date de l’entretien',
-  topic: 'Un sujet abordé',
+  topic: { label: 'Un sujet abordé', example: 'le nouvel entrepôt' },
   applied_date: 'Date de la candidature',
   last_day: 'Dernier jour de travail',
-  person: 'Personne recommandée',
-  period: 'Durée de la collaboration',
-  strengths: 'Ses qualités',
-  example: 'Un exemple de son travail',
-  invoice_number: 'Numéro de facture',
-  service_date: 'Date ou période de la prestation',
-  tax_id: 'Votre SIRET',
-  item: 'Désignation',
-  quantity: 'Quantité',
-  amount: 'Montant',
-  subtotal: 'Total HT',
-  tax_rate: 'Taux de TVA',
-  tax: 'TVA',
-  total: 'Total TTC',
+  person: { label: 'Personne recommandée', example: 'Camille Martin' },
+  pronoun: { label: 'Pronom', options: ['elle', 'il', 'neutre'] },
+  context: { label: 'Dans quel cadre vous la connaissez', example: 'dans mon cours de chimie' },
+  strengths: { label: 'Ses qualités', example: 'sa curiosité et sa persévérance' },
+  work: 'Qualité du travail',
+  team: 'Travail en équipe',
+  lead: 'Sens des responsabilités',
+  example: {
+    label: 'Un exemple de son travail',
+    hint: SENTENCES,
+    example: 'Son projet de fin d’études était le meilleur de sa promotion.',
+  },
+  invoice_number: { label: 'Numéro de facture', example: '2027-001' },
+  service_date: { label: 'Date ou période de la prestation', example: 'mars 2027' },
   due_date: 'Date d’échéance',
-  payment: 'Coordonnées bancaires',
 };
 
 const HEAD = `@sender **{{sender_name}}**
@@ -41,9 +53,9 @@ const HEAD = `@sender **{{sender_name}}**
 
 @date {{sender_city}}, le {{date}}`;
 
-const GREETING = `{{salutation=Madame, Monsieur}},`;
+const GREETING = `{{greeting}},`;
 
-const FOOT = `@closing Je vous prie d’agréer, {{salutation}}, l’expression de mes salutations distinguées.
+const FOOT = `@closing Je vous prie d’agréer, {{greeting}}, l’expression de mes salutations distinguées.
 
 @signature @right {{sender_name}}`;
 
@@ -139,11 +151,17 @@ ${FOOT}`,
 
 ${GREETING}
 
-J’ai le plaisir de vous recommander {{person}}, avec qui j’ai travaillé pendant {{period}}. J’ai pu apprécier au quotidien {{strengths=sa rigueur et la sûreté de son jugement}}.
+J’ai le plaisir de vous recommander {{person}}, que j’ai appris à bien connaître {{context=au cours de notre travail commun}}. J’apprécie tout particulièrement {{strengths=sa rigueur et la sûreté de son jugement}}.
+
+{{work}}Méthodique et {{pronoun:ponctuelle|ponctuel|fiable}}, {{pronoun:elle|il|cette personne}} assimile vite les idées nouvelles et ne renonce pas devant la difficulté.
+
+{{team}}Il est agréable de travailler {{pronoun:avec elle|avec lui|à ses côtés}}\u00a0: {{pronoun:elle|il|cette personne}} écoute, partage ce {{pronoun:qu’elle|qu’il|qu’elle}} sait et accepte la critique.
+
+{{lead}}Lorsqu’un groupe a besoin d’un cap, {{person}} prend ses responsabilités et mène la tâche à son terme.
 
 {{example}}
 
-Je retravaillerais sans hésiter avec {{person}}, et c’est sans réserve que j’appuie sa candidature. Je reste à votre disposition pour tout renseignement.
+C’est sans réserve que j’appuie sa candidature, et je reste à votre disposition pour tout renseignement.
 
 ${FOOT}`,
     },
@@ -153,14 +171,14 @@ ${FOOT}`,
 
 @heading Facture n°\u00a0{{invoice_number}}
 
-SIRET\u00a0: {{tax_id}}
+SIRET\u00a0: {{sender_tax}}
 Date de la prestation\u00a0: {{service_date=celle de la facture}}
 
-${invoiceTable(labels)}
+@items
 
 Merci de régler cette facture au plus tard le {{due_date}} en rappelant son numéro.
 
-{{payment}}
+{{sender_bank}}
 
 Pas d’escompte pour paiement anticipé. Entre professionnels, tout retard entraîne des pénalités au taux de refinancement de la BCE majoré de dix points et une indemnité forfaitaire de 40\u00a0€ pour frais de recouvrement.`,
     },

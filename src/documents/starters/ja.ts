@@ -1,33 +1,46 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = '文章で入力してください。ひとつの段落として印刷されます。';
 
 const labels = {
   salutation: '時候の挨拶',
-  expertise: '経験のある分野',
-  achievement: '主な実績',
-  motivation: '志望動機',
-  degree: '専攻',
-  school: '学校名',
-  practice: '学生時代に取り組んだこと',
+  expertise: { label: '経験のある分野', example: '生産管理' },
+  achievement: {
+    label: '主な実績',
+    hint: SENTENCES,
+    example: '現職では、納期を一年で三割短縮いたしました。',
+  },
+  motivation: {
+    label: '志望動機',
+    hint: SENTENCES,
+    example: '長く使える製品づくりに共感し、貴社を志望いたしました。',
+  },
+  degree: { label: '専攻', example: '応用化学' },
+  school: { label: '学校名', example: '東西大学' },
+  practice: {
+    label: '学生時代に取り組んだこと',
+    hint: SENTENCES,
+    example: 'インターンシップでは、現在も使われている集計ツールを作成いたしました。',
+  },
   interview_date: '面接日',
-  topic: '面接で印象に残った話題',
+  topic: { label: '面接で印象に残った話題', example: '新しい物流拠点' },
   applied_date: '応募日',
   last_day: '退職日',
-  person: '推薦する方の氏名',
-  period: '一緒に働いた期間',
-  strengths: 'その方の長所',
-  example: '具体的なエピソード',
-  invoice_number: '請求書番号',
-  service_date: '取引日・期間',
-  tax_id: '登録番号',
-  item: '品目',
-  quantity: '数量',
-  amount: '金額',
-  subtotal: '小計',
-  tax_rate: '税率',
-  tax: '消費税',
-  total: '合計',
+  person: { label: '推薦する方の氏名', example: '山田 薫' },
+  pronoun: { label: '本文での呼び方', options: ['彼女', '彼', '同氏'] },
+  context: { label: 'その方を知った経緯', example: '三年間の研究指導' },
+  strengths: { label: 'その方の長所', example: '探究心と粘り強さ' },
+  work: '仕事・学業の質',
+  team: '協調性',
+  lead: 'リーダーシップ',
+  example: {
+    label: '具体的なエピソード',
+    hint: SENTENCES,
+    example: '卒業研究は学年で最も優れたものでした。',
+  },
+  invoice_number: { label: '請求書番号', example: '2027-001' },
+  service_date: { label: '取引日・期間', example: '2027年3月' },
   due_date: 'お支払期限',
-  payment: 'お振込先',
 };
 
 const SENDER = `@sender {{sender_address}}
@@ -38,7 +51,7 @@ const SENDER = `@sender {{sender_address}}
 const HEAD = `@date {{date}}
 
 @recipient {{company}}
-{{contact=採用ご担当者}} 様
+{{greeting=採用ご担当者 様}}
 
 ${SENDER}`;
 
@@ -154,11 +167,17 @@ ${GREETING}
 
 ${GREETING}
 
-\u3000{{person}}氏を、ここに推薦いたします。私は{{period}}にわたり同氏と業務をともにし、その{{strengths=誠実な仕事ぶりと的確な判断力}}を高く評価してまいりました。
+\u3000{{person}}氏を、ここに推薦いたします。私は{{context=ともに取り組んだ活動}}を通じて{{pronoun}}をよく知っており、その{{strengths=誠実さと的確な判断力}}を高く評価しております。
+
+{{work}}\u3000{{pronoun}}は何事にも丁寧に取り組み、期限を確実に守ります。新しい事柄の理解も早く、難しい課題にも粘り強く向き合います。
+
+{{team}}\u3000また、人の話によく耳を傾け、助言を素直に受け止めるため、周囲から厚い信頼を得ております。
+
+{{lead}}\u3000集団の中では進んで責任を引き受け、最後までやり遂げます。
 
 \u3000{{example}}
 
-\u3000同氏は貴社におかれましても必ずや力を発揮するものと確信しております。ご高配を賜りますよう、よろしくお願い申し上げます。
+\u3000{{pronoun}}が新たな場でも必ずや力を発揮するものと確信しております。ご高配を賜りますよう、よろしくお願い申し上げます。
 
 @closing 敬具`,
     },
@@ -171,19 +190,19 @@ ${GREETING}
 {{company}} 御中
 
 ${SENDER}
-登録番号：{{tax_id}}
+登録番号：{{sender_tax}}
 
 @subject 請求書
 
 平素より格別のお引き立てを賜り、厚く御礼申し上げます。下記のとおりご請求申し上げます。
 
-**ご請求金額（税込）\u3000{{total}}**
+**ご請求金額（税込）\u3000{{item_total}}**
 取引日：{{service_date=発行日と同じ}}
 
-${invoiceTable(labels)}
+@items
 
 お支払期限：{{due_date}}
-お振込先：{{payment}}
+お振込先：{{sender_bank}}
 
 恐れ入りますが、振込手数料は貴社にてご負担くださいますようお願いいたします。`,
     },

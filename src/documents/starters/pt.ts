@@ -1,33 +1,45 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = 'Frases completas: o texto é impresso como um parágrafo próprio.';
 
 const labels = {
-  salutation: 'Saudação',
-  expertise: 'Sua área de atuação',
-  achievement: 'Um resultado de que você se orgulha',
-  motivation: 'Por que esta empresa',
-  degree: 'Seu curso',
-  school: 'Escola ou universidade',
-  practice: 'Um estágio ou projeto, e o que você aprendeu',
+  expertise: { label: 'Sua área de atuação', example: 'logística' },
+  achievement: {
+    label: 'Um resultado de que você se orgulha',
+    hint: SENTENCES,
+    example: 'No cargo atual, reduzi em um terço os prazos de entrega.',
+  },
+  motivation: {
+    label: 'Por que esta empresa',
+    hint: SENTENCES,
+    example: 'Quero fazer parte da equipe porque seus produtos são feitos para durar.',
+  },
+  degree: { label: 'Seu curso', example: 'Engenharia Química' },
+  school: { label: 'Escola ou universidade', example: 'Universidade Federal do Paraná' },
+  practice: {
+    label: 'Um estágio ou projeto, e o que você aprendeu',
+    hint: SENTENCES,
+    example: 'No estágio, criei uma ferramenta que a equipe usa até hoje.',
+  },
   interview_date: 'Data da entrevista',
-  topic: 'Um assunto da conversa',
+  topic: { label: 'Um assunto da conversa', example: 'o novo centro de distribuição' },
   applied_date: 'Data da candidatura',
   last_day: 'Último dia de trabalho',
-  person: 'Pessoa recomendada',
-  period: 'Tempo de trabalho em conjunto',
-  strengths: 'Pontos fortes da pessoa',
-  example: 'Um exemplo do trabalho dela',
-  invoice_number: 'Número da fatura',
-  service_date: 'Data ou período do serviço',
-  tax_id: 'Seu CPF ou CNPJ',
-  item: 'Descrição',
-  quantity: 'Quantidade',
-  amount: 'Valor',
-  subtotal: 'Subtotal',
-  tax_rate: 'Alíquota',
-  tax: 'Impostos',
-  total: 'Total a pagar',
+  person: { label: 'Pessoa recomendada', example: 'Alex Silva' },
+  pronoun: { label: 'Pronome', options: ['ela', 'ele', 'neutro'] },
+  context: { label: 'De onde você conhece a pessoa', example: 'nas minhas aulas de química' },
+  strengths: { label: 'Pontos fortes da pessoa', example: 'sua curiosidade e sua persistência' },
+  work: 'Qualidade do trabalho',
+  team: 'Trabalho em equipe',
+  lead: 'Iniciativa',
+  example: {
+    label: 'Um exemplo do trabalho dela',
+    hint: SENTENCES,
+    example: 'Seu projeto final foi o melhor da turma.',
+  },
+  invoice_number: { label: 'Número da fatura', example: '2027-001' },
+  service_date: { label: 'Data ou período do serviço', example: 'março de 2027' },
   due_date: 'Data de vencimento',
-  payment: 'Dados para pagamento',
 };
 
 const HEAD = `@sender **{{sender_name}}**
@@ -40,7 +52,7 @@ const HEAD = `@sender **{{sender_name}}**
 {{contact}}
 {{recipient_address}}`;
 
-const GREETING = `{{salutation=Prezados senhores}},`;
+const GREETING = `{{greeting}},`;
 
 const FOOT = `@closing Atenciosamente,
 
@@ -140,13 +152,19 @@ ${FOOT}`,
 
 @subject Assunto: recomendação de {{person}}
 
-{{salutation=A quem possa interessar}},
+{{greeting=A quem possa interessar}},
 
-Tenho a satisfação de recomendar {{person}}, com quem trabalhei durante {{period}}. Nesse período, destacou-se por {{strengths=seu cuidado com o trabalho e seu bom senso}}.
+Tenho a satisfação de recomendar {{person}}. Pude {{pronoun:conhecê-la|conhecê-lo|conhecer essa pessoa}} bem {{context=em nosso trabalho conjunto}} e valorizo especialmente {{strengths=seu cuidado e seu bom senso}}.
+
+{{work}}{{pronoun:Ela é dedicada|Ele é dedicado|É uma pessoa dedicada}} e cumpre os prazos. Assimila ideias novas com rapidez e não desiste diante de um problema difícil.
+
+{{team}}É fácil trabalhar {{pronoun:com ela|com ele|ao seu lado}}: sabe ouvir, compartilha o que sabe e recebe bem as críticas.
+
+{{lead}}Quando um grupo precisa de direção, assume a responsabilidade e leva a tarefa até o fim.
 
 {{example}}
 
-Voltaria a trabalhar com {{person}} sem hesitar e faço esta recomendação sem ressalvas. Fico à disposição para mais informações.
+Recomendo {{person}} sem ressalvas e fico à disposição para mais informações.
 
 ${FOOT}`,
     },
@@ -156,14 +174,14 @@ ${FOOT}`,
 
 @heading Fatura nº {{invoice_number}}
 
-CPF/CNPJ do emitente: {{tax_id}}
+CPF/CNPJ do emitente: {{sender_tax}}
 Período do serviço: {{service_date=data desta fatura}}
 
-${invoiceTable(labels)}
+@items
 
 Solicito o pagamento até {{due_date}}, com a indicação do número da fatura.
 
-{{payment}}
+{{sender_bank}}
 
 Este documento não substitui a nota fiscal.`,
     },

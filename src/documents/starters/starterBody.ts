@@ -1,4 +1,5 @@
-import { fieldNode, type FieldKind, type TemplateField } from '../../domain/letters/fields';
+import { fieldNode, type TemplateField } from '../../domain/letters/fields';
+import { itemField, itemTable } from '../../domain/letters/fields/itemTable';
 import { greetingField, knownFields } from '../../domain/letters/fields/knownFields';
 import { usualCurrency } from '../../domain/letters/fields/numbers';
 import type { Language } from '../../domain/language';
@@ -8,41 +9,40 @@ import type { RichNode, RichText } from '../../domain/richText/richText';
 /** A label, or a whole definition. */
 export type StarterLabels = Record<string, string | Partial<TemplateField>>;
 
-const KINDS: Partial<Record<string, FieldKind>> = {
-  achievement: 'lines',
-  motivation: 'lines',
-  practice: 'lines',
-  example: 'lines',
-  payment: 'lines',
-  interview_date: 'date',
-  applied_date: 'date',
-  last_day: 'date',
-  due_date: 'date',
+/** What a field is in every language. */
+const SPECS: Record<string, Partial<TemplateField>> = {
+  achievement: { kind: 'lines' },
+  motivation: { kind: 'lines' },
+  practice: { kind: 'lines' },
+  example: { kind: 'lines' },
+  interview_date: { kind: 'date' },
+  applied_date: { kind: 'date' },
+  last_day: { kind: 'date' },
+  due_date: { kind: 'date', days: 14 },
+  pronoun: { kind: 'choice' },
+  work: { kind: 'switch', on: true },
+  team: { kind: 'switch', on: true },
+  lead: { kind: 'switch' },
 };
-
-const COLUMN_WIDTHS = [280, 160, 160];
-const TABLE_BORDER = { borderWidth: 0.5, borderStyle: 'solid', borderColor: '#9ca3af' };
 
 /**
  * Reads a starter's text. An empty line separates paragraphs; `@recipient`, `@right` or `@heading`
- * at the start of one gives its part, alignment or type; `**` switches bold; lines that start with a
- * bar are a table; `{{name}}` is a field and `{{name=text}}` gives it a fallback.
+ * at the start of one gives its part, alignment or type; `@items` is the table of items; `**`
+ * switches bold. `{{name}}` is a field, `{{name=text}}` gives it a fallback, and `{{name:her|his}}`
+ * words a choice in that place.
  */
 export function starterBody(text: string, labels: StarterLabels, language: Language): RichText {
-  const known = [...knownFields(language), greetingField(language)];
+  const known = [...knownFields(language), greetingField(language), itemField('total', language)];
   const fallbacks = new Map(
     [...text.matchAll(/\{\{(\w+)=(.+?)\}\}/g)].map(([, name, fallback]) => [name, fallback]),
   );
 
   function fieldNamed(name: string): TemplateField {
-    const stem = name.replace(/_\d$/, '');
-    const spec = labels[stem];
+    const spec = labels[name];
     const field = known.find(other => other.name === name) ?? {
       name,
-      kind: KINDS[stem],
-      ...(typeof spec === 'string'
-        ? { label: `${spec} ${name.slice(stem.length + 1)}`.trim() }
-        : spec),
+      ...SPECS[name],
+      ...(typeof spec === 'string' ? { label: spec } : spec),
     };
     const currency = field.kind === 'money' ? usualCurrency(language) : undefined;
     return { currency, ...field, fallback: fallbacks.get(name) ?? field.fallback };
@@ -72,27 +72,7 @@ export function starterBody(text: string, labels: StarterLabels, language: Langu
       : { type: 'paragraph', attrs, content };
   }
 
-  /** A short row's first cell spans the columns that the row lacks. */
-  function row(source: string): RichNode {
-    const cells = source.split('|').slice(1);
-    const span = COLUMN_WIDTHS.length - cells.length + 1;
-    const content = cells.map((cell, index) => {
-      const colwidth = index
-        ? COLUMN_WIDTHS.slice(span + index - 1, span + index)
-        : COLUMN_WIDTHS.slice(0, span);
-      return {
-        type: 'tableCell',
-        attrs: { colspan: colwidth.length, rowspan: 1, colwidth },
-        content: [paragraph(`${index || span > 1 ? '@right ' : ''}${cell.trim()}`)],
-      };
-    });
-    return { type: 'tableRow', content };
-  }
-
-  const block = (source: string): RichNode =>
-    source.startsWith('|')
-      ? { type: 'table', attrs: TABLE_BORDER, content: source.split('\n').map(row) }
-      : paragraph(source);
+  const block = (source: string) => (source === '@items' ? itemTable(language) : paragraph(source));
 
   return { type: 'doc', content: text.split('\n\n').map(block) };
 }

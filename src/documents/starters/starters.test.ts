@@ -1,6 +1,14 @@
-import { brokenPlaceholders, fieldProblems, listFields } from '../../domain/letters/fields';
+import {
+  brokenPlaceholders,
+  fieldOf,
+  fieldProblems,
+  listFields,
+} from '../../domain/letters/fields';
+import { nodesOfType } from '../../domain/letters/fields/tree';
 import { LANGUAGES } from '../../domain/language';
 import { plainText } from '../../domain/richText/richText';
+import { letterFiller, neededFields } from '../letters/filledLetter';
+import { letterDate } from '../letters/letterDate';
 import { loadStarter } from './loadStarter';
 import { STARTERS } from './starter';
 
@@ -20,3 +28,31 @@ test.each(LANGUAGES.flatMap(language => STARTERS.map(starter => [language, start
     expect(plainText(body)).not.toMatch(/[@*|=]/);
   },
 );
+
+test.each(LANGUAGES)(
+  'the %s reference needs a name and one choice, worded for each option',
+  async language => {
+    const { body } = await loadStarter('reference', language);
+    const needed = neededFields(body, language).filter(({ name }) => !/^(date|sender_)/.test(name));
+    expect(needed.map(({ name }) => name)).toEqual(['person', 'pronoun']);
+    for (const { options, wordings = options } of nodesOfType(body, 'field').map(fieldOf))
+      expect(wordings?.length).toBe(options?.length);
+  },
+);
+
+test.each([
+  ['en', '$1,309.00'],
+  ['de', '1.309,00 €'],
+  ['es', '1309,00 €'],
+  ['fr', '1 309,00 €'],
+  ['ja', '￥1,309'],
+  ['pt', 'R$ 1.309,00'],
+  ['zh', '¥1,309.00'],
+])('the %s invoice adds up to %s, due in two weeks', async (language, total) => {
+  const { body } = await loadStarter('invoice', language);
+  const values = { date: '2027-01-05', item_quantity: '11', item_price: '100', item_taxRate: '19' };
+  const fill = letterFiller(body, { language, paper: 'a4' });
+  const text = plainText(fill(new Map(Object.entries(values)))).replaceAll('\u00a0', ' ');
+  expect(text).toContain(total);
+  expect(text).toContain(letterDate('2027-01-19', language, 'a4'));
+});

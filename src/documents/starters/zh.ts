@@ -1,36 +1,45 @@
-import { invoiceTable, type StarterSet } from './starter';
+import type { StarterSet } from './starter';
+
+const SENTENCES = '请写完整的句子，这部分将单独成段。';
 
 const labels = {
   salutation: '问候语',
-  expertise: '您的专业领域',
-  achievement: '一项主要业绩',
-  motivation: '选择该公司的原因',
-  degree: '所学专业',
-  school: '毕业院校',
-  practice: '一段实习或项目经历及收获',
+  expertise: { label: '您的专业领域', example: '供应链管理' },
+  achievement: {
+    label: '一项主要业绩',
+    hint: SENTENCES,
+    example: '在现任岗位上，我用一年时间将交货周期缩短了三分之一。',
+  },
+  motivation: {
+    label: '选择该公司的原因',
+    hint: SENTENCES,
+    example: '贵公司坚持打造耐用的产品，这正是我希望加入的原因。',
+  },
+  degree: { label: '所学专业', example: '应用化学' },
+  school: { label: '毕业院校', example: '东华大学' },
+  practice: {
+    label: '一段实习或项目经历及收获',
+    hint: SENTENCES,
+    example: '实习期间，我开发的统计工具至今仍在团队中使用。',
+  },
   interview_date: '面试日期',
-  topic: '面试中谈到的话题',
+  topic: { label: '面试中谈到的话题', example: '新仓储中心' },
   applied_date: '申请日期',
   last_day: '最后工作日',
-  person: '被推荐人',
-  period: '共事时长',
-  strengths: '被推荐人的优点',
-  example: '一个具体事例',
-  invoice_number: '账单编号',
-  service_date: '服务日期或期间',
-  tax_id: '纳税人识别号',
-  item: '项目',
-  quantity: '数量',
-  amount: '金额',
-  subtotal: '小计',
-  tax_rate: '税率',
-  tax: '税额',
-  total: '应付合计',
+  person: { label: '被推荐人', example: '李明' },
+  pronoun: { label: '人称', options: ['她', '他', '被推荐人'] },
+  context: { label: '相识的经过', example: '三年的教学指导' },
+  strengths: { label: '被推荐人的优点', example: '求知欲和毅力' },
+  work: '工作与学业表现',
+  team: '团队合作',
+  lead: '领导能力',
+  example: { label: '一个具体事例', hint: SENTENCES, example: '其毕业设计是同届中最出色的。' },
+  invoice_number: { label: '账单编号', example: '2027-001' },
+  service_date: { label: '服务日期或期间', example: '2027年3月' },
   due_date: '付款截止日',
-  payment: '收款账户',
 };
 
-const GREETING = `尊敬的{{contact=招聘负责人}}：
+const GREETING = `{{greeting=尊敬的招聘负责人}}：
 
 \u3000\u3000{{salutation=您好}}！`;
 
@@ -114,7 +123,7 @@ ${CONTACT}`,
       name: '辞职信',
       text: `@heading @center 辞职信
 
-尊敬的{{contact=领导}}：
+{{greeting=尊敬的领导}}：
 
 \u3000\u3000{{salutation=您好}}！
 
@@ -130,11 +139,17 @@ ${FOOT}`,
 
 ${GREETING}
 
-\u3000\u3000我很高兴向您推荐{{person}}。我们曾共事{{period}}，其{{strengths=严谨的工作态度和出色的判断力}}给我留下了深刻的印象。
+\u3000\u3000我很高兴向您推荐{{person}}。通过{{context=共同的工作}}，我对{{pronoun}}有了深入的了解，{{pronoun}}的{{strengths=严谨态度和出色判断力}}给我留下了深刻的印象。
+
+{{work}}\u3000\u3000{{pronoun}}做事细致，总能按时完成任务；接受新知识快，遇到难题也不轻言放弃。
+
+{{team}}\u3000\u3000{{pronoun}}善于倾听，乐于分享，能虚心接受意见，大家都愿意与之合作。
+
+{{lead}}\u3000\u3000在团队需要方向时，{{pronoun}}勇于承担责任，并能善始善终。
 
 \u3000\u3000{{example}}
 
-\u3000\u3000我相信{{person}}能够胜任新的工作，特此郑重推荐。如需进一步了解情况，欢迎随时与我联系。
+\u3000\u3000我毫无保留地推荐{{person}}。如需进一步了解情况，欢迎随时与我联系。
 
 ${FOOT}
 
@@ -151,17 +166,17 @@ ${CONTACT}`,
 {{recipient_address}}
 
 @sender 收款方：{{sender_name}}
-纳税人识别号：{{tax_id}}
+纳税人识别号：{{sender_tax}}
 {{sender_address}}
 {{sender_phone}} · {{sender_email}}
 
 服务期间：{{service_date=同账单日期}}
 
-${invoiceTable(labels)}
+@items
 
 请于{{due_date}}前付款，并在付款时注明账单编号。
 
-{{payment}}
+{{sender_bank}}
 
 本账单仅作付款通知，不作为税务发票使用。感谢您的支持。`,
     },

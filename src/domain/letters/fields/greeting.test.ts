@@ -1,4 +1,4 @@
-import { greetingFor } from './greeting';
+import { greetingFor, likelySurname } from './greeting';
 
 test.each([
   ['de', { form: 'Herr', name: 'Müller' }, 'Sehr geehrter Herr Müller'],
@@ -47,4 +47,14 @@ test.each([
 test('a template’s own greeting stands in for the neutral one only', () => {
   expect(greetingFor({}, 'en', 'Dear members')).toBe('Dear members');
   expect(greetingFor({ name: 'Mr Lee' }, 'en', 'Dear members')).toBe('Dear Mr Lee');
+});
+
+test.each([
+  ['de', 'Frau Dr. Anna Maria Schmidt', 'Schmidt'],
+  ['de', 'Bettina von Arnim', 'von Arnim'],
+  ['es', 'José Luis García López', 'García López'],
+  ['es', 'Ana Ruiz', 'Ruiz'],
+  ['en', '', ''],
+])('in %s, the form offers for “%s” the surname “%s”', (language, contact, surname) => {
+  expect(likelySurname(contact, language)).toBe(surname);
 });

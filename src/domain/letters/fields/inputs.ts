@@ -2,10 +2,10 @@ import { LANGUAGES, type Language } from '../../language';
 import type { RichText } from '../../richText/richText';
 import { fold } from '../../text';
 import { addressFormIn } from './addressForms';
-import { labelKey, type TemplateField } from './field';
+import { labelKey, labelOf, type TemplateField } from './field';
 import { splitName, type Addressee } from './greeting';
 import { currencyOf, hasMoney, isAsked } from './items';
-import { meaningOf } from './knownFields';
+import { knownField, meaningOf } from './knownFields';
 import { moneyIn, percentIn, quantityIn, usualCurrency } from './numbers';
 import type { Values } from './place';
 import { listFields } from './placeholders';
@@ -61,12 +61,17 @@ export function addresseeOf(
 }
 
 function greetingInputs(field: TemplateField, hasContact: boolean, language: Language): Input[] {
+  const contactNames = ['contact', labelOf(knownField('contact', language))];
   return (Object.keys(GREETING_PARTS) as GreetingPart[]).map(part => {
     const [labels, others] = GREETING_PARTS[part];
     const label = labels.split('|')[LANGUAGES.indexOf(language)];
     const aliases = `${labels}|${others}`.split('|');
     return part === 'name'
-      ? { ...field, aliases, spare: hasContact }
+      ? {
+          ...field,
+          aliases: hasContact ? aliases : [...aliases, ...contactNames],
+          spare: hasContact,
+        }
       : { name: greetingKey(field, part), label, kind: 'text', aliases, spare: true };
   });
 }

@@ -40,9 +40,12 @@ export function suggestedValues(
     sender_phone: personal?.phone,
     sender_email: personal?.email,
   };
+  // A greeting follows the contact person's field, and stands in for it where there is none.
+  const hasContact = fields.some(field => meaningOf(field, language) === 'contact');
   return new Map(
     fields.flatMap(field => {
-      const meaning = meaningOf(field, language);
+      const meaning =
+        field.kind === 'greeting' && !hasContact ? 'contact' : meaningOf(field, language);
       const value = meaning && known[meaning];
       return value ? [[field.name, value] as const] : [];
     }),
