@@ -52,21 +52,6 @@ h2,
 h3,
 ul,
 ol,
-.rt-field:is([data-kind='choice'], [data-kind='switch']) {
-  box-shadow: inset 0 0 0 1px var(--brand);
-  cursor: pointer;
-}
-.rt-field[data-kind='switch'] {
-  margin-inline-end: 0.3em;
-  font-size: 0.85em;
-}
-.rt-field[data-kind='switch']::before {
-  content: '✓ ';
-}
-p:has(> .rt-field[data-kind='switch']) {
-  padding-inline-start: 8px;
-  border-inline-start: 2px dashed var(--brand);
-}
 .rt-notice {
   margin: 0 0 0.6em;
 }
@@ -140,6 +125,21 @@ hr {
   color: var(--brand);
   -webkit-box-decoration-break: clone;
   box-decoration-break: clone;
+}
+.rt-field:is([data-kind='choice'], [data-kind='switch']) {
+  box-shadow: inset 0 0 0 1px var(--brand);
+  cursor: pointer;
+}
+.rt-field[data-kind='switch'] {
+  margin-inline-end: 0.3em;
+  font-size: 0.85em;
+}
+.rt-field[data-kind='switch']::before {
+  content: '✓ ';
+}
+p:has(> .rt-field[data-kind='switch']) {
+  padding-inline-start: 8px;
+  border-inline-start: 2px dashed var(--brand);
 }
 .rt-notice {
   padding: 12px;
@@ -218,6 +218,11 @@ th {
   border-bottom: var(--line);
   text-align: left;
   vertical-align: top;
+}
+/* Five columns of labels do not fit a phone, so the table of items scrolls. */
+table:has([data-part='price']) {
+  min-width: 44em !important;
+  font-size: 0.85em;
 }
 td > :last-child,
 th > :last-child {

@@ -46,12 +46,16 @@ export function letterDate(date: string, language: Language, paper: Paper): stri
 export function spelledDayIn(text: string, language: Language) {
   const numbers = text.match(/\d+/g) ?? [];
   const year = numbers.filter(digits => digits.length === 4).pop();
-  return numbers
+  const dates = numbers
     .filter(digits => digits.length <= 2)
     .flatMap(day => MONTHS.map(month => `${year}-${month}-${day.padStart(2, '0')}`))
-    .filter(dateParts)
-    .flatMap(date => PAPERS.map(paper => ({ date, spelled: letterDate(date, language, paper) })))
-    .find(({ spelled }) => text.includes(spelled));
+    .filter(dateParts);
+  for (const date of dates)
+    for (const paper of PAPERS) {
+      const spelled = letterDate(date, language, paper);
+      if (text.includes(spelled)) return { date, spelled };
+    }
+  return undefined;
 }
 
 function respelled(text: string, from: Language, to: Language, paper: Paper): string {

@@ -1,6 +1,7 @@
 import { dateParts, type CalendarDate } from '../dates/calendarDate';
 import { fold } from '../text';
 import { labelKey, labelOf, type TemplateField } from './fields';
+import type { Input } from './fields/inputs';
 
 export interface TableRow {
   /** Where it starts in the file, from 1. */
@@ -28,7 +29,7 @@ export type Mapping = ReadonlyMap<string, Source>;
 /** `First Name`, `first_name` and `FirstName` alike. */
 const looseKey = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 
-const namesOf = (field: TemplateField) => [labelOf(field), field.name];
+const namesOf = (field: Input) => [labelOf(field), field.name, ...(field.aliases ?? [])];
 
 export function namesAField(fields: TemplateField[]): (header: string) => boolean {
   const keys = new Set(fields.flatMap(namesOf).map(looseKey).filter(Boolean));
@@ -71,8 +72,8 @@ export function repeatedHeaders(headers: string[]): string[] {
 export const fills = (source: Source | undefined) =>
   !!source && !('text' in source && source.text.trim() === '');
 
-export function unmatchedFields(fields: TemplateField[], mapping: Mapping): TemplateField[] {
-  return fields.filter(({ name }) => !fills(mapping.get(name)));
+export function unmatchedFields(fields: Input[], mapping: Mapping): Input[] {
+  return fields.filter(({ name, spare }) => !spare && !fills(mapping.get(name)));
 }
 
 const YEAR_FIRST = /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ]00:00(?::00(?:\.0+)?)?Z?)?$/;

@@ -1,5 +1,10 @@
+import { letterFiller } from '../../documents/letters/filledLetter';
 import { letterDate } from '../../documents/letters/letterDate';
 import { readCsv } from '../../importers/sheets/table';
+import { doc, p } from '../../testing/richText';
+import { plainText } from '../richText/richText';
+import { fieldNode } from './fields';
+import { inputsOf } from './fields/inputs';
 import { matchColumns, namesAField, rowValues, unmatchedFields } from './mailMerge';
 import { withChosen, withSource } from './mergeChoices';
 import { recipientsOf } from './recipients';
@@ -12,6 +17,7 @@ function recipients(...lines) {
   const mapping = matchColumns(fields, table.header.cells);
   return recipientsOf(table, {
     fields,
+    language: 'en',
     mapping,
     needed: new Set(['name']),
     dates: new Set(['due']),
@@ -110,4 +116,37 @@ test.each([
   ];
   expect(values({ column: 0 })).toEqual([cell, spelled]);
   expect(values({ column: 0, asWritten: true })).toEqual([cell, cell]);
+});
+
+test('a list’s usual columns make the greeting, and values that no field knows are doubted', () => {
+  const body = doc(
+    p(fieldNode({ name: 'greeting', kind: 'greeting' })),
+    p(fieldNode({ name: 'Mahnung', kind: 'switch' }), 'Bitte zahlen.'),
+    p(fieldNode({ name: 'Beitrag', kind: 'money', currency: 'EUR' })),
+  );
+  const inputs = inputsOf(body, 'de');
+  const lines = [
+    'Anrede;Titel;Vorname;Nachname;Mahnung;Beitrag',
+    'Herr;Dr.;Tom;Müller;x;47.5',
+    'Frau;;Ida;Roth;;60',
+    ';;Kim;Wolf;nein;60',
+    'Hrr;Kassenwart;Jo;Beck;evtl.;$60',
+  ];
+  const table = readCsv(lines.join('\n'), namesAField(inputs));
+  const mapping = matchColumns(inputs, table.header.cells);
+  const merge = { fields: inputs, language: 'de', mapping, needed: new Set(), dates: new Set() };
+  expect(recipientsOf(table, merge).map(row => row.doubts.map(({ detail }) => detail))).toEqual([
+    [],
+    [],
+    [],
+    ['Hrr', 'Kassenwart', 'evtl.', '$60'],
+  ]);
+  const fill = letterFiller(body, { language: 'de', paper: 'a4' });
+  expect(
+    table.rows.slice(0, 3).map(({ cells }) => plainText(fill(rowValues(inputs, mapping, cells)))),
+  ).toEqual([
+    'Sehr geehrter Herr Dr. Müller\nBitte zahlen.\n47,50\u00a0€',
+    'Sehr geehrte Frau Roth\n60,00\u00a0€',
+    'Guten Tag Kim Wolf\n60,00\u00a0€',
+  ]);
 });

@@ -1,12 +1,25 @@
 import { dateParts } from '../dates/calendarDate';
+import type { Language } from '../language';
 import { fold, joined } from '../text';
-import { labelKey, labelOf, type TemplateField } from './fields';
+import { labelKey, labelOf } from './fields';
+import { problemOf, readsWellEmpty, type Input } from './fields/inputs';
 import { dayIn, type Mapping, type Table, type TableRow } from './mailMerge';
 import { countedKeys } from './mergeChoices';
 
 /** Why a row may not be a recipient, or may give a faulty letter. */
 export interface Doubt {
-  reason: 'total' | 'units' | 'header' | 'repeated' | 'empty' | 'error' | 'notNumber' | 'noSuchDay';
+  reason:
+    | 'total'
+    | 'units'
+    | 'header'
+    | 'repeated'
+    | 'empty'
+    | 'error'
+    | 'notNumber'
+    | 'noSuchDay'
+    | 'unknownValue'
+    | 'unreadable'
+    | 'noDeadline';
   /** The fields, the cell or the line that the reason speaks of. */
   detail?: string;
 }
@@ -18,11 +31,14 @@ export interface Recipient extends TableRow {
 }
 
 export interface MergeFields {
-  fields: TemplateField[];
+  fields: Input[];
+  language: Language;
   mapping: Mapping;
   /** The names of the fields without which a sentence has a hole. */
   needed: ReadonlySet<string>;
   dates: ReadonlySet<string>;
+  /** The dates that cannot be counted from this row's date. */
+  undated?: (cells: string[]) => Input[];
 }
 
 const TOTAL =
@@ -48,7 +64,16 @@ function rowDoubts({ cells }: TableRow, headers: string[], isFirst: boolean): Do
 }
 
 /** What is amiss in the cells that a row gives to the letter. */
-function cellChecker(rows: TableRow[], { fields, mapping, needed, dates }: MergeFields) {
+function cellChecker(rows: TableRow[], merge: MergeFields) {
+  const { fields, mapping, needed, dates, language, undated } = merge;
+  const unusable = (field: Input, detail: string): Doubt[] => {
+    const problem = problemOf(field, detail, language);
+    return problem ? [{ reason: problem === 'notNumber' ? 'unreadable' : problem, detail }] : [];
+  };
+  const inEveryRow = fields.flatMap(field => {
+    const source = mapping.get(field.name);
+    return source && 'text' in source ? unusable(field, source.text) : [];
+  });
   const used = fields.flatMap(field => {
     const source = mapping.get(field.name);
     if (!source || 'text' in source) return [];
@@ -57,8 +82,11 @@ function cellChecker(rows: TableRow[], { fields, mapping, needed, dates }: Merge
     return {
       field,
       column: source.column,
-      expected: !field.fallback && (needed.has(field.name) || usual),
-      numeric: filled.filter(isNumber).length >= filled.length * USUALLY_NUMBERS,
+      expected: !readsWellEmpty(field) && (needed.has(field.name) || usual),
+      numeric:
+        !field.options &&
+        field.kind !== 'switch' &&
+        filled.filter(isNumber).length >= filled.length * USUALLY_NUMBERS,
     };
   });
   return ({ cells }: TableRow): Doubt[] => {
@@ -75,8 +103,12 @@ function cellChecker(rows: TableRow[], { fields, mapping, needed, dates }: Merge
       const day = dates.has(field.name) && dayIn(cell);
       if (SHEET_ERROR.test(cell)) return [{ reason: 'error', detail: cell }];
       if (day && !dateParts(day)) return [{ reason: 'noSuchDay', detail: cell }];
-      return cell && numeric && !DIGIT.test(cell) ? [{ reason: 'notNumber', detail: cell }] : [];
+      if (cell && numeric && !DIGIT.test(cell)) return [{ reason: 'notNumber', detail: cell }];
+      return unusable(field, cell);
     });
+    odd.push(...inEveryRow);
+    for (const field of undated?.(cells) ?? [])
+      odd.push({ reason: 'noDeadline', detail: labelOf(field) });
     return detail ? [{ reason: 'empty', detail }, ...odd] : odd;
   };
 }

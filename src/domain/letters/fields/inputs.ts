@@ -154,6 +154,9 @@ export function problemOf(input: Input, value: string, language: Language): Prob
     const { name: rest } = splitName(`${value} _`, language);
     return rest === '_' ? undefined : unless(addressFormIn(value, language), 'unknownValue');
   }
+  // A column called "Title" may as well hold job titles.
+  if (name.endsWith('.title') && language !== 'ja' && language !== 'zh')
+    return splitName(`${value} _`, language).name === '_' ? undefined : 'unknownValue';
   if (kind === 'money' || part === 'price')
     return unless(moneyIn(value, language, currency), 'notNumber');
   if (part === 'quantity') return unless(quantityIn(value, language), 'notNumber');

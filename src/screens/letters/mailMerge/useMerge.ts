@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { commonValues, neededFields } from '../../../documents/letters/filledLetter';
+import { letterDay } from '../../../documents/letters/answerTexts';
+import { commonValues, letterFiller, neededFields } from '../../../documents/letters/filledLetter';
 import { letterDate } from '../../../documents/letters/letterDate';
 import { letterDocument } from '../../../documents/letters/letterDocument';
 import { calendarDay } from '../../../domain/dates/calendarDate';
-import { fieldFiller, listFields } from '../../../domain/letters/fields';
+import { inputsOf } from '../../../domain/letters/fields/inputs';
 import { kindOf } from '../../../domain/letters/fields/knownFields';
 import {
   matchColumns,
@@ -25,7 +26,7 @@ export function useMerge(template: Template, choices: MergeChoices) {
   const { language } = useWriting(template);
   const sender = useFillSources({});
   const personal = sender.data?.resume?.personal;
-  const fields = useMemo(() => listFields(template.body), [template]);
+  const fields = useMemo(() => inputsOf(template.body, language), [template, language]);
   const reading = useTable(fields, choices);
   const { table } = reading;
 
@@ -51,11 +52,19 @@ export function useMerge(template: Template, choices: MergeChoices) {
 
   const recipients = useMemo(() => {
     const needed = new Set(neededFields(template.body, language).map(({ name }) => name));
-    return table ? recipientsOf(table, { fields, mapping, needed, dates: dates.names }) : [];
+    const deadlines = fields.filter(({ days }) => days !== undefined);
+    const undated = (cells: string[]) => {
+      const values = rowValues(fields, mapping, cells);
+      return deadlines.filter(
+        ({ name }) => !values.get(name) && !letterDay(fields, values, language),
+      );
+    };
+    const merge = { fields, language, mapping, needed, dates: dates.names, undated };
+    return table ? recipientsOf(table, merge) : [];
   }, [table, template, language, fields, mapping, dates]);
 
   const documentOf = useMemo(() => {
-    const fill = fieldFiller(template.body);
+    const fill = letterFiller(template.body, { language, paper });
     return (rows: Pick<TableRow, 'cells'>[]) =>
       letterDocument({
         ...pageOf(template),

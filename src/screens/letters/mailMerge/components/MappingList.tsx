@@ -67,7 +67,7 @@ export function MappingList({ merge, table, onChange }: Props) {
       {fields.map(field => {
         const source = mapping.get(field.name);
         const detail = !source
-          ? t('merge.unmatched')
+          ? t(field.spare ? 'merge.noColumn' : 'merge.unmatched')
           : 'text' in source
             ? t(fills(source) ? 'merge.sameText' : 'merge.blankText')
             : t('merge.column', { name: columnName(source.column) });
@@ -75,8 +75,8 @@ export function MappingList({ merge, table, onChange }: Props) {
           <View key={field.name}>
             <Row
               chevron
-              icon={fills(source) ? 'checkmark' : 'warning-outline'}
-              danger={!fills(source)}
+              icon={fills(source) ? 'checkmark' : field.spare ? 'remove' : 'warning-outline'}
+              danger={!fills(source) && !field.spare}
               label={labelOf(field)}
               detail={detail}
               onPress={() => void chooseSource(field)}
