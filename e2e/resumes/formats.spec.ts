@@ -1,25 +1,10 @@
 import { japaneseApplicant } from '../../src/documents/resume/testing/applicants';
 import { german } from '../../src/documents/resume/testing/resumes';
-import {
-  button,
-  download,
-  expect,
-  field,
-  fillIn,
-  openTab,
-  pickFromMenu,
-  test,
-} from '../support/app';
+import { button, expect, field, fillIn, openTab, pickFromMenu, test } from '../support/app';
 import { exportedBackup } from '../support/backup';
-import { readPdf } from '../support/pdf';
-import { addEntry, openResume, printedPages } from '../support/resumes';
+import { addEntry, openResume, printedPages, savedPdf } from '../support/resumes';
 
 test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
-
-async function savedPdf(page) {
-  const { name, bytes } = await download(page, button(page, 'Save PDF'));
-  return { name, ...(await readPdf(bytes)) };
-}
 
 async function sign(page) {
   const pad = page.frameLocator('iframe[title="Signature pad"]').locator('canvas');

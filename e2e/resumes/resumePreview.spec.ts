@@ -1,7 +1,6 @@
 import { bullets, doc } from '../../src/testing/richText';
 import { button, download, expect, pickFromMenu, test } from '../support/app';
-import { readPdf } from '../support/pdf';
-import { openResume, printedPages } from '../support/resumes';
+import { openResume, printedPages, savedPdf } from '../support/resumes';
 
 const personal = { fullName: 'Eva Roth', email: 'eva@example.com' };
 const jobs = count =>
@@ -16,11 +15,6 @@ async function openPreview(page, resume, entries) {
   await button(page, 'Preview').click();
   await button(page, 'Save PDF').waitFor();
 }
-
-const savedPdf = async page => {
-  const { name, bytes } = await download(page, button(page, 'Save PDF'));
-  return { name, ...(await readPdf(bytes)) };
-};
 
 for (const width of [390, 1280]) {
   test(`at ${width} wide, the theme changes in place and the PDF has the preview’s pages`, async ({

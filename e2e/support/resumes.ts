@@ -1,5 +1,6 @@
-import { button, fillIn, openTab } from './app';
+import { button, download, fillIn, openTab } from './app';
 import { seed } from './backup';
+import { readPdf } from './pdf';
 
 /** Imports one résumé with these entries and opens it in the editor. */
 export async function openResume(page, resume = {}, entries = []) {
@@ -25,3 +26,9 @@ export const entryNames = page =>
 
 export const printedPages = page =>
   page.frameLocator('iframe[title="Document pages"]').locator('body');
+
+/** Presses Save PDF, and gives the file's name with what `readPdf` finds in it. */
+export async function savedPdf(page) {
+  const { name, bytes } = await download(page, button(page, 'Save PDF'));
+  return { name, ...(await readPdf(bytes)) };
+}

@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit/array';
 import type { Stamp } from '../records/common';
 import { recordName, type Kind } from '../records/kinds';
 import type { Resume } from '../records/resume';
+import { FORM_PROSE } from './merge';
 import { fieldsOf, lostFields, originOf } from './origins';
 import { hasSeen, readMark } from './stamp';
 
@@ -16,6 +17,7 @@ export interface LostChange {
 /** Kept in another way (as a conflict copy, or by the status history), or not the user's own doing. */
 const NOT_LOST = new Set([
   ...['body', 'description', 'summary', 'jobDescription', 'notes', 'placeholders'],
+  ...Object.keys(FORM_PROSE),
   ...['status', 'statusEventId', 'createdAt', 'at', 'orderAt', 'entriesSeen', 'conflictOf'],
 ]);
 

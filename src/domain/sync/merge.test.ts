@@ -51,6 +51,18 @@ test.each([
   expect(record.hidden).toBe(kind === 'entries' || undefined);
 });
 
+test('a losing 志望の動機 or 自己PR is kept as a letter that version 1.0.0 accepts', () => {
+  const winner = version('resumes', 'Same', 'a', 2, { requests: '特になし' });
+  const texts = { motivation: '志望', requests: '特になし', selfPromotion: '強み' };
+  const { copies } = merge('resumes', winner, version('resumes', 'Same', 'b', 1, texts));
+  expect(
+    copies.map(({ record }) => [record.title, plainText(record.body), record.conflictOf.field]),
+  ).toEqual([
+    [`${winner.title} – 志望の動機`, '志望', 'notes'],
+    [`${winner.title} – 自己PR`, '強み', 'notes'],
+  ]);
+});
+
 test('no copy is made of prose that the winner has seen or shares, or that was deleted', () => {
   const loser = version('letters', 'Old', 'a', 1);
   const copies = (one, other) => merge('letters', one, other).copies.length;

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { mapValues } from 'es-toolkit/object';
 import { v5 } from 'uuid';
 import type { Conflict, Stamp } from '../records/common';
 import type { Entry } from '../records/entry';
@@ -11,7 +12,17 @@ import { beats, hasSeen, isSameVersion, markOf, MAX_AHEAD_MS, rankOf, readMark }
 
 const COPY_NAMESPACE = '7c0f6f0e-3d55-4b0a-9d0b-6a1f1f3c52e4';
 
-type Field = Conflict['field'];
+/** The prose of the Japanese forms, by the names of their boxes. */
+export const FORM_PROSE = {
+  motivation: '志望の動機',
+  requests: '本人希望記入欄',
+  selfPromotion: '自己PR',
+};
+
+type Field = Conflict['field'] | keyof typeof FORM_PROSE;
+
+const isFormProse = (field: Field): field is keyof typeof FORM_PROSE => field in FORM_PROSE;
+
 type Loser = Pick<Stamp, 'id' | 'updatedAt'>;
 
 export interface Merged<K extends Kind> {
@@ -21,7 +32,10 @@ export interface Merged<K extends Kind> {
 }
 
 const PROSE: { [K in Kind]?: (content: Content<K>) => Partial<Record<Field, RichText>> } = {
-  resumes: ({ personal }) => ({ summary: personal.summary }),
+  resumes: resume => ({
+    summary: resume.personal.summary,
+    ...mapValues(FORM_PROSE, (_, field) => richTextOf(resume[field] ?? '')),
+  }),
   entries: entry => ({ description: wholeDescription(entry) }),
   applications: ({ jobDescription, notes }) => ({
     jobDescription: richTextOf(jobDescription),
@@ -38,13 +52,21 @@ const PROSE: { [K in Kind]?: (content: Content<K>) => Partial<Record<Field, Rich
 function copyStamp({ id, updatedAt }: Loser, field: Field, text: RichText) {
   // JSON escapes half a surrogate pair, which the hash would refuse.
   const copyId = v5(JSON.stringify([id, field, plainText(text)]), COPY_NAMESPACE);
-  return { id: copyId, updatedAt, writer: '', deleted: false, seen: {}, conflictOf: { id, field } };
+  // Version 1.0.0 refuses a copy of a field that it does not know.
+  const conflictOf: Conflict = { id, field: isFormProse(field) ? 'notes' : field };
+  return { id: copyId, updatedAt, writer: '', deleted: false, seen: {}, conflictOf };
 }
 
-function asLetter(loser: Loser, field: Field, body: RichText, title: string): Tagged {
+function asLetter(loser: Loser, field: Field, body: RichText, name: string): Tagged {
+  const title = isFormProse(field) ? `${name} – ${FORM_PROSE[field]}` : name;
   return {
     kind: 'letters',
-    record: { ...copyStamp(loser, field, body), title, body, language: 'en' },
+    record: {
+      ...copyStamp(loser, field, body),
+      title,
+      body,
+      language: isFormProse(field) ? 'ja' : 'en',
+    },
   };
 }
 
