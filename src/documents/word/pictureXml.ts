@@ -8,7 +8,7 @@ import { xml, type Xml } from './xml';
 export interface Frame {
   width?: number;
   height: number;
-  /** The corners' radius as a share of the shorter side, up to a half. */
+  /** The corners' radius as a share of the shorter side, up to a half. A cropped picture keeps its corners. */
   rounding?: number;
   /** At the right margin, with the text flowing beside it. Otherwise it stands in its line. */
   floats?: boolean;
@@ -20,6 +20,8 @@ const MIRRORED = [2, 4, 5, 7];
 const WHOLE = 100_000;
 /** A face is usually above the middle, so less is cut from the top. */
 const CUT_FROM_TOP = 0.3;
+
+const UNSEEN_STRETCH = 0.01;
 
 const emu = (pixels: number) => Math.round(pixels * 9525);
 
@@ -35,8 +37,8 @@ export function pictureXml(file: WordPackage, dataUri: string, frame: Frame): Xm
   const { height, width = height * (turns % 2 ? 1 / ratio : ratio), rounding = 0 } = frame;
   // Word measures a picture before it is turned.
   const [across, down] = turns % 2 ? [height, width] : [width, height];
-  const [side, tall] = [1 - across / down / ratio, 1 - (ratio * down) / across].map(
-    cut => Math.max(0, cut) * WHOLE,
+  const [side, tall] = [1 - across / down / ratio, 1 - (ratio * down) / across].map(cut =>
+    cut > UNSEEN_STRETCH ? cut * WHOLE : 0,
   ) as [number, number];
   const top = tall * (turns ? 0.5 : CUT_FROM_TOP);
   const [l, t, b] = [side / 2, top, tall - top].map(Math.round);
@@ -44,10 +46,11 @@ export function pictureXml(file: WordPackage, dataUri: string, frame: Frame): Xm
   const size = xml`cx="${emu(across)}" cy="${emu(down)}"`;
   const extent = xml`<wp:extent ${size}/><wp:effectExtent l="${x}" t="${y}" r="${x}" b="${y}"/>`;
   const turn = xml`rot="${turns * 5_400_000}" flipH="${Number(MIRRORED.includes(orientation))}"`;
-  // LibreOffice shows no picture in an ellipse, so a circle is a square with round corners.
-  const outline = rounding
-    ? xml`<a:prstGeom prst="roundRect"><a:avLst><a:gd name="adj" fmla="val ${Math.round(rounding * WHOLE)}"/></a:avLst></a:prstGeom>`
-    : xml`<a:prstGeom prst="rect"><a:avLst/></a:prstGeom>`;
+  // LibreOffice 7.4 shows a blank shape for a picture that is both cropped and rounded.
+  const outline =
+    rounding && side + tall === 0
+      ? xml`<a:prstGeom prst="roundRect"><a:avLst><a:gd name="adj" fmla="val ${Math.round(rounding * WHOLE)}"/></a:avLst></a:prstGeom>`
+      : xml`<a:prstGeom prst="rect"><a:avLst/></a:prstGeom>`;
   const name = xml`id="${number}" name="Picture ${number}"`;
   const graphic = xml`<wp:docPr ${name}/><a:graphic><a:graphicData uri="http://schemas.openxmlformats.org/drawingml/2006/picture"><pic:pic><pic:nvPicPr><pic:cNvPr ${name}/><pic:cNvPicPr/></pic:nvPicPr><pic:blipFill><a:blip r:embed="${id}"/><a:srcRect l="${l}" t="${t}" r="${l}" b="${b}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill><pic:spPr><a:xfrm ${turn}><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>${outline}</pic:spPr></pic:pic></a:graphicData></a:graphic>`;
   const placed = frame.floats

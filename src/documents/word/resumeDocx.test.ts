@@ -125,6 +125,15 @@ test('a Lebenslauf has its title, its personal data and the signature under its 
   expect(all(paragraphs.at(-2).node, 'wp:inline')).toHaveLength(1);
 });
 
+test('a photo is cropped or rounded but never both, which LibreOffice cannot show', () => {
+  const drawing = photoShape =>
+    opened(english({ photoUri: greyPixel(1), design: { photoShape } })).sources[
+      'word/document.xml'
+    ];
+  expect(drawing('circle')).toMatch(/<a:srcRect l="0" t="0" r="0" b="0"\/>.*prst="roundRect"/);
+  expect(drawing('rounded')).toMatch(/<a:srcRect l="12500" t="0" r="12500" b="0"\/>.*prst="rect"/);
+});
+
 test('a hidden photo is left out, and an empty résumé is refused', () => {
   const media = more =>
     Object.keys(opened(english({ photoUri: greyPixel(1), ...more })).files).filter(name =>
