@@ -68,7 +68,7 @@ test('a template that varies and adds up is made by touch, and answered in the f
   await button(page, 'EUR').click();
   await button(page, 'Create letter').click();
   await expect(text).toContainText(/Dear Ms\. LeeThanks to himDue (15 March|March 15,) 2027/);
-  const { pages, bytes } = await exportLetter(page);
+  const { pages } = await exportLetter(page);
   expect(pages[0].text.replace(/\s+/g, ' ')).toMatch(
     /Fee 3 €19.99 10% €59.97 Badge 1 €5.00 10% €5.00.*€6.50 Total €71.47/,
   );

@@ -7,7 +7,7 @@ import { matchColumns, rowValues } from '../../domain/letters/mailMerge';
 import { plainText } from '../../domain/richText/richText';
 import { tidyRichText } from '../../domain/richText/tidyRichText';
 import { doc, p, table } from '../../testing/richText';
-import { answersOf, filledLetter, letterFiller, reopened } from './filledLetter';
+import { answersOf, filledLetter, letterFiller, neededFields, reopened } from './filledLetter';
 import { letterDate } from './letterDate';
 
 const EN = { language: 'en', paper: 'a4' };
@@ -62,6 +62,12 @@ test('one answer words every place of a choice, and a paragraph that is off is n
   expect(words(fill(retype(again, 'Ask', 'Call'), { who: 'he' }))).toMatch(
     /– Call him\.\|So they say$/,
   );
+});
+
+test('a field is not missed in a paragraph that is off', () => {
+  const body = doc(p(extra, 'Call {{phone}} today.'));
+  const needed = text => neededFields(body, 'en', new Map([['extra', text]]));
+  expect([needed('on'), needed('')]).toEqual([[{ name: 'phone' }], []]);
 });
 
 test('an unfilled template shows a choice’s wordings, and nothing of a switch', () => {

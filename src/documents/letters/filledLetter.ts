@@ -28,9 +28,12 @@ export interface FilledText {
   filling?: Filling;
 }
 
-/** The fields without which a letter has a hole in a sentence, no signer or no sum. */
-export function neededFields(body: RichText, language: Language): TemplateField[] {
-  const amongWords = fieldsAmongWords(body);
+/** The fields without which a letter has a hole in a sentence, no signer or no sum. With `texts`, paragraphs that are off need none. */
+export function neededFields(body: RichText, language: Language, texts?: Values): TemplateField[] {
+  const off = listFields(body).filter(
+    ({ name, kind }) => kind === 'switch' && texts?.get(name) === '',
+  );
+  const amongWords = fieldsAmongWords(fillFields(body, new Map(off.map(({ name }) => [name, '']))));
   const isNeeded = (field: TemplateField) =>
     field.part
       ? field.part === 'price'

@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { flex: 1 },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  number: { flexGrow: 1, flexBasis: 80 },
-  price: { flexGrow: 2, flexBasis: 110 },
+  number: { flexGrow: 1, flexBasis: 70 },
+  price: { flexGrow: 2, flexBasis: 96 },
 });

@@ -87,6 +87,6 @@ export function ItemCards({ inputs, answers }: { inputs: TemplateField[]; answer
 
 const styles = StyleSheet.create({
   sums: { gap: space.xs, paddingHorizontal: space.md },
-  sum: { flexDirection: 'row', gap: space.md },
-  name: { flex: 1 },
+  sum: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.md },
+  name: { flexGrow: 1, maxWidth: '100%' },
 });

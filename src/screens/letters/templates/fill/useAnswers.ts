@@ -61,14 +61,11 @@ export function useAnswers({ body, language, paper, filling, applicationId }: Fo
     () => inputsOf(body, language).filter(input => !isGreetingPart(input)),
     [body, language],
   );
-  const needed = useMemo(
-    () => new Set(neededFields(body, language).map(({ name }) => name)),
-    [body, language],
-  );
   const outcome = useMemo(() => {
     const empty = emptyInputs(inputs, values);
     const mistakes = mistakesIn(inputs, values, language);
     const { texts, rows } = printedAnswers(fields, values, { language, paper });
+    const needed = new Set(neededFields(body, language, texts).map(({ name }) => name));
     return {
       texts,
       rows,
@@ -77,7 +74,7 @@ export function useAnswers({ body, language, paper, filling, applicationId }: Fo
       missing: empty.filter(({ name }) => needed.has(name)),
       errors: new Map(mistakes.map(({ key, reason }) => [key, t(`validation.${reason}`)])),
     };
-  }, [needed, inputs, fields, language, paper, values, t]);
+  }, [body, inputs, fields, language, paper, values, t]);
   return {
     ...outcome,
     inputs,
