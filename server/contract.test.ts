@@ -153,7 +153,7 @@ function contract(start) {
     const { sync } = await newUser();
     const sender = { id: 'a/b', updatedAt: at(2), lines: ['Ada'], logoUri: PIXELS[0] };
     const records = {
-      senders: [sender],
+      contacts: [sender],
       constructor: [{ id: 'c', updatedAt: at(1) }],
       later: [{ id: 'l', updatedAt: at(1) }],
       resumes: [{ ...CONTENT.resumes('r'), updatedAt: TIME, theme: 'harbour' }],
@@ -161,9 +161,9 @@ function contract(start) {
     };
     await sync(records);
     const older = await sync({
-      senders: [{ ...sender, updatedAt: at(1), lines: [] }, { id: 'undated' }],
+      contacts: [{ ...sender, updatedAt: at(1), lines: [] }, { id: 'undated' }],
     });
-    expect(older.refused).toEqual([{ kind: 'senders', id: 'undated', field: 'updatedAt' }]);
+    expect(older.refused).toEqual([{ kind: 'contacts', id: 'undated', field: 'updatedAt' }]);
     expect((await sync()).records).toMatchObject(records);
   });
 

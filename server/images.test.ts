@@ -95,16 +95,16 @@ onEachDatabase(cluster => {
   });
 
   test('an image stays while any record uses it, and is sent again after the server has dropped it', async () => {
-    const senders = updatedAt => ({
-      records: { senders: [{ id: 's', updatedAt, logoUri: updatedAt < '2001' ? photo : '' }] },
+    const contacts = updatedAt => ({
+      records: { contacts: [{ id: 's', updatedAt, logoUri: updatedAt < '2001' ? photo : '' }] },
     });
-    await server.backend.sync(account.tokens.accessToken, senders('2000-01-01T00:00:00Z'));
+    await server.backend.sync(account.tokens.accessToken, contacts('2000-01-01T00:00:00Z'));
     await a.update('resumes', 'r', { photoUri: undefined });
     await a.sync();
     await upkeep(server.db, Date.now(), 0);
     expect(await storedImages()).toEqual([{ name }]);
 
-    await server.backend.sync(account.tokens.accessToken, senders('2002-01-01T00:00:00Z'));
+    await server.backend.sync(account.tokens.accessToken, contacts('2002-01-01T00:00:00Z'));
     await upkeep(server.db, Date.now(), 0);
     expect(await storedImages()).toEqual([]);
     await a.update('resumes', 'r', { photoUri: name });

@@ -58,8 +58,8 @@ onEachDatabase(cluster => {
     };
     for (const [kind, id] of Object.entries(deletions)) await a.remove(kind, id);
     await a.sync();
-    const senders = [{ id: 's', updatedAt: TIME, deleted: true, name: 'Secret sender' }];
-    await server.backend.sync(account.tokens.accessToken, { records: { senders } });
+    const contacts = [{ id: 's', updatedAt: TIME, deleted: true, name: 'Secret sender' }];
+    await server.backend.sync(account.tokens.accessToken, { records: { contacts } });
     await sql`ANALYZE`.execute(server.db);
 
     await pass(0);

@@ -12,6 +12,7 @@ type MetaKey =
   | 'foreignSnapshot'
   | 'lost'
   | 'pullAgain'
+  | 'sender'
   | 'server'
   | 'serverTime'
   | 'timeReached'

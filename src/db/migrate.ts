@@ -1,12 +1,14 @@
+import { chunk } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import { isLaterKind, SCHEMAS, type Kind } from '../domain/records/kinds';
 import { fromLater } from '../domain/records/laterKinds';
+import { searchText } from '../domain/records/searchText';
 import type { Author } from '../domain/sync/stamp';
 import { UserError } from '../domain/userError';
 import { Change } from './change';
 import { first } from './migrations/first';
 import { second } from './migrations/second';
-import { parseRecord, type Sql } from './records';
+import { findRecords, parseRecord, RECORDS_AT_ONCE, type Sql } from './records';
 
 /** A released step never changes; a new format adds a step. */
 const MIGRATIONS = [first, second];
@@ -23,6 +25,18 @@ export async function adoptLaterRecords(change: Change): Promise<void> {
   }
 }
 
+/** Release 1.0.0 kept no search text for letters. */
+async function indexLetters(db: Sql) {
+  const rows = await db.selectFrom('letters').select('id').where('search', '=', '').execute();
+  for (const part of chunk(rows, RECORDS_AT_ONCE)) {
+    const ids = part.map(({ id }) => id);
+    for (const [id, letter] of await findRecords(db, 'letters', ids)) {
+      const search = searchText('letters', letter);
+      await db.updateTable('letters').set({ search }).where('id', '=', id).execute();
+    }
+  }
+}
+
 async function versionOf(db: Sql): Promise<number> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(db);
   return rows[0]?.user_version ?? 0;
@@ -31,6 +45,7 @@ async function versionOf(db: Sql): Promise<number> {
 async function runSteps(tx: Sql, author: Author) {
   const steps = MIGRATIONS.slice(await versionOf(tx));
   for (const statement of steps.flat()) await sql.raw(statement).execute(tx);
+  await indexLetters(tx);
   await adoptLaterRecords(new Change(tx, author));
   await sql.raw(`PRAGMA user_version = ${MIGRATIONS.length}`).execute(tx);
 }

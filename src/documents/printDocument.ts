@@ -26,6 +26,8 @@ export interface PrintPart {
   laterPageArt?: string;
   /** Markup at the foot of every page, if there are several. It is filled in likewise, and read after the page's text. */
   footer?: string;
+  /** Takes the place of `footer`, and is on a single page too. */
+  standingFooter?: string;
 }
 
 /** What the paginator lays out. Plain JSON, so that it crosses into the WebView. */

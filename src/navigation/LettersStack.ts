@@ -5,6 +5,8 @@ export const letterScreens: Screens = {
   LetterEditor: () => import('../screens/letters/LetterEditorScreen'),
   LetterPreview: () => import('../screens/letters/LetterPreviewScreen'),
   LetterFill: () => import('../screens/letters/LetterFillScreen'),
+  SenderList: () => import('../screens/letters/senders/SenderListScreen'),
+  SenderEditor: () => import('../screens/letters/senders/SenderEditorScreen'),
   TemplateFill: () => import('../screens/letters/templates/TemplateFillScreen'),
 };
 

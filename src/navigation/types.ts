@@ -29,6 +29,8 @@ export type Routes = {
   LetterEditor: { id: string };
   LetterPreview: { id: string };
   LetterFill: { id: string };
+  SenderList: undefined;
+  SenderEditor: { id: string };
   TemplateManager: undefined;
   TemplateEditor: { id: string };
   TemplateFill: { source: LetterSource; applicationId?: string };

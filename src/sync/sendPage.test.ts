@@ -2,7 +2,7 @@ import { BackendError } from '../api/backend';
 import { StandIn } from '../api/standIn';
 import { readImage, storeImage } from '../db/images';
 import { writeMeta } from '../db/meta';
-import { KINDS } from '../domain/records/kinds';
+import { REQUIRED_LISTS } from '../domain/backup/format';
 import { refusalMessage } from './failures';
 import { retrySkipped } from './inbox';
 import { listDirty } from './outbox';
@@ -21,7 +21,10 @@ beforeEach(async () => {
 /** What a 1.0.0 server does otherwise: it refuses unknown fields and kinds whole, and an unknown theme by itself. */
 const asOld = send => async request => {
   const { epoch: _epoch, cursor: _cursor, pageBytes: _pageBytes, records, ...unknown } = request;
-  if (Object.keys(unknown).length > 0 || Object.keys(records).some(kind => !KINDS.includes(kind)))
+  if (
+    Object.keys(unknown).length > 0 ||
+    Object.keys(records).some(kind => !REQUIRED_LISTS.includes(kind))
+  )
     throw new BackendError(400);
   const { resumes = [] } = records;
   const isKnown = ({ theme }) => theme !== 'harbour';
@@ -42,7 +45,7 @@ const update = (device, ...args) => device.database.write(change => change.updat
 const dirtyIds = async device => (await listDirty(device.database)).map(({ id }) => id);
 
 test('an unknown kind reaches a device with its image, and goes from there to a server that lost it', async () => {
-  const senders = [
+  const contacts = [
     {
       id: 's',
       updatedAt: TIME,
@@ -52,32 +55,33 @@ test('an unknown kind reaches a device with its image, and goes from there to a 
       oddUri: 'data:image/png;base64,AAAA',
     },
   ];
-  await b.send({ records: { senders } });
+  await b.send({ records: { contacts } });
   expect((await a.sync()).unreadable).toBe(0);
   server.accounts.clear();
   await a.sync();
   await a.sync();
-  expect((await b.send({})).records.senders).toMatchObject(senders);
+  expect((await b.send({})).records.contacts).toMatchObject(contacts);
   expect(await dirtyIds(a)).toEqual([]);
 });
 
 test('after an update from 1.0.0, the kinds that its cursor had passed are fetched', async () => {
-  const { epoch, cursor } = await b.send({ records: { senders: [{ id: 's', updatedAt: TIME }] } });
+  const { epoch, cursor } = await b.send({ records: { contacts: [{ id: 's', updatedAt: TIME }] } });
   await writeMeta(a.database.sql, 'cursor', JSON.stringify({ epoch, cursor }));
   await a.sync();
-  expect((await a.visible()).later).toMatchObject([{ id: 'senders/s' }]);
+  expect((await a.visible()).later).toMatchObject([{ id: 'contacts/s' }]);
 });
 
 test('what an old server refuses stays on the device, blocks nothing, and goes once the server is updated', async () => {
   await a.save('resumes', 'new');
   await update(a, 'resumes', 'new', { theme: 'harbour' });
-  await a.database.write(change => change.save('later', { id: 'senders/s', name: 'Ada' }));
+  await a.database.write(change => change.save('later', { id: 'contacts/s', name: 'Ada' }));
+  await a.save('senders', 'me');
   await a.save('letters', 'l', 'Text');
   await update(a, 'letters', 'l', { logoUri: await storeImage(a.database, PIXELS[0]) });
 
   const { refused } = await a.sync(asOld(a.send));
-  expect(refused.map(refusalMessage)).toEqual(['error.serverOld', 'error.serverOld']);
-  expect(await dirtyIds(a)).toEqual(['new', 'senders/s']);
+  expect(refused.map(refusalMessage)).toEqual(Array(3).fill('error.serverOld'));
+  expect(await dirtyIds(a)).toEqual(['new', 'me', 'contacts/s']);
   expect((await b.send({})).records.letters).toMatchObject([{ logoUri: PIXELS[0] }]);
 
   expect((await a.sync()).refused).toEqual([]);

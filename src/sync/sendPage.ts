@@ -1,5 +1,7 @@
+import { partition } from 'es-toolkit/array';
 import { failureOf } from '../api/backend';
 import type { Database } from '../db/database';
+import { REQUIRED_LISTS } from '../domain/backup/format';
 import { isImageName } from '../domain/images/storedImage';
 import { fromLater } from '../domain/records/laterKinds';
 import {
@@ -48,13 +50,9 @@ async function sendToCurrent(database: Database, send: Send, header: Header, pag
 
 /** An old server would refuse the whole request for one unknown kind. What it refuses is valid here, so its age is the cause. */
 async function sendToOld(send: Send, header: Header, page: Outgoing[]) {
-  const reply = await send({
-    ...header,
-    records: byList(page.filter(({ kind }) => kind !== 'later')),
-  });
-  const withheld = page
-    .filter(({ kind }) => kind === 'later')
-    .map(({ kind, id }) => ({ kind, id, field: '' }));
+  const [known, newer] = partition(page, ({ kind }) => REQUIRED_LISTS.includes(kind));
+  const reply = await send({ ...header, records: byList(known) });
+  const withheld = newer.map(({ kind, id }) => ({ kind, id, field: '' }));
   return {
     ...reply,
     refused: [...reply.refused, ...withheld].map(each => ({ ...each, reason: 'oldServer' })),

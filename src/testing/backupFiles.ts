@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { crc32, deflateSync } from 'node:zlib';
 import { exportBackup } from '../db/backup/exportBackup';
+import { REQUIRED_LISTS } from '../domain/backup/format';
 import { readBackupFile } from '../domain/backup/readBackup';
 import { STATUSES } from '../domain/records/application';
 import { SECTION_KINDS } from '../domain/records/entry';
@@ -31,7 +32,7 @@ export const fileOf = (lists = {}) => ({
   format: 'app-backup',
   version: 1,
   exportedAt: TIME,
-  ...Object.fromEntries(KINDS.map(kind => [kind, []])),
+  ...Object.fromEntries(REQUIRED_LISTS.map(kind => [kind, []])),
   ...lists,
 });
 

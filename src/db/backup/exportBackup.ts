@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import { BACKUP_FORMAT, BACKUP_VERSION, SHARED_IMAGE } from '../../domain/backup/format';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  REQUIRED_LISTS,
+  SHARED_IMAGE,
+} from '../../domain/backup/format';
 import { BackupWriter, type WriteBytes } from '../../domain/backup/backupWriter';
 import { describeRecord, parseWithoutImages } from '../../domain/backup/readBackup';
 import { isImageName } from '../../domain/images/storedImage';
@@ -63,7 +68,7 @@ async function writeRecords(database: Database, db: Sql, file: BackupWriter): Pr
   }
   const withoutImage: string[] = [];
   for (const kind of STORED_KINDS) {
-    if (kind !== 'later') file.open(kind);
+    if (REQUIRED_LISTS.includes(kind)) file.open(kind);
     await eachLive(db, kind, async stored => {
       const { problem } = parseWithoutImages(kind, stored);
       const [list, record] = kind === 'later' ? fromLater(stored) : [kind, stored];

@@ -24,8 +24,18 @@ import { readSnapshot, replaceDrafts, snapshotTime, takeSnapshot } from './snaps
 
 type Stored = Map<string, Stamp | undefined>;
 
+/** A running number that was taken stays taken, whatever data comes back. */
+const REPLACED_KINDS = STORED_KINDS.filter(kind => kind !== 'numbers');
+
+async function addNumbers(change: Change, { numbers }: RecordLists) {
+  const ids = numbers.map(({ id }) => id);
+  const stored = await findRecords(change.sql, 'numbers', ids);
+  const missing = numbers.filter(({ id }) => !stored.has(id));
+  await change.put('numbers', missing, { dirty: true });
+}
+
 async function swapRecords(change: Change, records: RecordLists) {
-  for (const kind of STORED_KINDS) {
+  for (const kind of REPLACED_KINDS) {
     await anyKind(change.sql).deleteFrom(tableOf(kind)).execute();
     await change.put(kind, records[kind], { dirty: true });
     change.topics.add(kind);
@@ -61,7 +71,7 @@ async function noteSources(change: Change, kind: Kind, before: Stored, sources: 
 
 /** With the file's own stamps, the next sync would undo the import, so these are ordinary edits. */
 async function editInto(change: Change, wanted: RecordLists) {
-  for (const kind of STORED_KINDS) {
+  for (const kind of REPLACED_KINDS) {
     for (const ids of chunk(await unwantedIds(change, kind, wanted), RECORDS_AT_ONCE)) {
       const stored = await findRecords(change.sql, kind, ids);
       await change.remove(kind, ids);
@@ -80,6 +90,7 @@ async function editInto(change: Change, wanted: RecordLists) {
 async function replaceRecords(change: Change, records: RecordLists) {
   if (await linkedAccount(change.sql)) await editInto(change, liveRecords(records));
   else await swapRecords(change, records);
+  await addNumbers(change, records);
 }
 
 /** Whether the snapshot is from before this data became its present account's. */
@@ -103,7 +114,7 @@ async function importWith<T>(
   });
 }
 
-/** Leaves exactly the backup's records, and gives their number. */
+/** Leaves exactly the backup's records, besides the numbers taken here, and gives their number. */
 export function replaceWithBackup(database: Database, backup: Backup): Promise<number> {
   return importWith(database, backup, async change => {
     await replaceRecords(change, backup.records);

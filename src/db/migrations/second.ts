@@ -1,8 +1,10 @@
 import { plainPunctuation } from './plainPunctuation';
-import { recordTable } from './recordTable';
+import { fields, recordTable } from './recordTable';
 
 export const second = [
   ...recordTable('later', {}),
+  ...recordTable('senders', fields('name', 'logoUri', 'signatureUri')),
+  ...recordTable('numbers', fields('field', 'first', 'last')),
   ...plainPunctuation,
   `CREATE TABLE thumbnails (
     name TEXT PRIMARY KEY NOT NULL,

@@ -9,6 +9,7 @@ import { isEmptyLine, type RichText } from '../../domain/richText/richText';
 import { html } from '../html';
 import type { PrintDocument, PrintPart } from '../printDocument';
 import { RICH_TEXT_CSS } from '../richTextHtml';
+import { footerOf } from './footer';
 import type { Layout } from './layout';
 import { LAYOUTS } from './layouts';
 import { signedBlocks } from './signedBlocks';
@@ -79,11 +80,13 @@ export function letterDocument(stored: LetterContent): PrintDocument {
   const { title, bodies, typeface = 'sans', logoUri, signatureUri } = letter;
   const language = languageOf(letter.language);
   const layout = LAYOUTS[letter.layout ?? 'plain'];
+  const paper = paperOf(letter, letter.paper);
+  const footer = footerOf(letter.footer, paper, layout.margins);
   return {
     title,
     language,
-    paper: paperOf(letter, letter.paper),
-    margins: layout.margins,
+    paper,
+    margins: footer?.margins ?? layout.margins,
     firstPageTop: layout.firstPageTop,
     css: [
       RICH_TEXT_CSS,
@@ -92,8 +95,12 @@ export function letterDocument(stored: LetterContent): PrintDocument {
       LANGUAGE_CSS[language],
       language === 'fr' && layout === LAYOUTS.plain ? FRENCH_ADDRESS : '',
       layout.css,
+      ...(footer ? [footer.css] : []),
     ].join('\n'),
-    parts: bodies.map(body => partOf(body, layout, letter)),
+    parts: bodies.map(body => ({
+      ...partOf(body, layout, letter),
+      standingFooter: footer?.markup,
+    })),
     images: [logoUri, signatureUri].flatMap(name => name || []),
   };
 }

@@ -5,7 +5,7 @@ import { sizeLimit } from '../sizeLimit';
 export const BACKUP_FORMAT = 'app-backup';
 export const BACKUP_VERSION = 1;
 
-/** The lists of any other kind are optional. */
+/** The kinds of release 1.0.0. The lists of any other are optional. */
 export const REQUIRED_LISTS: Kind[] = [
   'resumes',
   'entries',

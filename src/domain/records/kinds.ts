@@ -12,6 +12,8 @@ import {
 } from './laterValues';
 import { letterSchema, templateSchema } from './letter';
 import { resumeSchema } from './resume';
+import { senderSchema } from './sender';
+import { takenNumbersSchema } from './takenNumbers';
 
 const ARTWORK = ['logoUri', 'signatureUri'];
 
@@ -26,6 +28,8 @@ const KIND_TABLE = {
   },
   letters: { schema: letterSchema, images: ARTWORK },
   templates: { schema: templateSchema, images: ARTWORK },
+  senders: { schema: senderSchema, images: ARTWORK },
+  numbers: { schema: takenNumbersSchema },
   later: { schema: laterSchema },
 } as const;
 

@@ -18,6 +18,9 @@ export type LetterLayout = (typeof LETTER_LAYOUTS)[number];
 
 export const TYPEFACES = ['sans', 'serif'] as const;
 
+export const FOOTER_COLUMNS = 3;
+export const FOOTER_LENGTH = 600;
+
 const pageShape = {
   body: richTextSchema,
   layout: z.enum(LETTER_LAYOUTS).optional(),
@@ -25,6 +28,8 @@ const pageShape = {
   paperSize: z.enum(PAPERS).optional(),
   logoUri: imageSchema.optional(),
   signatureUri: imageSchema.optional(),
+  /** Columns of plain text at the foot of every page. */
+  footer: z.array(z.string().max(FOOTER_LENGTH)).max(FOOTER_COLUMNS).optional(),
   conflictOf: conflictSchema.optional(),
 };
 
@@ -44,6 +49,8 @@ export const letterSchema = openObject({
   applicationId: idSchema.optional(),
   templateId: idSchema.optional(),
   filling: fillingSchema.optional(),
+  /** Who it was written as, and which of its images are that sender's. */
+  sender: openObject({ id: idSchema, images: z.array(z.string()) }).optional(),
   /** A language tag; `languageOf` gives the one to print in. */
   language: z.string().default('en'),
 });
@@ -74,12 +81,12 @@ export type Template = z.infer<typeof templateSchema>;
 /** How a letter or template looks on paper. */
 export type LetterPage = Pick<
   Letter,
-  'layout' | 'typeface' | 'paperSize' | 'logoUri' | 'signatureUri'
+  'layout' | 'typeface' | 'paperSize' | 'logoUri' | 'signatureUri' | 'footer'
 >;
 
 export function pageOf(page: LetterPage): LetterPage {
-  const { layout, typeface, paperSize, logoUri, signatureUri } = page;
-  return { layout, typeface, paperSize, logoUri, signatureUri };
+  const { layout, typeface, paperSize, logoUri, signatureUri, footer } = page;
+  return { layout, typeface, paperSize, logoUri, signatureUri, footer };
 }
 
 /** The paper that each layout is made for. */

@@ -5,6 +5,7 @@ import type { Kind, Records } from './kinds';
 
 const SEARCHED: { [K in Kind]?: (record: Records[K]) => string[] } = {
   applications: ({ company, role }) => [company, role],
+  letters: ({ title, body }) => [title, plainText(body)],
   templates: ({ name, body }) => [name, plainText(body), ...listFields(body).map(labelOf)],
 };
 

@@ -13,6 +13,8 @@ const BLANKS: Partial<Record<Kind, object>> = {
   statusEvents: { to: 'draft', at: NO_TIME },
   letters: { body: NO_TEXT },
   templates: { name: '-', body: NO_TEXT },
+  senders: { name: '' },
+  numbers: { field: '-', first: 0, last: 0, takenAt: NO_TIME },
 };
 
 /** What the server keeps of a deleted record for good: its stamps and links, and nothing that a person wrote. */

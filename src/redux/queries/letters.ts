@@ -4,6 +4,8 @@ import {
   listLetters,
   sourceTemplate,
 } from '../../db/repositories/letters';
+import { takenNumbers } from '../../db/repositories/numbers';
+import { listSenders } from '../../db/repositories/senders';
 import { defineQuery } from './defineQuery';
 
 export const useLetterList = defineQuery('letterList', ['letters', 'applications'], listLetters);
@@ -17,3 +19,7 @@ export const useApplicationOfLetter = defineQuery(
   ['applications'],
   applicationOfLetter,
 );
+
+export const useSenders = defineQuery('senders', ['senders', 'meta'], listSenders);
+
+export const useTakenNumbers = defineQuery('takenNumbers', ['numbers'], takenNumbers);

@@ -4,8 +4,8 @@ import { useUndoable } from '../../hooks/useUndoable';
 import { removeWithUndo } from '../../db/drafts';
 import { confirmDeletion } from '../shared/confirmDeletion';
 
-/** Deletes a letter or template after asking, and offers to bring it back. */
-export function useDeleteWithUndo(kind: 'letters' | 'templates') {
+/** Deletes a letter, template or sender after asking, and offers to bring it back. */
+export function useDeleteWithUndo(kind: 'letters' | 'templates' | 'senders') {
   const { t } = useTranslation();
   const run = useAction();
   const undoable = useUndoable();

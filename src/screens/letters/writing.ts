@@ -30,7 +30,7 @@ export const usePaper = (page: LetterPage) => paperOf(page, useSetting('defaultP
 /** One letter, as the same object until something that prints changes. */
 export function useLetterDocument(title: string, writing: Writing) {
   const paper = usePaper(writing);
-  const { body, language, layout, typeface, logoUri, signatureUri } = writing;
+  const { body, language, layout, typeface, logoUri, signatureUri, footer } = writing;
   return useMemo(
     () =>
       letterDocument({
@@ -43,7 +43,8 @@ export function useLetterDocument(title: string, writing: Writing) {
         typeface,
         logoUri,
         signatureUri,
+        footer,
       }),
-    [title, body, language, paper, layout, typeface, logoUri, signatureUri],
+    [title, body, language, paper, layout, typeface, logoUri, signatureUri, footer],
   );
 }

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { confirm } from '../../components/overlays/prompts';
 
 export function confirmDeletion(
-  kind: 'resumes' | 'applications' | 'letters' | 'templates',
+  kind: 'resumes' | 'applications' | 'letters' | 'templates' | 'senders',
   name: string,
 ): Promise<boolean> {
   return confirm({

@@ -35,6 +35,8 @@ export const CONTENT = {
   }),
   letters: (id, text = '') => ({ id, title: 'Offer', body: richTextOf(text) }),
   templates: (id, text = '') => ({ id, name: 'Form', body: richTextOf(text) }),
+  senders: (id, text = '') => ({ id, name: 'Me', address: text }),
+  numbers: id => ({ id, field: 'invoice_number', first: 1, last: 1, takenAt: TIME }),
 };
 
 /** What the user can see in a database, by kind and in order of id. */

@@ -27,7 +27,7 @@ const DAY = 24 * 60 * 60_000;
 const SKEWS = [0, 0, 3, -3, 3_600_000, -2 * DAY];
 const IMAGES = new Map(PIXELS.map(imageOf).map(({ name, base64 }) => [name, base64]));
 const USERS = ['ada', 'bob'];
-const PROSE_KINDS = KINDS.filter(kind => kind !== 'statusEvents');
+const PROSE_KINDS = KINDS.filter(kind => !['statusEvents', 'senders', 'numbers'].includes(kind));
 
 const proseOf = (kind, record) =>
   ({
@@ -275,7 +275,7 @@ class World {
     if (device.lostImages) return;
     const file = await exported(await this.open(device));
     if (this.random() < 0.3) {
-      for (const record of KINDS.flatMap(kind => file[kind]))
+      for (const record of KINDS.flatMap(kind => file[kind] ?? []))
         Object.assign(record, { writer: undefined, seen: undefined });
     }
     this.backups[device.user].push(JSON.stringify(file));

@@ -39,7 +39,11 @@ export async function chooseFonts(
 ): Promise<{ variables: string; cjk: CjkLanguage }> {
   const { css, parts, onePageSteps = [] } = request.document;
   const markup = parts
-    .map(part => [part.firstPageArt, part.laterPageArt, part.footer, ...part.blocks].join(''))
+    .map(part =>
+      [part.firstPageArt, part.laterPageArt, part.footer, part.standingFooter, ...part.blocks].join(
+        '',
+      ),
+    )
     .join('');
   const characters = [...new Set(markup.match(/[^ -~]+/g)?.join(''))];
   const latinLetters = characters.filter(character => /\p{Script=Latin}/u.test(character));

@@ -102,7 +102,7 @@ export function* paginate(
   if (parts.length > 1 && !sheets.firstChild) tryOnePageEach(parts, sheets, parse);
   let count = 0;
   let old = sheets.firstElementChild;
-  for (const { blocks, firstPageArt, laterPageArt, footer } of parts) {
+  for (const { blocks, firstPageArt, laterPageArt, footer, standingFooter } of parts) {
     const feeder = new Feeder(blocks, parse);
     const pages: Element[] = [];
     let opening: Opening = { first: true, start: 0, lead: '' };
@@ -121,7 +121,7 @@ export function* paginate(
       }
       const isOnly = pages.length === 0 && !opening.lead && feeder.done;
       setLayer(page, 'art', pages.length === 0 ? firstPageArt : laterPageArt, parse);
-      setLayer(page, 'foot', isOnly ? undefined : footer, parse);
+      setLayer(page, 'foot', standingFooter ?? (isOnly ? undefined : footer), parse);
       fillSlots(page, '[data-page-number]', pages.push(page));
       old = page.nextElementSibling;
       count += 1;

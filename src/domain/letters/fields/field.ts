@@ -8,6 +8,7 @@ export const FIELD_KINDS = [
   'lines',
   'date',
   'money',
+  'number',
   'choice',
   'switch',
   'greeting',

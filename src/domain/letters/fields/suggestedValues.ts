@@ -1,7 +1,9 @@
+import { mapValues } from 'es-toolkit/object';
 import type { CalendarDate } from '../../dates/calendarDate';
 import type { Language } from '../../language';
 import type { Application } from '../../records/application';
 import type { Personal } from '../../records/resume';
+import type { SenderDetails } from '../../records/sender';
 import { joined } from '../../text';
 import type { TemplateField } from './field';
 import { meaningOf, type KnownName } from './knownFields';
@@ -9,6 +11,8 @@ import { meaningOf, type KnownName } from './knownFields';
 export interface Sources {
   today: CalendarDate;
   language: Language;
+  /** The sender's details come from this, or else from a résumé's `personal`. */
+  sender?: SenderDetails;
   personal?: Personal;
   application?: Pick<Application, 'company' | 'role' | 'contactName'>;
 }
@@ -24,21 +28,37 @@ function postalAddress({ street, postcode, city, region }: Personal, language: L
   return joined(lines, '\n');
 }
 
+export const detailsOf = (personal: Personal, language: Language): SenderDetails => ({
+  fullName: personal.fullName,
+  address: postalAddress(personal, language),
+  city: personal.city,
+  phone: personal.phone,
+  email: personal.email,
+});
+
+/** The detail that each of the sender's fields shows. */
+export const SENDER_FIELDS = {
+  sender_name: 'fullName',
+  sender_address: 'address',
+  sender_city: 'city',
+  sender_phone: 'phone',
+  sender_email: 'email',
+  sender_bank: 'bank',
+  sender_tax: 'tax',
+} as const satisfies Partial<Record<KnownName, keyof SenderDetails>>;
+
 /** What the fields that fill themselves start with, by field name. */
 export function suggestedValues(
   fields: readonly TemplateField[],
-  { today, language, personal, application }: Sources,
+  { today, language, sender, personal, application }: Sources,
 ): Map<string, string> {
+  const details = sender ?? (personal && detailsOf(personal, language));
   const known: Partial<Record<KnownName, string>> = {
     date: today,
     company: application?.company,
     role: application?.role,
     contact: application?.contactName,
-    sender_name: personal?.fullName,
-    sender_address: personal && postalAddress(personal, language),
-    sender_city: personal?.city,
-    sender_phone: personal?.phone,
-    sender_email: personal?.email,
+    ...mapValues(SENDER_FIELDS, detail => details?.[detail]),
   };
   // A greeting follows the contact person's field, and stands in for it where there is none.
   const hasContact = fields.some(field => meaningOf(field, language) === 'contact');

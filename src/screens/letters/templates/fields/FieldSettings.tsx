@@ -58,6 +58,8 @@ export function FieldSettings({ edit, language, atPlace, checked, onChange }: Pr
           onChangeText={days => onChange({ ...edit, days, field: { ...field, kind: 'date' } })}
         />
       );
+    case 'number':
+      return <Text tone="quiet">{t('fields.numberHint')}</Text>;
     case 'money':
     case 'item':
       return (

@@ -6,6 +6,7 @@ export const KIND_ICONS: Record<FieldKind, IconName> = {
   lines: 'reorder-four-outline',
   date: 'calendar-outline',
   money: 'cash-outline',
+  number: 'trending-up-outline',
   choice: 'git-branch-outline',
   switch: 'toggle-outline',
   greeting: 'hand-left-outline',

@@ -1,22 +1,16 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ChipField } from '../../../../components/controls/ChipField';
 import { Row } from '../../../../components/controls/Row';
 import { TextField } from '../../../../components/controls/TextField';
 import { labelOf, type FieldKind } from '../../../../domain/letters/fields';
 import { optionIn, switchIn, switchWord } from '../../../../domain/letters/fields/inputs';
-import { kindOf, meaningOf, type KnownName } from '../../../../domain/letters/fields/knownFields';
+import { kindOf, meaningOf } from '../../../../domain/letters/fields/knownFields';
 import { joined } from '../../../../domain/text';
 import { DateField } from '../../../shared/DateField';
 import { GreetingInput } from './GreetingInput';
-import { NUMBER_KEYPAD, type InputProps } from './inputProps';
-
-const KEYPADS: Partial<Record<KnownName, TextInputProps>> = {
-  sender_email: { inputMode: 'email', autoCapitalize: 'none', autoComplete: 'email' },
-  sender_phone: { inputMode: 'tel', autoComplete: 'tel' },
-  sender_name: { autoCapitalize: 'words', autoComplete: 'name' },
-};
+import { KEYPADS, NUMBER_KEYPAD, type InputProps } from './inputProps';
 
 /** What every typed field has. An empty one shows what will print, or else its example. */
 function useTyping({ field, answers, onNext, ref }: InputProps) {

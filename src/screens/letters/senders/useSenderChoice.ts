@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useFillSources, useSenders } from '../../../redux/queries/letters';
+
+/** With neither id, the details are typed. */
+export interface SenderPick {
+  senderId?: string;
+  resumeId?: string;
+}
+
+/**
+ * Whom a letter is written as. Until the user picks, that is `first` or an application's résumé, or
+ * else the sender last used, or else the latest résumé.
+ */
+export function useSenderChoice(applicationId?: string, first?: SenderPick) {
+  const [picked, pick] = useState<SenderPick>();
+  const sources = useFillSources({ applicationId, resumeId: picked?.resumeId });
+  const list = useSenders();
+  const senders = list.data ?? [];
+  const { application, resume: likeliest, resumes = [] } = sources.data ?? {};
+  const usual = application && likeliest ? undefined : senders[0];
+  const wanted = picked ?? first;
+  const sender = wanted ? senders.find(({ id }) => id === wanted.senderId) : usual;
+  const resume = sender || (picked && !picked.resumeId) ? undefined : likeliest;
+  return {
+    ready: [sources, list].every(query => query.data || query.error),
+    /** The first of its queries that has no result yet. */
+    pending: [sources, list].find(query => !query.data),
+    application,
+    senders,
+    resumes,
+    sender,
+    resume,
+    personal: resume?.personal,
+    picked,
+    pick: pick as (choice: SenderPick) => void,
+  };
+}
+
+export type SenderChoice = ReturnType<typeof useSenderChoice>;
