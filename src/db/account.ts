@@ -1,8 +1,10 @@
 import { STORED_KINDS } from '../domain/records/kinds';
 import type { Change } from './change';
+import { keepCopies } from './mergeRecords';
 import { readMeta, writeMeta } from './meta';
+import { orphanedProse } from './orphans';
 import { purge } from './purge';
-import { anyKind, tableOf, type Sql } from './records';
+import { anyKind, parseRecord, tableOf, type Sql } from './records';
 
 /** An account is its server and `userId`. The email address is only for display. */
 export interface Account {
@@ -37,6 +39,17 @@ export async function startOver({ sql }: Change): Promise<void> {
 
 /** Leaves no trace of what was deleted, so that it is neither uploaded nor deleted in the account. */
 async function forgetDeletions(change: Change) {
+  // A description that was saved after its résumé's deletion was not given up with it.
+  const rows = await change.sql
+    .selectFrom('resumes')
+    .select('data')
+    .where('deleted', '=', 1)
+    .execute();
+  const resumes = rows.map(row => ({
+    kind: 'resumes' as const,
+    record: parseRecord('resumes', row),
+  }));
+  await keepCopies(change, await orphanedProse(change, resumes));
   // Without an account, a purge does not wait for anything to be sent.
   await writeMeta(change.sql, 'account', undefined);
   for (const kind of STORED_KINDS) {

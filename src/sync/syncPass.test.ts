@@ -264,6 +264,13 @@ describe('what was deleted before the first sign-in', () => {
     expect(JSON.stringify(sent)).not.toContain('Secret');
   });
 
+  test('leaves a description that an open form saved after the deletion', async () => {
+    await b.remove('resumes', 'r');
+    await b.save('entries', 'e', 'Typed afterwards');
+    await link(b);
+    expect(await bodies(b)).toEqual(['Kept', 'Secret letter', 'Typed afterwards']);
+  });
+
   test('stays on a device that had it from a backup, and comes back from there', async () => {
     await link(b);
     await syncAll(a, b, a, b);
