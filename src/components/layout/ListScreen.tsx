@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useHeld } from './useHeld';
 import { column, space } from '../../theme';
 import { QueryState } from '../feedback/LoadState';
 import { Screen, useContentStyle } from './Screen';
@@ -35,24 +34,25 @@ export function ListScreen<Item extends { id: string }>({
   const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   // Out of sight the list stands still, so opening another screen does not draw all its rows again.
-  const rows = useHeld(
-    <FlatList
-      ref={list}
-      data={query.error ? [] : query.data}
-      keyExtractor={item => item.id}
-      renderItem={({ item }) => renderItem(item)}
-      ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={onEndReached}
-      windowSize={7}
-      contentContainerStyle={[content, styles.list]}
-    />,
-    useIsFocused(),
-  );
+  const rows = useRef<ReactElement>(undefined);
+  if (useIsFocused() || !rows.current)
+    rows.current = (
+      <FlatList
+        ref={list}
+        data={query.error ? [] : query.data}
+        keyExtractor={item => item.id}
+        renderItem={({ item }) => renderItem(item)}
+        ListEmptyComponent={query.data && !query.error ? empty : <QueryState query={query} />}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
+        windowSize={7}
+        contentContainerStyle={[content, styles.list]}
+      />
+    );
   return (
     <Screen {...header}>
       {controls ? <View style={[column, styles.controls]}>{controls}</View> : null}
-      {rows}
+      {rows.current}
       {children}
     </Screen>
   );
