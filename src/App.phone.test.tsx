@@ -131,7 +131,7 @@ describe('screens', () => {
 });
 
 describe('a WebView', () => {
-  beforeEach(() => user.press('Letters', 'New'));
+  beforeEach(() => user.press('Letters', 'New', 'Blank'));
 
   test('loads its page from the bundle and goes nowhere else', async () => {
     const editor = await user.page('editor', 'open');
@@ -187,7 +187,7 @@ describe('pictures', () => {
     files.set('/cache/logo.png', PICTURE);
     const assets = [{ uri: 'file:///cache/logo.png', type: 'image/png' }];
     launchImageLibrary.mockImplementation(picker({ assets }));
-    await user.press('Letters', 'New', 'Page layout', 'Choose image: Logo');
+    await user.press('Letters', 'New', 'Blank', 'Page layout', 'Choose image: Logo');
     expect(await user.control('Logo')).toBeOnTheScreen();
   });
 });
@@ -240,7 +240,7 @@ describe('the keyboard and sheets', () => {
   });
 
   test('a toast shows above a sheet, and outlasts it', async () => {
-    await user.press('Letters', 'New', 'Page layout');
+    await user.press('Letters', 'New', 'Blank', 'Page layout');
     act(() => showNotice('Noted'));
     expect(
       within(screen.UNSAFE_getByType('RCTModalHostView')).getByText('Noted'),
@@ -255,7 +255,7 @@ describe('leaving', () => {
   test.each(['before', 'after'])(
     'text that arrives just %s the app leaves is saved, though no timer runs',
     async when => {
-      await user.press('Letters', 'New');
+      await user.press('Letters', 'New', 'Blank');
       await user.page('editor', 'open');
       const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => 0);
       if (when === 'after') user.leaveForeground();

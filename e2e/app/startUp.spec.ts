@@ -1,4 +1,5 @@
 import { button, expect, openTab, test } from '../support/app';
+import { startFrom } from '../support/letters';
 import { editorText } from '../support/editor';
 
 const EDITORS = /\/webview\/|(Editor|Form|Sections|Preview)(Screen|Stack)-/;
@@ -30,7 +31,7 @@ test('start-up loads no editor, PDF reader, document font or unused language', a
   }
 
   await openTab(page, 'Letters');
-  await button(page, 'New').click();
+  await startFrom(page, 'Blank');
   await editorText(page).waitFor();
   expect(paths).toContain('/webview/editor.js');
   expect(paths.some(path => path.includes('LetterEditorScreen-'))).toBe(true);

@@ -2,12 +2,11 @@ import { button, chooseFile, expect, field, fillIn, openTab, test } from '../sup
 import { goBack } from '../support/applications';
 import { exportedBackup, paragraphs, seed } from '../support/backup';
 import { editorText } from '../support/editor';
-import { cardCommand, exportLetter, openManager } from '../support/letters';
+import { cardCommand, exportLetter, openManager, startFrom } from '../support/letters';
 
 test('an invoice keeps all its placeholders, and gets back what was left out', async ({ page }) => {
   await openManager(page);
-  await button(page, 'New').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Invoice' }).click();
+  await startFrom(page, 'Invoice');
   await button(page, 'Use').click();
   await fillIn(page, { 'Invoice number': '2027-001', 'Due date': '31/02/2027' });
   await button(page, 'Create letter').click();

@@ -9,6 +9,7 @@ import { strokesOf } from '../support/strokes';
 async function newLetter(page) {
   await openTab(page, 'Letters');
   await button(page, 'Create your first letter').click();
+  await button(page, 'Blank').click();
   await editorText(page).click();
 }
 

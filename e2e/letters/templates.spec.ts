@@ -2,7 +2,7 @@ import { button, chooseFile, download, expect, field, fillIn, openTab, test } fr
 import { goBack } from '../support/applications';
 import { exportedBackup, paragraphs, seed } from '../support/backup';
 import { editorText } from '../support/editor';
-import { cardCommand, exportLetter, openManager } from '../support/letters';
+import { cardCommand, exportLetter, openManager, startFrom } from '../support/letters';
 
 const PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
@@ -25,9 +25,7 @@ const expectCards = (page, names) =>
 
 async function useStarter(page, language, starter) {
   await openManager(page);
-  await button(page, 'New').click();
-  await button(page, language).click();
-  await button(page, starter).click();
+  await startFrom(page, starter, language);
   await button(page, 'Use').click();
 }
 
@@ -39,7 +37,8 @@ test('Import PDF and Mail merge are at hand on a fresh install, and nothing is s
   await openManager(page);
   for (const name of ['Import PDF', 'Mail merge']) await expect(button(page, name)).toBeVisible();
   await button(page, 'Create your first template').click();
-  await button(page, 'Close').click();
+  await button(page, 'Blank').waitFor();
+  await goBack(page);
   await goBack(page);
   expect((await exportedBackup(page)).templates).toEqual([]);
 });
@@ -184,8 +183,7 @@ test('scrolling reaches the last of many templates', async ({ page }) => {
 
 test('a field edited in the panel changes in every use', async ({ page }) => {
   await openManager(page);
-  await button(page, 'New').click();
-  await button(page, 'Blank').click();
+  await startFrom(page, 'Blank');
   await editorText(page).pressSequentially('{{氏名}} and {{city}} and {{氏名}}');
   await button(page, 'Fields').click();
   await button(page, '氏名').click();

@@ -1,4 +1,5 @@
 import { button, expect, field, fillIn, openTab, pickFromMenu, test } from '../support/app';
+import { startFrom } from '../support/letters';
 import { createApplication, goBack } from '../support/applications';
 import { exportedBackup, paragraphs, seed } from '../support/backup';
 import { editorText } from '../support/editor';
@@ -98,9 +99,8 @@ test('a new résumé or template is stored with its first edit, and not before',
 
   await openTab(page, 'Letters');
   await button(page, 'Templates').click();
-  for (const starter of [/^Blank/, /^Invoice/]) {
-    await button(page, 'New').click();
-    await page.getByRole('dialog').getByRole('button', { name: starter }).click();
+  for (const starter of ['Blank', 'Invoice']) {
+    await startFrom(page, starter);
     await button(page, 'Use').waitFor();
     await button(page, 'Back').click();
   }

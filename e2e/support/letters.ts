@@ -7,6 +7,13 @@ export async function openManager(page) {
   await expect(page.getByRole('heading', { name: 'Templates', exact: true })).toBeVisible();
 }
 
+/** Presses New in the letter list or the manager, and chooses from the gallery. */
+export async function startFrom(page, name, language?) {
+  await button(page, 'New').click();
+  if (language) await button(page, language).click();
+  await button(page, name).click();
+}
+
 /** Runs a command from the menu of a letter's or template's card. */
 export async function cardCommand(page, name, command) {
   await pickFromMenu(page, `Actions for ${name}`, command);

@@ -20,7 +20,7 @@ import {
   type Sql,
 } from './records';
 
-export type Topic = Kind | 'drafts' | 'meta';
+export type Topic = Kind | 'drafts' | 'meta' | 'templateUses';
 
 const LIVE = { deleted: false, entriesSeen: undefined, origins: undefined };
 

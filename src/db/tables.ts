@@ -58,5 +58,7 @@ export interface Tables extends Record<Kind, RecordRow> {
     paper: Paper;
     uri: string;
   };
+  /** When a letter or a merge was last made from a template on this device. */
+  templateUses: { templateId: string; usedAt: string };
   meta: { key: string; value: string };
 }

@@ -15,5 +15,7 @@ export const LettersStack = createStack({
   ...letterScreens,
   TemplateManager: () => import('../screens/letters/templates/TemplateManagerScreen'),
   TemplateEditor: () => import('../screens/letters/templates/TemplateEditorScreen'),
+  TemplatePreview: () => import('../screens/letters/templates/TemplatePreviewScreen'),
+  Gallery: () => import('../screens/letters/templates/gallery/GalleryScreen'),
   MailMerge: () => import('../screens/letters/mailMerge/MailMergeScreen'),
 });

@@ -31,8 +31,10 @@ export type Routes = {
   LetterFill: { id: string };
   SenderList: undefined;
   SenderEditor: { id: string };
+  Gallery: { makes: 'letter' | 'template' };
   TemplateManager: undefined;
   TemplateEditor: { id: string };
+  TemplatePreview: { id: string };
   TemplateFill: { source: LetterSource; applicationId?: string };
   MailMerge: { templateId?: string } | undefined;
 

@@ -38,9 +38,11 @@ export function Chip({ label, onPress, selected, icon, name, compact, picture }:
     >
       {picture}
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant={compact ? 'badge' : 'label'} style={[styles.label, { color: ink }]}>
-        {label}
-      </Text>
+      {!!label && (
+        <Text variant={compact ? 'badge' : 'label'} style={[styles.label, { color: ink }]}>
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { radius, shadows, space, useColors } from '../../theme';
+import { chosenState } from '../controls/Chip';
 
 export function Card({ style, ...rest }: ViewProps) {
   const colors = useColors();
@@ -15,20 +16,28 @@ type ListCardProps = {
   /** What else the card says, for screen readers. */
   hint?: string;
   onPress: () => void;
+  onLongPress?: () => void;
+  /** Given while cards are being selected. */
+  selected?: boolean;
   /** Buttons at the card's end; they sit beside the pressable part, not inside it. */
   actions?: ReactNode;
   children: ReactNode;
 };
 
-export function ListCard({ label, hint, onPress, actions, children }: ListCardProps) {
+export function ListCard(props: ListCardProps) {
+  const { label, hint, onPress, onLongPress, selected, actions, children } = props;
   const colors = useColors();
   return (
-    <View style={[styles.card, styles.row, { backgroundColor: colors.card }]}>
+    <View
+      style={[styles.card, styles.row, { backgroundColor: selected ? colors.tinted : colors.card }]}
+    >
       <Pressable
         role="button"
         aria-label={label}
         accessibilityHint={hint}
+        {...chosenState(selected)}
         onPress={onPress}
+        onLongPress={onLongPress}
         style={({ pressed }) => [
           styles.row,
           styles.padded,

@@ -16,6 +16,8 @@ type Props<Item> = HeaderProps & {
   onEndReached?: () => void;
   /** The list starts from its top again whenever this changes, as a search or a sort order does. */
   listKey?: string;
+  /** Stays below the list. */
+  footer?: ReactNode;
   /** Sheets and other parts that are not in the list. */
   children?: ReactNode;
 };

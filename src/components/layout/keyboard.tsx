@@ -1,5 +1,12 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Platform, View, type KeyboardEvent, type ViewProps } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  useWindowDimensions,
+  View,
+  type KeyboardEvent,
+  type ViewProps,
+} from 'react-native';
 
 /** Where the keyboard begins, in points from the top of the window; nothing while it is closed. */
 export function useKeyboardTop(): number | undefined {
@@ -23,6 +30,14 @@ export function useKeyboardTop(): number | undefined {
   }, []);
   // With "Prefer Cross-Fade Transitions", iOS reports 0 for a keyboard that is leaving.
   return top || undefined;
+}
+
+const LOW_ROOM = 600;
+
+/** Whether the window, or what the keyboard leaves of it, is so low that each line counts. */
+export function useIsLow(): boolean {
+  const { height } = useWindowDimensions();
+  return (useKeyboardTop() ?? height) < LOW_ROOM;
 }
 
 /**

@@ -14,6 +14,7 @@ export const second = [
     paper TEXT NOT NULL,
     uri TEXT NOT NULL
   )`,
+  'CREATE TABLE templateUses (templateId TEXT PRIMARY KEY NOT NULL, usedAt TEXT NOT NULL)',
   // Release 1.0.0 left the bytes of what it removed in the file.
   `INSERT INTO meta SELECT 'vacuumDue', 'yes' FROM pragma_user_version WHERE user_version > 0`,
 ];

@@ -8,6 +8,7 @@ import type { Starter } from '../../documents/starters/starter';
 import type { Database } from '../database';
 import { findLive } from '../records';
 import { listResumes } from './resumes';
+import { markUsed } from './templates';
 
 export interface LetterSummary {
   id: string;
@@ -47,6 +48,7 @@ export function createLetter(
   return database.write(async change => {
     const application = await findLive(change.sql, 'applications', letter.applicationId);
     await change.save('letters', { ...letter, id, applicationId: application?.id });
+    if (letter.templateId) await markUsed(change, letter.templateId);
     if (application) await change.update('applications', application.id, { letterId: id });
     return id;
   });

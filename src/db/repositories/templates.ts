@@ -1,15 +1,18 @@
+import { partition } from 'es-toolkit/array';
 import { sql as raw } from 'kysely';
 import { placeholderNames, withFieldNodes } from '../../domain/letters/fields';
 import { newId } from '../../domain/ids';
 import { type Content } from '../../domain/records/kinds';
-import type { LetterLayout } from '../../domain/records/letter';
 import { searchWords } from '../../domain/records/searchText';
-import type { RichNode } from '../../domain/richText/richText';
-import { categoryChoices, sameCategory } from '../../domain/letters/templateCategory';
-import { SKETCH_BLOCKS, sketchOf } from '../../domain/letters/templateSketch';
+import {
+  categoryChoices,
+  sameCategory,
+  standardCategory,
+} from '../../domain/letters/templateCategory';
+import type { Change } from '../change';
 import type { Database } from '../database';
-import { draftedIds, loadEdit } from '../drafts';
-import { batches, type Sql } from '../records';
+import { draftedIds, loadEdit, removeWithUndo, updateWithDraft } from '../drafts';
+import { findLive, type Sql } from '../records';
 
 export type NewTemplate = Omit<Content<'templates'>, 'id' | 'placeholders' | 'category'> & {
   category?: string;
@@ -28,17 +31,56 @@ export async function createTemplate(database: Database, template: NewTemplate):
   return id;
 }
 
-export async function duplicateTemplate(database: Database, id: string, name: string) {
-  const original = await loadEdit(database.sql, 'templates', id);
+/** A copy's content, with what was typed but could not be saved yet. */
+export async function templateCopy(sql: Sql, id: string, nameOf: (name: string) => string) {
+  const original = await loadEdit(sql, 'templates', id);
   if (!original) return undefined;
-  const { favourite, defaultSince, conflictOf, ...content } = original.value;
-  return createTemplate(database, { ...content, name });
+  const { id: _, favourite, defaultSince, conflictOf, ...content } = original.value;
+  return newTemplate({ ...content, name: nameOf(content.name || (original.shown?.name ?? '')) });
+}
+
+export async function duplicateTemplates(
+  change: Change,
+  ids: readonly string[],
+  nameOf: (name: string) => string,
+): Promise<void> {
+  for (const id of ids) {
+    const copy = await templateCopy(change.sql, id, nameOf);
+    if (copy) await change.save('templates', { ...copy, id: newId() });
+  }
+}
+
+export async function updateTemplates(
+  change: Change,
+  ids: readonly string[],
+  fields: Partial<Content<'templates'>>,
+): Promise<void> {
+  for (const id of ids) await updateWithDraft(change, 'templates', id, fields);
+}
+
+/** Gives the write that brings them all back. */
+export async function removeTemplates(change: Change, ids: readonly string[]) {
+  const undos: ((later: Change) => Promise<void>)[] = [];
+  for (const id of ids)
+    if (await findLive(change.sql, 'templates', id))
+      undos.push(await removeWithUndo(change, 'templates', id));
+  return async (later: Change) => {
+    for (const undo of undos) await undo(later);
+  };
+}
+
+/** Kept apart from the record, whose new stamp would win over an edit made on another device. */
+export async function markUsed(change: Change, id: string): Promise<void> {
+  const usedAt = new Date(change.author.now()).toISOString();
+  await change.sql.replaceInto('templateUses').values({ templateId: id, usedAt }).execute();
+  change.topics.add('templateUses');
 }
 
 export interface TemplateFilter {
   search?: string;
   category?: string;
   favourites?: boolean;
+  /** `date` is the last use, of which an edit is one. */
   sort?: 'name' | 'date';
   limit?: number;
 }
@@ -53,13 +95,20 @@ async function storedCategories(sql: Sql): Promise<string[]> {
   return rows.map(row => row.category);
 }
 
-/** The standard categories and the user's own, those in use as they are spelled, and whether there is any template. */
+/** All categories to choose from, and those that have templates, the user's own first. */
 export async function templateCategories({ sql }: Database) {
   const stored = await storedCategories(sql);
-  return { choices: categoryChoices(stored), stored, any: stored.length > 0 };
+  const choices = categoryChoices(stored);
+  const [standard, own] = partition(
+    choices.filter(choice => stored.some(text => sameCategory(text, choice))),
+    choice => !!standardCategory(choice),
+  );
+  return { choices, inUse: [...own, ...standard] };
 }
 
 export type TemplateSummary = Awaited<ReturnType<typeof listTemplates>>[number];
+
+const LAST_USE = raw`max(updatedAt, coalesce((SELECT usedAt FROM templateUses WHERE templateId = templates.id), ''))`;
 
 /** Reads no bodies. */
 export async function listTemplates({ sql }: Database, filter: TemplateFilter | void) {
@@ -87,49 +136,24 @@ export async function listTemplates({ sql }: Database, filter: TemplateFilter | 
   query =
     sort === 'name'
       ? query.orderBy(raw`substr(search, 1, instr(search, char(10)) - 1)`)
-      : query.orderBy('updatedAt', 'desc');
+      : query.orderBy(LAST_USE, 'desc');
   return query
     .orderBy('id')
     .limit(limit ?? -1)
     .execute();
 }
 
-const OPENING = raw.join(
-  Array.from({ length: SKETCH_BLOCKS }, (_, index) => raw.lit(`$.body.content[${index}]`)),
-);
-
 export type TemplateCardData = Awaited<ReturnType<typeof templateCards>>[number];
 
-/** The list with a sketch of each first page, which is made from the start of the body alone. */
 export async function templateCards(database: Database, filter: TemplateFilter) {
   const templates = await listTemplates(database, filter);
   const defaultId = await defaultCoverLetterId(database);
   const unfinished = await draftedIds(database.sql, 'templates');
-  const openings = new Map<string, string>();
-  for (const batch of batches(templates.map(({ id }) => id))) {
-    const rows = await database.sql
-      .selectFrom('templates')
-      .select(['id', raw<string>`json_extract(data, '$.layout', ${OPENING})`.as('opening')])
-      .where('id', 'in', batch)
-      .execute();
-    for (const { id, opening } of rows) openings.set(id, opening);
-  }
-  return templates.map(template => {
-    const [layout, ...blocks] = JSON.parse(openings.get(template.id) ?? '[]') as [
-      LetterLayout | null,
-      ...(RichNode | null)[],
-    ];
-    const sketch = sketchOf(
-      blocks.filter(block => block !== null),
-      layout ?? 'plain',
-    );
-    return {
-      ...template,
-      sketch,
-      isDefault: template.id === defaultId,
-      unfinished: unfinished.has(template.id),
-    };
-  });
+  return templates.map(template => ({
+    ...template,
+    isDefault: template.id === defaultId,
+    unfinished: unfinished.has(template.id),
+  }));
 }
 
 export async function defaultCoverLetterId({ sql }: Database): Promise<string | undefined> {
@@ -144,10 +168,8 @@ export async function defaultCoverLetterId({ sql }: Database): Promise<string | 
   return row?.id;
 }
 
-export function setFavourite(database: Database, id: string, favourite: boolean): Promise<void> {
-  return database.write(change =>
-    change.update('templates', id, { favourite: favourite || undefined }),
-  );
+export async function setFavourite(change: Change, ids: readonly string[], favourite: boolean) {
+  for (const id of ids) await change.update('templates', id, { favourite: favourite || undefined });
 }
 
 /** Makes one template the default cover letter, or none. */

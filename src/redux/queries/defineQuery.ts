@@ -10,7 +10,7 @@ import { databaseNamed } from '../databases';
 export const queryCache = createApi({
   reducerPath: 'queries',
   baseQuery: fakeBaseQuery<unknown>(),
-  tagTypes: [...STORED_KINDS, 'drafts', 'meta'],
+  tagTypes: [...STORED_KINDS, 'drafts', 'meta', 'templateUses'],
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

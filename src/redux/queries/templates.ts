@@ -2,7 +2,11 @@ import { findLive } from '../../db/records';
 import { listTemplates, templateCards, templateCategories } from '../../db/repositories/templates';
 import { defineQuery } from './defineQuery';
 
-export const useTemplateList = defineQuery('templateList', ['templates'], listTemplates);
+export const useTemplateList = defineQuery(
+  'templateList',
+  ['templates', 'templateUses'],
+  listTemplates,
+);
 
 export const useTemplate = defineQuery(
   'template',
@@ -12,7 +16,7 @@ export const useTemplate = defineQuery(
 
 export const useTemplateCards = defineQuery(
   'templateCards',
-  ['templates', 'drafts'],
+  ['templates', 'drafts', 'templateUses'],
   templateCards,
 );
 

@@ -10,9 +10,6 @@ import { showMenu } from '../../components/overlays/prompts';
 import { Text } from '../../components/layout/Text';
 import { useDates } from '../../hooks/useDates';
 import type { LetterSummary } from '../../db/repositories/letters';
-import { richTextOf } from '../../domain/richText/richText';
-import { startDraft } from '../../hooks/useDraft';
-import { useSetting } from '../../redux/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { useLetterList } from '../../redux/queries/letters';
 import { space } from '../../theme';
@@ -25,11 +22,7 @@ export default function LetterListScreen({ navigation }: ScreenProps<'LetterList
   const dates = useDates();
   const letters = useLetterList();
   const remove = useDeleteWithUndo('letters');
-  const language = useSetting('uiLanguage');
-  const create = () =>
-    navigation.navigate('LetterEditor', {
-      id: startDraft('letters', { title: '', body: richTextOf(''), language }),
-    });
+  const create = () => navigation.navigate('Gallery', { makes: 'letter' });
 
   function card({ id, title, conflictField, updatedAt, application }: LetterSummary) {
     const name = shownName(title, conflictField);

@@ -1,6 +1,8 @@
 import { t } from 'i18next';
 import type { Conflict } from '../../domain/records/common';
 import type { Letter } from '../../domain/records/letter';
+import { MAX_TITLE_LENGTH } from '../../domain/records/resume';
+import { truncate } from '../../domain/text';
 import { standardCategory } from '../../domain/letters/templateCategory';
 
 /** A letter's or template's name as it is shown. A conflict copy says so, and which text it holds. */
@@ -12,6 +14,8 @@ export function shownName(title: string, conflictField?: string | null): string 
     name: field === 'body' ? name : t(`letters.copyOf.${field}`, { name, defaultValue: name }),
   });
 }
+
+export const copyName = (name: string) => truncate(t('common.copyOf', { name }), MAX_TITLE_LENGTH);
 
 /** A title also names the PDF, and an employer has no use for a note such as "(career starter)". */
 export function letterTitle(

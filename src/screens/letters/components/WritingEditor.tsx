@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
 import { ChipRow } from '../../../components/controls/ChipGroup';
-import { useKeyboardTop } from '../../../components/layout/keyboard';
+import { useIsLow, useKeyboardTop } from '../../../components/layout/keyboard';
 import { LaterNotice } from '../../../components/feedback/LaterNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { TextField, type TextFieldProps } from '../../../components/controls/TextField';
@@ -35,7 +35,10 @@ export function WritingEditor(props: Props) {
   const { t } = useTranslation();
   const [choosingPage, setChoosingPage] = useState(false);
   const [naming, setNaming] = useState(false);
-  const writing = useKeyboardTop() !== undefined && !naming;
+  const [inText, setInText] = useState(false);
+  // A browser tells of its keyboard only by a lower window.
+  const squeezed = useIsLow() && Platform.OS === 'web' && inText;
+  const writing = (useKeyboardTop() !== undefined || squeezed) && !naming;
   const suggestedFields = useMemo(() => knownFields(value.language), [value.language]);
   return (
     <BesidePreview writing={value}>
@@ -65,6 +68,7 @@ export function WritingEditor(props: Props) {
         value={value.body}
         onChange={body => onType({ body })}
         onRewrite={body => onChange({ body })}
+        onFocusChange={setInText}
         language={value.language}
         suggestedFields={suggestedFields}
       />

@@ -2,6 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
+import { useIsSplit } from '../../../components/layout/useIsSplit';
 import { DraftFallback } from '../../../components/feedback/LoadState';
 import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layout/Screen';
@@ -94,6 +96,7 @@ function TemplateEditor({ draft }: EditorProps) {
 export default function TemplateEditorScreen({ navigation, route }: ScreenProps<'TemplateEditor'>) {
   const { t } = useTranslation();
   const run = useAction();
+  const split = useIsSplit();
   const { id } = route.params;
   const draft = useDraft('templates', id);
   const template = draft.value;
@@ -111,7 +114,20 @@ export default function TemplateEditorScreen({ navigation, route }: ScreenProps<
           ? shownName(template.name, template.conflictOf.field)
           : t('templates.template')
       }
-      actions={template && <Button label={t('templates.use')} onPress={use} />}
+      actions={
+        template && (
+          <>
+            {!split && (
+              <IconButton
+                icon="eye-outline"
+                label={t('common.preview')}
+                onPress={() => navigation.navigate('TemplatePreview', { id })}
+              />
+            )}
+            <Button label={t('templates.use')} onPress={use} />
+          </>
+        )
+      }
     >
       {draft.status === 'ready' ? (
         <TemplateEditor draft={draft} />

@@ -9,13 +9,15 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { choose } from '../../../components/overlays/prompts';
 import { SearchField } from '../../../components/controls/SearchField';
-import type { TemplateFilter } from '../../../db/repositories/templates';
-import { sameCategory } from '../../../domain/letters/templateCategory';
+import type { TemplateCardData, TemplateFilter } from '../../../db/repositories/templates';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useTemplateCards, useTemplateCategories } from '../../../redux/queries/templates';
 import { space } from '../../../theme';
 import { LetterTools } from '../components/LetterTools';
 import { categoryLabel } from './categoryLabel';
-import { TemplateCard } from './components/TemplateCard';
+import { SelectionBar } from './components/SelectionBar';
+import { TemplateCard, type CardCommand } from './components/TemplateCard';
+import { useSelection } from './useSelection';
 import { useTemplateActions } from './useTemplateActions';
 
 /** About a screenful. The list doubles as its end comes near. */
@@ -34,15 +36,16 @@ export default function TemplateManagerScreen() {
   const { data: categories, ...categoryState } = useTemplateCategories();
   const narrow = (patch: TemplateFilter) => setFilter({ ...filter, ...patch, limit: FIRST_CARDS });
 
+  const any = !!categories?.inUse.length;
+  const selection = useSelection();
+  const { selected } = selection;
+  const onCommand = useLatestCallback((command: CardCommand, template: TemplateCardData) =>
+    command === 'select' ? selection.toggle(template.id) : actions[command](template),
+  );
+
   // A filter ends with the last template of its category.
-  const { category: chosen } = filter;
-  const inUse = chosen !== undefined && categories?.stored.some(text => sameCategory(text, chosen));
-  const [lastInUse, setLastInUse] = useState<string>();
-  if (inUse && lastInUse !== chosen) setLastInUse(chosen);
-  else if (!inUse && lastInUse !== undefined) {
-    setLastInUse(undefined);
-    if (lastInUse === chosen) narrow({ category: undefined });
-  }
+  if (filter.category !== undefined && !categories?.inUse.includes(filter.category))
+    narrow({ category: undefined });
 
   async function chooseSort() {
     const sort = await choose(
@@ -58,25 +61,38 @@ export default function TemplateManagerScreen() {
 
   return (
     <ListScreen
-      title={t('templates.title')}
+      title={selected ? t('templates.selected', { count: selected.size }) : t('templates.title')}
+      footer={selected && <SelectionBar ids={[...selected]} onDone={selection.end} />}
       actions={
-        <>
-          <IconButton
-            icon="folder-open-outline"
-            label={t('templates.openFile')}
-            onPress={actions.openFile}
-          />
-          <Button
-            icon={roomy ? 'add' : undefined}
-            label={t('common.new')}
-            onPress={actions.create}
-          />
-        </>
+        selected ? (
+          <Button label={t('common.done')} onPress={selection.end} />
+        ) : (
+          <>
+            <IconButton
+              icon="folder-open-outline"
+              label={t('templates.openFile')}
+              onPress={actions.openFile}
+            />
+            <Button
+              icon={roomy ? 'add' : undefined}
+              label={t('common.new')}
+              onPress={actions.create}
+            />
+          </>
+        )
       }
       controls={
         <>
-          <LetterTools />
-          {categories?.any && (
+          {selected ? (
+            <Button
+              kind="tinted"
+              label={t('templates.selectAll')}
+              onPress={() => selection.addAll(filter)}
+            />
+          ) : (
+            <LetterTools />
+          )}
+          {any && (
             <>
               <View style={styles.search}>
                 <SearchField
@@ -89,6 +105,13 @@ export default function TemplateManagerScreen() {
                   label={t('templates.sort')}
                   onPress={() => void chooseSort()}
                 />
+                {!selected && (
+                  <IconButton
+                    icon="checkbox-outline"
+                    label={t('templates.select')}
+                    onPress={selection.begin}
+                  />
+                )}
               </View>
               <ChipRow scroll label={t('templates.category')}>
                 <Chip
@@ -98,11 +121,12 @@ export default function TemplateManagerScreen() {
                 />
                 <Chip
                   icon="star"
-                  label={t('templates.favourites')}
+                  label=""
+                  name={t('templates.favourites')}
                   selected={!!filter.favourites}
                   onPress={() => narrow({ favourites: !filter.favourites })}
                 />
-                {categories.choices.map(category => (
+                {categories.inUse.map(category => (
                   <Chip
                     key={category}
                     label={categoryLabel(category)}
@@ -121,9 +145,15 @@ export default function TemplateManagerScreen() {
       onEndReached={() =>
         cards.data?.length === filter.limit && setFilter({ ...filter, limit: filter.limit * 2 })
       }
-      renderItem={template => <TemplateCard template={template} onCommand={actions.onCommand} />}
+      renderItem={template => (
+        <TemplateCard
+          template={template}
+          selected={selected?.has(template.id)}
+          onCommand={onCommand}
+        />
+      )}
       empty={
-        categories?.any ? (
+        any ? (
           <EmptyState icon="search-outline" title={t('templates.noMatch')}>
             <Button
               kind="tinted"

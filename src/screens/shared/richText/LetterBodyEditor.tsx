@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type {
@@ -25,12 +25,18 @@ type Props = Pick<EditorProps, 'onChange'> & {
   value: RichText;
   /** Takes a text that was changed outside the editor, and passes it back as `value`. */
   onRewrite: (value: RichText) => void;
+  onFocusChange?: (focused: boolean) => void;
   /** Offered in the field picker beside those that the text has. */
   suggestedFields?: readonly TemplateField[];
 };
 
 /** The text of a letter or template. It fills its parent and scrolls, with its toolbar at the foot. */
-export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: Props) {
+export function LetterBodyEditor({
+  suggestedFields = [],
+  onRewrite,
+  onFocusChange,
+  ...props
+}: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
@@ -53,6 +59,7 @@ export function LetterBodyEditor({ suggestedFields = [], onRewrite, ...props }: 
     },
     { fieldPressed: editing.open },
   );
+  useEffect(() => onFocusChange?.(status.focused), [onFocusChange, status.focused]);
   const onOpen = useCallback(
     (name: LetterSheet) =>
       void control.selectedText().then(selected => setSheet({ name, selected })),

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsLow } from '../../../components/layout/keyboard';
 import { size, useColors } from '../../../theme';
 import { Tool, type ToolProps } from './Tool';
-
-/** Below this window height a second row would leave no room for text above the keyboard. */
-const LOW_WINDOW = 600;
 
 // In a browser, a press would take the focus from the text.
 const keepFocus = { onMouseDown: (event: Event) => event.preventDefault() };
 
-/** Rows of tools, which share one line where it is wide enough or the window is low. */
+/** Rows of tools, which share one line where it is wide enough or the room is low. */
 export function Toolbar({ rows }: { rows: ToolProps[][] }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const low = useIsLow();
   const all = rows.flat();
-  const stacked = rows.length > 1 && height >= LOW_WINDOW && width < (all.length + 2) * size.touch;
+  const stacked = rows.length > 1 && !low && width < (all.length + 2) * size.touch;
   const buttons = (tools: ToolProps[]) =>
     tools.map((tool, index) => <Tool key={index} {...tool} />);
   return (

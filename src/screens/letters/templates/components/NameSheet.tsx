@@ -12,7 +12,8 @@ export type Naming = { name: string; category: string };
 
 type Props = {
   title: string;
-  first: Naming;
+  /** Without a name, only the category is asked for. */
+  first: Partial<Naming>;
   onSave: (naming: Naming) => void;
   onClose: () => void;
   /** Notices above the fields. */
@@ -23,17 +24,22 @@ type Props = {
 export function NameSheet({ title, first, onSave, onClose, children }: Props) {
   const { t } = useTranslation();
   const choices = useTemplateCategories().data?.choices ?? [];
-  const [name, setName] = useState(first.name);
-  const [chosen, setChosen] = useState(first.category);
+  const [name, setName] = useState(first.name ?? '');
+  const asksName = first.name !== undefined;
+  const [chosen, setChosen] = useState(first.category ?? '');
   const [own, setOwn] = useState('');
   const [refused, setRefused] = useState(false);
   const wanted = own.trim() || chosen;
-  const known = choices.find(
-    choice => sameCategory(choice, wanted) || sameCategory(categoryLabel(choice), wanted),
-  );
+  const known =
+    !wanted && !asksName
+      ? undefined
+      : choices.find(
+          choice => sameCategory(choice, wanted) || sameCategory(categoryLabel(choice), wanted),
+        );
 
   function save() {
-    if (!name.trim()) return setRefused(true);
+    if (asksName && !name.trim()) return setRefused(true);
+    if (!asksName && !wanted) return;
     onSave({ name: name.trim(), category: known ?? wanted });
     onClose();
   }
@@ -43,16 +49,18 @@ export function NameSheet({ title, first, onSave, onClose, children }: Props) {
       visible
       title={title}
       onClose={onClose}
-      footer={<Button label={t('templates.save')} onPress={save} />}
+      footer={<Button label={t('templates.save')} disabled={!asksName && !wanted} onPress={save} />}
     >
       {children}
-      <TextField
-        label={t('templates.name')}
-        value={name}
-        onChangeText={setName}
-        onSubmitEditing={save}
-        error={refused && !name.trim() ? t('validation.required') : undefined}
-      />
+      {asksName && (
+        <TextField
+          label={t('templates.name')}
+          value={name}
+          onChangeText={setName}
+          onSubmitEditing={save}
+          error={refused && !name.trim() ? t('validation.required') : undefined}
+        />
+      )}
       <ChipField
         label={t('templates.category')}
         options={choices.map(value => ({ value, label: categoryLabel(value) }))}
