@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = 'Ganze Sätze: Der Text wird als eigener Absatz gedruckt.';
+export const SENTENCES = 'Ganze Sätze: Der Text wird als eigener Absatz gedruckt.';
 
 const labels = {
   expertise: { label: 'Ihr Fachgebiet', example: 'Einkauf und Logistik' },
@@ -42,7 +42,7 @@ const labels = {
   due_date: 'Zahlbar bis',
 };
 
-const HEAD = `@sender {{sender_name}}
+export const HEAD = `@sender {{sender_name}}
 {{sender_address}}
 {{sender_phone}}
 {{sender_email}}
@@ -53,9 +53,9 @@ const HEAD = `@sender {{sender_name}}
 
 @date {{date}}`;
 
-const GREETING = `{{greeting}},`;
+export const GREETING = `{{greeting}},`;
 
-const FOOT = `@closing Mit freundlichen Grüßen
+export const FOOT = `@closing Mit freundlichen Grüßen
 
 @signature {{sender_name}}`;
 

@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = 'Whole sentences: this prints as a paragraph of its own.';
+export const SENTENCES = 'Whole sentences: this prints as a paragraph of its own.';
 
 const labels = {
   expertise: { label: 'Your field of work', example: 'supply chain planning' },
@@ -42,7 +42,7 @@ const labels = {
   due_date: 'Due date',
 };
 
-const HEAD = `@sender {{sender_name}}
+export const HEAD = `@sender {{sender_name}}
 {{sender_address}}
 {{sender_phone}} · {{sender_email}}
 
@@ -52,7 +52,7 @@ const HEAD = `@sender {{sender_name}}
 {{company}}
 {{recipient_address}}`;
 
-const FOOT = `@closing Sincerely,
+export const FOOT = `@closing Sincerely,
 
 @signature {{sender_name}}`;
 

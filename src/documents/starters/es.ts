@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = 'Frases completas: se imprime como un párrafo aparte.';
+export const SENTENCES = 'Frases completas: se imprime como un párrafo aparte.';
 
 const labels = {
   expertise: { label: 'Tu especialidad', example: 'la logística' },
@@ -42,7 +42,7 @@ const labels = {
   due_date: 'Fecha de vencimiento',
 };
 
-const HEAD = `@sender **{{sender_name}}**
+export const HEAD = `@sender **{{sender_name}}**
 {{sender_address}}
 {{sender_phone}} · {{sender_email}}
 
@@ -52,9 +52,9 @@ const HEAD = `@sender **{{sender_name}}**
 
 @date @right {{sender_city}}, {{date}}`;
 
-const GREETING = `{{greeting}}:`;
+export const GREETING = `{{greeting}}:`;
 
-const FOOT = `@closing Atentamente,
+export const FOOT = `@closing Atentamente,
 
 @signature {{sender_name}}`;
 

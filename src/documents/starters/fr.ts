@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = 'Des phrases complètes\u00a0: ce texte forme un paragraphe à part.';
+export const SENTENCES = 'Des phrases complètes\u00a0: ce texte forme un paragraphe à part.';
 
 const labels = {
   expertise: { label: 'Votre domaine', example: 'logistique' },
@@ -42,7 +42,7 @@ const labels = {
   due_date: 'Date d’échéance',
 };
 
-const HEAD = `@sender **{{sender_name}}**
+export const HEAD = `@sender **{{sender_name}}**
 {{sender_address}}
 {{sender_phone}}
 {{sender_email}}
@@ -53,9 +53,9 @@ const HEAD = `@sender **{{sender_name}}**
 
 @date {{sender_city}}, le {{date}}`;
 
-const GREETING = `{{greeting}},`;
+export const GREETING = `{{greeting}},`;
 
-const FOOT = `@closing Je vous prie d’agréer, {{greeting}}, l’expression de mes salutations distinguées.
+export const FOOT = `@closing Je vous prie d’agréer, {{greeting}}, l’expression de mes salutations distinguées.
 
 @signature @right {{sender_name}}`;
 

@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = '文章で入力してください。ひとつの段落として印刷されます。';
+export const SENTENCES = '文章で入力してください。ひとつの段落として印刷されます。';
 
 const labels = {
   salutation: '時候の挨拶',
@@ -43,7 +43,7 @@ const labels = {
   due_date: 'お支払期限',
 };
 
-const SENDER = `@sender {{sender_address}}
+export const SENDER = `@sender {{sender_address}}
 {{sender_name}}
 {{sender_phone}}
 {{sender_email}}`;

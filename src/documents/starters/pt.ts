@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = 'Frases completas: o texto é impresso como um parágrafo próprio.';
+export const SENTENCES = 'Frases completas: o texto é impresso como um parágrafo próprio.';
 
 const labels = {
   expertise: { label: 'Sua área de atuação', example: 'logística' },
@@ -42,7 +42,7 @@ const labels = {
   due_date: 'Data de vencimento',
 };
 
-const HEAD = `@sender **{{sender_name}}**
+export const HEAD = `@sender **{{sender_name}}**
 {{sender_address}}
 {{sender_phone}} · {{sender_email}}
 
@@ -52,9 +52,9 @@ const HEAD = `@sender **{{sender_name}}**
 {{contact}}
 {{recipient_address}}`;
 
-const GREETING = `{{greeting}},`;
+export const GREETING = `{{greeting}},`;
 
-const FOOT = `@closing Atenciosamente,
+export const FOOT = `@closing Atenciosamente,
 
 @signature {{sender_name}}`;
 

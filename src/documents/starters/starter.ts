@@ -1,7 +1,12 @@
 import type { LetterPage } from '../../domain/records/letter';
 import type { StarterLabels } from './starterBody';
 
+const EVERYDAY = ['general', 'cancellation', 'complaint', 'paymentReminder', 'feeNotice'] as const;
+type EverydayStarter = (typeof EVERYDAY)[number];
+
+/** The first is the usual one. */
 export const STARTERS = [
+  ...EVERYDAY,
   'coverExperienced',
   'coverFirstJob',
   'thankYou',
@@ -40,5 +45,40 @@ export type StarterField =
 export interface StarterSet {
   page: LetterPage;
   labels: Record<StarterField, StarterLabels[string]>;
-  letters: Record<Starter, { name: string; text: string }>;
+  letters: Record<Exclude<Starter, EverydayStarter>, StarterText>;
 }
+
+type StarterText = { name: string; text: string };
+
+type EverydayField =
+  | 'subject'
+  | 'message'
+  | 'contract'
+  | 'reference_no'
+  | 'end_date'
+  | 'stop_debit'
+  | 'no_offers'
+  | 'purchase'
+  | 'purchase_date'
+  | 'problem'
+  | 'remedy'
+  | 'reply_by'
+  | 'receipt'
+  | 'unpaid_invoice'
+  | 'invoiced_on'
+  | 'amount'
+  | 'pay_by'
+  | 'last_notice'
+  | 'period'
+  | 'fee'
+  | 'fee_by'
+  | 'debit';
+
+/** The letters of daily life, which share the page and the labels of their language's set. */
+export interface EverydaySet {
+  labels: Record<EverydayField, StarterLabels[string]>;
+  letters: Record<EverydayStarter, StarterText>;
+}
+
+/** An address without its company. */
+export const toPerson = (head: string) => head.replace('{{company}}\n', '');

@@ -23,6 +23,22 @@ const SPECS: Record<string, Partial<TemplateField>> = {
   work: { kind: 'switch', on: true },
   team: { kind: 'switch', on: true },
   lead: { kind: 'switch' },
+  message: { kind: 'lines' },
+  end_date: { kind: 'date' },
+  stop_debit: { kind: 'switch', on: true },
+  no_offers: { kind: 'switch' },
+  purchase_date: { kind: 'date' },
+  problem: { kind: 'lines' },
+  remedy: { kind: 'choice' },
+  reply_by: { kind: 'date', days: 14 },
+  receipt: { kind: 'switch' },
+  invoiced_on: { kind: 'date' },
+  amount: { kind: 'money' },
+  pay_by: { kind: 'date', days: 10 },
+  last_notice: { kind: 'switch' },
+  fee: { kind: 'money' },
+  fee_by: { kind: 'date', days: 30 },
+  debit: { kind: 'switch' },
 };
 
 /**

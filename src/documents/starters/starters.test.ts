@@ -56,3 +56,32 @@ test.each([
   expect(text).toContain(total);
   expect(text).toContain(letterDate('2027-01-19', language, 'a4'));
 });
+
+describe.each(LANGUAGES)('the everyday letters in %s', language => {
+  const day = date => letterDate(date, language, 'a4');
+  async function filled(starter, values) {
+    const { body } = await loadStarter(starter, language);
+    const fill = letterFiller(body, { language, paper: 'a4' });
+    return plainText(fill(new Map(Object.entries({ date: '2027-01-05', ...values }))));
+  }
+
+  test('count their deadlines from the date, and print amounts as money', async () => {
+    const reminder = await filled('paymentReminder', { amount: '1250' });
+    expect(reminder).toContain(day('2027-01-15'));
+    expect(reminder).toMatch(/[$€¥￥]\s?1\D?250|1\D?250,00\s€/);
+    expect(await filled('feeNotice', { fee: '60' })).toContain(day('2027-02-04'));
+  });
+
+  test('word each remedy of a complaint differently', async () => {
+    const { body } = await loadStarter('complaint', language);
+    const { options } = listFields(body).find(({ name }) => name === 'remedy');
+    const texts = await Promise.all(options.map(remedy => filled('complaint', { remedy })));
+    expect(new Set(texts).size).toBe(3);
+  });
+
+  test('cancel without a date, for the earliest one', async () => {
+    const { body } = await loadStarter('cancellation', language);
+    const needed = neededFields(body, language).filter(({ name }) => !/^(date|sender_)/.test(name));
+    expect(needed.map(({ name }) => name)).toEqual(['contract', 'reference_no']);
+  });
+});

@@ -1,6 +1,6 @@
 import type { StarterSet } from './starter';
 
-const SENTENCES = '请写完整的句子，这部分将单独成段。';
+export const SENTENCES = '请写完整的句子，这部分将单独成段。';
 
 const labels = {
   salutation: '问候语',
@@ -43,13 +43,13 @@ const GREETING = `{{greeting=尊敬的招聘负责人}}：
 
 \u3000\u3000{{salutation=您好}}！`;
 
-const FOOT = `@closing \u3000\u3000此致
+export const FOOT = `@closing \u3000\u3000此致
 敬礼！
 
 @signature @right {{sender_name}}
 {{date}}`;
 
-const CONTACT = `@right {{sender_phone}} · {{sender_email}}`;
+export const CONTACT = `@right {{sender_phone}} · {{sender_email}}`;
 
 export const starters: StarterSet = {
   page: { layout: 'plain', typeface: 'sans' },
