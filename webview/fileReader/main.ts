@@ -5,9 +5,11 @@ import type { FileReaderApp, FileReaderPage } from '../../src/bridge/contracts/f
 import { connect } from '../shared/connect';
 import { readPdf } from './readPdf';
 import { readResume } from './readResume';
+import { readWordFile } from './readWordFile';
 
 const app: Remote<FileReaderApp> = connect<FileReaderPage, FileReaderApp>({
   // Waiting for the app's answer after each page lets a press on Cancel through.
   read: ({ base64 }) => readPdf(fromBase64(base64), done => app.progress(done)),
   readResume: input => readResume(input, done => app.progress(done)),
+  readWord: ({ base64, language }) => readWordFile(fromBase64(base64), language),
 });

@@ -5,6 +5,7 @@ import { sheetOf, type Sheet } from '../../src/importers/pdf/sheet';
 import { MAX_PAGES, type Refusal } from '../../src/importers/pdf/refusals';
 import { watchForLoss } from './lossWatch';
 import { openPdf } from './openPdf';
+import { pdfLogo } from './pdfPictures';
 import { readPage } from './readPage';
 
 const PDF_ERRORS = ['InvalidPDFException', 'UnknownErrorException'];
@@ -40,7 +41,11 @@ export async function readSheets(data: Uint8Array, onPage: OnPage): Promise<Shee
   }
 }
 
-export async function readPdf(...args: Parameters<typeof readSheets>): Promise<Reading> {
-  const sheets = await readSheets(...args);
-  return Array.isArray(sheets) ? { draft: letterDraft(readSource(sheets)) } : { refusal: sheets };
+export async function readPdf(data: Uint8Array, onPage: OnPage): Promise<Reading> {
+  // pdf.js takes the bytes away from their owner.
+  const sheets = await readSheets(data.slice(), onPage);
+  if (!Array.isArray(sheets)) return { refusal: sheets };
+  // A picture that cannot be decoded must not cost the text.
+  const logo = sheets[0] && (await pdfLogo(data, sheets[0]).catch(() => undefined));
+  return { draft: letterDraft(readSource(sheets)), logo };
 }

@@ -8,7 +8,7 @@ import {
   readResumeText,
   type PageTools,
 } from '../../src/importers/resume/readResume';
-import { pdfPortrait } from './pdfPortrait';
+import { pdfPortrait } from './pdfPictures';
 import { photoOf } from './photo';
 import { readSheets, type OnPage } from './readPdf';
 

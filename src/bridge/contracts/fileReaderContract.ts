@@ -1,9 +1,13 @@
+import type { Language } from '../../domain/language';
 import type { UserError } from '../../domain/userError';
 import type { ImportedDraft } from '../../importers/letter/letterDraft';
 import type { Refusal } from '../../importers/pdf/refusals';
 import type { ImportedResume } from '../../importers/resume/importedResume';
 
-export type Reading = { draft: ImportedDraft } | { refusal: Refusal };
+/** `logo` is a `data:` URI. */
+export type Imported = { draft: ImportedDraft; logo?: string };
+export type Reading = Imported | { refusal: Refusal };
+export type WordReading = Imported | { refusal: Pick<UserError, 'key' | 'values'> };
 
 export type ResumeInput = { files: { name: string; base64: string }[] } | { text: string };
 export type ResumeReading =
@@ -12,6 +16,7 @@ export type ResumeReading =
 export interface FileReaderPage {
   readResume(input: ResumeInput): ResumeReading;
   read(file: { base64: string }): Reading;
+  readWord(file: { base64: string; language: Language }): WordReading;
 }
 
 export interface FileReaderApp {

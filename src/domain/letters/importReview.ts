@@ -23,6 +23,13 @@ const brokenWordSchema = z.object({
 });
 export type BrokenWord = z.infer<typeof brokenWordSchema>;
 
+const foundFooterSchema = z.object({
+  columns: z.array(z.string()),
+  /** Its blocks, where the import took them for body text. */
+  inBody: leftOutSchema.optional(),
+});
+export type FoundFooter = z.infer<typeof foundFooterSchema>;
+
 /** What an import guessed, and what the user has answered. It stays with the template, and is never shared. */
 export const importReviewSchema = z.object({
   /** In reading order. */
@@ -30,6 +37,11 @@ export const importReviewSchema = z.object({
   brokenWords: z.array(brokenWordSchema).optional(),
   /** Whether the user has looked at those two. */
   seen: z.boolean().optional(),
+  /** These two are offered until the user answers. `logo` names a stored image. */
+  logo: z.string().optional(),
+  footer: foundFooterSchema.optional(),
+  /** The Word file chose some of its text by If rules, of which only the last result is known. */
+  hasRules: z.boolean().optional(),
   /** The people that the letter named, who are still looked for once its salutation is a field. */
   names: z.array(z.string()).optional(),
   /** The keys of the likely fields that stay text. */

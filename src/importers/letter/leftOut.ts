@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit/array';
-import type { LeftOut } from '../../domain/letters/importReview';
+import type { FoundFooter, ImportReview, LeftOut } from '../../domain/letters/importReview';
 import { isBlank, plainText, type RichNode, type RichText } from '../../domain/richText/richText';
 import { groupBy } from '../../utils/collections';
 
@@ -40,4 +40,21 @@ export function setRestored(
     return changes ? { ...item, restored } : item;
   });
   return { body: { ...body, content }, leftOut: updated };
+}
+
+/** Makes what was found the template's footer. Its text then is neither in the body nor left out. */
+export function withFooterKept(
+  body: RichText,
+  review: ImportReview,
+  { columns, inBody }: FoundFooter,
+) {
+  const [first = ''] = columns.flatMap(column => column.split('\n'));
+  const { leftOut = [] } = review;
+  const all = inBody ? [...leftOut, inBody] : leftOut;
+  const kept = all.filter(item => item.reason === 'foot' && plainText(item.text).includes(first));
+  return {
+    footer: columns,
+    body: setRestored(body, all, kept, false).body,
+    importReview: { ...review, leftOut: leftOut.filter(item => !kept.includes(item)) },
+  };
 }

@@ -1,10 +1,11 @@
 import { detectLanguage } from '../../domain/detectLanguage';
 import type { Language } from '../../domain/language';
 import { withFieldNodes } from '../../domain/letters/fields/placeholders';
-import type { ImportReview, LeftOut } from '../../domain/letters/importReview';
+import type { FoundFooter, ImportReview, LeftOut } from '../../domain/letters/importReview';
 import { plainText, type RichText } from '../../domain/richText/richText';
 import type { Aside, Position, SourceDocument } from '../source';
 import { brokenWordsIn } from './brokenWords';
+import { footerColumns, footInBody } from './letterhead';
 import { namesIn } from './suggestions';
 import { blockNodes, inOneColumn } from './tree';
 
@@ -22,8 +23,14 @@ export const pagesWithoutText = (body: RichText) =>
 /** Negative where `a` is on an earlier page than `b`, or above it. */
 const compare = (a?: Position, b?: Position) => (a && b ? a.page - b.page || a.top - b.top : 0);
 
+const runningFoot = ({ asides }: SourceDocument) =>
+  asides
+    .filter(({ reason, position }) => reason === 'foot' && position?.page === 1)
+    .flatMap(aside => aside.blocks);
+
 /** A document as a template, with a list of what the template leaves out or spells by a guess. */
-export function letterDraft({ blocks, asides, bodySize, serif }: SourceDocument): ImportedDraft {
+export function letterDraft(source: SourceDocument, footer = runningFoot(source)): ImportedDraft {
+  const { blocks, asides, bodySize, serif } = source;
   const placed = inOneColumn(blocks).flatMap(block =>
     blockNodes([block], bodySize).map(node => ({ node, position: block.position })),
   );
@@ -32,8 +39,20 @@ export function letterDraft({ blocks, asides, bodySize, serif }: SourceDocument)
     reason: aside.reason,
     page: aside.position?.page ?? 1,
     text: withFieldNodes<RichText>({ type: 'doc', content: blockNodes(aside.blocks, bodySize) }),
-    at: placed.map(({ position }) => compare(position, aside.position) <= 0).lastIndexOf(true) + 1,
+    at:
+      aside.reason === 'head' && !aside.position
+        ? 0
+        : placed.map(({ position }) => compare(position, aside.position) <= 0).lastIndexOf(true) +
+          1,
   });
+  function foundFooter(): FoundFooter | undefined {
+    const running = footerColumns(footer);
+    if (running) return { columns: running };
+    const foot = footInBody(blocks, source);
+    const columns = footerColumns(foot);
+    const inBody = leftOut({ reason: 'foot', position: foot[0]?.position, blocks: foot });
+    return columns && { columns, inBody: { ...inBody, restored: true } };
+  }
   return {
     body,
     language: detectLanguage(plainText(body)),
@@ -42,6 +61,7 @@ export function letterDraft({ blocks, asides, bodySize, serif }: SourceDocument)
       leftOut: [...asides].sort((a, b) => compare(a.position, b.position)).map(leftOut),
       brokenWords: brokenWordsIn(blocks),
       names: namesIn(body),
+      footer: foundFooter(),
     },
   };
 }

@@ -12,7 +12,7 @@ const CLEARANCE = 1;
 const DRIFT = 12;
 
 /** "3", "- 3 -", "Page 3 of 5", "3/5", "第3页 共5页". Group 1 is the number. */
-const PAGE_NUMBER =
+export const PAGE_NUMBER =
   /^[^\p{L}\d]*(?:(?:page|seite|p[áa]g(?:ina)?|blatt|[ps]|第)\.? ?)?(\d{1,3})(?:[ ,，/\p{L}]{1,6}\d{1,3})? ?(?:[页頁]|ページ)?[^\p{L}\d]*$/iu;
 
 const isPageNumber = (row: Row, page: number) => Number(PAGE_NUMBER.exec(row.text)?.[1]) === page;

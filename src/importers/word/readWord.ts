@@ -25,11 +25,20 @@ export interface WordFile {
   source: SourceDocument;
   /** `archive.read(path)` unpacks one. */
   pictures: WordPicture[];
+  /** Those of the headers and of the first paragraphs. */
+  headPictures: WordPicture[];
+  /** The first footer that has text; it is among the asides too. */
+  footer: SourceBlock[];
+  /** Whether mail merge rules chose some of the text. */
+  hasRules: boolean;
   archive: Archive;
 }
 
 /** In points. */
 const USUAL = { size: 11, width: 595, height: 842 };
+
+/** A letterhead in the body is within so many paragraphs or tables. */
+const OPENING_BLOCKS = 3;
 
 export const isWordArchive = ({ names }: Archive) =>
   names.some(name => /^word\/document\w*\.xml$/.test(name));
@@ -77,9 +86,19 @@ export function readWord(bytes: Uint8Array): WordFile {
   const pages = pageCount(body);
   checkLength(textOfRuns(runs).length, pages);
   const notes = ['footnotes', 'endnotes'].map(type => read(relatedPart(archive, main, type)));
+  const opening = descendants(body, 'p', 'tbl')
+    .slice(0, OPENING_BLOCKS)
+    .flatMap(block => descendants(block, 'blip', 'imagedata'))
+    .map(({ attrs }) => main.relations.get(attrs.embed ?? attrs.id)?.target);
+  const beforeHeaders = found.pictures.length;
+  const headers = margins('headerReference');
+  const headPictures = found.pictures.filter(
+    ({ path }, at) => at >= beforeHeaders || opening.includes(path),
+  );
+  const footers = margins('footerReference');
   const asides: Aside[] = [
-    ...margins('headerReference').map(part => ({ reason: 'head' as const, blocks: part })),
-    ...[...margins('footerReference'), ...notes].map(part => ({
+    ...headers.map(part => ({ reason: 'head' as const, blocks: part })),
+    ...[...footers, ...notes].map(part => ({
       reason: 'foot' as const,
       blocks: part,
     })),
@@ -99,5 +118,9 @@ export function readWord(bytes: Uint8Array): WordFile {
     serif: isSerif(prevailing(found.fonts, ({ font }) => font) ?? ''),
   };
   if (runs.length === 0 && source.asides.length === 0) throw new UserError('error.wordNoText');
-  return { source, pictures: found.pictures, archive };
+  const footer = footers.find(part => textOfRuns(runsIn(part)).trim()) ?? [];
+  const hasRules = descendants(body, 'instrText', 'fldSimple').some(({ text, attrs }) =>
+    /^\s*IF\b/.test(attrs.instr ?? text),
+  );
+  return { source, pictures: found.pictures, headPictures, footer, hasRules, archive };
 }

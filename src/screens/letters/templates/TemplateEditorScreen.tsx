@@ -66,7 +66,7 @@ function TemplateEditor({ draft }: EditorProps) {
           </>
         }
       >
-        {!!template.sourcePdfName && (
+        {!!(template.sourcePdfName || template.importReview) && (
           <ImportNotes template={template} language={writing.language} onChange={update} />
         )}
         {broken.length > 0 && (

@@ -90,7 +90,7 @@ export default function TemplateManagerScreen() {
               onPress={() => selection.addAll(filter)}
             />
           ) : (
-            <LetterTools />
+            <LetterTools withWord />
           )}
           {any && (
             <>

@@ -1,10 +1,12 @@
 import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { heightOf, widthOf } from '../../src/importers/pdf/geometry';
 import type { Box } from '../../src/importers/pdf/page';
+import type { Sheet } from '../../src/importers/pdf/sheet';
+import { likelyLogo, LOGO_ZONE } from '../../src/importers/letter/letterhead';
 import { likelyPortrait } from '../../src/importers/resume/portrait';
 import { boxAt, compose, IDENTITY, type Matrix } from './matrix';
 import { openPdf } from './openPdf';
-import { photoOf } from './photo';
+import { logoOf, photoOf } from './photo';
 
 /** A picture as pdf.js has decoded it. It gives bare pixels where the WebView has no OffscreenCanvas. */
 type Decoded = { width: number; height: number; bitmap?: ImageBitmap; data?: Uint8Array } | null;
@@ -12,7 +14,7 @@ type Decoded = { width: number; height: number; bitmap?: ImageBitmap; data?: Uin
 /** Larger pictures are not decoded, to bound the memory. */
 const MOST_PIXELS = 25_000_000;
 
-const sizeOf = (box: Box) => ({ width: widthOf(box), height: heightOf(box) });
+const sized = (box: Box) => ({ box, width: widthOf(box), height: heightOf(box) });
 
 /** The pictures in the order in which they are drawn, each with its whole box, whatever clips it. */
 async function picturesOn(page: PDFPageProxy) {
@@ -50,26 +52,33 @@ const covers = (outer: Box, inner: Box) =>
   outer.bottom > inner.bottom - 1;
 
 /**
- * The portrait among the boxes in which the first page shows pictures. Reading the text decodes no
- * picture, so the file is opened again, and only if there is such a box.
+ * The picture that the first page shows in a box. Reading the text decodes no picture, so the file
+ * is opened again, and only if there is such a box.
  */
-export async function pdfPortrait(data: Uint8Array, shown: Box[]): Promise<string | undefined> {
-  const portrait = likelyPortrait(shown.map(box => ({ box, ...sizeOf(box) })));
-  if (!portrait) return undefined;
+async function pictureIn(data: Uint8Array, place: Box | undefined, encode: typeof photoOf) {
+  if (!place) return undefined;
   const task = openPdf(data, MOST_PIXELS);
   try {
     const page = await (await task.promise).getPage(1);
     // Backgrounds cover the box too, but are much larger.
     const { id } =
       (await picturesOn(page)).findLast(
-        ({ box }) => covers(box, portrait.box) && heightOf(box) < portrait.height * 3,
+        ({ box }) => covers(box, place) && heightOf(box) < heightOf(place) * 3,
       ) ?? {};
     if (!id) return undefined;
     const objects = id.startsWith('g_') ? page.commonObjs : page.objs;
     const decoded = await new Promise<Decoded>(resolve => void objects.get(id, resolve));
     const pixels = decoded && pixelsOf(decoded);
-    return pixels ? await photoOf(pixels) : undefined;
+    return pixels ? await encode(pixels) : undefined;
   } finally {
     void task.destroy();
   }
+}
+
+export const pdfPortrait = (data: Uint8Array, shown: Box[]) =>
+  pictureIn(data, likelyPortrait(shown.map(sized))?.box, photoOf);
+
+export function pdfLogo(data: Uint8Array, { pictures, paper }: Sheet) {
+  const high = pictures.filter(box => box.top < heightOf(paper) * LOGO_ZONE);
+  return pictureIn(data, likelyLogo(high.map(sized))?.box, logoOf);
 }
