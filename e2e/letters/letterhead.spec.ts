@@ -20,11 +20,9 @@ const chooseWord = (page, bytes) =>
 
 async function keepAndUse(page) {
   await button(page, 'Keep the logo and footer').waitFor();
-  await page.screenshot({ path: '/tmp/mgr-import.png' }); // SHOT
   await button(page, 'Keep the logo and footer').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await page.waitForTimeout(600);
-  await page.screenshot({ path: '/tmp/mgr-offer.png' }); // SHOT
   await button(page, 'Done').click();
   await expect(editorText(page)).not.toContainText(FOOTER);
   await button(page, 'Use').click();
