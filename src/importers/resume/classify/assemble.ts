@@ -12,6 +12,7 @@ import type { Leftover } from '../importedResume';
 import type { Styles } from './entries/names';
 import type { Found } from './found';
 import { readSection, type Section } from './readSection';
+import { topicNamed } from './vocabulary/headings';
 import { lettersOf, plain } from './vocabulary/terms';
 
 const ON_REQUEST =
@@ -79,7 +80,7 @@ export function assemble(sections: Section[], language: Language | undefined) {
     const kind = entries[0] && kindOf(entries[0].entry.section);
     const own = entries.filter(({ entry }) => entry.section === kind);
     all.push(...entries);
-    if (!kind) return void (heading && leave(heading, []));
+    if (!kind) return void (topicNamed(heading)?.exact || leave(heading, []));
     const before = headings.get(kind);
     const isList = kind === 'skill' || kind === 'language';
     const isFurther =

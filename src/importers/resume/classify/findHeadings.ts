@@ -1,7 +1,16 @@
 import { groupBy, shareOf } from '../../../utils/collections';
 import { isCapitals, isContact, isLabel } from '../../wording';
-import { cellsOf, firstRun, styleOf, wordCount, type Line, type Phrase } from './lines/phrase';
+import {
+  cellsOf,
+  firstRun,
+  slice,
+  styleOf,
+  wordCount,
+  type Line,
+  type Phrase,
+} from './lines/phrase';
 import { topicNamed, type Named, type Topic } from './vocabulary/headings';
+import { entryLabel } from './vocabulary/labels';
 import { periodsIn } from './vocabulary/periods';
 import { lettersOf } from './vocabulary/terms';
 import { isDocumentName, namesCompany, namesRole, namesSchool } from './vocabulary/work';
@@ -11,9 +20,13 @@ import { isDocumentName, namesCompany, namesRole, namesSchool } from './vocabula
 
 /** The head of a 履歴書's table. */
 export const HISTORY_HEAD = /^学\s?歴\s?・\s?職\s?歴/;
+/** In ems. */
+const BLANK_LINE = 0.9;
 const MOST_WORDS = 7;
 /** A style is kept for headings if at least this share of its lines name a topic. */
 const DISTINCTIVE = 0.4;
+/** It is not if this share of its lines follow each other. */
+const STACKED = 0.3;
 /** The share of a style's headings that must start at a common edge for the edge to count. */
 const LINED_UP = 0.75;
 /** In points: sizes and edges that count as one, and the least distance between two columns. */
@@ -29,6 +42,7 @@ export interface Heading {
 
 interface Candidate {
   line: Line;
+  index: number;
   words: Phrase;
   /** Whether nothing stands beside it. */
   alone: boolean;
@@ -45,7 +59,7 @@ interface Style {
   weight: number;
 }
 
-function candidateOf(line: Line): Candidate {
+function candidateOf(line: Line, index: number): Candidate {
   const [words = line, beside] =
     line.text.includes('\t') && !topicNamed(line.text)?.exact ? cellsOf(line) : [];
   const { text } = words;
@@ -56,6 +70,7 @@ function candidateOf(line: Line): Candidate {
     !/\d{3}/.test(text);
   return {
     line,
+    index,
     words,
     alone: !beside,
     short,
@@ -66,7 +81,12 @@ function candidateOf(line: Line): Candidate {
 function styleFrom(all: Candidate[], bodySize: number): Style {
   const exact = all.filter(one => one.named?.exact);
   const topics = new Set(exact.flatMap(one => one.named?.topic ?? []));
-  const distinctive = shareOf(all, one => !!one.named) >= DISTINCTIVE;
+  // Headings have text between them.
+  const stacked = shareOf(
+    all,
+    (one, at) => !one.named?.exact && all[at - 1]?.index === one.index - 1,
+  );
+  const distinctive = shareOf(all, one => !!one.named) >= DISTINCTIVE && stacked < STACKED;
   const size = (all[0] && firstRun(all[0].words).size) ?? bodySize;
   const main = Number(topics.has('experience')) + Number(topics.has('education'));
   const weight =
@@ -122,11 +142,46 @@ const couldBeOwn = ({ words: { text }, short, line }: Candidate) =>
   !line.depth &&
   !/^\p{Ll}.*\.$|\p{L}\.$/u.test(text.replace(/^[^\p{Ll}]*$/u, '')) &&
   periodsIn(line.text).length === 0 &&
-  !isDocumentName(text);
+  !isDocumentName(text) &&
+  !text.startsWith('(');
 
 /** Where headings have nothing but capitals or bold to show, names of posts and employers look the same. */
 const isEntryName = ({ words: { text } }: Candidate) =>
   namesRole(text) || namesCompany(text) || namesSchool(text) || /[,|]/.test(text);
+
+/** "Skills: Go, SQL" or "EDUCATION B.S. in …", where a heading shares its line, as in copied text. */
+function addRunIn(lines: readonly Line[], headings: Map<Line, Heading>): void {
+  const missing = (topic: Topic) => ![...headings.values()].some(one => one.topic === topic);
+  const isSparse = headings.size < 2;
+  let current: Topic | undefined;
+  for (const line of lines) {
+    current = headings.has(line) ? headings.get(line)?.topic : current;
+    const [, label, bare] =
+      /^(?:([^:：\t]{2,30})[:：]|(\p{Lu}[\p{Lu} ]{4,30}|Experience|Education) (?=\p{Lu}[\p{Ll}.]))/u.exec(
+        line.text,
+      ) ?? [];
+    const text = label ?? bare ?? '';
+    const { topic, exact } = (!line.depth && !headings.has(line) && topicNamed(text)) || {};
+    const isCore = topic === 'experience' || topic === 'education';
+    const standsOut =
+      isSparse || (isCore && !label) || (line.gap >= BLANK_LINE && !firstRun(line).position);
+    if (!exact || !topic || !standsOut || !missing(topic) || current === 'other') continue;
+    if (
+      line.text.length <= text.length + 1 ||
+      lines.filter(other => other.text.startsWith(text)).length > 1
+    )
+      continue;
+    if (!isCore && (current === 'skill' || topic === 'contact' || entryLabel(line.text))) continue;
+    headings.set(line, { topic, words: slice(line, 0, text.length), plain: true });
+    current = topic;
+  }
+}
+
+/** "Clinical Experience", where nothing sets headings apart. */
+const isExperience = ({ words: { text }, index }: Candidate, lines: readonly Line[]) =>
+  /^(\p{Lu}\p{L}+ ){1,3}(Experience|EXPERIENCE):?$/u.test(text) &&
+  !/^(user|customer)/i.test(text) &&
+  lines.slice(index + 1, index + 4).some(line => periodsIn(line.text).length > 0);
 
 export function findHeadings(lines: readonly Line[], bodySize: number): Map<Line, Heading> {
   const groups = groupBy(lines.map(candidateOf), ({ words, line }) =>
@@ -137,27 +192,34 @@ export function findHeadings(lines: readonly Line[], bodySize: number): Map<Line
     .sort((a, b) => b.weight - a.weight);
   const [main] = styles;
   const headings = new Map<Line, Heading>();
-  if (!main?.weight) return headings;
   // A form sets all its labels alike, and its own text otherwise.
   const isForm = lines.some(({ text }) => HISTORY_HEAD.test(text));
-  for (const style of styles.filter(one => one === main || isForm || isPeer(one, main))) {
+  for (const style of styles.filter(
+    one => one.weight && main && (one === main || isForm || isPeer(one, main)),
+  )) {
     const large = style.size > bodySize + SAME_SIZE || !!style.all[0]?.line.headingLevel;
     const inMargin = shareOf(style.exact, one => !one.alone) >= 0.5;
     const leastGap = Math.min(...style.exact.slice(1).map(({ line }) => line.gap), 1);
     const open = style.distinctive && style.topics.size > 1;
     for (const one of style.all) {
       const { line, words, named, alone } = one;
-      const isHeading = named?.exact
-        ? style.distinctive ||
-          ((alone || (inMargin && !isLabel(words.text))) &&
-            (!line.depth || !!firstRun(words).position) &&
-            !(isLabel(words.text) && isRepeated(one, style.exact)))
-        : open &&
-          (alone || inMargin) &&
-          (named ? inMargin || couldBeOwn(one) : couldBeOwn(one) && line.gap >= leastGap / 2) &&
-          ((large && shareOf(style.all, isEntryName) < DISTINCTIVE) || !isEntryName(one));
+      const above = lines[one.index - 1];
+      const follows = !large && !!above && headings.has(above);
+      const isHeading =
+        named?.exact || (!style.distinctive && style === main && isExperience(one, lines))
+          ? style.distinctive ||
+            ((alone || (inMargin && !isLabel(words.text))) &&
+              (!line.depth || !!firstRun(words).position) &&
+              !(isLabel(words.text) && isRepeated(one, style.exact)))
+          : open &&
+            (alone || inMargin) &&
+            (named
+              ? inMargin || couldBeOwn(one)
+              : couldBeOwn(one) && line.gap >= leastGap / 2 && !follows) &&
+            ((large && shareOf(style.all, isEntryName) < DISTINCTIVE) || !isEntryName(one));
       if (isHeading) headings.set(line, { topic: named?.topic, words, plain: !style.distinctive });
     }
   }
+  addRunIn(lines, headings);
   return headings;
 }

@@ -28,6 +28,9 @@ export interface Outline {
   unseen: string[];
 }
 
+/** These head a group of skills as often as a section. */
+const SKILL_GROUP = /^(tools|software|technolog|programming)/i;
+
 function columnsOf(blocks: SourceBlock[], bodySize: number): Line[][] {
   const placed = paragraphsIn(blocks).every(({ lines }) =>
     lines.every(runs => runs.some(run => run.position) || !runs.some(hasWords)),
@@ -37,10 +40,14 @@ function columnsOf(blocks: SourceBlock[], bodySize: number): Line[][] {
   // The cells of a form are read across.
   const isForm = fragments.some(({ text }) => HISTORY_HEAD.test(text));
   const headings = findHeadings(isForm ? [] : fragments, bodySize);
-  return streamsOf(
-    fragments,
-    fragment => headings.has(fragment) && !!topicNamed(fragment.text)?.exact,
-  ).map(pageLines);
+  return streamsOf(fragments, fragment => {
+    const heading = headings.get(fragment);
+    return (
+      !!heading &&
+      !!topicNamed(fragment.text)?.exact &&
+      !(heading.plain && SKILL_GROUP.test(fragment.text))
+    );
+  }).map(pageLines);
 }
 
 /** A form has a column for the year and one for the month, whose heads say nothing. */

@@ -1,4 +1,5 @@
 import { groupBy, shareOf } from '../../../utils/collections';
+import { fluencyOf } from '../../jsonResume/levels';
 import { isHistory, readHistory, withFormDate } from './entries/history';
 import { readItems } from './entries/items';
 import type { Styles } from './entries/names';
@@ -31,14 +32,17 @@ const only = (entries: Found[]): Read => ({ entries, rest: [] });
 const isAboutLanguages = ({ label, rest, line }: Listed) =>
   languagesIn(rest.text).length > 0
     ? label
-      ? topicNamed(label.text)?.topic === 'language' || languagesIn(label.text)[0]?.from === 0
+      ? topicNamed(label.text)?.topic === 'language' ||
+        (languagesIn(rest.text).length > 1 && !/[.。]$/.test(rest.text)) ||
+        fluencyOf(label.text.replace('(s)', '')).level === 'native' ||
+        languagesIn(label.text)[0]?.from === 0
       : languagesIn(line.text)[0]?.from === 0 && !isProse(line.text)
     : !!label && languagesIn(label.text)[0]?.to === label.text.length;
 
 function readInterests(listed: Listed[]): Found[] {
   return [...groupBy(listed, one => one.label).entries()].flatMap(([label, own]) => {
     const items = own.flatMap(({ rest }) => itemsIn(rest).map(textOf));
-    return label && topicNamed(label.text)?.topic !== 'interest'
+    return label && !(items[0] && topicNamed(label.text)?.exact && topicNamed(label.text)?.topic === 'interest')
       ? [found('interest', { title: textOf(label), keywords: items })]
       : items.map(title => found('interest', { title }));
   });
@@ -98,7 +102,7 @@ function readOwn(lines: Line[]): Found[] {
 export function readSection(section: Section, styles: Styles): Read {
   const { topic, heading } = section;
   const isPost = topic === 'experience' || topic === 'education' || topic === 'volunteering';
-  const lines = (isPost ? section.lines : downColumns(section.lines)).map(withFormDate);
+  const lines = downColumns(section.lines, isPost).map(withFormDate);
   switch (topic) {
     case 'experience':
     case 'education':

@@ -8,6 +8,7 @@ import {
   type Phrase,
 } from '../lines/phrase';
 import { entryLabel, type EntryLabel } from '../vocabulary/labels';
+import { isCity, isRegion } from '../vocabulary/places';
 import { anyOf, isOneOf } from '../vocabulary/terms';
 
 /** How surely a separator parts two things, from a comma within a name to the end of a line. */
@@ -31,7 +32,7 @@ export interface Atom extends Phrase {
 
 const CJK = '\\u3040-\\u9fff';
 const SEPARATORS: [number, RegExp][] = [
-  [JOINT.bar, /\s*[\t|｜•●▪◆♦⋅∙]\s*|\s·\s?|\s\/\/\s/g],
+  [JOINT.bar, /\s*[\t|｜•●▪◆♦⋅∙]\s*|\s·\s?|\s\/\/\s|\s(?=https?:)/g],
   [JOINT.dash, /\s(?:[-–—@]{1,3}|at|bei|chez)\s|\s\/\s(?!\d)|\s?—\s?|:\s|：|\s@(?=\p{Lu})/gu],
   [JOINT.comma, new RegExp(`[,;]\\s|[，、·]|\\s?[(（](?=_*\\)\\s*(?:$|[,\\t|]))`, 'g')],
   [JOINT.word, /\s(?:en|em|na|no|à|for|with)\s(?=\p{Lu})|・/gu],
@@ -85,9 +86,23 @@ function styleCuts({ text, runs }: Phrase): Cut[] {
   return cuts;
 }
 
+/** Copied text loses the gap in "Acme Mountain View, CA". */
+function townCuts(text: string): Cut[] {
+  const end = text.search(/, [A-Z]{2}\b/);
+  const spaces = [...text.slice(0, Math.max(0, end)).matchAll(/\p{L} /gu)].map(
+    ({ index }) => index + 1,
+  );
+  const at = spaces.slice(-3).find(space => isCity(text.slice(space + 1, end)));
+  const isInName = /\b(of|at|de|New|South|North|East|West)$/.test(text.slice(0, at));
+  return at && !isInName && !isCity(text.slice(0, end))
+    ? [{ from: at, to: at + 1, joint: JOINT.comma }]
+    : [];
+}
+
 function cutsIn(phrase: Phrase): Cut[] {
   const text = outsideBrackets(phrase.text);
   const cuts = [
+    ...townCuts(text),
     ...styleCuts(phrase).filter(({ to }) => text.charAt(to) !== '_'),
     ...SEPARATORS.flatMap(([joint, pattern]) =>
       [...text.matchAll(pattern)].map(({ index, 0: { length } }) => ({
@@ -104,7 +119,11 @@ function cutsIn(phrase: Phrase): Cut[] {
       })),
     ),
   ];
-  return cuts.sort((a, b) => a.from - b.from || b.joint - a.joint);
+  // "University of Texas at Austin"
+  const campus = /(?:University|College)[\w ]* at /.exec(text);
+  return cuts
+    .filter(({ to }) => !campus || to !== campus.index + campus[0].length)
+    .sort((a, b) => a.from - b.from || b.joint - a.joint);
 }
 
 export const isBracketed = ({ source, from }: Atom) => /[(（]/.test(source.text.charAt(from - 1));
@@ -134,7 +153,7 @@ export function atomsOf(source: Phrase, row: number, opensLine: boolean): Atom[]
     )
       pending = { label: label.field, labelFrom: from };
     else {
-      if (before && joint === JOINT.comma && isLegalForm(part.text))
+      if (before && joint === JOINT.comma && isLegalForm(part.text) && !isRegion(part.text))
         Object.assign(before, slice(source, before.from, cut.from), { to: cut.from });
       else
         atoms.push({

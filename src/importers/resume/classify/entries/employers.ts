@@ -1,4 +1,4 @@
-import type { Head } from './head';
+import type { Head } from './taking';
 import type { Names } from './names';
 
 // Several roles at one employer name it once: in lines of its own above them, or above the first role.
@@ -20,7 +20,8 @@ const isRole = ({ title, organisation }: Names, head: Head) =>
 /** The names of a head that is only an employer. */
 function asEmployer(names: Names, head: Head, next: Head): Names | undefined {
   const { title, organisation } = names;
-  if (head.body.some(line => line.depth) || (title && title.asTitle >= PLAIN_TITLE))
+  const saysMore = Object.keys(head.values).some(field => field !== 'location' && field !== 'url');
+  if (saysMore || head.body.some(line => line.depth) || (title && title.asTitle >= PLAIN_TITLE))
     return undefined;
   if (organisation)
     return !title || rowOf(title) === rowOf(organisation)
@@ -35,9 +36,12 @@ function handDown(employer: Head, role: Head): void {
   const { atoms, body, leftovers, period, values } = employer;
   role.atoms.push(...atoms);
   role.body.unshift(...body);
+  role.period ??= period;
   const unused = [
-    period?.written,
-    role.values.location === values.location ? undefined : values.location,
+    role.period === period ? undefined : period?.written,
+    ...(['location', 'url', 'fieldOfStudy'] as const).map(field =>
+      role.values[field] === values[field] ? undefined : values[field],
+    ),
   ];
   role.leftovers.push(
     ...leftovers,

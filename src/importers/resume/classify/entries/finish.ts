@@ -1,25 +1,28 @@
 import { isBefore } from '../../../../domain/dates/calendarDate';
+import type { SectionId } from '../../../../domain/records/entry';
+import { hasField } from '../../../../domain/resume/sectionTable';
 import type { NewEntry } from '../../../../domain/resume/content';
 import { asLine, found, richTextOfLines, type Found } from '../found';
 import { near, within } from '../../../pdf/geometry';
 import { cellsOf, firstRun, type Line, type Phrase } from '../lines/phrase';
 import { JOINT, spanOf } from './atoms';
-import { unitsOf, type Head } from './head';
+import { unitsOf, type Head } from './taking';
 
-/** Where a single date goes: a degree has its end, a certificate its issue, and a post lasted that long. */
-export type LoneDate = 'end' | 'start' | 'both';
-
-function datesOf({ period }: Head, lone: LoneDate): Partial<NewEntry> {
+/** A single date is a degree's end, a certificate's issue, and all the time that a post lasted. */
+function datesOf({ period }: Head, section: SectionId): Partial<NewEntry> {
   if (!period) return {};
   const { start, end, range, current, expected } = period;
-  const endExpected = expected || undefined;
+  if (!hasField(section, 'current'))
+    return { startDate: start, endDate: hasField(section, 'endDate') ? end : undefined };
+  const endExpected = (expected && hasField(section, 'endExpected')) || undefined;
   if (range) return { startDate: start, endDate: end, current, endExpected };
-  return {
-    startDate: lone === 'end' || expected ? undefined : start,
-    endDate: lone === 'start' && !expected ? undefined : start,
-    endExpected,
-  };
+  return { startDate: section === 'education' ? undefined : start, endDate: start, endExpected };
 }
+
+/** Whether the entry's dates say less than the words that they came from. */
+const saysLess = ({ period }: Head, { endDate, current, endExpected }: NewEntry) =>
+  !!period &&
+  (period.loose || (period.range && !endDate && !current) || (period.expected && !endExpected));
 
 /** In ems: the indent of a list whose bullets are pictures. */
 const INDENT = { least: 0.6, most: 3 };
@@ -42,9 +45,9 @@ function withBullets({ rows, body }: Head): Line[] {
 }
 
 /** The entry, with all that no field took at the top of its description. */
-export function finish(head: Head, section: NewEntry['section'], lone: LoneDate): Found {
+export function finish(head: Head, section: SectionId): Found {
   const rest = unitsOf(head.atoms, JOINT.bar).map(unit => asLine(spanOf(unit, true)));
-  const dates = datesOf(head, lone);
+  const dates = datesOf(head, section);
   const result = found(section, {
     ...dates,
     ...head.values,
@@ -59,6 +62,6 @@ export function finish(head: Head, section: NewEntry['section'], lone: LoneDate)
       text: text.includes(entry.endDate.slice(0, 4)) ? text : entry.endDate,
     });
     entry.endDate = undefined;
-  } else if (head.period?.loose) leftovers.push({ reason: 'unreadable', text });
+  } else if (saysLess(head, entry)) leftovers.push({ reason: 'unreadable', text });
   return result;
 }

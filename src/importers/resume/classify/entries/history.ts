@@ -70,7 +70,7 @@ export function readHistory(lines: Line[], topic: 'education' | 'experience'): F
           ? [{ reason: 'noPlace' as const, text: textOf(line) }]
           : []),
       );
-    } else if (dated && named.text && (enters || leaves || organisation)) {
+    } else if (dated && named.text && periodsIn(named.text).length === 0 && (enters || leaves || organisation)) {
       Object.assign(read.entry, leaves ? end : { startDate: date, current: !!goesOn });
       if (leaves) closed.add(read);
       entries.push(read);

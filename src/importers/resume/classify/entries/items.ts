@@ -5,8 +5,10 @@ import { wholePeriod } from '../vocabulary/periods';
 import { hrefOf, isProse, wordCount, type Line } from '../lines/phrase';
 import { isGradeOfCertificate, namesRole } from '../vocabulary/work';
 import { JOINT, spanOf, type Atom } from './atoms';
-import { finish, type LoneDate } from './finish';
-import { headOf, take, unitsOf, type Details, type Head } from './head';
+import { takeAuthorsAndSource, takeCitation } from './citations';
+import { finish } from './finish';
+import { headOf } from './head';
+import { take, unitsOf, type Head } from './taking';
 import { postLeaning } from './names';
 import { rowsOf } from './rows';
 import { segment } from './segment';
@@ -79,32 +81,19 @@ function takeProjectFacts(head: Head): void {
   }
 }
 
-interface Kind {
-  details: Details;
-  lone: LoneDate;
-  takeRest: (head: Head) => void;
-}
+const TAKE_REST = {
+  project: takeProjectFacts,
+  certification: takeIssuer,
+  award: takeIssuer,
+  publication: takeAuthorsAndSource,
+  course: takeIssuer,
+  ownDated: takeIssuer,
+};
 
-const ISSUED: Kind = { details: ['organisation', 'url'], lone: 'start', takeRest: takeIssuer };
-
-const KINDS = {
-  project: { details: ['technologies', 'url'], lone: 'both', takeRest: takeProjectFacts },
-  certification: { ...ISSUED, details: ['organisation', 'credentialId', 'validUntil', 'url'] },
-  award: ISSUED,
-  publication: ISSUED,
-  course: {
-    ...ISSUED,
-    details: ['organisation', 'location', 'grade', 'credentialId', 'url'],
-    lone: 'both',
-  },
-  ownDated: { ...ISSUED, details: ['organisation', 'location', 'url'], lone: 'both' },
-} satisfies Record<string, Kind>;
-
-export type ItemKind = keyof typeof KINDS;
+export type ItemKind = keyof typeof TAKE_REST;
 
 /** Entries that start with their name: projects, certificates and the like. */
 export function readItems(lines: Line[], kind: ItemKind): Found[] {
-  const { details, lone, takeRest } = KINDS[kind];
   const [only, second] = lines;
   const listed =
     only && !second && kind !== 'publication' && kind !== 'project' ? itemsIn(only) : [];
@@ -114,11 +103,10 @@ export function readItems(lines: Line[], kind: ItemKind): Found[] {
     !only?.text.includes('\t');
   return segment(rowsOf(isList ? listed.map(asLine) : lines), 'items').map(([first, ...rows]) => {
     const opening = first ? [{ ...first, tells: first.line.depth > 0 }] : [];
-    const head = headOf([...opening, ...rows], details);
+    const head = headOf([...opening, ...rows], kind);
+    if (kind === 'publication') takeCitation(head);
     takeTitle(head);
-    takeRest(head);
-    if (lone === 'start' && kind !== 'certification' && head.period?.range)
-      head.period = { ...head.period, range: false, loose: true };
-    return finish(head, kind, lone);
+    TAKE_REST[kind](head);
+    return finish(head, kind);
   });
 }

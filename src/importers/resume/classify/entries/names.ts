@@ -9,7 +9,7 @@ import {
   namesSchool,
 } from '../vocabulary/work';
 import { isBracketed, JOINT, spanOf, type Atom } from './atoms';
-import { unitsOf, type Head } from './head';
+import { unitsOf, type Head } from './taking';
 
 // Which stretch of an entry's first lines is its title, and which its organisation. Every pair of
 // stretches is weighed by its words, by the cuts that it needs, and by how the section's other
@@ -32,6 +32,8 @@ export const degreeLeaning: Leaning = text => {
   return /diplom|certificate|degree|abschluss|reife|^(ba|ma|lic)/i.test(text) ? 2 : -1;
 };
 
+/** In words: a sentence even where it is all that an entry says. */
+const LONG_SENTENCE = 16;
 const FILLED = 2.2;
 /** By joint, the cost of cutting there. */
 const CUT = [0, 2.9, 1.3, 0.6, 0, 0];
@@ -81,7 +83,7 @@ function spansOf({ atoms }: Head, leaning: Leaning): Span[] {
     unitsOf(atoms, JOINT.comma)
       .filter(
         (unit, at) =>
-          at > 0 &&
+          (at > 0 || wordCount(spanOf(unit).text) > LONG_SENTENCE) &&
           isProse(spanOf(unit).text) &&
           (/[.。]$/.test(spanOf(unit).text) || !leanings.get(unit[0])),
       )

@@ -7,13 +7,12 @@ import { hrefOf, isProse, wordCount, type Line } from '../lines/phrase';
 import { namesDegree } from '../vocabulary/work';
 import { isBracketed, JOINT, spanOf, type Atom } from './atoms';
 import { finish } from './finish';
-import { couldBeTown, headOf, take, takeAsPlace, unitsOf, type Details, type Head } from './head';
+import { headOf } from './head';
+import { couldBeTown, takeAsPlace } from './details';
+import { take, unitsOf, type Head } from './taking';
 import { degreeLeaning, namer, postLeaning, type Names, type Styles } from './names';
 import { rowsOf } from './rows';
 import { segment } from './segment';
-
-const JOB: Details = ['title', 'organisation', 'location', 'employmentType', 'url'];
-const DEGREE: Details = ['title', 'organisation', 'location', 'fieldOfStudy', 'grade', 'url'];
 
 /** "Bachelor of Arts, History" and "情報工学 学士" name the degree and its field. */
 function takeDegree(head: Head, atoms: Atom[]): void {
@@ -87,11 +86,11 @@ export function readPosts(
   styles: Styles = new Map(),
 ): Found[] {
   const isDegree = section === 'education';
-  const heads = segment(rowsOf(lines), 'posts').map(rows => headOf(rows, isDegree ? DEGREE : JOB));
+  const heads = segment(rowsOf(lines), 'posts').map(rows => headOf(rows, section));
   const nameOf = namer(heads, isDegree ? degreeLeaning : postLeaning, styles);
   return withEmployers(heads, nameOf, (head, names) => takeNames(head, names, isDegree)).map(
     ({ head, unsure }) => {
-      const result = finish(head, section, isDegree ? 'end' : 'both');
+      const result = finish(head, section);
       const { title, organisation } = result.entry;
       if (unsure)
         result.remarks.push({

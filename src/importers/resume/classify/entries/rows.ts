@@ -37,6 +37,8 @@ export interface Row {
   names: boolean;
 }
 
+/** In characters: the most that names take before their dates. */
+const NAMES_LENGTH = 100;
 const NAMING_LABELS = ['title', 'organisation', 'period', 'location', 'fieldOfStudy'];
 const [BEFORE_DATE, AFTER_DATE] = [
   /(^|[\t|｜·•,，(（[–—:：/]|\s-)\s*$/,
@@ -83,7 +85,10 @@ function rowOf(line: Line, opens: boolean): Row {
   const isSentence =
     !isStrong &&
     cells.some(({ text }) => text.split(/ [|·•–—] /).some(isProse)) &&
-    !(period?.range && apart.includes(period) && period.from < 100);
+    !(
+      period?.range &&
+      (period.to === line.text.length || (apart.includes(period) && period.from < NAMES_LENGTH))
+    );
   const isDetail =
     !labelled &&
     startsWithLabel(line.text) &&

@@ -17,10 +17,10 @@ export function withoutIcons(blocks: readonly SourceBlock[]): (runs: SourceRun[]
   const isIcon = ({ font, text, bold, italic }: SourceRun) =>
     !!font && !spelling.has(font) && !bold && !italic && /^[^\d\s•·|–—●○◦▪■★☆&/+-]\s*$/u.test(text);
   const opened = new Map<string, number>();
-  for (const [first, next] of lines) {
-    if (first && next && isIcon(first) && wordCount(next.text) >= BULLET.words)
-      opened.set(first.text.trim(), (opened.get(first.text.trim()) ?? 0) + 1);
-  }
+  lines.flat().forEach((run, index, all) => {
+    if (isIcon(run) && wordCount(all[index + 1]?.text ?? '') >= BULLET.words)
+      opened.set(run.text.trim(), (opened.get(run.text.trim()) ?? 0) + 1);
+  });
   return runs =>
     runs.map((run, index) => {
       if (!isIcon(run) || !/\s$/.test(run.text + (runs[index + 1]?.text[0] ?? ' '))) return run;

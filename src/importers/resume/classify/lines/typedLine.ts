@@ -10,8 +10,9 @@ const BULLET = new RegExp(
 
 const evenlySpaced = (text: string) =>
   text
+    .replace(/\p{Co}/gu, ' ')
     .replace(/\b([12]) (\d) (\d) (\d)\b/g, '$1$2$3$4')
-    .replace(/\s+/g, gap => (/\t|\s{3}|\u3000/.test(gap) ? '\t' : ' '));
+    .replace(/\s+/g, gap => (/\t|[ \u00a0]{3}|\u3000/.test(gap) ? '\t' : ' '));
 
 /** The line with a typed bullet taken as a list item, and with one tab for each wide gap. */
 export function typedLine<T extends Line>(line: T): T {

@@ -2,6 +2,8 @@ import { fluencyOf } from '../../../jsonResume/levels';
 import { joined } from '../../../../domain/text';
 import { found, textOf, type Found } from '../found';
 import { bare, outsideBrackets, slice, split, wordCount, type Phrase } from '../lines/phrase';
+import { topicNamed } from '../vocabulary/headings';
+import { plain } from '../vocabulary/terms';
 import { languagesIn } from '../vocabulary/languages';
 
 interface Spoken {
@@ -13,6 +15,9 @@ const noteOf = (phrase: Phrase) =>
   textOf(bare(phrase))
     .replace(/^[(（]([^()（）]*)[)）]\.?$/, '$1')
     .replace(/^\.$/, '');
+/** The heads of Europass's table, in which each language has a level for each skill. */
+const GRID_HEAD =
+  /^(other lang|foreign lang|understanding|listening|levels:|common european|verstehen|horen|weitere sprache|compre[nh]|ecouter|autre\(s\)|otro\(s\)|outra\(s\))[^\d]*$|^levels:/;
 /** Words between a level and its language, or between two languages. */
 const JOINING = /(?:^|\s)(?:in|en|em|and|und|et|y|e|&)$/;
 
@@ -34,11 +39,17 @@ export function readLanguages(phrases: readonly Phrase[]): { entries: Found[]; r
         const [, name, level] = /^(\p{Lu}\p{L}+)\s?[(:\t–-]+\s?([^)]+)\)?$/u.exec(part.text) ?? [];
         if (name && level && fluencyOf(level).level && !fluencyOf(name).level)
           spoken.push({ name, notes: [level] });
-        else if (last && (index > 0 || wordCount(phrase.text) <= 8)) last.notes.push(noteOf(part));
+        else if (
+          last &&
+          !GRID_HEAD.test(plain(part.text)) &&
+          (index > 0 || wordCount(phrase.text) <= 8)
+        )
+          last.notes.push(noteOf(part));
         else rest.push(part);
         continue;
       }
-      if (before) shared = before.replace(JOINING, '');
+      if (before)
+        shared = topicNamed(before.replace('(s)', ''))?.exact ? '' : before.replace(JOINING, '');
       names.forEach(({ from, to }, at) => {
         const after = noteOf(slice(part, to, names[at + 1]?.from)).replace(JOINING, '');
         spoken.push({
@@ -50,7 +61,13 @@ export function readLanguages(phrases: readonly Phrase[]): { entries: Found[]; r
   }
   const entries = spoken.map(({ name, notes }) => {
     const level = joined(notes, ', ');
-    return found('language', { title: name, ...(level && fluencyOf(level)) });
+    const fluency = level ? fluencyOf(level) : {};
+    // Europass writes "Mother tongue(s)".
+    return found('language', {
+      title: name,
+      ...fluency,
+      level: fluencyOf(level.replace('(s)', '')).level,
+    });
   });
   return { entries, rest };
 }

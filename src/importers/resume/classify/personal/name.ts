@@ -34,6 +34,8 @@ const namesOtherThing = (text: string) =>
 
 export const looksLikeName = (text: string) => hasShapeOfName(text) && !namesOtherThing(text);
 
+const isTitle = (text: string) => isDocumentName(text) || !!topicNamed(text)?.exact;
+
 const sizeOf = ({ runs }: Phrase) =>
   Math.max(0, ...runs.map(run => (run.text.trim() && run.size) || 0));
 
@@ -69,14 +71,19 @@ function candidatesIn(line: Line): Candidate[] {
       !namesOtherThing(text.text) &&
       (at === 0 || isCapitals(text.text)) &&
       text.text.split('\t').length <= 2 &&
-      !text.text.split('\t').some(isDocumentName));
+      !text.text.split('\t').some(isTitle));
   const halves = at > 0 && !isCapitals(text.text) ? [slice(text, 0, at), slice(text, at)] : [text];
   const parts = whole
     ? [text]
     : halves.flatMap(half => split(bare(half), /[\t|｜•·:：]|,\s|\s[–—-]\s/g));
   return parts
     .slice(0, 3)
-    .map(name => ({ name, line, labelled, rest: parts.filter(part => part !== name) }));
+    .map(name => ({
+      name,
+      line,
+      labelled,
+      rest: parts.filter(part => part !== name && !isTitle(part.text)),
+    }));
 }
 
 /** The largest text that is shaped like a name, unless a label or the e-mail address says otherwise. */
@@ -102,13 +109,7 @@ export function findName(
         const { name, labelled } = candidate;
         const { text } = name;
         const label = personalLabel(text);
-        if (
-          isDocumentName(text) ||
-          topicNamed(text)?.exact ||
-          label?.length === text.length ||
-          /[\d@]/.test(text) ||
-          text.length < 2
-        )
+        if (isTitle(text) || label?.length === text.length || /[\d@]/.test(text) || text.length < 2)
           return [];
         if (!hasShapeOfName(text) && !(large && text.length < 30)) return [];
         const words = text

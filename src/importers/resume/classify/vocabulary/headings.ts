@@ -1,4 +1,5 @@
-import { anyOf, lettersOf } from './terms';
+import { groupBy } from '../../../../utils/collections';
+import { anyOf, lettersOf, termsOf } from './terms';
 
 /** What headings are made of, without spaces or accents. Each language has a line. */
 const NOUNS = {
@@ -22,14 +23,14 @@ const NOUNS = {
     parcours(?:professionnel)? stages emplois?
     historicoprofissional estagios? atuacaoprofissional
     職歴 職務経歴 経歴 職務経験 業務経歴 実務経験 インターンシップ アルバイト
-    工作经[历验] 实习经[历验] 职业经历 工作履历 实践经[历验] 任职经历 工作背景`,
+    经[历验] 工作经[历验] 实习经[历验] 职业经历 工作履历 实践经[历验] 任职经历 工作背景`,
   education: `education(?:al)? academics? academic(?:background|history|qualifications?) degrees? studies schooling
     (?:aus)?bildung bildungs(?:weg|gang) studium hochschul(?:studium|bildung) schule schulischerwerdegang akademischerwerdegang
     educacion formacion estudios datosacademicos
     formations? etudes diplomes? cursus scolarite parcours(?:scolaire|academique|universitaire)
     educacao formacao escolaridade habilitacoes
     学歴 教育 教育(?:背景|经历) 学历 学习经历`,
-  skill: `skills?(?:et)? competenc(?:e|es|y|ies) expertise technolog(?:y|ies) tools (?:tech)?stack strengths proficienc(?:y|ies) abilities knowledge programming(?:languages)? software toolbox specialt?ies
+  skill: `skills?(?:et)? competenc(?:es?|y|ies) expertise technolog(?:y|ies) tools (?:tech)?stack strengths proficienc(?:y|ies) abilities knowledge programming(?:languages)? software toolbox specialt?ies
     kenntnisse fahigkeiten kompetenzen fertigkeiten starken edv technologien programmiersprachen
     habilidades competencias conocimientos aptitudes tecnologias herramientas informatica destrezas lenguajes(?:deprogramacion)?
     informatique outils atouts qualites savoir(?:faire|etre) logiciels langages(?:deprogrammation)? connaissances
@@ -55,7 +56,7 @@ const NOUNS = {
     (?:weiter|fort)bildung(?:en)? kurse seminare schulungen cursos formac(?:ion|ao)complementar(?:ia)? cours formationscomplementaires
     研修 講座 培训 课程`,
   reference: `references? referees referenzen referencias 推薦者 照会先 推荐人 证明人`,
-  interest: `interests? hobb(?:y|ies|ys) passions interessen freizeit intereses aficiones pasatiempos
+  interest: `interests? hobb(?:ys?|ies) passions interessen freizeit intereses aficiones pasatiempos
     (?:centres?d)?interets? loisirs interesses passatempos 趣味 興味 関心 兴趣 爱好`,
   other: `miscellaneous misc others? additional(?:information|info|details)? activities affiliations memberships talks presentations conferences declaration
     sonstiges mitgliedschaften otros(?:datos)?(?:deinteres)? informacionadicional divers informationscomplementaires
@@ -69,18 +70,25 @@ const QUALIFIERS = `and of my me professional relevant related selected select k
   earlier further academic research teaching industry executive computer digital soft hard it foreign spoken areas? notable
   side history background information info details qualifications? service campus on job social
   und berufs? berufliche[rs]? praktische schul schulische weitere besondere fach fachliche technische personliche[rs]? meine ausgewahlte
-  tatigkeit(?:en)? informationen arbeits zusatzliche akademische universitare
+  tatigkeit(?:en)? informationen arbeits zusatzliche fort akademische universitare
   y e de del mis? laboral(?:es)? profesional(?:es)? academic[oa]s? tecnic[oa]s? personales blandas principales destacad[oa]s otras datos informacion
   et professionnel(?:le)?s? techniques? personnel(?:le)?s? academiques? cles mes autres informations? du d informatiques vie
   profissiona(?:l|is) pessoa(?:l|is) principais trabalho comportamentais outras
   情報 事項 保有 活かせる 経験 等 特技 職務 業務 主な テクニカル 活動 詳細 歴
-  个人 专业 职业 相关 主要 经[历验] 情况 及 与 和 清单 特长 技术 水平 服务 活动 开源 所获`;
+  个人 专业 职业 相关 主要 科研 情况 及 与 和 清单 特长 技术 水平 服务 活动 开源 所获 成果`;
 
 const NOUN = new RegExp(anyOf(Object.values(NOUNS).join(' ')));
-const TERMS = [...TOPICS, undefined].map(topic => ({
-  topic,
-  pattern: new RegExp(anyOf(topic ? NOUNS[topic] : QUALIFIERS), 'y'),
-}));
+/** By their first letter; those whose start is optional are under "(". */
+const TERMS = groupBy(
+  [...TOPICS, undefined].flatMap(topic =>
+    termsOf(topic ? NOUNS[topic] : QUALIFIERS).map(term => ({
+      topic,
+      term,
+      pattern: new RegExp(term, 'y'),
+    })),
+  ),
+  ({ term }) => term.charAt(0),
+);
 const LONGEST_HEADING = 60;
 /** A shorter noun is met by chance inside other words. */
 const TELLING_LENGTH = 5;
@@ -98,7 +106,7 @@ export interface Named {
 
 function termAt(key: string, at: number) {
   let longest: { topic?: Topic; text: string } = { text: '' };
-  for (const { topic, pattern } of TERMS) {
+  for (const { topic, pattern } of [key.charAt(at), '('].flatMap(start => TERMS.get(start) ?? [])) {
     pattern.lastIndex = at;
     const text = pattern.exec(key)?.[0] ?? '';
     if (text.length > longest.text.length) longest = { topic, text };

@@ -57,7 +57,7 @@ const SINCE = /\b(?:since|seit|ab|desde|depuis) $/;
 const FROM =
   /\b(?:from|von|vom|de|du|del|grad\.|graduat(?:ed|ion):?|conclusao:|issued:?|class of) $/;
 const EXPECTED_BEFORE = new RegExp(`${EXPECTED}:? ?$`);
-const EXPECTED_AFTER = new RegExp(`^ ?(?:\\(${EXPECTED}\\)|${EXPECTED}(?![a-z]))`);
+const EXPECTED_AFTER = new RegExp(`^\\s?(?:\\(${EXPECTED}\\)|${EXPECTED}(?![a-z]))`);
 const ONLY_PRESENT = new RegExp(`^-? ?${PRESENT}$`);
 const HAS_SEASON = new RegExp(`\\b${SEASON}`);
 /** How far around a date its words are looked for, in characters. */

@@ -19,7 +19,7 @@ export const namesRole = mentions(
   investigadora? arquitect[oa] (?:co)?fundadora? lider asesora? ejecutiv[oa] operari[oa] recepcionista secretari[oa] gestora? cientific[oa] comercial
   ingenieure? developpeu(?:r|se) direct(?:eur|rice) chargee? cheffe stagiaire stage alternante? alternance apprentie? assistante consultante
   technicien(?:ne)? vendeu(?:r|se) serveu(?:r|se) comptable conseill(?:er|ere) analyste architecte concept(?:eur|rice) professeure? enseignante?
-  cherch(?:eur|euse) infirmi(?:er|ere) gestionnaire (?:co)?fondat(?:eur|rice) animat(?:eur|rice) employee? commerciale? graphiste gerante? benevole doctorante?
+  cherch(?:eur|euse) infirmi(?:er|ere) gestionnaire (?:co)?fondat(?:eur|rice) animat(?:eur|rice) employee? commerciale? graphiste magasini(?:er|ere) caissi(?:er|ere) ouvri(?:er|ere) livreu(?:r|se) hotesse gerante? benevole doctorante?
   engenheir[oa] desenvolvedora? diretora? estagiari[oa] estagio assistente coordenadora? professora pesquisadora? arquitet[oa] atendente
   operadora? advogad[oa] enfermeir[oa] bolsista monitora? mentora aprendiz cientista voluntari[oa] soci[oa] pleno`,
   `entwickler ingenieur leiter leitung berater mitarbeiter praktikant praktikum werkstudent assistent kaufmann kauffrau
@@ -58,7 +58,7 @@ export const namesBusiness = mentions(
 export const namesDegree = mentions(
   `bachelor\\w* master\\w* doctor\\w* ph\\.?_?d dphil mphil mba emba diplom\\w* degree associates? certificate b\\.?_?sc? m\\.?_?sc? b\\.?_?a m\\.?_?a
   b\\.?_?eng m\\.?_?eng b\\.?_?tech m\\.?_?tech b\\.e m\\.e b\\.?com bba bca mca bfa mfa bsn ll\\.?[bm] j\\.?d m\\.d a\\.a\\.?s? a\\.s ged gcses? a-?_?levels? hnd hsc ssc
-  undergraduate postgraduate major minor exchange class_x\\w* 1[02]th
+  undergraduate postgraduate exchange class_x\\w* 1[02]th
   abitur matura promotion dr ausbildung lehre magister staatsexamen mittlere_reife
   grado licenciatura licenciad[oa] ingenieria ingenier[oa] maestria bachillerato bachiller tecnic[oa] tecnicatura ciclo posgrado postgrado graduad[oa] eso
   licence baccalaureat bac bts dut cap deug mastere ingenieur cpge classes?_preparatoires?

@@ -1,0 +1,144 @@
+import type { SectionId } from '../../../../domain/records/entry';
+import { hasField } from '../../../../domain/resume/sectionTable';
+import { splitWhere } from '../../../../utils/collections';
+import { hasCjk } from '../../../pdf/text/characters';
+import { employmentTypeOf, isEmploymentWord } from '../../../jsonResume/levels';
+import { textOf } from '../found';
+import { hrefOf, isProse, slice, wordCount, type Line } from '../lines/phrase';
+import { isUrl } from '../vocabulary/contacts';
+import { entryLabel, type EntryLabel } from '../vocabulary/labels';
+import { isDuration, wholePeriod } from '../vocabulary/periods';
+import { isCity, isCountry, isPlace, isRegion } from '../vocabulary/places';
+import {
+  namesBusiness,
+  namesCompany,
+  namesDegree,
+  namesRole,
+  namesSchool,
+} from '../vocabulary/work';
+import { isBracketed, JOINT, spanOf, type Atom } from './atoms';
+
+import { take, unitsOf, type Head } from './taking';
+
+type Detail = EntryLabel | 'employmentType' | 'url';
+
+/** Whether a kind of entry has a field for a detail. Only a certificate's end is an expiry. */
+export function holds(section: SectionId, detail: Detail): boolean {
+  if (detail === 'validUntil') return section === 'certification';
+  // A project's "Role" is not its name, and its "Berlin" may be.
+  if (detail === 'title' || detail === 'location')
+    return section !== 'project' && hasField(section, 'location');
+  return detail !== 'period' && hasField(section, detail);
+}
+
+function setDetail(head: Head, field: EntryLabel, text: string): boolean {
+  const { values } = head;
+  if (field === 'period') return false;
+  if (field === 'technologies') {
+    if (values.technologies || isProse(text.replace(/[,、].*/, ''))) return false;
+    values.technologies = text.split(/[,、，]\s*(?![^(]*\))/).filter(Boolean);
+  } else if (field === 'validUntil') {
+    const date = wholePeriod(text);
+    if (!date || date.range || date.loose || values.endDate) return false;
+    values.endDate = date.start;
+  } else if (values[field] || wordCount(text) > 12) return false;
+  else values[field] = text;
+  return true;
+}
+
+const namesSomething = ({ text }: Atom) =>
+  [namesRole, namesCompany, namesSchool, namesBusiness, namesDegree].some(test => test(text));
+
+export const couldBeTown = (atom: Atom) =>
+  wordCount(atom.text) <= 4 &&
+  /^[\p{Lu}\p{Lo}][^\d]*$/u.test(atom.text) &&
+  (isCity(atom.text) || !namesSomething(atom));
+
+const bareName = ({ text }: Atom) =>
+  text.replace(/^.*, |^(美国|中国|日本).*/, '$1').replace(/ \d{4,5}$|^\d{4,5} |\.$/, '');
+const isListed = (atom: Atom | undefined) => !!atom && atom.joint !== JOINT.word;
+
+/** "Austin, TX" or "Berlin". Two names must be left for the title and the organisation. */
+function takePlace(head: Head): void {
+  const places = unitsOf(head.atoms, JOINT.comma).flatMap(unit =>
+    splitWhere(unit, (a, b) => isPlace(bareName(a)) !== isPlace(bareName(b))).flatMap(run => {
+      const [first] = run;
+      const at = unit.indexOf(first);
+      const bound = hasCjk(first.text) ? [] : [first, unit[at + run.length] ?? first];
+      if (!isPlace(bareName(first)) || !bound.every(isListed)) return [];
+      const town = unit[at - 1];
+      const spare = head.atoms.filter(isListed).length - run.length > 2;
+      const isState = /^[A-Z]{2}( \d+)?\.?$/.test(first.text) && !isCountry(first.text);
+      const lacksTown =
+        !isBracketed(first) && (!isCity(bareName(first)) || isRegion(bareName(first)));
+      const isTown =
+        town && isListed(town) && (couldBeTown(town) || (isState && wordCount(town.text) === 1));
+      if (lacksTown && isTown && (spare || (at === 1 && town !== head.atoms[0])))
+        return [[town, ...run]];
+      // Two capitals alone may be a degree.
+      return isState && (unit.length === 1 || (at === 0 && run.length === 1)) ? [] : [run];
+    }),
+  );
+  const [best] = places.sort((a, b) => b.length - a.length);
+  if (best && best.length < head.atoms.length) takeAsPlace(head, best);
+}
+
+export function takeAsPlace(head: Head, atoms: Atom[]): void {
+  head.placeRow = atoms[0]?.row;
+  head.values.location = take(head, atoms);
+}
+
+const GRADE = /^(?:C?GPA|Note|Nota|Grade)\s+(?=\d)|\s+C?GPA$/i;
+
+export function takeDetails(head: Head, section: SectionId): void {
+  const { values } = head;
+  for (const unit of unitsOf(head.atoms, JOINT.comma)) {
+    const at = unit.findIndex(atom => atom.label);
+    const label = unit[at]?.label;
+    if (label && holds(section, label) && setDetail(head, label, textOf(spanOf(unit.slice(at)))))
+      take(head, unit.slice(at));
+  }
+  for (const atom of head.atoms) {
+    const { text } = atom;
+    if (isDuration(text)) head.leftovers.push({ reason: 'noPlace', text: take(head, [atom]) });
+    else if (
+      holds(section, 'url') &&
+      !values.url &&
+      isUrl(text) &&
+      (/\/|^www/.test(text) || head.atoms.indexOf(atom) > 1 || (atom.row > 0 && !!hrefOf(atom)))
+    )
+      ((values.url = hrefOf(atom) ?? text), take(head, [atom]));
+    else if (holds(section, 'grade') && !values.grade && GRADE.test(text))
+      values.grade = take(head, [atom]).replace(GRADE, '');
+  }
+  if (holds(section, 'location') && !values.location) takePlace(head);
+  const type = head.atoms
+    .filter(atom => isEmploymentWord(atom.text) && atom.joint > JOINT.word)
+    .at(-1);
+  const hasPost = head.atoms.some(atom => atom !== type && namesRole(atom.text));
+  if (
+    holds(section, 'employmentType') &&
+    type &&
+    type !== head.atoms[0] &&
+    (head.atoms.length > 2 || (hasPost && /time|zeit|temp|jornada|フル|职/i.test(type.text)))
+  )
+    values.employmentType = employmentTypeOf(take(head, [type]));
+}
+
+/** A line of the description that is one labelled detail, or only an address. */
+export function takesLine(head: Head, line: Line, section: SectionId): boolean {
+  if (line.depth > 0) return false;
+  if (isUrl(line.text) && holds(section, 'url') && !head.values.url)
+    return !!(head.values.url = hrefOf(line) ?? line.text);
+  const label = entryLabel(line.text);
+  if (
+    !label?.certain ||
+    !holds(section, label.field) ||
+    /[\t|·•]/.test(line.text.slice(label.length))
+  )
+    return false;
+  return (
+    label.length < line.text.length &&
+    setDetail(head, label.field, textOf(slice(line, label.length)))
+  );
+}
