@@ -53,8 +53,9 @@ export const READER_HOST = `
     if (message.method) send({ id: message.id });
     else answer(message.result ?? message);
   } };
-  window.readPdf = base64 => new Promise(resolve => {
+  window.readPdf = base64 => callReader('read', { base64 });
+  window.callReader = (method, arg) => new Promise(resolve => {
     answer = resolve;
-    send({ id: 1, method: 'read', arg: { base64 } });
+    send({ id: 1, method, arg });
   });
 `;

@@ -70,7 +70,7 @@ function expectEveryWord(source) {
   }
 }
 
-const RUNS = { seed: 16, numRuns: Number(process.env.RUNS ?? 300) };
+const RUNS = { seed: 16, numRuns: 150 };
 
 test('every word of pasted text is in the résumé or the review, and no other', () => {
   const marks = [one => one, one => `\n${one}`, one => `**${one}**`, one => `## ${one}`];

@@ -1,16 +1,9 @@
 import { groupBy, shareOf } from '../../../utils/collections';
 import { isCapitals, isContact, isLabel } from '../../wording';
-import {
-  cellsOf,
-  firstRun,
-  slice,
-  styleOf,
-  wordCount,
-  type Line,
-  type Phrase,
-} from './lines/phrase';
+import { cellsOf, firstRun, styleOf, wordCount, type Line, type Phrase } from './lines/phrase';
 import { topicNamed, type Named, type Topic } from './vocabulary/headings';
-import { entryLabel } from './vocabulary/labels';
+import { addRunIn, type Heading } from './runInHeadings';
+import { languagesIn } from './vocabulary/languages';
 import { periodsIn } from './vocabulary/periods';
 import { lettersOf } from './vocabulary/terms';
 import { isDocumentName, namesCompany, namesRole, namesSchool } from './vocabulary/work';
@@ -20,8 +13,6 @@ import { isDocumentName, namesCompany, namesRole, namesSchool } from './vocabula
 
 /** The head of a 履歴書's table. */
 export const HISTORY_HEAD = /^学\s?歴\s?・\s?職\s?歴/;
-/** In ems. */
-const BLANK_LINE = 0.9;
 const MOST_WORDS = 7;
 /** A style is kept for headings if at least this share of its lines name a topic. */
 const DISTINCTIVE = 0.4;
@@ -31,14 +22,6 @@ const STACKED = 0.3;
 const LINED_UP = 0.75;
 /** In points: sizes and edges that count as one, and the least distance between two columns. */
 const [SAME_SIZE, SAME_EDGE, COLUMN_DISTANCE] = [0.6, 4, 100];
-
-export interface Heading {
-  /** None for a heading of the writer's own. */
-  topic?: Topic;
-  words: Phrase;
-  /** Whether only its words mark it, so that it may as well be a label. */
-  plain: boolean;
-}
 
 interface Candidate {
   line: Line;
@@ -143,39 +126,12 @@ const couldBeOwn = ({ words: { text }, short, line }: Candidate) =>
   !/^\p{Ll}.*\.$|\p{L}\.$/u.test(text.replace(/^[^\p{Ll}]*$/u, '')) &&
   periodsIn(line.text).length === 0 &&
   !isDocumentName(text) &&
+  languagesIn(line.text).length === 0 &&
   !text.startsWith('(');
 
 /** Where headings have nothing but capitals or bold to show, names of posts and employers look the same. */
 const isEntryName = ({ words: { text } }: Candidate) =>
   namesRole(text) || namesCompany(text) || namesSchool(text) || /[,|]/.test(text);
-
-/** "Skills: Go, SQL" or "EDUCATION B.S. in …", where a heading shares its line, as in copied text. */
-function addRunIn(lines: readonly Line[], headings: Map<Line, Heading>): void {
-  const missing = (topic: Topic) => ![...headings.values()].some(one => one.topic === topic);
-  const isSparse = headings.size < 2;
-  let current: Topic | undefined;
-  for (const line of lines) {
-    current = headings.has(line) ? headings.get(line)?.topic : current;
-    const [, label, bare] =
-      /^(?:([^:：\t]{2,30})[:：]|(\p{Lu}[\p{Lu} ]{4,30}|Experience|Education) (?=\p{Lu}[\p{Ll}.]))/u.exec(
-        line.text,
-      ) ?? [];
-    const text = label ?? bare ?? '';
-    const { topic, exact } = (!line.depth && !headings.has(line) && topicNamed(text)) || {};
-    const isCore = topic === 'experience' || topic === 'education';
-    const standsOut =
-      isSparse || (isCore && !label) || (line.gap >= BLANK_LINE && !firstRun(line).position);
-    if (!exact || !topic || !standsOut || !missing(topic) || current === 'other') continue;
-    if (
-      line.text.length <= text.length + 1 ||
-      lines.filter(other => other.text.startsWith(text)).length > 1
-    )
-      continue;
-    if (!isCore && (current === 'skill' || topic === 'contact' || entryLabel(line.text))) continue;
-    headings.set(line, { topic, words: slice(line, 0, text.length), plain: true });
-    current = topic;
-  }
-}
 
 /** "Clinical Experience", where nothing sets headings apart. */
 const isExperience = ({ words: { text }, index }: Candidate, lines: readonly Line[]) =>

@@ -8,7 +8,7 @@ import { rowsOf } from './entries/rows';
 import { asLine, found, richTextOfLines, textOf, type Found } from './found';
 import { downColumns } from './lines/grid';
 import { isProse, type Line } from './lines/phrase';
-import { readLanguages } from './lists/languages';
+import { isGridHead, readLanguages } from './lists/languages';
 import { readReferences } from './lists/references';
 import { itemsIn, listedIn, readSkills, type Listed } from './lists/skills';
 import { topicNamed, type Topic } from './vocabulary/headings';
@@ -42,7 +42,8 @@ const isAboutLanguages = ({ label, rest, line }: Listed) =>
 function readInterests(listed: Listed[]): Found[] {
   return [...groupBy(listed, one => one.label).entries()].flatMap(([label, own]) => {
     const items = own.flatMap(({ rest }) => itemsIn(rest).map(textOf));
-    return label && !(items[0] && topicNamed(label.text)?.exact && topicNamed(label.text)?.topic === 'interest')
+    return label &&
+      !(items[0] && topicNamed(label.text)?.exact && topicNamed(label.text)?.topic === 'interest')
       ? [found('interest', { title: textOf(label), keywords: items })]
       : items.map(title => found('interest', { title }));
   });
@@ -58,7 +59,14 @@ function readMixed(lines: Line[], heading?: string): Read {
   const topics = groupBy(listedIn(lines), one => one.label ?? one);
   const parts = groupBy([...topics.values()], own => {
     const named = topicNamed(own[0]?.label?.text ?? '');
-    if (own.some(isAboutLanguages)) return 'language';
+    if (
+      own.some(
+        one =>
+          isAboutLanguages(one) ||
+          (one.label && isGridHead(one.line.text) && /\t.*\t/.test(one.line.text)),
+      )
+    )
+      return 'language';
     const isOther =
       named?.exact &&
       own.some(one => one.rest.text) &&

@@ -32,7 +32,7 @@ export interface Atom extends Phrase {
 
 const CJK = '\\u3040-\\u9fff';
 const SEPARATORS: [number, RegExp][] = [
-  [JOINT.bar, /\s*[\t|｜•●▪◆♦⋅∙]\s*|\s·\s?|\s\/\/\s|\s(?=https?:)/g],
+  [JOINT.bar, /\s*[\t|｜／•●▪◆♦⋅∙]\s*|\s·\s?|\s\/\/\s|\s(?=https?:)/g],
   [JOINT.dash, /\s(?:[-–—@]{1,3}|at|bei|chez)\s|\s\/\s(?!\d)|\s?—\s?|:\s|：|\s@(?=\p{Lu})/gu],
   [JOINT.comma, new RegExp(`[,;]\\s|[，、·]|\\s?[(（](?=_*\\)\\s*(?:$|[,\\t|]))`, 'g')],
   [JOINT.word, /\s(?:en|em|na|no|à|for|with)\s(?=\p{Lu})|・/gu],

@@ -1,3 +1,4 @@
+import { isBefore } from '../../../../domain/dates/calendarDate';
 import type { Head } from './taking';
 import type { Names } from './names';
 
@@ -17,6 +18,18 @@ const isRole = ({ title, organisation }: Names, head: Head) =>
       organisation.atoms[0]?.source === title.atoms[0]?.source &&
       organisation.style === title.style));
 
+/** Whether a post lies within the time that its employer's line gives. */
+function isDuring({ period }: Head, whole: Head['period']): boolean {
+  if (!period?.start || !whole?.range || !whole.start || isBefore(period.start, whole.start))
+    return false;
+  return (
+    whole.current || (!period.current && !isBefore(whole.end ?? '', period.end ?? period.start))
+  );
+}
+
+const namesNoFirm = ({ title, organisation }: Names) =>
+  !!title && (organisation?.asOrganisation ?? 0) < PLAIN_TITLE;
+
 /** The names of a head that is only an employer. */
 function asEmployer(names: Names, head: Head, next: Head): Names | undefined {
   const { title, organisation } = names;
@@ -27,7 +40,10 @@ function asEmployer(names: Names, head: Head, next: Head): Names | undefined {
     return !title || rowOf(title) === rowOf(organisation)
       ? { ...names, title: undefined }
       : undefined;
-  const isSetApart = title && head.rows[0]?.style !== next.rows[0]?.style;
+  const isSetApart =
+    title &&
+    (head.rows[0]?.style !== next.rows[0]?.style ||
+      (head.body.length === 0 && isDuring(next, head.period)));
   return isSetApart ? { ...names, title: undefined, organisation: title } : undefined;
 }
 
@@ -56,17 +72,29 @@ export function withEmployers(
   takeNames: (head: Head, names: Names) => void,
 ): { head: Head; unsure: boolean }[] {
   let employer: Head | undefined;
+  let time: Head['period'];
   let shared: Head['values'] | undefined;
   return heads.flatMap((head, index) => {
     const next = heads[index + 1];
     let names = nameOf(head);
-    const alone = next && !employer && isRole(nameOf(next), next) && asEmployer(names, head, next);
+    const alone =
+      next &&
+      !employer &&
+      (isRole(nameOf(next), next) ||
+        (isDuring(next, head.period) && namesNoFirm(nameOf(next)) && !next.values.organisation)) &&
+      asEmployer(names, head, next);
     if (alone) {
       takeNames(head, alone);
-      [employer, shared] = [head, head.values];
+      [employer, shared, time] = [head, head.values, head.period];
       return [];
     }
-    const inherited = shared && (employer || isRole(names, head)) ? shared : undefined;
+    const inherited =
+      shared &&
+      (employer ||
+        isRole(names, head) ||
+        (isDuring(head, time) && namesNoFirm(names) && !head.values.organisation))
+        ? shared
+        : undefined;
     if (inherited) {
       head.values.organisation = inherited.organisation;
       names = nameOf(head);
@@ -80,6 +108,7 @@ export function withEmployers(
       const isEmployers = placeRow !== undefined && placeRow < rowOf(names.title);
       shared = { ...values, location: isEmployers ? values.location : undefined };
     } else shared = undefined;
+    if (!inherited) time = undefined;
     if (employer) handDown(employer, head);
     employer = undefined;
     return { head, unsure: names.unsure };

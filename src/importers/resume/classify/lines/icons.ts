@@ -23,7 +23,7 @@ export function withoutIcons(blocks: readonly SourceBlock[]): (runs: SourceRun[]
   });
   return runs =>
     runs.map((run, index) => {
-      if (!isIcon(run) || !/\s$/.test(run.text + (runs[index + 1]?.text[0] ?? ' '))) return run;
+      if (!isIcon(run) || !/\s/.test(run.text + (runs[index + 1]?.text[0] ?? ' '))) return run;
       const isBullet = (opened.get(run.text.trim()) ?? 0) >= BULLET.lines;
       return { ...run, text: isBullet ? '• ' : '\t' };
     });

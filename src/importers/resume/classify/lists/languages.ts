@@ -18,6 +18,7 @@ const noteOf = (phrase: Phrase) =>
 /** The heads of Europass's table, in which each language has a level for each skill. */
 const GRID_HEAD =
   /^(other lang|foreign lang|understanding|listening|levels:|common european|verstehen|horen|weitere sprache|compre[nh]|ecouter|autre\(s\)|otro\(s\)|outra\(s\))[^\d]*$|^levels:/;
+export const isGridHead = (text: string) => GRID_HEAD.test(plain(text));
 /** Words between a level and its language, or between two languages. */
 const JOINING = /(?:^|\s)(?:in|en|em|and|und|et|y|e|&)$/;
 
@@ -39,11 +40,7 @@ export function readLanguages(phrases: readonly Phrase[]): { entries: Found[]; r
         const [, name, level] = /^(\p{Lu}\p{L}+)\s?[(:\t–-]+\s?([^)]+)\)?$/u.exec(part.text) ?? [];
         if (name && level && fluencyOf(level).level && !fluencyOf(name).level)
           spoken.push({ name, notes: [level] });
-        else if (
-          last &&
-          !GRID_HEAD.test(plain(part.text)) &&
-          (index > 0 || wordCount(phrase.text) <= 8)
-        )
+        else if (last && !isGridHead(part.text) && (index > 0 || wordCount(phrase.text) <= 8))
           last.notes.push(noteOf(part));
         else rest.push(part);
         continue;

@@ -2,7 +2,8 @@ import { asLine, textOf } from '../found';
 import { phraseOf, type Line } from '../lines/phrase';
 import type { Outline } from '../outline';
 import { EMAIL, phoneIn } from '../vocabulary/contacts';
-import { readDetails, type Details } from './readPersonal';
+import type { Details } from './fields';
+import { readDetails } from './readPersonal';
 
 /** In characters. A longer line that holds a number is a sentence. */
 const CONTACT_LINE = 80;

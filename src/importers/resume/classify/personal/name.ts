@@ -76,14 +76,12 @@ function candidatesIn(line: Line): Candidate[] {
   const parts = whole
     ? [text]
     : halves.flatMap(half => split(bare(half), /[\t|｜•·:：]|,\s|\s[–—-]\s/g));
-  return parts
-    .slice(0, 3)
-    .map(name => ({
-      name,
-      line,
-      labelled,
-      rest: parts.filter(part => part !== name && !isTitle(part.text)),
-    }));
+  return parts.slice(0, 3).map(name => ({
+    name,
+    line,
+    labelled,
+    rest: parts.filter(part => part !== name && !isTitle(part.text)),
+  }));
 }
 
 /** The largest text that is shaped like a name, unless a label or the e-mail address says otherwise. */

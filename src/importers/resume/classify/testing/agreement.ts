@@ -1,5 +1,5 @@
 import { isFilled } from '../../../../domain/resume/content';
-import { reviewed } from '../../reviewed';
+import { reviewed, startReview } from '../../review/review';
 
 const UNPRINTED = ['id', 'resumeId', 'order', 'section'];
 
@@ -22,7 +22,7 @@ function compare(place: string, stored: object, read: object = {}) {
 
 /** How many of the fields, stored or imported, there are, and those in which the two differ. */
 export function agreement([resume, entries]: [any, any[]], imported: any) {
-  const back = reviewed(imported, { language: resume.language, readings: new Map(), kept: [] });
+  const back = reviewed(startReview(imported, resume.language));
   const sections = [...new Set([...entries, ...back.entries].map(entry => entry.section))];
   const fields = [
     ['language', resume.language, imported.resume.language],

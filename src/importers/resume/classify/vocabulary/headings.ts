@@ -121,7 +121,9 @@ function named(key: string): Named | undefined {
     terms.push(termAt(key, at));
   const exact = terms.every(({ text }) => text);
   const nouns = terms.filter(
-    ({ topic, text }) => topic && (exact || text.length >= TELLING_LENGTH || text > '\u3000'),
+    ({ topic, text }) =>
+      topic &&
+      (exact || (text.length >= TELLING_LENGTH && !/^other/.test(text)) || text > '\u3000'),
   );
   const [first, second] = nouns;
   if (!first?.topic) return undefined;
