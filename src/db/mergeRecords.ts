@@ -5,7 +5,7 @@ import { lostChange, type LostChange } from '../domain/sync/lostChanges';
 import { merge } from '../domain/sync/merge';
 import { keyOf } from '../domain/sync/protocol';
 import { STORED_KINDS, type Kind, type Records, type Tagged } from '../domain/records/kinds';
-import { hasSeen, isSameVersion } from '../domain/sync/stamp';
+import { hasSeen, isSameVersion, wasRestamped } from '../domain/sync/stamp';
 import type { Change } from './change';
 import { orphanedProse, takeOrphanedDrafts } from './orphans';
 import { anyKind, batches, findRecords, RECORDS_AT_ONCE, tableOf } from './records';
@@ -77,9 +77,17 @@ async function mergeKind<K extends Kind>(
       serverHas.push(id);
       continue;
     }
+    // Restamped versions can beat each other in a ring, so one that the server has replaced gives way.
+    const givesWay =
+      fromServer &&
+      local &&
+      !tombstone &&
+      [local, incoming].some(wasRestamped) &&
+      !(await isDirty(change, kind, id));
+    const rival = givesWay ? undefined : local;
     // Between equal stamps the server's version stays, on every device.
     const merged =
-      fromServer && local ? merge(kind, incoming, local) : merge(kind, local, incoming);
+      fromServer && rival ? merge(kind, incoming, rival) : merge(kind, rival, incoming);
     // The server has dealt with a version that it once held, and knows what became of its prose.
     const replaced = fromServer && merged.winner === incoming;
     if (merged.copies.length > 0 && (!replaced || (await isDirty(change, kind, id))))

@@ -11,6 +11,8 @@ import { imageNamesOf } from '../domain/sync/wireImages';
 interface Lost {
   /** Images that are in use, and whose files are missing or damaged. */
   names: Set<string>;
+  /** Images whose files were found whole. A file that nothing used may be damaged unnoticed. */
+  whole: Set<string>;
   /** Everything has been fetched again for them, which is the only way with an old server. */
   refetched: boolean;
 }
@@ -25,9 +27,9 @@ const readWhole = (database: Database, name: string) =>
 export async function lostImages(database: Database): Promise<Lost> {
   const known = lostIn.get(database);
   if (known) return known;
-  const lost = { names: new Set<string>(), refetched: false };
+  const lost = { names: new Set<string>(), whole: new Set<string>(), refetched: false };
   for (const name of [...(await usedImages(database))].filter(isImageName))
-    if (!(await readWhole(database, name))) lost.names.add(name);
+    ((await readWhole(database, name)) ? lost.whole : lost.names).add(name);
   lostIn.set(database, lost);
   return lost;
 }
@@ -35,7 +37,8 @@ export async function lostImages(database: Database): Promise<Lost> {
 /** The `data:` URI of an image. One that is lost gives nothing, and is asked for. */
 export async function imageToSend(database: Database, name: string): Promise<string | undefined> {
   const dataUri = await readWhole(database, name);
-  if (!dataUri) (await lostImages(database)).names.add(name);
+  const lost = await lostImages(database);
+  (dataUri ? lost.whole : lost.names).add(name);
   return dataUri;
 }
 
@@ -62,6 +65,7 @@ export async function receiveImages(
   const back = new Set<string>();
   for (const image of images) {
     await keepImage(database, image);
+    lost.whole.add(image.name);
     if (lost.names.delete(image.name)) back.add(image.name);
   }
   const namesOf = ({ kind, record }: Tagged) => imageNamesOf(kind, record);

@@ -2,7 +2,6 @@ import { partition } from 'es-toolkit/array';
 import { failureOf } from '../api/backend';
 import type { Database } from '../db/database';
 import { REQUIRED_LISTS } from '../domain/backup/format';
-import { isImageName } from '../domain/images/storedImage';
 import { fromLater } from '../domain/records/laterKinds';
 import {
   kindOf,
@@ -31,8 +30,8 @@ function byList(page: Outgoing[]): SyncRequest['records'] {
 }
 
 async function sendToCurrent(database: Database, send: Send, header: Header, page: Outgoing[]) {
-  const lost = (await lostImages(database)).names;
-  const held = (await database.images.list()).filter(name => isImageName(name) && !lost.has(name));
+  const { names: lost, whole } = await lostImages(database);
+  const held = (await database.images.list()).filter(name => whole.has(name) && !lost.has(name));
   const reply = await send({
     ...header,
     protocol: PROTOCOL,

@@ -24,3 +24,11 @@ test(
   },
   60_000 + SEEDS * 3000,
 );
+
+test.each([
+  ['a description is saved after its résumé was deleted, and the account changes', 3776],
+  ['a damaged image file that nothing used is needed again', 4741],
+  ['restamped versions beat each other in a ring', 5222],
+])('they also do when %s', async (_what, seed) => {
+  await expect(simulate(seed)).resolves.toEqual(expect.any(Number));
+});

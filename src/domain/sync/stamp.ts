@@ -65,6 +65,8 @@ export function hasSeenMark({ seen }: Version, mark: string): boolean {
 
 export const hasSeen = (version: Version, other: Version) => hasSeenMark(version, markOf(other));
 
+export const wasRestamped = ({ seen }: Version) => RESTAMPED in seen;
+
 /** Whether `version` is `other` restamped, or was made from it. */
 function follows(version: Version, other: Version): boolean {
   return markOf(version) === markOf(other)
