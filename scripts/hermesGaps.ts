@@ -17,8 +17,9 @@ const GAPS: Record<string, RegExp> = {
 /** Libraries whose uses were read: each tests for the feature first, or is in code that the app never runs. */
 const GUARDED: Record<string, string[]> = {
   '@exodus/bytes': ['TextDecoder', 'Buffer'],
+  fflate: ['TextDecoder'],
   i18next: ['Intl.Segmenter and its kin'],
-  // src/services/polyfills.ts supplies it.
+  // src/services/platform/polyfills.ts supplies it.
   kysely: ['toSorted'],
   'react-native': ['structuredClone'],
   'react-native-reanimated': ['structuredClone'],
