@@ -124,7 +124,7 @@ describe('screens', () => {
     await user.see('Page 1 of 2');
     await user.press('Back', 'Back', 'Mail merge', 'Invitation');
     offerFile('guests.csv', 'guest\nCy\n');
-    await user.press('Choose CSV file');
+    await user.press('Choose CSV or Excel file');
     await user.see(/guests\.csv/);
     expect(JSON.stringify((await user.page('paginator', 'show')).lastCall('show'))).toContain('Cy');
   });

@@ -7,7 +7,7 @@ export async function openMailMerge(page, templateName) {
 }
 
 export function chooseCsv(page, content) {
-  return chooseFile(page, button(page, 'Choose CSV file'), {
+  return chooseFile(page, button(page, 'Choose CSV or Excel file'), {
     name: 'list.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(content),

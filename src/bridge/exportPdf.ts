@@ -1,7 +1,13 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { UserError } from '../domain/userError';
 import { convertToPdf } from '../services/pdf/pdf';
 import type { Remote } from './contracts/channel';
-import type { PageBatch, PaginatorPage, Typesetting } from './contracts/paginatorContract';
+import type {
+  PageBatch,
+  PaginatorPage,
+  PdfPiece,
+  Typesetting,
+} from './contracts/paginatorContract';
 
 export interface ExportOptions {
   /** From 0 to 1. */
@@ -21,19 +27,27 @@ export function refuseIfEmpty({ parts }: Typesetting['document']): void {
   if (parts.every(({ blocks }) => blocks.length === 0)) throw new UserError('error.pdfEmpty');
 }
 
-/** Lays out, converts and joins a document, and gives the PDF in base64. Rejects once `signal` is aborted. */
-export async function exportPdf(
+function stopIfCancelled(signal: AbortSignal | undefined) {
+  if (signal?.aborted) throw new Error('Cancelled');
+}
+
+interface Taker {
+  take: (piece: PdfPiece) => Promise<void>;
+  /** A short document may be converted to a finished PDF, which is then given back, not taken. */
+  mayBeWhole: boolean;
+}
+
+/** Lays out and converts a document in batches, and hands them over in order. */
+async function convertInBatches(
   page: Remote<PaginatorPage>,
   { document, interfaceLanguage }: Typesetting,
-  { onProgress, signal }: ExportOptions = {},
-): Promise<string> {
-  const { parts, paper, title, language } = document;
+  { onProgress, signal }: ExportOptions,
+  { take, mayBeWhole }: Taker,
+): Promise<{ job: number; whole?: string }> {
+  const { parts, paper } = document;
   refuseIfEmpty(document);
   const job = ++jobs;
   let partsDone = 0;
-  const stopIfCancelled = () => {
-    if (signal?.aborted) throw new Error('Cancelled');
-  };
 
   /** For each batch, when it has been joined to those before it; or the PDF, if it needs no joining. */
   const steps: Promise<string | undefined>[] = [];
@@ -42,12 +56,12 @@ export async function exportPdf(
       convertToPdf({ html, paper, whole }, signal),
       steps[steps.length - 1],
     ]);
-    stopIfCancelled();
+    stopIfCancelled(signal);
     if (pageCount !== pages.length)
       throw new UserError('error.pdfPages', { made: pageCount, expected: pages.length });
     if (finished) return base64;
-    await page.appendPdf({ job, base64, pages });
-    stopIfCancelled();
+    await take({ job, base64, pages });
+    stopIfCancelled(signal);
     partsDone += partCount;
     onProgress?.((partsDone / parts.length) * (1 - FINISHING_SHARE));
     return undefined;
@@ -62,19 +76,48 @@ export async function exportPdf(
     });
     for (const batch of batches) {
       await steps[steps.length - AHEAD];
-      stopIfCancelled();
+      stopIfCancelled(signal);
       const step = convert(
         batch,
         some.length / batches.length,
-        parts.length <= BATCH && batches.length === 1,
+        mayBeWhole && parts.length <= BATCH && batches.length === 1,
       );
       // Its failure is met when it, or a later step, is awaited.
       step.catch(() => undefined);
       steps.push(step);
     }
   }
-  const pdf = (await steps[steps.length - 1]) ?? (await page.finishPdf({ job, title, language }));
-  stopIfCancelled();
-  onProgress?.(1);
+  return { job, whole: await steps[steps.length - 1] };
+}
+
+/** Gives a document's PDF in base64. Rejects once `signal` is aborted. */
+export async function exportPdf(
+  page: Remote<PaginatorPage>,
+  request: Typesetting,
+  options: ExportOptions = {},
+): Promise<string> {
+  const { title, language } = request.document;
+  const { job, whole } = await convertInBatches(page, request, options, {
+    take: piece => page.appendPdf(piece),
+    mayBeWhole: true,
+  });
+  const pdf = whole ?? (await page.finishPdf({ job, title, language }));
+  stopIfCancelled(options.signal);
+  options.onProgress?.(1);
   return pdf;
+}
+
+/** Writes a ZIP with a PDF for each part, a batch at a time, so that it is never whole in memory. */
+export async function exportZip(
+  page: Remote<PaginatorPage>,
+  request: Typesetting,
+  { names, ...options }: ExportOptions & { names: string[] },
+  write: (bytes: Uint8Array) => Promise<void>,
+): Promise<void> {
+  const { language } = request.document;
+  await convertInBatches(page, request, options, {
+    take: async piece => write(fromBase64(await page.zipPdfs({ ...piece, names, language }))),
+    mayBeWhole: false,
+  });
+  options.onProgress?.(1);
 }

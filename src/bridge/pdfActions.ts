@@ -1,8 +1,10 @@
 import { fileName } from '../domain/fileName';
+import { UserError } from '../domain/userError';
+import { shareWritten } from '../services/files/files';
 import { canConvert } from '../services/pdf/pdf';
 import { openPrintDialog, sharePdf } from '../services/pdf/pdfOutput';
 import type { Remote } from './contracts/channel';
-import { exportPdf, refuseIfEmpty, type ExportOptions } from './exportPdf';
+import { exportPdf, exportZip, refuseIfEmpty, type ExportOptions } from './exportPdf';
 import type { PaginatorPage, Typesetting } from './contracts/paginatorContract';
 
 type Page = Remote<PaginatorPage>;
@@ -56,4 +58,21 @@ export async function savePdf(
   const file = await untilCancelled(pdfFile(page, request, options), options);
   if (file) await sharePdf(file);
   return Boolean(file);
+}
+
+/** Shares a ZIP with a PDF for each part. False means cancelled. */
+export async function saveZip(
+  page: Page,
+  request: Typesetting,
+  options: ExportOptions & { names: string[] },
+): Promise<boolean> {
+  const converts = await untilCancelled(canConvert(), options);
+  if (options.signal?.aborted) return false;
+  if (!converts) throw new UserError('error.zipNeedsConverter');
+  const file = { name: fileName(request.document.title, 'zip'), type: 'application/zip' };
+  await untilCancelled(
+    shareWritten(file, write => exportZip(page, request, options, write)),
+    options,
+  );
+  return !options.signal?.aborted;
 }

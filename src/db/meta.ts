@@ -11,6 +11,7 @@ type MetaKey =
   | 'cursor'
   | 'foreignSnapshot'
   | 'lost'
+  | `merge:${string}`
   | 'pullAgain'
   | 'sender'
   | 'server'

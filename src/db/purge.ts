@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { STORED_KINDS, type Kind } from '../domain/records/kinds';
 import type { Change } from './change';
+import { forgetMergeSetups } from './mergeSetups';
 import { readMeta, writeMeta } from './meta';
 import { FAMILIES } from './tombstones';
 
@@ -20,9 +21,10 @@ function allSent(kind: Kind) {
 
 /** Replaces the records deleted by `cutoff` with tombstones, and drops their children. With an account, only what it has. */
 export async function purge(
-  { sql: db, author }: Change,
-  cutoff = new Date(author.now() - KEEP_MS).toISOString(),
+  change: Change,
+  cutoff = new Date(change.author.now() - KEEP_MS).toISOString(),
 ): Promise<void> {
+  const db = change.sql;
   const linked = !!(await readMeta(db, 'account'));
   async function remove(kind: string, rows: ReturnType<typeof sql>) {
     for (const table of ['snapshot', 'drafts'])
@@ -39,6 +41,7 @@ export async function purge(
     );
     await remove(kind, due);
   }
+  await forgetMergeSetups(change);
   for (const { parent, child, link } of FAMILIES) {
     await remove(
       child,

@@ -45,6 +45,8 @@ export interface PrintDocument {
    */
   css: string;
   parts: PrintPart[];
+  /** On export, a blank page follows each part that would end on the front of a sheet. */
+  twoSided?: boolean;
   /** The stored images that `<img data-image="…">` elements name. */
   images: string[];
   /** Ever tighter extra styles. The first with which everything fits one page is used; if none does, none is. */

@@ -83,4 +83,5 @@ const app: Remote<PaginatorApp> = connect<PaginatorPage, PaginatorApp>({
   // The PDF library starts only when it is needed.
   appendPdf: async piece => (await import('./output/joinPdf')).appendPdf(piece),
   finishPdf: async details => (await import('./output/joinPdf')).finishPdf(details),
+  zipPdfs: async piece => (await import('./output/zipPdfs')).zipPdfs(piece),
 });

@@ -30,7 +30,7 @@ export interface PageLink {
 export interface PageBatch {
   html: string;
   /** One entry for each page box. */
-  pages: { links: PageLink[] }[];
+  pages: { links: PageLink[]; endsPart: boolean }[];
 }
 
 /** A converter's file. The page joins one document at a time, and `job` tells them apart. */
@@ -38,6 +38,12 @@ export interface PdfPiece {
   job: number;
   base64: string;
   pages: PageBatch['pages'];
+}
+
+export interface ZipPiece extends PdfPiece {
+  /** A file name for each part of the whole document. */
+  names: string[];
+  language: Language;
 }
 
 export interface PdfDetails {
@@ -61,6 +67,8 @@ export interface PaginatorPage {
   appendPdf(piece: PdfPiece): void;
   /** Gives the joined PDF in base64. */
   finishPdf(details: PdfDetails): string;
+  /** Gives the next bytes, in base64, of a ZIP with a PDF for each part. The last part ends it. */
+  zipPdfs(piece: ZipPiece): string;
 }
 
 export interface Viewpoint {

@@ -1,12 +1,15 @@
 import { dateParts, type CalendarDate } from '../dates/calendarDate';
-import { fold } from '../text';
+import type { Language } from '../language';
 import { labelKey, labelOf, type TemplateField } from './fields';
 import type { Input } from './fields/inputs';
+import { joinedCells, looseKey, usualParts, type Part } from './joinedColumns';
 
 export interface TableRow {
   /** Where it starts in the file, from 1. */
   line: number;
   cells: string[];
+  /** A workbook hides it. */
+  hidden?: boolean;
 }
 
 /** A list of recipients. Every line of the file that is not blank is in one of its first four parts. */
@@ -18,18 +21,26 @@ export interface Table {
   /** A title or notes. */
   above: TableRow[];
   possibleHeaders: TableRow[];
+  /** The day behind each text that a workbook's date cells show. */
+  days?: ReadonlyMap<string, CalendarDate>;
 }
 
-/** Where a field's value comes from: a column by its position, or one text for every letter. */
-export type Source = { column: number; asWritten?: boolean } | { text: string };
+/** Where a field's value comes from: a column by its position, several, or one text for every letter. */
+export type Source = { column: number; asWritten?: boolean } | { parts: Part[] } | { text: string };
+
+export function partsOf(source: Source | undefined): Part[] {
+  if (!source || 'text' in source) return [];
+  return 'parts' in source ? source.parts : [{ column: source.column, joint: 'line' }];
+}
 
 /** By field name. A field that is absent is unmatched. */
 export type Mapping = ReadonlyMap<string, Source>;
 
-/** `First Name`, `first_name` and `FirstName` alike. */
-const looseKey = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
-
-const namesOf = (field: Input) => [labelOf(field), field.name, ...(field.aliases ?? [])];
+/** A greeting is made from a surname before it is taken from a column "Greeting", which may hold a whole one. */
+function namesOf(field: Input): string[] {
+  const [own, aliases] = [[labelOf(field), field.name], field.aliases ?? []];
+  return field.kind === 'greeting' ? [...aliases, ...own] : [...own, ...aliases];
+}
 
 export function namesAField(fields: TemplateField[]): (header: string) => boolean {
   const keys = new Set(fields.flatMap(namesOf).map(looseKey).filter(Boolean));
@@ -56,6 +67,21 @@ export function matchColumns(
     const text = texts?.get(field.name);
     if (column !== undefined) mapping.set(field.name, { column });
     else if (text) mapping.set(field.name, { text });
+  }
+  return mapping;
+}
+
+/** Adds a name or an address that a list has in its usual columns, for fields that have none of their own. */
+export function withUsualColumns(
+  matched: Mapping,
+  fields: Input[],
+  headers: string[],
+  language: Language,
+): Mapping {
+  const mapping = new Map(matched);
+  for (const field of fields.filter(({ name }) => !matched.has(name))) {
+    const parts = usualParts(field, headers, language);
+    if (parts[0]) mapping.set(field.name, parts[1] ? { parts } : { column: parts[0].column });
   }
   return mapping;
 }
@@ -90,11 +116,12 @@ export function dayIn(cell: string): string | undefined {
 export interface DateFields {
   names: ReadonlySet<string>;
   spell: (day: CalendarDate) => string;
+  days?: Table['days'];
 }
 
 /** A cell as a date field prints it. */
-export function spelledCell(cell: string, { spell }: DateFields): string {
-  const day = dayIn(cell);
+export function spelledCell(cell: string, { spell, days }: DateFields): string {
+  const day = days?.get(cell) ?? dayIn(cell);
   return day && dateParts(day) ? spell(day) : cell;
 }
 
@@ -109,6 +136,7 @@ export function rowValues(
     fields.map(({ name }) => {
       const source = mapping.get(name) ?? { text: '' };
       if ('text' in source) return [name, source.text];
+      if ('parts' in source) return [name, joinedCells(source.parts, row)];
       const cell = row[source.column] ?? '';
       return [name, dates?.names.has(name) && !source.asWritten ? spelledCell(cell, dates) : cell];
     }),

@@ -3,13 +3,14 @@ import type { Language } from '../language';
 import { fold, joined } from '../text';
 import { labelKey, labelOf } from './fields';
 import { problemOf, readsWellEmpty, type Input } from './fields/inputs';
-import { dayIn, type Mapping, type Table, type TableRow } from './mailMerge';
+import { dayIn, partsOf, type Mapping, type Table, type TableRow } from './mailMerge';
 import { countedKeys } from './mergeChoices';
 
 /** Why a row may not be a recipient, or may give a faulty letter. */
 export interface Doubt {
   reason:
     | 'total'
+    | 'hidden'
     | 'units'
     | 'header'
     | 'repeated'
@@ -49,6 +50,8 @@ const SHEET_ERROR = /^#(N\/[AD]|NV|[\p{Lu}/0¡¿]{3,}[!?]|#{2,})$/u;
 
 /** The share of a column's cells from which the others stand out. */
 const USUALLY_FILLED = 0.5;
+/** Of an address's columns, a second street line may well be filled in most rows. */
+const NEARLY_ALWAYS = 0.8;
 const USUALLY_NUMBERS = 0.75;
 
 const DIGIT = /\p{Nd}/u;
@@ -64,7 +67,7 @@ function rowDoubts({ cells }: TableRow, headers: string[], isFirst: boolean): Do
 }
 
 /** What is amiss in the cells that a row gives to the letter. */
-function cellChecker(rows: TableRow[], merge: MergeFields) {
+function cellChecker({ header, rows }: Table, merge: MergeFields) {
   const { fields, mapping, needed, dates, language, undated } = merge;
   const unusable = (field: Input, detail: string): Doubt[] => {
     const problem = problemOf(field, detail, language);
@@ -75,19 +78,26 @@ function cellChecker(rows: TableRow[], merge: MergeFields) {
     return source && 'text' in source ? unusable(field, source.text) : [];
   });
   const used = fields.flatMap(field => {
-    const source = mapping.get(field.name);
-    if (!source || 'text' in source) return [];
-    const filled = rows.flatMap(({ cells }) => cells[source.column] || []);
-    const usual = filled.length >= rows.length * USUALLY_FILLED;
-    return {
-      field,
-      column: source.column,
-      expected: !readsWellEmpty(field) && (needed.has(field.name) || usual),
-      numeric:
-        !field.options &&
-        field.kind !== 'switch' &&
-        filled.filter(isNumber).length >= filled.length * USUALLY_NUMBERS,
-    };
+    const parts = partsOf(mapping.get(field.name));
+    return parts.map(({ column }) => {
+      const filled = rows.flatMap(({ cells }) => cells[column] || []);
+      const share = filled.length / rows.length;
+      const isOnly = parts.length === 1;
+      const usual = isOnly
+        ? needed.has(field.name) || share >= USUALLY_FILLED
+        : share >= NEARLY_ALWAYS;
+      return {
+        field,
+        column,
+        label: (!isOnly && header.cells[column]) || labelOf(field),
+        expected: usual && !readsWellEmpty(field),
+        numeric:
+          isOnly &&
+          !field.options &&
+          field.kind !== 'switch' &&
+          filled.filter(isNumber).length >= filled.length * USUALLY_NUMBERS,
+      };
+    });
   });
   return ({ cells }: TableRow): Doubt[] => {
     const givesNothing = used.every(({ column }) => !cells[column]);
@@ -95,7 +105,7 @@ function cellChecker(rows: TableRow[], merge: MergeFields) {
       ({ column, expected }) => (expected || givesNothing) && !cells[column],
     );
     const detail = joined(
-      empty.map(({ field }) => labelOf(field)),
+      empty.map(({ label }) => label),
       ', ',
     );
     const odd = used.flatMap(({ field, column, numeric }): Doubt[] => {
@@ -114,8 +124,9 @@ function cellChecker(rows: TableRow[], merge: MergeFields) {
 }
 
 /** Every row, in the file's order, with what speaks against it. None is left out here. */
-export function recipientsOf({ header, rows }: Table, merge: MergeFields): Recipient[] {
-  const cellDoubts = cellChecker(rows, merge);
+export function recipientsOf(table: Table, merge: MergeFields): Recipient[] {
+  const { header, rows } = table;
+  const cellDoubts = cellChecker(table, merge);
   const contents = rows.map(({ cells }) => JSON.stringify(cells));
   const keys = countedKeys(contents);
   const firstLines = new Map<string | undefined, number>();
@@ -124,6 +135,8 @@ export function recipientsOf({ header, rows }: Table, merge: MergeFields): Recip
     firstLines.set(contents[index], earlier ?? row.line);
     const whole = rowDoubts(row, header.cells, index === 0);
     if (earlier) whole.push({ reason: 'repeated', detail: String(earlier) });
-    return { ...row, key: keys[index] ?? '', doubts: whole.length > 0 ? whole : cellDoubts(row) };
+    const doubts = whole.length > 0 ? whole : cellDoubts(row);
+    if (row.hidden) doubts.unshift({ reason: 'hidden' });
+    return { ...row, key: keys[index] ?? '', doubts };
   });
 }

@@ -1,5 +1,5 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { binaryKind } from '../../domain/fileKind';
+import { binaryKind, fileKind } from '../../domain/fileKind';
 import { UserError } from '../../domain/userError';
 
 /** What the user may say that a file is, when it is not UTF-8: the code pages that Excel saves in. */
@@ -44,6 +44,7 @@ const decodeAs = (label: string, bytes: Uint8Array) =>
     : new TextDecoder(label, { fatal: true }).decode(bytes);
 
 export function decodeCsv(bytes: Uint8Array, encoding?: Encoding): string {
+  if (fileKind(bytes) === 'protectedOffice') throw new UserError('error.fileProtected');
   const kind = binaryKind(bytes);
   if (kind) throw new UserError(kind === 'office' ? 'error.csvSpreadsheet' : 'error.csvNotCsv');
   const refusal = new WrongEncoding(encoding ? 'error.csvWrongEncoding' : 'error.csvNotUtf8');

@@ -16,7 +16,7 @@ export interface HeaderHints {
 }
 
 /** The first item with the highest scores, compared in order. */
-function best<T>(items: T[], scores: (item: T) => number[]): T | undefined {
+export function best<T>(items: T[], scores: (item: T) => number[]): T | undefined {
   const lead = (a: T, b: T) =>
     scores(a)
       .map((score, index) => score - (scores(b)[index] ?? 0))
@@ -66,12 +66,19 @@ function likelyHeader(records: CsvRecord[], namedIn: (record: CsvRecord) => numb
   return best([...(first ? [first] : []), ...records.filter(isPlain)], record => [namedIn(record)]);
 }
 
-function headerWith(text: string, delimiter: string, { isField, chosen }: HeaderHints) {
-  const records = csvRecords(text, delimiter, RECORDS_SEARCHED);
+/** The header among a file's first records, and how many fields it names. */
+export function headerAmong(records: CsvRecord[], { isField, chosen }: HeaderHints) {
   const named = new Map(records.map(record => [record, record.cells.filter(isField).length]));
   const own = records.find(({ cells }) => dequal(cells, chosen));
   const header = own ?? likelyHeader(records, record => named.get(record) ?? 0);
-  if (!header) return [];
+  return header && { header, own, named: named.get(header) ?? 0 };
+}
+
+function headerWith(text: string, delimiter: string, hints: HeaderHints) {
+  const records = csvRecords(text, delimiter, RECORDS_SEARCHED);
+  const found = headerAmong(records, hints);
+  if (!found) return [];
+  const { header, own, named } = found;
   const width = header.cells.length;
   const agreeing = records.filter(
     ({ line, cells }) =>
@@ -81,7 +88,7 @@ function headerWith(text: string, delimiter: string, { isField, chosen }: Header
     {
       delimiter,
       line: header.line,
-      scores: [Number(!!own), named.get(header) ?? 0, Number(width > 1), agreeing, width],
+      scores: [Number(!!own), named, Number(width > 1), agreeing, width],
     },
   ];
 }

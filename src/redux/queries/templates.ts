@@ -1,3 +1,4 @@
+import { readMergeSetup } from '../../db/mergeSetups';
 import { findLive } from '../../db/records';
 import { listTemplates, templateCards, templateCategories } from '../../db/repositories/templates';
 import { defineQuery } from './defineQuery';
@@ -24,4 +25,8 @@ export const useTemplateCategories = defineQuery(
   'templateCategories',
   ['templates'],
   templateCategories,
+);
+
+export const useKeptMergeSetup = defineQuery('mergeSetup', [], ({ sql }, templateId: string) =>
+  readMergeSetup(sql, templateId),
 );

@@ -9,7 +9,7 @@ import type {
   Shown,
   Viewpoint,
 } from '../../bridge/contracts/paginatorContract';
-import { printPages, savePdf } from '../../bridge/pdfActions';
+import { printPages, savePdf, saveZip } from '../../bridge/pdfActions';
 import { Failure, Loading } from '../../components/feedback/LoadState';
 import { Notice } from '../../components/feedback/Notice';
 import { showError } from '../../components/feedback/notices';
@@ -26,6 +26,8 @@ import { usePaginator } from './usePaginator';
 export interface PagePreviewHandle {
   /** Shares the PDF of the document on show, or of another. False means that it was cancelled. */
   savePdf(options?: ExportOptions & { document?: PrintDocument }): Promise<boolean>;
+  /** The same for a ZIP with a PDF for each part, under these file names. */
+  saveZip(options: ExportOptions & { document: PrintDocument; names: string[] }): Promise<boolean>;
   print(options?: ExportOptions): Promise<void>;
 }
 
@@ -65,6 +67,10 @@ export function PagePreview({ document, onLayout, ref }: Props) {
   useImperativeHandle(ref, () => ({
     savePdf: ({ document: other = document, ...options } = {}) =>
       withPage(page => savePdf(page, { document: other, interfaceLanguage }, options)).then(
+        Boolean,
+      ),
+    saveZip: ({ document: other, ...options }) =>
+      withPage(page => saveZip(page, { document: other, interfaceLanguage }, options)).then(
         Boolean,
       ),
     print: options => withPage(page => printPages(page, request, options)),

@@ -65,8 +65,17 @@ export async function batchesOf(
   pagesPerBatch: number,
 ): Promise<PageBatch[]> {
   const { width } = PAGE_BOXES[source.paper];
-  const links = typeset.pages.map(page => ({ links: linksOn(page, width) }));
-  const copies = typeset.pages.map(page => page.cloneNode(true) as Element);
+  const copies: Element[] = [];
+  const facts: PageBatch['pages'] = [];
+  typeset.pages.forEach((page, index) => {
+    const endsPart = typeset.pages[index + 1]?.hasAttribute('data-first') ?? true;
+    const padded = !!source.twoSided && endsPart && copies.length % 2 === 0;
+    copies.push(page.cloneNode(true) as Element);
+    facts.push({ links: linksOn(page, width), endsPart: endsPart && !padded });
+    if (!padded) return;
+    copies.push(page.cloneNode(false) as Element);
+    facts.push({ links: [], endsPart });
+  });
   const used = new Map(typeset.fonts.faces);
   if (isCjk(source.language) || isCjk(interfaceLanguage))
     includeCjkFont(copies[0], used, typeset.cjk);
@@ -84,7 +93,7 @@ export async function batchesOf(
     const css = faces.join('') + sheet + typeset.css + shareImages(pages);
     batches.push({
       html: `${head.markup}<style>${css}</style>${title.markup}<body>${pages.map(page => page.outerHTML).join('')}</body></html>`,
-      pages: links.slice(start, start + pagesPerBatch),
+      pages: facts.slice(start, start + pagesPerBatch),
     });
   }
   return batches;

@@ -38,20 +38,35 @@ function documentOf(job: number): Promise<PDFDocument> {
   return current.pdf;
 }
 
+export const loadPiece = (base64: string) => PDFDocument.load(fromBase64(base64), QUICKLY);
+
+export async function addPages(
+  pdf: PDFDocument,
+  source: PDFDocument,
+  indices: number[],
+  pages: PdfPiece['pages'],
+): Promise<void> {
+  (await pdf.copyPages(source, indices)).forEach((page, at) => {
+    pdf.addPage(page);
+    if (!page.node.Annots()?.size()) addLinks(page, pages[indices[at] ?? -1]?.links ?? []);
+  });
+}
+
+export function savedPdf(pdf: PDFDocument, title: string, language: string): Promise<Uint8Array> {
+  pdf.setTitle(title, { showInWindowTitleBar: true });
+  pdf.setLanguage(language);
+  return pdf.save({ objectsPerTick: Infinity, useObjectStreams: false });
+}
+
 export async function appendPdf({ job, base64, pages }: PdfPiece): Promise<void> {
   const pdf = await documentOf(job);
-  const source = await PDFDocument.load(fromBase64(base64), QUICKLY);
-  (await pdf.copyPages(source, source.getPageIndices())).forEach((page, index) => {
-    pdf.addPage(page);
-    if (!page.node.Annots()?.size()) addLinks(page, pages[index]?.links ?? []);
-  });
+  const source = await loadPiece(base64);
+  await addPages(pdf, source, source.getPageIndices(), pages);
 }
 
 export async function finishPdf({ job, title, language }: PdfDetails): Promise<string> {
   const pdf = await documentOf(job);
   if (current?.job === job) current = undefined;
   mergeEqualStreams(pdf.context);
-  pdf.setTitle(title, { showInWindowTitleBar: true });
-  pdf.setLanguage(language);
-  return toBase64(await pdf.save({ objectsPerTick: Infinity, useObjectStreams: false }));
+  return toBase64(await savedPdf(pdf, title, language));
 }

@@ -4,21 +4,27 @@ import { commonValues, letterFiller, neededFields } from '../../../documents/let
 import { letterDate } from '../../../documents/letters/letterDate';
 import { letterDocument } from '../../../documents/letters/letterDocument';
 import { calendarDay } from '../../../domain/dates/calendarDate';
+import { distinctFileNames } from '../../../domain/fileName';
+import { joinedCells, nameParts } from '../../../domain/letters/joinedColumns';
 import { inputsOf } from '../../../domain/letters/fields/inputs';
 import { kindOf } from '../../../domain/letters/fields/knownFields';
 import {
   matchColumns,
+  partsOf,
   rowValues,
+  withUsualColumns,
   type DateFields,
   type TableRow,
 } from '../../../domain/letters/mailMerge';
-import { withChosen } from '../../../domain/letters/mergeChoices';
+import { columnKeys, filterKey, partsIn, withChosen } from '../../../domain/letters/mergeChoices';
 import { recipientsOf } from '../../../domain/letters/recipients';
 import { pageOf, type Template } from '../../../domain/records/letter';
 import { useFillSources } from '../../../redux/queries/letters';
 import { usePaper, useWriting } from '../writing';
 import type { MergeChoices } from './useMergeChoices';
+import { useMergeSetup } from './useMergeSetup';
 import { useTable } from './useTable';
+import { useWorkbook } from './useWorkbook';
 
 /** What follows from a template and the user's choices: the table, its recipients and their letters. */
 export function useMerge(template: Template, choices: MergeChoices) {
@@ -27,8 +33,11 @@ export function useMerge(template: Template, choices: MergeChoices) {
   const sender = useFillSources({});
   const personal = sender.data?.resume?.personal;
   const fields = useMemo(() => inputsOf(template.body, language), [template, language]);
-  const reading = useTable(fields, choices);
+  const setup = useMergeSetup({ id: template.id, fields, language }, choices);
+  const { workbook, page: readerPage } = useWorkbook(choices, language);
+  const reading = useTable(fields, choices, workbook);
   const { table } = reading;
+  const headers = useMemo(() => table?.header.cells ?? [], [table]);
 
   const dates = useMemo<DateFields>(
     () => ({
@@ -36,25 +45,31 @@ export function useMerge(template: Template, choices: MergeChoices) {
         fields.filter(field => kindOf(field, language) === 'date').map(({ name }) => name),
       ),
       spell: day => letterDate(day, language, paper),
+      days: table?.days,
     }),
-    [fields, language, paper],
+    [fields, language, paper, table],
   );
 
   const mapping = useMemo(() => {
-    const headers = table?.header.cells ?? [];
     const texts = commonValues(
       fields,
       { today: calendarDay(Date.now()), language, personal },
       paper,
     );
-    return withChosen(matchColumns(fields, headers, texts), choices.sources, fields, headers);
-  }, [table, fields, language, personal, paper, choices.sources]);
+    const matched = withUsualColumns(
+      matchColumns(fields, headers, texts),
+      fields,
+      headers,
+      language,
+    );
+    return withChosen(matched, setup.sources, fields, headers);
+  }, [headers, fields, language, personal, paper, setup.sources]);
 
-  const recipients = useMemo(() => {
+  const everyone = useMemo(() => {
     const needed = new Set(neededFields(template.body, language).map(({ name }) => name));
     const deadlines = fields.filter(({ days }) => days !== undefined);
     const undated = (cells: string[]) => {
-      const values = rowValues(fields, mapping, cells);
+      const values = rowValues(fields, mapping, cells, dates);
       return deadlines.filter(
         ({ name }) => !values.get(name) && !letterDay(fields, values, language),
       );
@@ -75,8 +90,29 @@ export function useMerge(template: Template, choices: MergeChoices) {
       });
   }, [template, fields, mapping, dates, paper, language]);
 
+  const filterColumn = columnKeys(headers).indexOf(setup.filterBy ?? '');
+  const filter =
+    filterColumn < 0 ? undefined : { column: filterColumn, without: choices.filteredOut };
+  const recipients = everyone.filter(row => !filter?.without.has(filterKey(row, filter.column)));
+
+  const fileParts =
+    (setup.fileNames && partsIn(setup.fileNames, headers)) ??
+    [nameParts(headers, language), ...fields.map(({ name }) => partsOf(mapping.get(name)))].find(
+      parts => parts.length > 0,
+    ) ??
+    [];
+
   return {
-    ready: !!(sender.data || sender.error),
+    ready: setup.ready && !!(sender.data || sender.error),
+    setup,
+    readerPage,
+    filter,
+    fileParts,
+    fileNamesOf: (rows: TableRow[]) =>
+      distinctFileNames(
+        rows.map(({ cells }) => joinedCells(fileParts, cells) || template.name),
+        'pdf',
+      ),
     language,
     fields,
     reading,

@@ -1,32 +1,34 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { choose, type Choice } from '../../../../components/overlays/prompts';
 import { Row, RowGroup } from '../../../../components/controls/Row';
-import { TextField } from '../../../../components/controls/TextField';
-import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
+import { labelOf } from '../../../../domain/letters/fields';
+import type { Input } from '../../../../domain/letters/fields/inputs';
 import { kindOf } from '../../../../domain/letters/fields/knownFields';
-import { fills, spelledCell, type Source, type Table } from '../../../../domain/letters/mailMerge';
-import { truncate } from '../../../../domain/text';
-import { space } from '../../../../theme';
+import {
+  fills,
+  partsOf,
+  spelledCell,
+  type Source,
+  type Table,
+} from '../../../../domain/letters/mailMerge';
+import { useColumns } from '../useColumns';
 import type { Merge } from '../useMerge';
+import { ColumnsSheet } from './ColumnsSheet';
+import { FixedValue } from './FixedValue';
 
-type Props = {
-  merge: Merge;
-  table: Table;
-  onChange: (field: TemplateField, source: Source | null) => void;
-};
-
-const EXAMPLE_LENGTH = 60;
-
-export function MappingList({ merge, table, onChange }: Props) {
-  const { fields, mapping, dates, language } = merge;
+export function MappingList({ merge, table }: { merge: Merge; table: Table }) {
+  const { fields, mapping, dates, language, setup } = merge;
   const { t } = useTranslation();
-  const columnName = (column: number) =>
-    table.header.cells[column] || t('merge.unnamedColumn', { number: column + 1 });
+  const columns = useColumns(table);
+  const [joining, setJoining] = useState<Input>();
+  const onChange = (field: Input, source: Source | null) =>
+    setup.setSource(field, source, table.header.cells);
 
   /** Offered where a date field's column holds a day that would be spelled out. */
-  function dateChoice(field: TemplateField, source: Source | undefined) {
-    if (!source || 'text' in source || !dates.names.has(field.name)) return null;
+  function dateChoice(field: Input, source: Source | undefined) {
+    if (!source || !('column' in source) || !dates.names.has(field.name)) return null;
     const cell = table.rows
       .map(({ cells }) => cells[source.column] ?? '')
       .find(text => spelledCell(text, dates) !== text);
@@ -42,63 +44,76 @@ export function MappingList({ merge, table, onChange }: Props) {
     );
   }
 
-  async function chooseSource(field: TemplateField) {
+  async function chooseSource(field: Input) {
     const current = mapping.get(field.name);
     const typed = current && 'text' in current ? current : undefined;
-    const choices: Choice<Source | null>[] = [
-      ...table.header.cells.map((_, column) => ({
+    const several: Choice<'several'> = {
+      value: 'several',
+      label: t('merge.severalColumns'),
+      selected: !!current && 'parts' in current,
+    };
+    const choices: Choice<Source | null | 'several'>[] = [
+      ...columns.map(({ column, ...row }) => ({
+        ...row,
         value: { column },
-        label: columnName(column),
-        detail: truncate(
-          table.rows.find(({ cells }) => cells[column])?.cells[column] ?? '',
-          EXAMPLE_LENGTH,
-        ),
         selected: !!current && 'column' in current && current.column === column,
       })),
+      ...(['text', 'lines'].includes(kindOf(field, language)) ? [several] : []),
       { value: typed ?? { text: '' }, label: t('merge.sameText'), selected: !!typed },
       { value: null, label: t('merge.noColumn'), selected: !current },
     ];
     const source = await choose(labelOf(field), choices);
-    if (source !== undefined) onChange(field, source);
+    if (source === 'several') setJoining(field);
+    else if (source !== undefined) onChange(field, source);
+  }
+
+  function detailOf(field: Input, source: Source | undefined) {
+    if (!source) return t(field.spare ? 'merge.noColumn' : 'merge.unmatched');
+    if ('text' in source) return t(fills(source) ? 'merge.sameText' : 'merge.blankText');
+    const name = partsOf(source)
+      .map(({ column }) => columns[column]?.label)
+      .join(' + ');
+    return t('merge.column', { name });
   }
 
   return (
-    <RowGroup title={t('merge.mapping')}>
-      {fields.map(field => {
-        const source = mapping.get(field.name);
-        const detail = !source
-          ? t(field.spare ? 'merge.noColumn' : 'merge.unmatched')
-          : 'text' in source
-            ? t(fills(source) ? 'merge.sameText' : 'merge.blankText')
-            : t('merge.column', { name: columnName(source.column) });
-        return (
-          <View key={field.name}>
-            <Row
-              chevron
-              icon={fills(source) ? 'checkmark' : field.spare ? 'remove' : 'warning-outline'}
-              danger={!fills(source) && !field.spare}
-              label={labelOf(field)}
-              detail={detail}
-              onPress={() => void chooseSource(field)}
-            />
-            {dateChoice(field, source)}
-            {source && 'text' in source && (
-              <View style={styles.text}>
-                <TextField
-                  label={t('merge.textFor', { name: labelOf(field) })}
-                  multiline={kindOf(field, language) === 'lines'}
-                  value={source.text}
-                  onChangeText={text => onChange(field, { text })}
+    <>
+      <RowGroup title={t('merge.mapping')}>
+        {fields.map(field => {
+          const source = mapping.get(field.name);
+          return (
+            <View key={field.name}>
+              <Row
+                chevron
+                icon={fills(source) ? 'checkmark' : field.spare ? 'remove' : 'warning-outline'}
+                danger={!fills(source) && !field.spare}
+                label={labelOf(field)}
+                detail={detailOf(field, source)}
+                onPress={() => void chooseSource(field)}
+              />
+              {dateChoice(field, source)}
+              {source && 'text' in source && (
+                <FixedValue
+                  field={field}
+                  language={language}
+                  text={source.text}
+                  onChange={text => onChange(field, { text })}
                 />
-              </View>
-            )}
-          </View>
-        );
-      })}
-    </RowGroup>
+              )}
+            </View>
+          );
+        })}
+      </RowGroup>
+      {joining && (
+        <ColumnsSheet
+          title={labelOf(joining)}
+          makes={kindOf(joining, language) === 'lines' ? 'lines' : 'text'}
+          table={table}
+          parts={partsOf(mapping.get(joining.name))}
+          onChange={parts => onChange(joining, parts.length > 0 ? { parts } : null)}
+          onGone={() => setJoining(undefined)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { paddingHorizontal: space.md, paddingBottom: space.md },
-});

@@ -1,27 +1,28 @@
 import { partition } from 'es-toolkit/array';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/controls/Button';
 import { Notice } from '../../../../components/feedback/Notice';
-import { showError } from '../../../../components/feedback/notices';
-import { ProgressBar } from '../../../../components/feedback/ProgressBar';
-import { confirm } from '../../../../components/overlays/prompts';
+import { Loading } from '../../../../components/feedback/LoadState';
+import { ChipGroup } from '../../../../components/controls/ChipGroup';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { FormScreen } from '../../../../components/layout/Screen';
 import { Text } from '../../../../components/layout/Text';
-import { labelOf } from '../../../../domain/letters/fields';
-import { unmatchedFields, type TableRow } from '../../../../domain/letters/mailMerge';
-import { withSource } from '../../../../domain/letters/mergeChoices';
+import type { TableRow } from '../../../../domain/letters/mailMerge';
 import type { Template } from '../../../../domain/records/letter';
 import { describeError } from '../../../../i18n/describeError';
-import { radius } from '../../../../theme';
-import { PagePreview, type PagePreviewHandle } from '../../../shared/PagePreview';
+import { radius, space } from '../../../../theme';
+import { PagePreview } from '../../../shared/PagePreview';
+import { useExport } from '../useExport';
 import { useMerge } from '../useMerge';
 import type { MergeChoices } from '../useMergeChoices';
 import { EncodingChoice } from './EncodingChoice';
+import { ExportBar } from './ExportBar';
+import { ExportOptions } from './ExportOptions';
 import { MappingList } from './MappingList';
 import { RecipientList } from './RecipientList';
+import { RowFilter } from './RowFilter';
 import { RowPreview } from './RowPreview';
 import { TableReport } from './TableReport';
 
@@ -32,14 +33,11 @@ type Props = { template: Template; choices: MergeChoices; onChangeTemplate: () =
 export function MergeJob({ template, choices, onChangeTemplate }: Props) {
   const { t } = useTranslation();
   const merge = useMerge(template, choices);
-  const { fields, reading, mapping, recipients, ticked, documentOf } = merge;
-  const { table, error } = reading;
+  const { fields, reading, readerPage, recipients, ticked, documentOf } = merge;
+  const { table, error, sheets = [] } = reading;
   const { file, leftOut, change } = choices;
   const [previewed, setPreviewed] = useState<TableRow>();
-  const preview = useRef<PagePreviewHandle>(null);
-  const [job, setJob] = useState<AbortController>();
-  const [progress, setProgress] = useState(0);
-  useEffect(() => () => job?.abort(), [job]);
+  const exporting = useExport(merge);
 
   // A tick further down must not lay the preview out again.
   const firstCells = JSON.stringify(ticked.slice(0, PREVIEW_ROWS).map(({ cells }) => ({ cells })));
@@ -48,64 +46,15 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
     return rows.length > 0 ? documentOf(rows) : undefined;
   }, [documentOf, firstCells]);
 
-  async function exportTicked() {
-    const names = unmatchedFields(fields, mapping).map(labelOf).join(', ');
-    const question = {
-      title: t('merge.confirmEmpty'),
-      message: t('merge.confirmEmptyHint', { names }),
-      confirmLabel: t('merge.leaveEmpty'),
-    };
-    if (names && !(await confirm(question))) return;
-    const controller = new AbortController();
-    setProgress(0);
-    setJob(controller);
-    try {
-      await preview.current?.savePdf({
-        document: documentOf(ticked),
-        signal: controller.signal,
-        onProgress: setProgress,
-      });
-    } finally {
-      setJob(current => (current === controller ? undefined : current));
-    }
-  }
-
   const [doubtful, others] = partition(recipients, ({ doubts }) => doubts.length > 0);
-  const toCheck = doubtful.filter(({ key }) => !leftOut.has(key)).length;
   const list = {
     leftOut,
     onChange: (keys: typeof leftOut) => change({ leftOut: keys }),
     onPreview: setPreviewed,
   };
 
-  const footer = job ? (
-    <>
-      <ProgressBar label={t('merge.progress')} fraction={progress} />
-      <Button kind="tinted" label={t('common.cancel')} onPress={() => setJob(undefined)} />
-    </>
-  ) : (
-    recipients.length > 0 && (
-      <>
-        <Text
-          aria-live="polite"
-          variant="meta"
-          tone={toCheck > 0 ? 'error' : 'quiet'}
-          style={styles.summary}
-        >
-          {t(toCheck > 0 ? 'merge.tickedToCheck' : 'merge.ticked', {
-            ticked: ticked.length,
-            total: recipients.length,
-            toCheck,
-          })}
-        </Text>
-        <Button
-          icon="download-outline"
-          label={t('common.exportPdf')}
-          disabled={!firstRows}
-          onPress={() => void exportTicked().catch(showError)}
-        />
-      </>
-    )
+  const footer = !!table?.rows.length && merge.ready && (
+    <ExportBar merge={merge} exporting={exporting} />
   );
 
   return (
@@ -123,23 +72,39 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
         kind={table ? 'tinted' : 'filled'}
         icon="folder-open-outline"
         label={t('merge.chooseFile')}
-        disabled={!!job || !merge.ready}
+        disabled={exporting.progress !== undefined || !merge.ready}
         onPress={choices.chooseFile}
       />
-      {!table && !reading.encodings && <Text tone="quiet">{t('merge.fileHint')}</Text>}
+      {readerPage}
+      {readerPage && <Loading />}
+      {!file && <Text tone="quiet">{t('merge.fileHint')}</Text>}
+      {sheets.length > 1 && (
+        <View style={styles.sheets}>
+          <Text role="heading" aria-level={2} variant="label" tone="quiet">
+            {t('merge.sheet')}
+          </Text>
+          <ChipGroup
+            label={t('merge.sheet')}
+            options={sheets.map(value => ({ value, label: value }))}
+            value={reading.sheet}
+            onChange={sheet => change({ sheet })}
+          />
+        </View>
+      )}
       {error ? <Notice kind="error" message={describeError(error)} /> : null}
       <EncodingChoice reading={reading} onChange={encoding => change({ encoding })} />
       {table && file && (
         <TableReport name={file.name} table={table} onHeader={header => change({ header })} />
       )}
-      {table && fields.length > 0 && (
-        <MappingList
-          merge={merge}
-          table={table}
-          onChange={(field, source) =>
-            change({ sources: withSource(choices.sources, field, source, table.header.cells) })
-          }
-        />
+      {table && merge.ready && (
+        <>
+          <RowFilter
+            merge={merge}
+            table={table}
+            onChange={filteredOut => change({ filteredOut })}
+          />
+          {fields.length > 0 && <MappingList merge={merge} table={table} />}
+        </>
       )}
       <RecipientList title={t('merge.doubtful')} recipients={doubtful} {...list} />
       {firstRows && (
@@ -148,10 +113,11 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
             {t('merge.preview')}
           </Text>
           <View style={styles.preview}>
-            <PagePreview ref={preview} document={firstRows} />
+            <PagePreview ref={exporting.preview} document={firstRows} />
           </View>
         </>
       )}
+      {table && firstRows && <ExportOptions merge={merge} table={table} />}
       <RecipientList
         title={t(doubtful.length > 0 ? 'merge.otherRecipients' : 'merge.recipients')}
         recipients={others}
@@ -169,6 +135,6 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { textAlign: 'center' },
+  sheets: { gap: space.sm },
   preview: { height: 520, borderRadius: radius.card, overflow: 'hidden' },
 });

@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showError } from '../../../components/feedback/notices';
+import { confirm } from '../../../components/overlays/prompts';
+import { labelOf } from '../../../domain/letters/fields';
+import { unmatchedFields } from '../../../domain/letters/mailMerge';
+import type { PagePreviewHandle } from '../../shared/PagePreview';
+import type { Merge } from './useMerge';
+
+/** Exports the ticked rows through the page that previews them. */
+export function useExport(merge: Merge) {
+  const { t } = useTranslation();
+  const { fields, mapping, ticked, setup, documentOf, fileNamesOf } = merge;
+  const preview = useRef<PagePreviewHandle>(null);
+  const [job, setJob] = useState<AbortController>();
+  const [progress, setProgress] = useState(0);
+  useEffect(() => () => job?.abort(), [job]);
+
+  async function exportTicked(format: 'pdf' | 'zip') {
+    const names = unmatchedFields(fields, mapping).map(labelOf).join(', ');
+    const question = {
+      title: t('merge.confirmEmpty'),
+      message: t('merge.confirmEmptyHint', { names }),
+      confirmLabel: t('merge.leaveEmpty'),
+    };
+    if (names && !(await confirm(question))) return;
+    const controller = new AbortController();
+    setProgress(0);
+    setJob(controller);
+    try {
+      setup.remember();
+      const document = documentOf(ticked);
+      const options = { signal: controller.signal, onProgress: setProgress };
+      await (format === 'zip'
+        ? preview.current?.saveZip({ ...options, document, names: fileNamesOf(ticked) })
+        : preview.current?.savePdf({
+            ...options,
+            document: { ...document, twoSided: setup.twoSided },
+          }));
+    } finally {
+      setJob(current => (current === controller ? undefined : current));
+    }
+  }
+
+  return {
+    preview,
+    progress: job ? progress : undefined,
+    start: (format: 'pdf' | 'zip') => void exportTicked(format).catch(showError),
+    cancel: () => setJob(undefined),
+  };
+}
