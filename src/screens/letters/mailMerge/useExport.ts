@@ -29,7 +29,7 @@ export function useExport(merge: Merge) {
     setJob(controller);
     try {
       setup.remember();
-      const document = documentOf(ticked);
+      const document = documentOf(await merge.takeNumbers());
       const options = { signal: controller.signal, onProgress: setProgress };
       await (format === 'zip'
         ? preview.current?.saveZip({ ...options, document, names: fileNamesOf(ticked) })

@@ -18,11 +18,14 @@ import {
 } from '../../../domain/letters/mailMerge';
 import { columnKeys, filterKey, partsIn, withChosen } from '../../../domain/letters/mergeChoices';
 import { recipientsOf } from '../../../domain/letters/recipients';
+import { isRunningNumber } from '../../../domain/letters/runningNumbers';
+import { withSender } from '../../../domain/letters/senders';
 import { pageOf, type Template } from '../../../domain/records/letter';
-import { useFillSources } from '../../../redux/queries/letters';
+import { useSenderChoice } from '../senders/useSenderChoice';
 import { usePaper, useWriting } from '../writing';
 import type { MergeChoices } from './useMergeChoices';
 import { useMergeSetup } from './useMergeSetup';
+import { useRowNumbers, type NumberedRow } from './useRowNumbers';
 import { useTable } from './useTable';
 import { useWorkbook } from './useWorkbook';
 
@@ -30,9 +33,15 @@ import { useWorkbook } from './useWorkbook';
 export function useMerge(template: Template, choices: MergeChoices) {
   const paper = usePaper(template);
   const { language } = useWriting(template);
-  const sender = useFillSources({});
-  const personal = sender.data?.resume?.personal;
-  const fields = useMemo(() => inputsOf(template.body, language), [template, language]);
+  const senderChoice = useSenderChoice();
+  const { sender, personal } = senderChoice;
+  const fields = useMemo(
+    () =>
+      inputsOf(template.body, language).map(field =>
+        isRunningNumber(field) ? { ...field, spare: true } : field,
+      ),
+    [template, language],
+  );
   const setup = useMergeSetup({ id: template.id, fields, language }, choices);
   const { workbook, page: readerPage } = useWorkbook(choices, language);
   const reading = useTable(fields, choices, workbook);
@@ -53,7 +62,7 @@ export function useMerge(template: Template, choices: MergeChoices) {
   const mapping = useMemo(() => {
     const texts = commonValues(
       fields,
-      { today: calendarDay(Date.now()), language, personal },
+      { today: calendarDay(Date.now()), language, sender, personal },
       paper,
     );
     const matched = withUsualColumns(
@@ -63,7 +72,7 @@ export function useMerge(template: Template, choices: MergeChoices) {
       language,
     );
     return withChosen(matched, setup.sources, fields, headers);
-  }, [headers, fields, language, personal, paper, setup.sources]);
+  }, [headers, fields, language, sender, personal, paper, setup.sources]);
 
   const everyone = useMemo(() => {
     const needed = new Set(neededFields(template.body, language).map(({ name }) => name));
@@ -80,20 +89,27 @@ export function useMerge(template: Template, choices: MergeChoices) {
 
   const documentOf = useMemo(() => {
     const fill = letterFiller(template.body, { language, paper });
-    return (rows: Pick<TableRow, 'cells'>[]) =>
+    return (rows: Pick<NumberedRow, 'cells' | 'numbers'>[]) =>
       letterDocument({
-        ...pageOf(template),
+        ...withSender(pageOf(template), template.body, sender),
         title: template.name,
         language,
         paper,
-        bodies: rows.map(({ cells }) => fill(rowValues(fields, mapping, cells, dates))),
+        bodies: rows.map(({ cells, numbers = [] }) =>
+          fill(new Map([...rowValues(fields, mapping, cells, dates), ...numbers])),
+        ),
       });
-  }, [template, fields, mapping, dates, paper, language]);
+  }, [template, sender, fields, mapping, dates, paper, language]);
 
   const filterColumn = columnKeys(headers).indexOf(setup.filterBy ?? '');
   const filter =
     filterColumn < 0 ? undefined : { column: filterColumn, without: choices.filteredOut };
   const recipients = everyone.filter(row => !filter?.without.has(filterKey(row, filter.column)));
+  const numbering = useRowNumbers(
+    fields,
+    mapping,
+    recipients.filter(({ key }) => !choices.leftOut.has(key)),
+  );
 
   const fileParts =
     (setup.fileNames && partsIn(setup.fileNames, headers)) ??
@@ -103,7 +119,8 @@ export function useMerge(template: Template, choices: MergeChoices) {
     [];
 
   return {
-    ready: setup.ready && !!(sender.data || sender.error),
+    ready: setup.ready && senderChoice.ready,
+    senderChoice,
     setup,
     readerPage,
     filter,
@@ -119,7 +136,8 @@ export function useMerge(template: Template, choices: MergeChoices) {
     dates,
     mapping,
     recipients,
-    ticked: recipients.filter(({ key }) => !choices.leftOut.has(key)),
+    ticked: numbering.rows,
+    takeNumbers: numbering.take,
     documentOf,
   };
 }

@@ -13,6 +13,7 @@ import {
   type Source,
   type Table,
 } from '../../../../domain/letters/mailMerge';
+import { isRunningNumber } from '../../../../domain/letters/runningNumbers';
 import { useColumns } from '../useColumns';
 import type { Merge } from '../useMerge';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -60,7 +61,11 @@ export function MappingList({ merge, table }: { merge: Merge; table: Table }) {
       })),
       ...(['text', 'lines'].includes(kindOf(field, language)) ? [several] : []),
       { value: typed ?? { text: '' }, label: t('merge.sameText'), selected: !!typed },
-      { value: null, label: t('merge.noColumn'), selected: !current },
+      {
+        value: null,
+        label: t(isRunningNumber(field) ? 'merge.nextNumbers' : 'merge.noColumn'),
+        selected: !current,
+      },
     ];
     const source = await choose(labelOf(field), choices);
     if (source === 'several') setJoining(field);
@@ -68,6 +73,7 @@ export function MappingList({ merge, table }: { merge: Merge; table: Table }) {
   }
 
   function detailOf(field: Input, source: Source | undefined) {
+    if (!source && isRunningNumber(field)) return t('merge.nextNumbers');
     if (!source) return t(field.spare ? 'merge.noColumn' : 'merge.unmatched');
     if ('text' in source) return t(fills(source) ? 'merge.sameText' : 'merge.blankText');
     const name = partsOf(source)
@@ -81,12 +87,13 @@ export function MappingList({ merge, table }: { merge: Merge; table: Table }) {
       <RowGroup title={t('merge.mapping')}>
         {fields.map(field => {
           const source = mapping.get(field.name);
+          const isFilled = fills(source) || (!source && isRunningNumber(field));
           return (
             <View key={field.name}>
               <Row
                 chevron
-                icon={fills(source) ? 'checkmark' : field.spare ? 'remove' : 'warning-outline'}
-                danger={!fills(source) && !field.spare}
+                icon={isFilled ? 'checkmark' : field.spare ? 'remove' : 'warning-outline'}
+                danger={!isFilled && !field.spare}
                 label={labelOf(field)}
                 detail={detailOf(field, source)}
                 onPress={() => void chooseSource(field)}

@@ -9,14 +9,17 @@ import { ChipGroup } from '../../../../components/controls/ChipGroup';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { FormScreen } from '../../../../components/layout/Screen';
 import { Text } from '../../../../components/layout/Text';
-import type { TableRow } from '../../../../domain/letters/mailMerge';
+import type { Recipient } from '../../../../domain/letters/recipients';
+import { asksForSender } from '../../../../domain/letters/senders';
 import type { Template } from '../../../../domain/records/letter';
 import { describeError } from '../../../../i18n/describeError';
 import { radius, space } from '../../../../theme';
 import { PagePreview } from '../../../shared/PagePreview';
+import { SenderChooser } from '../../senders/SenderChooser';
 import { useExport } from '../useExport';
 import { useMerge } from '../useMerge';
 import type { MergeChoices } from '../useMergeChoices';
+import type { NumberedRow } from '../useRowNumbers';
 import { EncodingChoice } from './EncodingChoice';
 import { ExportBar } from './ExportBar';
 import { ExportOptions } from './ExportOptions';
@@ -36,13 +39,15 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
   const { fields, reading, readerPage, recipients, ticked, documentOf } = merge;
   const { table, error, sheets = [] } = reading;
   const { file, leftOut, change } = choices;
-  const [previewed, setPreviewed] = useState<TableRow>();
+  const [previewed, setPreviewed] = useState<NumberedRow>();
   const exporting = useExport(merge);
 
   // A tick further down must not lay the preview out again.
-  const firstCells = JSON.stringify(ticked.slice(0, PREVIEW_ROWS).map(({ cells }) => ({ cells })));
+  const firstCells = JSON.stringify(
+    ticked.slice(0, PREVIEW_ROWS).map(({ cells, numbers }) => ({ cells, numbers })),
+  );
   const firstRows = useMemo(() => {
-    const rows = JSON.parse(firstCells) as Pick<TableRow, 'cells'>[];
+    const rows = JSON.parse(firstCells) as Pick<NumberedRow, 'cells' | 'numbers'>[];
     return rows.length > 0 ? documentOf(rows) : undefined;
   }, [documentOf, firstCells]);
 
@@ -50,7 +55,7 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
   const list = {
     leftOut,
     onChange: (keys: typeof leftOut) => change({ leftOut: keys }),
-    onPreview: setPreviewed,
+    onPreview: (row: Recipient) => setPreviewed(ticked.find(({ key }) => key === row.key) ?? row),
   };
 
   const footer = !!table?.rows.length && merge.ready && (
@@ -103,6 +108,7 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
             table={table}
             onChange={filteredOut => change({ filteredOut })}
           />
+          {asksForSender(fields, merge.language) && <SenderChooser choice={merge.senderChoice} />}
           {fields.length > 0 && <MappingList merge={merge} table={table} />}
         </>
       )}

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../../components/overlays/Sheet';
-import type { TableRow } from '../../../../domain/letters/mailMerge';
 import { radius } from '../../../../theme';
 import { PagePreview } from '../../../shared/PagePreview';
 import type { Merge } from '../useMerge';
+import type { NumberedRow } from '../useRowNumbers';
 
-type Props = Pick<Merge, 'documentOf'> & { row: TableRow; onGone: () => void };
+type Props = Pick<Merge, 'documentOf'> & { row: NumberedRow; onGone: () => void };
 
 /** One row's letter, over the list, which keeps its place. */
 export function RowPreview({ row, documentOf, onGone }: Props) {
