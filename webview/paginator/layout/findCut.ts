@@ -25,6 +25,7 @@ interface Band {
 }
 
 const TOLERANCE = 0.5;
+const ROUNDING = 1.5;
 const MIN_LINES = 2;
 /** A table row up to this share of a page is not divided. */
 const WHOLE_ROW = 0.25;
@@ -117,7 +118,11 @@ function cutBlock(block: HTMLElement, limit: number, rules: Rules): Verdict {
       return 'moves';
   }
   const edge = parseFloat(style.paddingBottom) + parseFloat(style.borderBottomWidth);
-  return findCut(block, limit - edge, rules);
+  const verdict = findCut(block, limit - edge, rules);
+  // A line is measured to the pixel, so the last can seem to fit where its box does not.
+  return verdict === 'stays' && !rules.forced
+    ? findCut(block, limit - edge - ROUNDING, rules)
+    : verdict;
 }
 
 function cutBand(parent: Element, band: Band, limit: number, rules: Rules): Verdict {
