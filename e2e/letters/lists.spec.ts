@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { workbookFile } from '../../src/importers/sheets/testing/workbookFile';
-import { button, chooseFile, download, expect, field, test } from '../support/app';
-import { paragraphs, seed } from '../support/backup';
+import { button, chooseFile, download, expect, field, pickFromMenu, test } from '../support/app';
+import { backupOf, importBackup, paragraphs, seed } from '../support/backup';
 import { chooseCsv, openMailMerge } from '../support/mailMerge';
 import { readPdf } from '../support/pdf';
 
@@ -117,10 +118,44 @@ test('chosen columns make an address and the file names, and long letters are pa
   await tick(page, 'ZIP').click();
   await button(page, 'Done').click();
   const files = unzipSync((await download(page, button(page, 'One PDF each'))).bytes);
-  expect(Object.keys(files)).toEqual(rows.map((_, at) => `Elm ${at} Troy.pdf`));
-  expect(await textsOf(files['Elm 1 Troy.pdf'])).toHaveLength(1);
-  expect(await textsOf(files['Elm 48 Troy.pdf'])).toEqual([
+  expect(Object.keys(files)).toEqual(rows.map((_, at) => `Elm ${at}, Troy.pdf`));
+  expect(await textsOf(files['Elm 1, Troy.pdf'])).toHaveLength(1);
+  expect(await textsOf(files['Elm 48, Troy.pdf'])).toEqual([
     expect.stringMatching(/^Elm 48/),
     expect.stringMatching(/End$/),
+  ]);
+});
+
+test('the chosen sender signs, and only exported letters take a running number, once each', async ({
+  page,
+}) => {
+  const content = [
+    line(slot({ name: 'no', kind: 'number', example: 'F-001' }), text(' {{name}} {{sender_name}}')),
+  ];
+  const backup = backupOf({ templates: [{ name: 'Fee', body: { type: 'doc', content } }] });
+  const { updatedAt } = backup.templates[0];
+  const senders = ['Club', 'Me'].map(name => ({
+    id: randomUUID(),
+    name,
+    fullName: `${name} Ltd`,
+    updatedAt,
+    deleted: false,
+  }));
+  await importBackup(page, { ...backup, senders });
+  await openMailMerge(page, 'Fee');
+  await chooseCsv(page, 'name\nAnn\nBo\nCy');
+  await pickFromMenu(page, 'Sender', 'Me');
+  await expect(page.frameLocator('iframe:not([inert])').getByText('F-002 Bo Me Ltd')).toHaveCount(
+    1,
+  );
+  await tick(page, 'Bo').click();
+  await pickFromMenu(page, 'Sender', 'Club');
+  const exported = async () => textsOf((await download(page, button(page, 'Export PDF'))).bytes);
+  expect(await exported()).toEqual(['F-001 Ann Club Ltd', 'F-002 Cy Club Ltd']);
+  await tick(page, 'Bo').click();
+  expect(await exported()).toEqual([
+    'F-001 Ann Club Ltd',
+    'F-003 Bo Club Ltd',
+    'F-002 Cy Club Ltd',
   ]);
 });

@@ -116,7 +116,7 @@ export function useMerge(template: Template, choices: MergeChoices) {
     [nameParts(headers, language), ...fields.map(({ name }) => partsOf(mapping.get(name)))].find(
       parts => parts.length > 0,
     ) ??
-    [];
+    partsOf({ column: 0 });
 
   return {
     ready: setup.ready && senderChoice.ready,
