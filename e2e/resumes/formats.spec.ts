@@ -3,24 +3,9 @@ import { german } from '../../src/documents/resume/testing/resumes';
 import { button, expect, field, fillIn, openTab, pickFromMenu, test } from '../support/app';
 import { exportedBackup } from '../support/backup';
 import { addEntry, openResume, printedPages, savedPdf } from '../support/resumes';
+import { sign } from '../support/signature';
 
 test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
-
-async function sign(page) {
-  const pad = page.frameLocator('iframe[title="Signature pad"]').locator('canvas');
-  await pad.waitFor();
-  const { x, y } = await pad.boundingBox();
-  const finger = await page.context().newCDPSession(page);
-  const touch = (type, ...touchPoints) =>
-    finger.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', { x: x + 50, y: y + 130 });
-  for (let step = 1; step <= 40; step++)
-    await touch('touchMove', {
-      x: x + 50 + step * 5 + Math.cos(step) * 14,
-      y: y + 110 + Math.sin(step) * 30,
-    });
-  await touch('touchEnd');
-}
 
 test('one résumé gives a 履歴書 and a 職務経歴書, and says what each leaves out', async ({
   page,

@@ -5,6 +5,7 @@ export const letterScreens: Screens = {
   LetterEditor: () => import('../screens/letters/LetterEditorScreen'),
   LetterPreview: () => import('../screens/letters/LetterPreviewScreen'),
   LetterFill: () => import('../screens/letters/LetterFillScreen'),
+  WriteAgain: () => import('../screens/letters/WriteAgainScreen'),
   SenderList: () => import('../screens/letters/senders/SenderListScreen'),
   SenderEditor: () => import('../screens/letters/senders/SenderEditorScreen'),
   TemplateFill: () => import('../screens/letters/templates/TemplateFillScreen'),

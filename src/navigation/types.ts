@@ -29,6 +29,7 @@ export type Routes = {
   LetterEditor: { id: string };
   LetterPreview: { id: string };
   LetterFill: { id: string };
+  WriteAgain: { id: string };
   SenderList: undefined;
   SenderEditor: { id: string };
   Gallery: { makes: 'letter' | 'template' };

@@ -1,12 +1,17 @@
+import { sql as raw } from 'kysely';
 import { newId } from '../../domain/ids';
-import type { Language } from '../../domain/language';
+import { languageOf, type Language } from '../../domain/language';
+import { recipientsIn } from '../../domain/letters/earlierAnswers';
+import { inUse, numberText } from '../../domain/letters/runningNumbers';
 import type { Conflict, Stamp } from '../../domain/records/common';
 import type { Content } from '../../domain/records/kinds';
-import type { Template } from '../../domain/records/letter';
+import type { Filling, Template } from '../../domain/records/letter';
+import { searchWords } from '../../domain/records/searchText';
 import { loadStarter } from '../../documents/starters/loadStarter';
 import type { Starter } from '../../documents/starters/starter';
 import type { Database } from '../database';
 import { findLive } from '../records';
+import { takenNumbers, takeNumbersOf } from './numbers';
 import { listResumes } from './resumes';
 import { markUsed } from './templates';
 
@@ -16,17 +21,23 @@ export interface LetterSummary {
   updatedAt: string;
   conflictField: Conflict['field'] | null;
   application?: { company: string; role: string };
+  /** Its running number. */
+  number?: string;
+  /** It has answers to write again from. */
+  filled: number;
 }
 
-/** Live letters, the latest change first. */
-export async function listLetters({ sql }: Database): Promise<LetterSummary[]> {
-  const letters = await sql
+/** Live letters whose title or text has all the words of `search`, the latest change first. */
+export async function listLetters({ sql }: Database, search = ''): Promise<LetterSummary[]> {
+  let query = sql
     .selectFrom('letters')
     .select(['id', 'title', 'updatedAt', 'conflictField'])
+    .select(raw<number>`instr(data, '"filling":') > 0`.as('filled'))
     .$narrowType<Pick<LetterSummary, 'conflictField'>>()
-    .where('deleted', '=', 0)
-    .orderBy('updatedAt', 'desc')
-    .execute();
+    .where('deleted', '=', 0);
+  for (const word of searchWords(search))
+    query = query.where(raw<boolean>`instr(search, ${word}) > 0`);
+  const letters = await query.orderBy('updatedAt', 'desc').execute();
   const linked = await sql
     .selectFrom('applications')
     .select(['letterId', 'company', 'role'])
@@ -36,10 +47,40 @@ export async function listLetters({ sql }: Database): Promise<LetterSummary[]> {
   const applications = new Map(
     linked.map(({ letterId, ...application }) => [letterId, application]),
   );
-  return letters.map(letter => ({ ...letter, application: applications.get(letter.id) }));
+  const numbers = new Map(
+    inUse(await takenNumbers({ sql })).map(taken => [
+      taken.letterId,
+      numberText(taken, taken.first),
+    ]),
+  );
+  return letters.map(letter => ({
+    ...letter,
+    application: applications.get(letter.id),
+    number: numbers.get(letter.id),
+  }));
 }
 
-/** Stores a letter and gives its id. With `applicationId` it becomes that application's cover letter in the same step. */
+/** Keeps a form's opening quick, however many letters there are. */
+const RECENT_LETTERS = 300;
+
+/** The addressees of the latest live letters. */
+export async function earlierRecipients({ sql }: Database) {
+  const rows = await sql
+    .selectFrom('letters')
+    .select(raw<string>`json_extract(data, '$.filling', '$.language')`.as('parts'))
+    .where('deleted', '=', 0)
+    .orderBy('updatedAt', 'desc')
+    .limit(RECENT_LETTERS)
+    .execute();
+  return recipientsIn(
+    rows.flatMap(({ parts }) => {
+      const [filling, language] = JSON.parse(parts) as [Filling | null, string];
+      return filling ? { filling, language: languageOf(language) } : [];
+    }),
+  );
+}
+
+/** Stores a letter, takes its running numbers and gives its id. With `applicationId` it becomes that application's cover letter in the same step. */
 export function createLetter(
   database: Database,
   letter: Omit<Content<'letters'>, 'id'>,
@@ -48,6 +89,7 @@ export function createLetter(
   return database.write(async change => {
     const application = await findLive(change.sql, 'applications', letter.applicationId);
     await change.save('letters', { ...letter, id, applicationId: application?.id });
+    await takeNumbersOf(change, id, letter.filling);
     if (letter.templateId) await markUsed(change, letter.templateId);
     if (application) await change.update('applications', application.id, { letterId: id });
     return id;

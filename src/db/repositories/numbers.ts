@@ -2,6 +2,7 @@ import { newId } from '../../domain/ids';
 import { listFields, type TemplateField } from '../../domain/letters/fields';
 import {
   clashesIn,
+  inUse,
   isRunningNumber,
   nextNumbering,
   numberingOf,
@@ -38,7 +39,7 @@ export async function takeNumbersOf(change: Change, letterId: string, filling?: 
   for (const { name } of listFields(filling.source).filter(isRunningNumber)) {
     const value = filling.answers.find(answer => answer.name === name)?.value ?? '';
     const numbering = numberingOf(value, change.author.now());
-    const takings = takingsOf(await takenNumbers(change), name, value);
+    const takings = takingsOf(inUse(await takenNumbers(change)), name, value);
     if (numbering && !takings.some(taking => taking.letterId === letterId))
       await take(change, name, numbering, 1, letterId);
   }

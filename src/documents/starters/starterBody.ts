@@ -18,6 +18,7 @@ const SPECS: Record<string, Partial<TemplateField>> = {
   interview_date: { kind: 'date' },
   applied_date: { kind: 'date' },
   last_day: { kind: 'date' },
+  invoice_number: { kind: 'number' },
   due_date: { kind: 'date', days: 14 },
   pronoun: { kind: 'choice' },
   work: { kind: 'switch', on: true },

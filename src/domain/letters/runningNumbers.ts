@@ -1,7 +1,7 @@
 import { maxBy, sortBy } from 'es-toolkit/array';
 import { groupBy } from '../../utils/collections';
 import type { TakenNumbers } from '../records/takenNumbers';
-import type { TemplateField } from './fields';
+import type { TemplateField, Values } from './fields';
 
 /** A number as it is written: `2027-` + 7 in three digits + nothing. */
 export type Numbering = Pick<TakenNumbers, 'before' | 'after' | 'digits' | 'first'>;
@@ -74,6 +74,25 @@ export const numbersFrom = (numbering: Numbering, count: number) =>
 export const numbersFor = (taken: readonly TakenNumbers[], field: TemplateField, count: number) =>
   numbersFrom(nextNumbering(taken, field), count);
 
+/** The next number of each running field, by name, in the series of its `earlier` answer. */
+export const nextNumbers = (
+  taken: readonly TakenNumbers[],
+  fields: readonly TemplateField[],
+  earlier: Values,
+) =>
+  fields.filter(isRunningNumber).map(field => {
+    const next = nextNumbering(taken, field, earlier.get(field.name));
+    return [field.name, numberText(next, next.first)] as const;
+  });
+
+/** Without the numbers that a letter has given up for others. Those are still never offered again. */
+export function inUse(taken: readonly TakenNumbers[]): TakenNumbers[] {
+  const byHolder = sortBy(taken, ['takenAt', 'first']).map(
+    taking => [`${taking.letterId ?? taking.id} ${taking.field}`, taking] as const,
+  );
+  return [...new Map(byHolder).values()];
+}
+
 /** Who has taken this number. */
 export function takingsOf(taken: readonly TakenNumbers[], field: string, text: string) {
   const number = numberingOf(text);
@@ -95,11 +114,10 @@ export interface Clash {
 /** The numbers that were taken twice, of which the user does not know yet. */
 export function clashesIn(taken: readonly TakenNumbers[]): Clash[] {
   const clashes: Clash[] = [];
-  for (const series of groupBy(taken, seriesOf).values()) {
+  for (const series of groupBy(inUse(taken), seriesOf).values()) {
     let furthest: TakenNumbers | undefined;
     for (const next of sortBy(series, ['first', 'takenAt', 'id'])) {
-      const isSameLetter = !!next.letterId && next.letterId === furthest?.letterId;
-      if (furthest && next.first <= furthest.last && !next.noted && !isSameLetter) {
+      if (furthest && next.first <= furthest.last && !next.noted) {
         const ends = new Set([next.first, Math.min(next.last, furthest.last)]);
         clashes.push({
           id: next.id,

@@ -2,7 +2,6 @@ import type { Language } from '../language';
 import type { Letter, LetterPage } from '../records/letter';
 import type { Sender, SenderDetails } from '../records/sender';
 import type { RichText } from '../richText/richText';
-import { joined } from '../text';
 import type { TemplateField, Values } from './fields';
 import { meaningOf } from './fields/knownFields';
 import { SENDER_FIELDS } from './fields/suggestedValues';
@@ -68,4 +67,4 @@ export const footerFrom = ({ fullName, address, phone, email, bank, tax }: Sende
     [fullName, address],
     [phone, email],
     [bank, tax],
-  ].map(lines => joined(lines, '\n'));
+  ].map(lines => lines.filter(line => line?.trim()).join('\n'));

@@ -25,10 +25,13 @@ test('a file carries the template and nothing about the device', () => {
     sourcePdfName: 'private.pdf',
     favourite: true,
     signatureUri: 'data:,',
+    footer: ['IBAN DE02'],
     later: 1,
   };
-  const text = templateFileText({ ...template, ...own }, { withSignature: false });
+  const text = templateFileText({ ...template, ...own }, []);
   expect(JSON.parse(text).template).toEqual(template);
+  const ticked = templateFileText({ ...template, ...own }, ['footer']);
+  expect(parseTemplateFile(Buffer.from(ticked))).toEqual({ ...template, footer: own.footer });
   expect(parseTemplateFile(Buffer.from(`\ufeff${text}\r\n`))).toEqual(template);
 });
 

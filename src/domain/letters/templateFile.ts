@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { BACKUP_FORMAT } from '../backup/format';
 import { imageOf } from '../images/storedImage';
@@ -25,16 +27,18 @@ function sharedPart(template: Template) {
 
 export type SharedTemplate = ReturnType<typeof sharedPart>;
 
+/** What may be the user's own, and goes into a file only when ticked. A footer tends to hold bank details. */
+const PRIVATE_PARTS = ['signatureUri', 'footer'] as const;
+export type PrivatePart = (typeof PRIVATE_PARTS)[number];
+
+export const privatePartsOf = (template: Template) => PRIVATE_PARTS.filter(part => template[part]);
+
 /** The text of a template's file. Its images must be `data:` URIs already. */
-export function templateFileText(
-  template: Template,
-  { withSignature }: { withSignature: boolean },
-) {
-  const signatureUri = withSignature ? template.signatureUri : undefined;
+export function templateFileText(template: Template, ticked: readonly PrivatePart[]) {
   return JSON.stringify({
     format: TEMPLATE_FORMAT,
     version: VERSION,
-    template: { ...sharedPart(template), signatureUri },
+    template: omit(sharedPart(template), difference(PRIVATE_PARTS, ticked)),
   });
 }
 

@@ -49,6 +49,13 @@ function LetterEditor({ draft: { value: letter, update, updateQuietly } }: Edito
               label={t('letters.saveAsTemplate')}
               onPress={() => setSavingTemplate(true)}
             />
+            {letter.filling && (
+              <Chip
+                icon="repeat-outline"
+                label={t('letters.writeAgain')}
+                onPress={() => navigation.navigate('WriteAgain', { id: letter.id })}
+              />
+            )}
           </>
         }
       />

@@ -5,9 +5,20 @@ import { Screen } from '../../components/layout/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { updateWithDraft } from '../../db/drafts';
+import { takeNumbersOf } from '../../db/repositories/numbers';
+import type { Content } from '../../domain/records/kinds';
 import type { ScreenProps } from '../../navigation/types';
 import { useApplicationOfLetter } from '../../redux/queries/letters';
 import { FillForm } from './templates/fill/FillForm';
+
+/** What the form may change. */
+const filledPart = ({
+  body,
+  filling,
+  sender,
+  logoUri,
+  signatureUri,
+}: Omit<Content<'letters'>, 'id' | 'title'>) => ({ body, filling, sender, logoUri, signatureUri });
 
 /** Fills the placeholders that a letter still has, and changes its earlier answers. */
 export default function LetterFillScreen({ navigation, route }: ScreenProps<'LetterFill'>) {
@@ -22,10 +33,14 @@ export default function LetterFillScreen({ navigation, route }: ScreenProps<'Let
       </Screen>
     );
   }
-  const { id, body, filling } = draft.value;
+  const { id } = draft.value;
+  const before = filledPart(draft.value);
   const undo = () =>
     run(database =>
-      database.write(change => updateWithDraft(change, 'letters', id, { body, filling })),
+      database.write(async change => {
+        await updateWithDraft(change, 'letters', id, before);
+        await takeNumbersOf(change, id, before.filling);
+      }),
     );
   return (
     <FillForm
@@ -33,7 +48,10 @@ export default function LetterFillScreen({ navigation, route }: ScreenProps<'Let
       source={draft.value}
       applicationId={link.data.applicationId}
       submitLabel={t('common.done')}
-      onSubmit={filled => draft.update({ body: filled.body, filling: filled.filling })}
+      onSubmit={async (filled, _company, database) => {
+        await database.write(change => takeNumbersOf(change, id, filled.filling));
+        draft.update(filledPart(filled));
+      }}
       onDone={() => {
         navigation.goBack();
         offerUndo(t('letters.filledIn'), undo);

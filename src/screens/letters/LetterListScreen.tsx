@@ -1,37 +1,64 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { ListCard } from '../../components/layout/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { IconButton } from '../../components/controls/IconButton';
+import { SearchField } from '../../components/controls/SearchField';
 import { IconTile } from '../../components/layout/IconTile';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { showMenu } from '../../components/overlays/prompts';
 import { Text } from '../../components/layout/Text';
+import { useAction } from '../../hooks/useAction';
 import { useDates } from '../../hooks/useDates';
 import type { LetterSummary } from '../../db/repositories/letters';
+import { joined } from '../../domain/text';
+import { useSetting } from '../../redux/settings';
 import type { ScreenProps } from '../../navigation/types';
 import { useLetterList } from '../../redux/queries/letters';
 import { space } from '../../theme';
 import { LetterTools } from './components/LetterTools';
-import { shownName } from './names';
+import { NumberNotice } from './components/NumberNotice';
+import { copyName, shownName } from './names';
 import { useDeleteWithUndo } from './useDeleteWithUndo';
 
 export default function LetterListScreen({ navigation }: ScreenProps<'LetterList'>) {
   const { t } = useTranslation();
   const dates = useDates();
-  const letters = useLetterList();
+  const run = useAction();
+  const paper = useSetting('defaultPaper');
+  const [search, setSearch] = useState('');
+  const letters = useLetterList(search);
   const remove = useDeleteWithUndo('letters');
   const create = () => navigation.navigate('Gallery', { makes: 'letter' });
 
-  function card({ id, title, conflictField, updatedAt, application }: LetterSummary) {
+  const duplicate = (id: string, name: string) =>
+    run(async database => {
+      const { duplicateLetter } = await import('../../db/repositories/duplicateLetter');
+      await database.write(change => duplicateLetter(change, id, copyName(name), paper));
+    });
+
+  function card(letter: LetterSummary) {
+    const { id, title, conflictField, updatedAt, application, number, filled } = letter;
     const name = shownName(title, conflictField);
     const open = () => navigation.navigate('LetterEditor', { id });
     const job = application && `${application.company} · ${application.role}`;
-    const updated = t('common.updated', { date: dates.day(updatedAt) });
+    const updated = joined([number, t('common.updated', { date: dates.day(updatedAt) })], ' · ');
+    const again = {
+      label: t('letters.writeAgain'),
+      icon: 'repeat-outline',
+      onPress: () => navigation.navigate('WriteAgain', { id }),
+    } as const;
     const menu = () =>
       showMenu(name, [
         { label: t('common.open'), icon: 'create-outline', onPress: open },
+        ...(filled ? [again] : []),
+        {
+          label: t('common.duplicate'),
+          icon: 'copy-outline',
+          onPress: () => duplicate(id, shownName(title)),
+        },
         {
           label: t('common.exportPdf'),
           icon: 'share-outline',
@@ -80,24 +107,56 @@ export default function LetterListScreen({ navigation }: ScreenProps<'LetterList
       actions={<Button icon="add" label={t('common.new')} onPress={create} />}
       controls={
         <View style={styles.tools}>
-          <Button
-            kind="tinted"
-            icon="albums-outline"
-            label={t('templates.title')}
-            onPress={() => navigation.navigate('TemplateManager')}
-          />
+          <View style={styles.pair}>
+            <Button
+              kind="tinted"
+              icon="albums-outline"
+              label={t('templates.title')}
+              onPress={() => navigation.navigate('TemplateManager')}
+              style={styles.tool}
+            />
+            <Button
+              kind="tinted"
+              icon="person-outline"
+              label={t('senders.title')}
+              onPress={() => navigation.navigate('SenderList')}
+              style={styles.tool}
+            />
+          </View>
           <LetterTools />
+          {(search !== '' || !!letters.data?.length) && (
+            <View style={styles.pair}>
+              <SearchField label={t('letters.search')} value={search} onChange={setSearch} />
+            </View>
+          )}
+          <NumberNotice />
         </View>
       }
       query={letters}
+      listKey={search}
       renderItem={card}
       empty={
-        <EmptyState icon="mail-outline" title={t('letters.empty')} message={t('letters.emptyHint')}>
-          <Button label={t('letters.create')} onPress={create} />
-        </EmptyState>
+        search ? (
+          <EmptyState icon="search-outline" title={t('letters.noMatch')}>
+            <Button kind="tinted" label={t('common.clear')} onPress={() => setSearch('')} />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="mail-outline"
+            title={t('letters.empty')}
+            message={t('letters.emptyHint')}
+          >
+            <Button label={t('letters.create')} onPress={create} />
+          </EmptyState>
+        )
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ texts: { flex: 1, gap: 2 }, tools: { gap: space.sm } });
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: 2 },
+  tools: { gap: space.sm },
+  pair: { flexDirection: 'row', gap: space.sm },
+  tool: { flex: 1, paddingHorizontal: 6 },
+});

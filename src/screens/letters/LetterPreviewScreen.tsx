@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { column, space } from '../../theme';
 import { OutputButtons } from '../shared/OutputButtons';
 import { PagePreview, type PagePreviewHandle } from '../shared/PagePreview';
+import { NumberNotice } from './components/NumberNotice';
 import { PartsNotice } from './components/PartsNotice';
 import { shownName, someOf } from './names';
 import { useLetterDocument, useWriting } from './writing';
@@ -45,6 +46,7 @@ function LetterPreview({ letter, onChange, onFill }: Props) {
       footer={<OutputButtons pages={preview} />}
     >
       <ScrollView style={styles.above} contentContainerStyle={[column, styles.notices]}>
+        <NumberNotice letterId={letter.id} />
         <PartsNotice writing={writing} onChange={onChange} />
         {unfilled.length > 0 && (
           <Notice

@@ -11,6 +11,8 @@ import { LAYOUT_PAPERS, LETTER_LAYOUTS, TYPEFACES } from '../../../domain/record
 import { describeError } from '../../../i18n/describeError';
 import { usePaper, type Writing } from '../writing';
 import { ArtworkField } from '../../shared/ArtworkField';
+import { SignaturePad } from '../../shared/SignaturePad';
+import { FooterFields } from './FooterFields';
 import { LanguageChips } from './LanguageChips';
 import { PartsNotice } from './PartsNotice';
 
@@ -22,16 +24,30 @@ export function PageSheet({ value, onChange, onClose }: Props) {
   const { t } = useTranslation();
   const paper = usePaper(value);
   const { pickArtwork } = useImagePicker();
-  // The sheet steps aside while the system's picker is open.
-  const [picking, setPicking] = useState<(typeof IMAGES)[number]>();
+  // The sheet steps aside while the system's picker or the signature pad is open.
+  const [picking, setPicking] = useState<(typeof IMAGES)[number] | 'pad'>();
+  const [drawing, setDrawing] = useState(false);
   const [failure, setFailure] = useState<string>();
   const { body, language, layout = 'plain', typeface = 'sans' } = value;
 
   async function pick() {
     setFailure(undefined);
+    if (picking === 'pad') return setDrawing(true);
     const name = picking && (await pickArtwork(error => setFailure(describeError(error))));
     if (name) onChange({ [picking]: name });
     setPicking(undefined);
+  }
+
+  if (drawing) {
+    return (
+      <SignaturePad
+        onDone={signatureUri => onChange({ signatureUri })}
+        onClose={() => {
+          setDrawing(false);
+          setPicking(undefined);
+        }}
+      />
+    );
   }
 
   return (
@@ -83,9 +99,11 @@ export function PageSheet({ value, onChange, onClose }: Props) {
           label={t(`page.${image}`)}
           value={value[image]}
           onChoose={() => setPicking(image)}
+          onDraw={image === 'signatureUri' ? () => setPicking('pad') : undefined}
           onRemove={() => onChange({ [image]: undefined })}
         />
       ))}
+      <FooterFields value={value.footer} onChange={footer => onChange({ footer })} />
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { useAction } from '../../../hooks/useAction';
 import { createTemplate } from '../../../db/repositories/templates';
 import { reopened } from '../../../documents/letters/filledLetter';
 import { labelOf } from '../../../domain/letters/fields';
+import { withoutSender } from '../../../domain/letters/senders';
 import { CATEGORIES } from '../../../domain/letters/templateCategory';
 import type { Content } from '../../../domain/records/kinds';
 import { someOf, titleWithoutAnswer } from '../names';
@@ -18,7 +19,7 @@ type Props = { letter: Content<'letters'>; onClose: () => void };
 export function SaveAsTemplateSheet({ letter, onClose }: Props) {
   const { t } = useTranslation();
   const run = useAction();
-  const writing = useWriting(letter);
+  const writing = useWriting(useMemo(() => withoutSender(letter), [letter]));
   const paper = usePaper(writing);
   const { template, remains } = useMemo(
     () => reopened(letter, { language: writing.language, paper }),

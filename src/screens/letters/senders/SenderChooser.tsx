@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, type RowProps } from '../../../components/controls/Row';
 import { showMenu } from '../../../components/overlays/prompts';
@@ -11,12 +10,10 @@ type Props = {
   choice: SenderChoice;
   /** Offers to type the details of someone new. */
   canType?: boolean;
-  /** Further rows. */
-  children?: ReactNode;
 };
 
 /** Shows whom a letter is written as, and offers the other senders and the résumés. */
-export function SenderChooser({ choice, canType, children }: Props) {
+export function SenderChooser({ choice, canType }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const { senders, resumes, sender, resume, pick } = choice;
@@ -58,7 +55,6 @@ export function SenderChooser({ choice, canType, children }: Props) {
         chevron
         onPress={open}
       />
-      {children}
     </RowGroup>
   );
 }

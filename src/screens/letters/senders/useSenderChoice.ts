@@ -20,7 +20,7 @@ export function useSenderChoice(applicationId?: string, first?: SenderPick) {
   const usual = application && likeliest ? undefined : senders[0];
   const wanted = picked ?? first;
   const sender = wanted ? senders.find(({ id }) => id === wanted.senderId) : usual;
-  const resume = sender || (picked && !picked.resumeId) ? undefined : likeliest;
+  const resume = sender || (wanted && !wanted.resumeId) ? undefined : likeliest;
   return {
     ready: [sources, list].every(query => query.data || query.error),
     /** The first of its queries that has no result yet. */

@@ -8,6 +8,7 @@ import {
   parseTemplateFile,
   TEMPLATE_LIMIT,
   templateFileText,
+  type PrivatePart,
 } from '../../../domain/letters/templateFile';
 import { pickFile, shareFile } from '../../../services/files/files';
 import { scaleImage } from '../../../services/photo/scaleImage';
@@ -15,11 +16,9 @@ import { scaleImage } from '../../../services/photo/scaleImage';
 export async function shareTemplate(
   database: Database,
   template: Template,
-  withSignature: boolean,
+  ticked: readonly PrivatePart[],
 ) {
-  const text = templateFileText(await inlineImages(database, 'templates', template), {
-    withSignature,
-  });
+  const text = templateFileText(await inlineImages(database, 'templates', template), ticked);
   const size = utf8fromString(text).length;
   if (size > TEMPLATE_LIMIT.maxBytes) throw TEMPLATE_LIMIT.tooLarge(size);
   await shareFile({

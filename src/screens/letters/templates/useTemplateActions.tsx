@@ -13,6 +13,7 @@ import {
   type TemplateCardData,
 } from '../../../db/repositories/templates';
 import type { Content } from '../../../domain/records/kinds';
+import { privatePartsOf, type PrivatePart } from '../../../domain/letters/templateFile';
 import type { Navigation } from '../../../navigation/types';
 import { copyName, shownName } from '../names';
 import { useDeleteWithUndo } from '../useDeleteWithUndo';
@@ -38,10 +39,10 @@ export function useTemplateActions() {
   async function share(database: Database, id: string) {
     const template = await findLive(database.sql, 'templates', id);
     if (!template) return;
-    const send = (withSignature: boolean) =>
-      run(() => shareTemplate(database, template, withSignature));
-    if (template.signatureUri) setSheet(<ShareSheet onShare={send} onClose={close} />);
-    else send(false);
+    const send = (ticked: PrivatePart[]) => run(() => shareTemplate(database, template, ticked));
+    const parts = privatePartsOf(template);
+    if (parts.length > 0) setSheet(<ShareSheet parts={parts} onShare={send} onClose={close} />);
+    else send([]);
   }
 
   function menu(template: TemplateCardData) {

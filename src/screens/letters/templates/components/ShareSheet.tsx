@@ -1,16 +1,24 @@
+import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/controls/Button';
 import { Row, RowGroup } from '../../../../components/controls/Row';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { Text } from '../../../../components/layout/Text';
+import type { PrivatePart } from '../../../../domain/letters/templateFile';
 
-type Props = { onShare: (withSignature: boolean) => void; onClose: () => void };
+const LABELS = { signatureUri: 'templates.withSignature', footer: 'templates.withFooter' } as const;
 
-/** Asks whether a template's signature goes into its file. */
-export function ShareSheet({ onShare, onClose }: Props) {
+type Props = {
+  parts: PrivatePart[];
+  onShare: (ticked: PrivatePart[]) => void;
+  onClose: () => void;
+};
+
+/** Asks whether a template's signature and footer go into its file. */
+export function ShareSheet({ parts, onShare, onClose }: Props) {
   const { t } = useTranslation();
-  const [withSignature, setWithSignature] = useState(false);
+  const [ticked, setTicked] = useState<PrivatePart[]>([]);
   const [accepted, setAccepted] = useState(false);
   return (
     <Sheet
@@ -19,7 +27,7 @@ export function ShareSheet({ onShare, onClose }: Props) {
       onClose={onClose}
       onGone={() => {
         onClose();
-        onShare(withSignature);
+        onShare(ticked);
       }}
       footer={
         <Button
@@ -31,11 +39,14 @@ export function ShareSheet({ onShare, onClose }: Props) {
     >
       <Text tone="quiet">{t('templates.shareHint')}</Text>
       <RowGroup>
-        <Row
-          label={t('templates.withSignature')}
-          checked={withSignature}
-          onPress={() => setWithSignature(!withSignature)}
-        />
+        {parts.map(part => (
+          <Row
+            key={part}
+            label={t(LABELS[part])}
+            checked={ticked.includes(part)}
+            onPress={() => setTicked(xor(ticked, [part]))}
+          />
+        ))}
       </RowGroup>
     </Sheet>
   );

@@ -14,29 +14,32 @@ import { someOf } from '../../names';
 import { CurrencyField } from '../fields/CurrencyField';
 import { FieldInput } from './FieldInput';
 import { ItemCards } from './ItemCards';
-import { SenderRow } from './SenderRow';
+import { RecipientChips } from './RecipientChips';
+import { KeepSenderRow, SenderRow } from './SenderRow';
 import type { Answers } from './useAnswers';
 
-/** In the form's order. `Lead` stands above a group's inputs. */
-const GROUPS: { name: InputGroup; Lead?: ComponentType<{ answers: Answers }> }[] = [
-  { name: 'recipient' },
+type Part = ComponentType<{ answers: Answers }>;
+
+/** In the form's order. `Lead` stands above a group's inputs, and `Tail` below. */
+const GROUPS: { name: InputGroup; Lead?: Part; Tail?: Part }[] = [
+  { name: 'recipient', Lead: RecipientChips },
   { name: 'letter' },
   { name: 'paragraphs' },
   { name: 'items' },
-  { name: 'sender', Lead: SenderRow },
+  { name: 'sender', Lead: SenderRow, Tail: KeepSenderRow },
 ];
 
 /** Up to this many fields read as one list, in the order of the text. */
 const SHORT_FORM = 5;
 
-type Props = { answers: Answers; changedByHand: TemplateField[] };
+type Props = { answers: Answers; changedByHand: TemplateField[]; again?: boolean };
 
 /** One input for each field: first what changes with every letter, then the sender. */
-export function FillFields({ answers, changedByHand }: Props) {
+export function FillFields({ answers, changedByHand, again }: Props) {
   const { t } = useTranslation();
-  const { sources, fields, inputs, values, language } = answers;
+  const { pending, fields, inputs, values, language } = answers;
   const elements = useRef(new Map<string, TextInput | null>());
-  if (!sources.data) return <QueryState query={sources} />;
+  if (pending) return <QueryState query={pending} />;
 
   const isLong = inputs.length > SHORT_FORM;
   const members = groupBy(inputs, field => {
@@ -70,10 +73,15 @@ export function FillFields({ answers, changedByHand }: Props) {
   return (
     <ScrollContent>
       {changedByHand.length > 0 && (
-        <Notice message={t('fill.changedByHand', { names: someOf(changedByHand.map(labelOf)) })} />
+        <Notice
+          message={t(again ? 'fill.changedBefore' : 'fill.changedByHand', {
+            names: someOf(changedByHand.map(labelOf)),
+          })}
+        />
       )}
       {inputs.length === 0 && <Notice message={t('fill.noFields')} />}
-      {groups.map(({ name, Lead }) => (
+      {!isLong && <RecipientChips answers={answers} />}
+      {groups.map(({ name, Lead, Tail }) => (
         <Fragment key={name}>
           {(isLong || name !== 'letter') && (
             <Text role="heading" aria-level={2} variant="section">
@@ -82,6 +90,7 @@ export function FillFields({ answers, changedByHand }: Props) {
           )}
           {Lead && <Lead answers={answers} />}
           {inputsIn(name)}
+          {Tail && <Tail answers={answers} />}
           {name === withCurrency && (
             <CurrencyField
               value={currencyOf(fields, values, language)}

@@ -15,6 +15,8 @@ import {
 } from '../../../../documents/letters/filledLetter';
 import { labelOf, type TemplateField } from '../../../../domain/letters/fields';
 import { meaningOf } from '../../../../domain/letters/fields/knownFields';
+import { asksForSender, withSender } from '../../../../domain/letters/senders';
+import type { Letter } from '../../../../domain/records/letter';
 import { UserError } from '../../../../domain/userError';
 import { space } from '../../../../theme';
 import { BesidePreview, LivePreview } from '../../components/LivePreview';
@@ -24,15 +26,19 @@ import { FillFields } from './FillFields';
 import { useAnswers } from './useAnswers';
 import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
 
+type Text = FilledText & Pick<Letter, 'sender'>;
+
 type Props<Result> = {
   title: string;
   actions?: ReactNode;
-  source: Parameters<typeof useWriting>[0] & FilledText;
+  source: Parameters<typeof useWriting>[0] & Text;
+  /** `source` is an earlier letter, and the form makes a new one from it. */
+  again?: boolean;
   applicationId: string | undefined;
   submitLabel: string;
   /** Stores the filled text. `company` is what the form holds for the addressee, if it asks. */
   onSubmit: (
-    filled: Writing & FilledText,
+    filled: Writing & Text,
     company: string | undefined,
     database: Database,
   ) => Result | Promise<Result>;
@@ -42,6 +48,7 @@ type Props<Result> = {
 /** A form for a text's fields, with the page that it makes beside it or one press away. */
 export function FillForm<Result>({
   source,
+  again,
   applicationId,
   submitLabel,
   onSubmit,
@@ -57,18 +64,36 @@ export function FillForm<Result>({
   const writing = useWriting(source);
   const { language } = writing;
   const paper = usePaper(writing);
-  const form = useMemo(() => reopened(source, { language, paper }), [source, language, paper]);
-  const { filling } = source;
-  const answers = useAnswers({ body: form.refillable, language, paper, filling, applicationId });
+  const form = useMemo(() => {
+    const text = reopened(source, { language, paper });
+    return again ? { ...text, refillable: text.template } : text;
+  }, [source, again, language, paper]);
+  const { filling, sender } = source;
+  const answers = useAnswers({
+    body: form.refillable,
+    language,
+    paper,
+    filling,
+    sender,
+    applicationId,
+    again,
+  });
+  const { sender: chosen, picked } = answers.senderChoice;
+  // A letter that is only filled in again keeps its logo and signature.
+  const followsSender = asksForSender(answers.fields, language) && (again || !filling || !!picked);
+  const page = useMemo(() => {
+    const sent = { ...writing, sender };
+    return followsSender ? withSender(sent, writing.body, chosen) : sent;
+  }, [writing, sender, followsSender, chosen]);
   const release = useDiscardGuard(answers.hasTyped);
   const { values, missing, empty, mistakes } = answers;
   const fill = useCallback(
     (keep: TemplateField[]) => ({
-      ...writing,
+      ...page,
       paperSize: paper,
       ...filledLetter(form, values, { language, paper }, keep),
     }),
-    [writing, form, values, language, paper],
+    [page, form, values, language, paper],
   );
   const filled = useMemo(
     () => fill([...missing, ...mistakes.map(({ field }) => field)]),
@@ -97,8 +122,10 @@ export function FillForm<Result>({
           ]);
     if (!gaps) return;
     const company = answers.fields.find(field => meaningOf(field, language) === 'company');
+    const letter = fill(gaps === 'keep' ? empty : []);
+    const id = asksForSender(answers.fields, language) && (await answers.keepSender.save(database));
     const result = await onSubmit(
-      fill(gaps === 'keep' ? empty : []),
+      id ? { ...letter, sender: { images: [], ...letter.sender, id } } : letter,
       company && values.get(company.name)?.trim(),
       database,
     );
@@ -110,7 +137,7 @@ export function FillForm<Result>({
     <Button
       label={submitLabel}
       busy={busy}
-      disabled={!answers.sources.data}
+      disabled={!!answers.pending}
       onPress={() => {
         setBusy(true);
         run(database => submit(database).finally(() => setBusy(false)));
@@ -148,7 +175,7 @@ export function FillForm<Result>({
     >
       <BesidePreview writing={filled}>
         <View style={previewOnly ? styles.hidden : styles.fill}>
-          <FillFields answers={answers} changedByHand={form.changedByHand} />
+          <FillFields answers={answers} changedByHand={form.changedByHand} again={again} />
         </View>
         {previewOnly && <LivePreview writing={filled} />}
       </BesidePreview>

@@ -1,35 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../../../components/controls/Row';
-import { Text } from '../../../../components/layout/Text';
-import { choose } from '../../../../components/overlays/prompts';
+import { SenderChooser } from '../../senders/SenderChooser';
+import { senderName } from '../../senders/senderName';
 import type { Answers } from './useAnswers';
 
+type Props = { answers: Answers };
+
 /** Where the sender's details come from. */
-export function SenderRow({ answers }: { answers: Answers }) {
+export function SenderRow({ answers }: Props) {
+  return <SenderChooser canType choice={answers.senderChoice} />;
+}
+
+/** Offers to keep the details that no sender has yet. */
+export function KeepSenderRow({ answers }: Props) {
   const { t } = useTranslation();
-  const { resume, resumes = [] } = answers.sources.data ?? {};
-  if (!resume) return <Text tone="quiet">{t('fill.noResume')}</Text>;
-
-  async function chooseResume() {
-    const id = await choose(
-      t('fill.fromResume'),
-      resumes.map(other => ({
-        value: other.id,
-        label: other.title,
-        selected: other.id === resume?.id,
-      })),
-    );
-    if (id) answers.takeSenderFrom(id);
-  }
-
+  const { offered, wanted, setWanted } = answers.keepSender;
+  const { sender } = answers.senderChoice;
+  if (!offered) return null;
   return (
     <RowGroup>
       <Row
-        icon="person-outline"
-        label={t('fill.fromResume')}
-        detail={resume.title}
-        chevron
-        onPress={() => void chooseResume()}
+        label={sender ? t('senders.update', { name: senderName(sender) }) : t('senders.keep')}
+        detail={t('senders.keepHint')}
+        checked={wanted}
+        onPress={() => setWanted(!wanted)}
       />
     </RowGroup>
   );

@@ -1,62 +1,38 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  answersOf,
-  neededFields,
-  printedAnswers,
-} from '../../../../documents/letters/filledLetter';
-import { calendarDay } from '../../../../domain/dates/calendarDate';
-import type { Language } from '../../../../domain/language';
+import { neededFields, printedAnswers } from '../../../../documents/letters/filledLetter';
 import { listFields } from '../../../../domain/letters/fields';
 import { emptyInputs, mistakesIn } from '../../../../domain/letters/fields/gaps';
-import {
-  groupOf,
-  inputsOf,
-  isGreetingPart,
-  startingSwitches,
-} from '../../../../domain/letters/fields/inputs';
-import { suggestedValues } from '../../../../domain/letters/fields/suggestedValues';
+import { inputsOf, isGreetingPart } from '../../../../domain/letters/fields/inputs';
+import { newDetails } from '../../../../domain/letters/senders';
 import type { Paper } from '../../../../domain/paper';
-import type { Filling } from '../../../../domain/records/letter';
 import type { RichText } from '../../../../domain/richText/richText';
-import { useFillSources } from '../../../../redux/queries/letters';
+import type { SenderPick } from '../../senders/useSenderChoice';
+import { useKeepSender } from './useKeepSender';
+import { useStartingValues, type Start } from './useStartingValues';
 import { useTypedAnswers } from './useTypedAnswers';
 
-interface Form {
+interface Form extends Start {
   body: RichText;
-  language: Language;
   paper: Paper;
-  /** Given when a letter is filled again. */
-  filling: Filling | undefined;
-  applicationId: string | undefined;
 }
 
-/** A fill-in form's values: what the user typed, over the letter's earlier answers, over what fills itself. */
-export function useAnswers({ body, language, paper, filling, applicationId }: Form) {
+/** A fill-in form's values: what the user typed, over what it starts with. */
+export function useAnswers({ body, paper, ...start }: Form) {
   const { t } = useTranslation();
-  const [resumeId, setResumeId] = useState<string>();
-  const sources = useFillSources({ applicationId, resumeId });
-  const { application, resume } = sources.data ?? {};
+  const { language, applicationId } = start;
   const fields = useMemo(() => listFields(body), [body]);
-  const senderNames = useMemo(
-    () =>
-      new Set(
-        fields.filter(field => groupOf(field, language) === 'sender').map(({ name }) => name),
-      ),
-    [fields, language],
-  );
+  const starting = useStartingValues(fields, start);
+  const { choice, senderNames } = starting;
   const [typed, setTyped] = useTypedAnswers(
     JSON.stringify([applicationId, ...fields.map(({ name }) => name)]),
   );
-  const values = useMemo(() => {
-    const today = calendarDay(Date.now());
-    return new Map([
-      ...startingSwitches(fields, language),
-      ...suggestedValues(fields, { today, language, application, personal: resume?.personal }),
-      ...[...answersOf(filling)].filter(([name]) => !(resumeId && senderNames.has(name))),
-      ...typed,
-    ]);
-  }, [fields, language, application, resume, filling, resumeId, senderNames, typed]);
+  const values = useMemo(() => new Map([...starting.values, ...typed]), [starting.values, typed]);
+  const keepSender = useKeepSender(
+    choice,
+    newDetails(fields, values, language, choice.sender),
+    [...senderNames].some(name => typed.get(name)),
+  );
   const inputs = useMemo(
     () => inputsOf(body, language).filter(input => !isGreetingPart(input)),
     [body, language],
@@ -75,18 +51,30 @@ export function useAnswers({ body, language, paper, filling, applicationId }: Fo
       errors: new Map(mistakes.map(({ key, reason }) => [key, t(`validation.${reason}`)])),
     };
   }, [body, inputs, fields, language, paper, values, t]);
+  const reused = fields.filter(field => starting.isTaken(field, values.get(field.name) ?? ''));
   return {
     ...outcome,
+    missing: outcome.missing.filter(({ name }) => !starting.wasLeftOut(name)),
+    // A number that is used again is pointed out, but does not hold the letter back.
+    errors: new Map([
+      ...reused.map(({ name }) => [name, t('numbers.used')] as const),
+      ...outcome.errors,
+    ]),
     inputs,
     language,
-    sources,
+    pending: starting.pending,
     fields,
     values,
     hasTyped: [...typed.values()].some(Boolean),
     answer: (name: string, value: string) => setTyped(before => new Map(before).set(name, value)),
-    takeSenderFrom(id: string) {
-      setResumeId(id);
-      setTyped(before => new Map([...before].filter(([name]) => !senderNames.has(name))));
+    keepSender,
+    senderChoice: {
+      ...choice,
+      pick(next: SenderPick) {
+        choice.pick(next);
+        keepSender.setWanted(undefined);
+        setTyped(before => new Map([...before].filter(([name]) => !senderNames.has(name))));
+      },
     },
   };
 }

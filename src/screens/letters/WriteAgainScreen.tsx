@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { DraftFallback } from '../../components/feedback/LoadState';
+import { Screen } from '../../components/layout/Screen';
+import { createLetter } from '../../db/repositories/letters';
+import { useDraft } from '../../hooks/useDraft';
+import type { ScreenProps } from '../../navigation/types';
+import { letterTitle, titleWithoutAnswer } from './names';
+import { FillForm } from './templates/fill/FillForm';
+
+/** Makes a new letter from an earlier one's text and answers. */
+export default function WriteAgainScreen({ navigation, route }: ScreenProps<'WriteAgain'>) {
+  const { t } = useTranslation();
+  const draft = useDraft('letters', route.params.id);
+  const earlier = draft.value;
+  if (!earlier) {
+    return (
+      <Screen title={t('letters.writeAgain')}>
+        <DraftFallback draft={draft} />
+      </Screen>
+    );
+  }
+  const name = titleWithoutAnswer(earlier);
+  return (
+    <FillForm
+      again
+      title={t('letters.writeAgain')}
+      source={earlier}
+      applicationId={undefined}
+      submitLabel={t('fill.create')}
+      onSubmit={(filled, company, database) =>
+        createLetter(database, {
+          ...filled,
+          title: name === earlier.title ? name : letterTitle({ name, category: '' }, company),
+          templateId: earlier.templateId,
+        })
+      }
+      onDone={id => navigation.replace('LetterEditor', { id })}
+    />
+  );
+}

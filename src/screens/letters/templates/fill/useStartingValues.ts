@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { answersOf } from '../../../../documents/letters/filledLetter';
+import { calendarDay } from '../../../../domain/dates/calendarDate';
+import type { Language } from '../../../../domain/language';
+import { lastingAnswers } from '../../../../domain/letters/earlierAnswers';
+import type { TemplateField } from '../../../../domain/letters/fields';
+import { groupOf, startingSwitches } from '../../../../domain/letters/fields/inputs';
+import { suggestedValues } from '../../../../domain/letters/fields/suggestedValues';
+import { isRunningNumber, nextNumbers, takingsOf } from '../../../../domain/letters/runningNumbers';
+import type { Letter } from '../../../../domain/records/letter';
+import { useTakenNumbers } from '../../../../redux/queries/letters';
+import { useSenderChoice } from '../../senders/useSenderChoice';
+
+/** `filling` and `sender` are given when the form starts from a letter. */
+export interface Start extends Pick<Letter, 'filling' | 'sender'> {
+  language: Language;
+  applicationId: string | undefined;
+  /** The form makes a new letter from that one. */
+  again?: boolean;
+}
+
+/** What a form holds before anything is typed: the letter's earlier answers, over what fills itself. */
+export function useStartingValues(fields: readonly TemplateField[], start: Start) {
+  const { language, filling, applicationId, again } = start;
+  const earlier = useMemo(() => answersOf(filling), [filling]);
+  const senderNames = useMemo(
+    () =>
+      new Set(
+        fields.filter(field => groupOf(field, language) === 'sender').map(({ name }) => name),
+      ),
+    [fields, language],
+  );
+  const hadSender = !!start.sender || [...senderNames].some(name => earlier.get(name));
+  const choice = useSenderChoice(
+    applicationId,
+    hadSender ? { senderId: start.sender?.id } : undefined,
+  );
+  const { application, sender, personal, picked } = choice;
+  const numbers = useTakenNumbers();
+  const taken = numbers.data;
+
+  const values = useMemo(() => {
+    const today = calendarDay(Date.now());
+    const suggested = suggestedValues(fields, { today, language, application, sender, personal });
+    const kept = again ? lastingAnswers(fields, earlier, language) : new Map(earlier);
+    // A new letter has its sender's details as they are today.
+    for (const name of senderNames) if (picked || (again && suggested.has(name))) kept.delete(name);
+    return new Map([
+      ...startingSwitches(fields, language),
+      ...suggested,
+      ...nextNumbers(taken ?? [], fields, earlier),
+      ...kept,
+    ]);
+  }, [fields, language, application, sender, personal, picked, again, earlier, senderNames, taken]);
+
+  return {
+    values,
+    choice,
+    senderNames,
+    pending: choice.pending ?? (taken ? undefined : numbers),
+    /** Whether the letter that is written again did without this field. That is not asked a second time. */
+    wasLeftOut: (name: string) => !!again && earlier.get(name) === '',
+    /** Whether another letter or a merge has this running number. */
+    isTaken: (field: TemplateField, value: string) =>
+      isRunningNumber(field) &&
+      (again || value !== earlier.get(field.name)) &&
+      takingsOf(taken ?? [], field.name, value).length > 0,
+  };
+}
