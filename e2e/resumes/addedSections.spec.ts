@@ -63,7 +63,7 @@ test('a graduate adds sections, moves an entry into one, and prints them', async
 
   const { text } = await savedPdf(page);
   expect(text).toMatch(
-    /Analyst.*Awards.*Goldwater.*Apr 2025.*Publications.*Soil carbon.*DOI:\s*10.1000\/182.*References are available on request.*Memberships.*Sigma Xi.*associate member.*Volunteering.*Read Ahead.*Tutor/s,
+    /Analyst.*Awards.*Goldwater.*Apr 2025.*Publications.*Soil carbon.*DOI:\s*10.1000\/182.*Memberships.*Sigma Xi.*associate member.*Volunteering.*Read Ahead.*Tutor.*References are available on request/s,
   );
   expect(text).not.toMatch(/Private|555|Part-time/);
 });

@@ -27,8 +27,14 @@ test('one résumé gives a 履歴書 and a 職務経歴書, and says what each l
     'End date': '2009-09',
     'Wording for the end (履歴書)': '中途退学',
   });
+  await button(page, 'Education options').click();
+  await expect(button(page, 'Hide section')).toBeVisible();
+  await expect(button(page, 'Start a new page')).toBeHidden();
+  await button(page, 'Close').click();
   await button(page, 'Preview').click();
   await expect(printedPages(page)).toContainText('平成21');
+  await expect(printedPages(page).locator('.portrait')).toHaveText('写真');
+  await expect(button(page, 'Design')).toBeHidden();
   await page.getByRole('button', { name: /Not printed/ }).click();
   await expect(page.getByRole('dialog')).toContainText(
     /Experience: Description[^]*Skills[^]*Summary/,

@@ -1,8 +1,11 @@
 import { exportJsonResume } from '../../documents/jsonResume/exportJsonResume';
+import { visibleText } from '../../documents/resume/japanese/form';
 import { resumeDocument } from '../../documents/resume/resumeDocument';
-import { records, textOf } from '../../documents/resume/testing/resumes';
+import { records } from '../../documents/resume/testing/resumes';
+import { visibleResume } from '../../documents/resume/visible';
 import { entrySchema, SECTION_KINDS } from '../../domain/records/entry';
 import { fieldErrors } from '../../domain/records/kinds';
+import { isJapaneseForm } from '../../domain/resume/format';
 import { SECTION_TABLE } from '../../domain/resume/sectionTable';
 import { importJsonResume } from '../../importers/jsonResume/importJsonResume';
 import { reviewed, startReview } from '../../importers/resume/review/review';
@@ -22,6 +25,8 @@ function sample({ name, kind, keyboard, choices }) {
   if (kind === 'rich') return [doc('Intro', bullets('zebra')), 'zebra'];
   return [BY_KEYBOARD[keyboard] ?? 'zebra', 'zebra'];
 }
+
+const textOf = ([resume, entries]) => visibleText(visibleResume(resume, entries, 'en'));
 
 const rows = SECTION_KINDS.flatMap(kind =>
   SECTION_TABLE[kind].fields.map(field => [kind, field.name, field]),
@@ -50,7 +55,10 @@ test.each(rows)(
     const [stored] = await resumeEntries(database.sql, id);
     expect(stored[name]).toEqual(value);
 
-    const [before, after] = [bare, stored].map(entry => records({ language: 'en' }, [entry]));
+    const format = isJapaneseForm(field.print) ? field.print : undefined;
+    const [before, after] = [bare, stored].map(entry =>
+      records({ language: 'en', format }, [entry]),
+    );
     const pages = ([resume, entries]) =>
       resumeDocument(resume, entries, 'en').parts[0].blocks.join('');
     expect(pages(after)).not.toBe(pages(before));
@@ -66,8 +74,7 @@ test.each(rows)(
 );
 
 test('every field of an entry that holds its words is in some section’s table', () => {
-  const onlyOnJapaneseForms = ['joinedAs', 'leftAs', 'employerProfile'];
-  const inTables = new Set([...rows.map(([, name]) => name), ...onlyOnJapaneseForms]);
+  const inTables = new Set(rows.map(([, name]) => name));
   const loose = Object.keys(entrySchema.shape).filter(
     name =>
       !inTables.has(name) &&

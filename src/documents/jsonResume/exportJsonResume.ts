@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit/array';
 import type { Language } from '../../domain/language';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
-import { RIREKISHO_ONLY } from '../../domain/resume/format';
+import { isJapaneseForm, RIREKISHO_ONLY } from '../../domain/resume/format';
 import { isFilled } from '../../domain/resume/content';
 import { canStartPage, specOf } from '../../domain/resume/sectionTable';
 import { clean } from '../../domain/text';
@@ -72,6 +72,22 @@ const pageStarts = ({ id, newPage, entries }: VisibleSection) => [
   ),
 ];
 
+/** What the chosen format prints of its own. The two Japanese forms go as a pair, and a signature stays behind. */
+function formatSettings(resume: Content<'resumes'>): Json {
+  if (isJapaneseForm(resume.format))
+    return pick(resume, [
+      'format',
+      'statedDate',
+      'eraYears',
+      'motivation',
+      'requests',
+      'selfPromotion',
+    ]);
+  return resume.format === 'lebenslauf' && resume.withClosing
+    ? pick(resume, ['format', 'statedDate', 'withClosing', 'closingPlace'])
+    : pick(resume, ['format']);
+}
+
 /** What is visible, as the text of a JSON Resume file. The résumé's photo must be a `data:` URI. */
 export function exportJsonResume(
   stored: Content<'resumes'>,
@@ -95,6 +111,7 @@ export function exportJsonResume(
         paperSize,
         density,
         fitOnePage,
+        ...formatSettings(resume),
         design: isFilled(design) ? design : undefined,
         newPages: newPages.length > 0 ? newPages : undefined,
         sectionOrder: sections.map(({ id }) => id),

@@ -82,3 +82,15 @@ test('a new language or theme ends only a format that it cannot go with', () => 
   expect(withTheme({ format: 'shokumu' }, 'pink')).toEqual({ theme: 'pink', format: 'standard' });
   expect(formatOf({ ...resume, format: 'europass' }, 'de')).toBe('standard');
 });
+
+test.each([
+  ['us', undefined, 'Jun 3, 2025 – Aug 15, 2025'],
+  ['us', 'long', 'June 3, 2025 – August 15, 2025'],
+  ['us', 'numeric', '06/03/2025 – 08/15/2025'],
+  ['standard', undefined, '3 Jun 2025 – 15 Aug 2025'],
+])('the %s format with the date style %s prints %s', (format, dateStyle, printed) => {
+  const job = { title: 'Intern', startDate: '2025-06-03', endDate: '2025-08-15' };
+  expect(textOf(records({ language: 'en', format, design: { dateStyle } }, [job]))).toContain(
+    printed,
+  );
+});

@@ -57,18 +57,31 @@ const CALENDARS: Record<Language, Calendar> = {
   zh: EASTERN,
 };
 
+const MONTH_FIRST = {
+  usShort: ['MMM yyyy', 'MMM d, yyyy'],
+  usLong: ['MMMM yyyy', 'MMMM d, yyyy'],
+  usNumeric: ['MM/yyyy', 'MM/dd/yyyy'],
+} satisfies Record<string, Patterns>;
+
+export type PrintedDateStyle = DateStyle | keyof typeof MONTH_FIRST;
+
+/** A style as US readers write it, with the month before the day. */
+export const inUsOrder = (style: DateStyle = 'short'): PrintedDateStyle =>
+  (({ short: 'usShort', long: 'usLong', numeric: 'usNumeric', year: 'year' }) as const)[style];
+
 /** Text that is not a date yet, in a draft, prints as it was typed. */
 export function printedDate(
   date: string | undefined,
   language: Language,
   withDay = true,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ): string {
   const parts = dateParts(date ?? '');
   if (!parts) return date?.trim() ?? '';
   const calendar = CALENDARS[language];
   const { year, usual, locale } = calendar;
-  const [month, day] = style === 'year' ? [year, year] : calendar[style ?? usual];
+  const [month, day] =
+    style === 'year' ? [year, year] : { ...calendar, ...MONTH_FIRST }[style ?? usual];
   const pattern = parts.day && withDay ? day : parts.month ? month : year;
   return format(localNoon(parts), pattern, { locale });
 }
@@ -89,7 +102,7 @@ export function printedPeriod(
   period: Period,
   language: Language,
   withDays: boolean,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ): string {
   const words = WORDING[language];
   const start = printedDate(period.startDate, language, withDays, style);

@@ -1,10 +1,9 @@
 import type { Language } from '../../domain/language';
-import type { DateStyle } from '../../domain/records/design';
 import { phoneLinks, safeHref } from '../../domain/links';
 import type { NewEntry } from '../../domain/resume/content';
 import { specOf, valueIn, type EntryField, type Place } from '../../domain/resume/sectionTable';
 import { clean, joined } from '../../domain/text';
-import { printedDate } from './dates';
+import { printedDate, type PrintedDateStyle } from './dates';
 import { linkPiece, piece, type Piece } from './pieces';
 import { WORDING, type Wording } from './wording';
 
@@ -30,7 +29,7 @@ function piecesOf(
   entry: NewEntry,
   language: Language,
   withDays: boolean,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ) {
   const words = WORDING[language];
   const text = fieldText(field, entry, words);
@@ -58,7 +57,7 @@ export function piecesAt(
   entry: NewEntry,
   language: Language,
   withDays: boolean,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ): Piece[] {
   return specOf(entry.section)
     .fields.filter(({ print }) => places.includes(print))

@@ -1,9 +1,8 @@
 import type { Language } from '../../domain/language';
-import type { DateStyle } from '../../domain/records/design';
 import { phoneLinks, safeHref } from '../../domain/links';
 import type { Personal } from '../../domain/records/resume';
 import { clean, fold, joined } from '../../domain/text';
-import { printedDate } from './dates';
+import { printedDate, type PrintedDateStyle } from './dates';
 import { linkPiece, piece, type Piece } from './pieces';
 import { WORDING } from './wording';
 
@@ -57,7 +56,7 @@ export function contactsOf(personal: Partial<Personal>, language: Language): Pie
 export function personalFactsOf(
   personal: Partial<Personal>,
   language: Language,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ): Piece[] {
   const { labels, colon } = WORDING[language];
   const born = printedDate(

@@ -1,6 +1,5 @@
 import { groupBy, splitWhere } from '../../utils/collections';
 import type { Language } from '../../domain/language';
-import type { DateStyle } from '../../domain/records/design';
 import { safeHref } from '../../domain/links';
 import { memoized } from '../../utils/memoized';
 import type { Content } from '../../domain/records/kinds';
@@ -9,7 +8,7 @@ import { isOpenEnded } from '../../domain/resume/period';
 import { hasField, specOf, type Place } from '../../domain/resume/sectionTable';
 import { isBlank, richTextOf, type RichText } from '../../domain/richText/richText';
 import { clean, fold, joined } from '../../domain/text';
-import { namesDays, printedDate, printedPeriod } from './dates';
+import { namesDays, printedDate, printedPeriod, type PrintedDateStyle } from './dates';
 import { piecesAt, REMARKS } from './fieldPieces';
 import { linkPiece, piece, pieceText, type Piece } from './pieces';
 import { bulletsOf, paragraphsOf } from './proseOutline';
@@ -85,7 +84,12 @@ function organisationOf({ organisation, url }: Entry): Piece[] {
     : [...piece(organisation, { kind: 'lead' }), ...linkPiece(url)];
 }
 
-function listing(label: string, entries: Entry[], language: Language, style?: DateStyle): Listing {
+function listing(
+  label: string,
+  entries: Entry[],
+  language: Language,
+  style?: PrintedDateStyle,
+): Listing {
   const words = WORDING[language];
   const withDays = namesDays(entries);
   const levels = entries.map(entry => fluencyText(entry, words));
@@ -119,7 +123,7 @@ function partsOf(
   language: Language,
   withDays: boolean,
   said: Said,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ) {
   const at = (places: Place[], from = entry) => piecesAt(places, from, language, withDays, style);
   const titles = at(['title']).map(pieceText);
@@ -149,7 +153,13 @@ function partsOf(
 
 /** While one entry is typed, the others stay the same objects, and so do their posts. */
 const postOf = memoized(
-  (entry: Entry, language: Language, withDays: boolean, said: Said, style?: DateStyle): Post => {
+  (
+    entry: Entry,
+    language: Language,
+    withDays: boolean,
+    said: Said,
+    style?: PrintedDateStyle,
+  ): Post => {
     const words = WORDING[language];
     const { title, dates, context, closing } = partsOf(entry, language, withDays, said, style);
     return {
@@ -197,7 +207,7 @@ function atOrganisation(
 export function sectionItems(
   { id, entries, onRequest }: VisibleSection,
   language: Language,
-  style?: DateStyle,
+  style?: PrintedDateStyle,
 ): OutlineItem[] {
   if (onRequest) return [{ shape: 'text', text: richTextOf(WORDING[language].onRequest) }];
   const withDays = namesDays(entries);

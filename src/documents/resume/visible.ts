@@ -1,6 +1,5 @@
 import { omit } from 'es-toolkit/object';
 import type { Language } from '../../domain/language';
-import type { DateStyle } from '../../domain/records/design';
 import { isSectionId, type SectionId, type SectionKind } from '../../domain/records/entry';
 import { withKnownValues, type Content } from '../../domain/records/kinds';
 import type { Personal } from '../../domain/records/resume';
@@ -12,6 +11,7 @@ import { clean, fold } from '../../domain/text';
 import { groupBy } from '../../utils/collections';
 import { memoized } from '../../utils/memoized';
 import { conventionOf, type Convention } from './conventions';
+import { inUsOrder, type PrintedDateStyle } from './dates';
 import { defaultHeading, type Heading } from './wording';
 
 type Entry = Content<'entries'>;
@@ -32,7 +32,7 @@ export interface VisibleResume {
   convention: Convention;
   personal: Partial<Personal>;
   photo?: string;
-  dateStyle?: DateStyle;
+  dateStyle?: PrintedDateStyle;
   summaryHeading: string;
   sections: VisibleSection[];
 }
@@ -75,12 +75,14 @@ export function visibleResume(
   const headingOf = (kind: Heading, own?: string) => own?.trim() || defaultHeading(kind, language);
   const shown = entries.flatMap(entry => visibleEntry(entry) ?? []).sort(byOrder);
   const bySection = groupBy(shown, ({ section }) => section);
+  const convention = conventionOf(resume, entries, fallbackLanguage);
+  const { dateStyle } = resume.design ?? {};
   return {
     language,
-    convention: conventionOf(resume, entries, fallbackLanguage),
+    convention,
     personal: visiblePersonal(resume),
     photo: resume.photoHidden ? undefined : resume.photoUri || undefined,
-    dateStyle: resume.design?.dateStyle,
+    dateStyle: convention.format === 'us' ? inUsOrder(dateStyle) : dateStyle,
     summaryHeading: headingOf('summary', resume.headings?.summary),
     sections: sectionsOf(resume, shown)
       .filter(({ id, hidden, onRequest }) => !hidden && (onRequest || bySection.has(id)))

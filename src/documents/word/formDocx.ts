@@ -1,6 +1,7 @@
 import { sum } from 'es-toolkit/math';
 import type { HtmlPart } from '../html';
 import {
+  FRAME_LABEL,
   LINE_SIZES,
   PHOTO_BOX,
   SIDES,
@@ -19,7 +20,8 @@ import { paragraph, run, twips, value, xml } from './xml';
 const BLACK = '#000000';
 const STYLES: Partial<Record<FormLine['style'], string>> = { title: 'Title', heading: 'Heading1' };
 const NO_RULE = xml`<w:pBdr><w:bottom w:val="nil"/></w:pBdr>`;
-const CELL_MARGINS = xml`<w:tblCellMar><w:left w:w="${twips(8)}" w:type="dxa"/><w:right w:w="${twips(8)}" w:type="dxa"/></w:tblCellMar>`;
+const CELL_PADDING = 8;
+const CELL_MARGINS = xml`<w:tblCellMar><w:left w:w="${twips(CELL_PADDING)}" w:type="dxa"/><w:right w:w="${twips(CELL_PADDING)}" w:type="dxa"/></w:tblCellMar>`;
 
 /** Japanese typefaces bring so much leading of their own that rows would outgrow their sheet. */
 const exactly = (pixels: number) => xml`<w:spacing w:line="${twips(pixels)}" w:lineRule="exact"/>`;
@@ -39,6 +41,20 @@ function lineXml({ text, style, align, indented }: FormLine, keep?: boolean): Ht
   });
 }
 
+/** One bordered line as large as the photo, in the middle of a cell of this width. */
+function frameXml(cellWidth: number): HtmlPart {
+  const side = twips((cellWidth - PHOTO_BOX.width) / 2 - CELL_PADDING);
+  const borders = SIDES.map(name => xml`<w:${name} w:val="dashed" w:sz="4" w:color="000000"/>`);
+  return paragraph(run(FRAME_LABEL, { size: LINE_SIZES.label }), {
+    more: [
+      xml`<w:pBdr>${borders}</w:pBdr>`,
+      exactly(PHOTO_BOX.height),
+      xml`<w:ind w:left="${side}" w:right="${side}"/>`,
+      value('jc', 'center'),
+    ],
+  });
+}
+
 /** A cell `continued` from the row above has its look and none of its content. */
 function cellXml(
   file: WordPackage,
@@ -47,7 +63,7 @@ function cellXml(
   continued: boolean,
   keep?: boolean,
 ) {
-  const { texts, span = 1, rowSpan = 1, edges = {}, top, shaded, photo } = cell;
+  const { texts, span = 1, rowSpan = 1, edges = {}, top, shaded, photo, frame } = cell;
   const borders = SIDES.map(
     side =>
       edges[side] !== 'none' &&
@@ -64,6 +80,7 @@ function cellXml(
   ];
   const content = !continued && [
     photo && paragraph(pictureXml(file, photo, PHOTO_BOX), { more: value('jc', 'center') }),
+    frame && frameXml(width),
     texts.map(text => (text.kind === 'line' ? lineXml(text, keep) : richTextXml(file, text.text))),
   ];
   return xml`<w:tc><w:tcPr>${look}</w:tcPr>${xml`${content}`.markup ? content : gap(LINE_SIZES.text)}</w:tc>`;

@@ -46,3 +46,16 @@ test('only the first section of a ready-made kind is named after it', () => {
   );
   expect(isSectionId(newSectionId('ownText', []))).toBe(true);
 });
+
+test('a further section goes before the references that close a résumé, unless it was put after them', () => {
+  const lastTwo = resume =>
+    sectionsOf(resume, [{ section: 'volunteering' }])
+      .slice(-2)
+      .map(({ id }) => id);
+  const reference = { position: 6 };
+  expect(lastTwo({ addedSections: { reference } })).toEqual(['volunteering', 'reference']);
+  expect(lastTwo({ addedSections: { reference, volunteering: { position: 7 } } })).toEqual([
+    'reference',
+    'volunteering',
+  ]);
+});

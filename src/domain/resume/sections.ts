@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import { mapValues, omit, pickBy } from 'es-toolkit/object';
 import { newId } from '../ids';
 import {
@@ -42,6 +42,12 @@ export function sectionOf(resume: SectionFields, id: SectionId): Section {
   return { id, kind: kindOf(id), heading, hidden, onRequest, newPage };
 }
 
+/** The order with one more section at its end, or before the references that close it. */
+export function appended(order: readonly SectionId[], id: SectionId): SectionId[] {
+  const last = order[order.length - 1];
+  return last === 'reference' ? [...order.slice(0, -1), id, last] : [...order, id];
+}
+
 /**
  * Every section in printed order, hidden and empty ones included. One that only entries name comes
  * last: the version of the résumé that added it may have lost a conflict, or not have arrived yet.
@@ -55,12 +61,12 @@ export function sectionsOf(
     isStandard,
   );
   const named = new Set([...Object.keys(addedSections), ...entries.map(({ section }) => section)]);
-  const added = [...named]
-    .filter(isSectionId)
-    .filter(id => !isStandard(id))
-    .map(id => ({ id, position: addedSections[id]?.position ?? Number.MAX_SAFE_INTEGER }));
-  for (const { id, position } of sortBy(added, ['position'])) order.splice(position, 0, id);
-  return order.map(id => sectionOf(resume, id));
+  const added = [...named].filter(isSectionId).filter(id => !isStandard(id));
+  const [placed, unplaced] = partition(added, id => addedSections[id]?.position !== undefined);
+  const positionOf = (id: SectionId) => addedSections[id]?.position ?? 0;
+  for (const id of placed.sort((a, b) => positionOf(a) - positionOf(b)))
+    order.splice(positionOf(id), 0, id);
+  return unplaced.reduce(appended, order).map(id => sectionOf(resume, id));
 }
 
 /** The first section of a kind is named after it, so that two devices that both add Awards add the same. */

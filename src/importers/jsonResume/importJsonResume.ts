@@ -1,3 +1,4 @@
+import { dateParts } from '../../domain/dates/calendarDate';
 import { detectLanguage } from '../../domain/detectLanguage';
 import { imageOf } from '../../domain/images/storedImage';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../domain/language';
@@ -6,6 +7,7 @@ import type { Content } from '../../domain/records/kinds';
 import {
   DENSITIES,
   MAX_TITLE_LENGTH,
+  RESUME_FORMATS,
   RESUME_THEMES,
   type Personal,
 } from '../../domain/records/resume';
@@ -84,6 +86,14 @@ function readSettings(settings: Source, entries: NewEntry[]): Partial<Content<'r
     paperSize: settings.oneOf('paperSize', PAPERS),
     density: settings.oneOf('density', DENSITIES),
     fitOnePage: settings.flag('fitOnePage'),
+    format: settings.oneOf('format', RESUME_FORMATS),
+    statedDate: settings.parsed(['statedDate'], date => (dateParts(date) ? date : undefined)),
+    eraYears: settings.flag('eraYears'),
+    motivation: settings.text('motivation'),
+    requests: settings.text('requests'),
+    selfPromotion: settings.text('selfPromotion'),
+    withClosing: settings.flag('withClosing'),
+    closingPlace: settings.text('closingPlace'),
     ...readDesign(settings, entries),
     ...readSections(settings, entries),
   };

@@ -13,6 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { inlineImages } from '../../db/images';
 import { documentTitle } from '../../documents/resume/resumeDocument';
 import { fileName } from '../../domain/fileName';
+import { isJapaneseForm } from '../../domain/resume/format';
 import type { ScreenProps } from '../../navigation/types';
 import { useSetting } from '../../redux/settings';
 import { shareFile, shareWritten } from '../../services/files/files';
@@ -33,7 +34,7 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
   const wide = useIsSplit();
   const { printed, unfinished, update, state } = usePrintedResume(id);
   const pages = useRef<PagePreviewHandle>(null);
-  const [setupOpen, setSetupOpen] = useState(false);
+  const [setupWanted, setSetupWanted] = useState(false);
   if (!printed)
     return (
       <Screen wide title={t('common.preview')}>
@@ -42,6 +43,8 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
     );
 
   const { resume, entries } = printed;
+  const designable = !isJapaneseForm(resume.format);
+  const setupOpen = setupWanted && designable;
   const exportJson = () =>
     run(async database => {
       const { exportJsonResume } = await import('../../documents/jsonResume/exportJsonResume');
@@ -83,12 +86,12 @@ export default function ResumePreviewScreen({ route, navigation }: ScreenProps<'
   const setup = <DesignSheet resume={resume} update={update} />;
   const warning = unfinished && <Notice kind="warning" message={t('resumePreview.unfinished')} />;
   const buttons = <OutputButtons pages={pages} />;
-  const designButton = (
+  const designButton = designable && (
     <IconButton
       icon={setupOpen ? 'color-palette' : 'color-palette-outline'}
       color={setupOpen ? colors.brandText : undefined}
       label={t('design.title')}
-      onPress={() => setSetupOpen(!setupOpen)}
+      onPress={() => setSetupWanted(!setupOpen)}
     />
   );
   const actions = (

@@ -194,3 +194,19 @@ test('only the form is called 履歴書, and it is A4 in Japanese whatever the r
     resumeDocument(...japaneseApplicant({ language: 'en', paperSize: 'letter' }), 'en'),
   ).toMatchObject({ language: 'ja', paper: 'a4' });
 });
+
+test.each([
+  ['株式会社クリニックサポート', '入社'],
+  ['病院システム（株）', '入社'],
+  ['さくらクリニック', '入職'],
+])('%s is joined with %s', (organisation, word) => {
+  const job = { organisation, startDate: '2010-04', endDate: '2011-03' };
+  expect(textOf(japaneseApplicant({}, [job]))).toContain(`${organisation}\u3000${word}`);
+});
+
+test('a theme says that it does not print an entry’s wording for the forms', () => {
+  const omissions = omissionsOf(visibleResume(...japaneseApplicant({ format: 'standard' }), 'ja'));
+  expect(omissions.map(({ field }) => field)).toEqual(
+    expect.arrayContaining(['leftAs', 'employerProfile']),
+  );
+});

@@ -28,6 +28,8 @@ export interface FormCell {
   shaded?: boolean;
   /** A stored image, at `PHOTO_BOX`. */
   photo?: string;
+  /** An empty frame of that size, to paste a photo into. */
+  frame?: boolean;
 }
 
 export interface FormRow {
@@ -58,6 +60,8 @@ export interface Form {
 
 /** 30 by 40 millimetres. */
 export const PHOTO_BOX = { width: 113.4, height: 151.2 };
+
+export const FRAME_LABEL = '写真';
 
 /** The space under a table. */
 export const TABLE_GAP = 14;

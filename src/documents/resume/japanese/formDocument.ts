@@ -6,6 +6,7 @@ import { textHtml } from '../../textHtml';
 import { PAGE_NUMBER } from '../headerMarkup';
 import { tag } from '../pieceMarkup';
 import {
+  FRAME_LABEL,
   LINE_SIZES,
   PHOTO_BOX,
   SIDES,
@@ -35,6 +36,7 @@ ${Object.entries(LINE_SIZES)
 .box.top { vertical-align: top; padding-top: 4px; padding-bottom: 4px; }
 .box.shaded { background: #ececec; padding-top: 4px; padding-bottom: 4px; }
 .portrait { display: block; margin: 0 auto; width: ${PHOTO_BOX.width}px; height: ${PHOTO_BOX.height}px; object-fit: cover; }
+.portrait.empty { box-sizing: border-box; border: 1px dashed #000; line-height: ${PHOTO_BOX.height - 2}px; }
 .folio { padding-bottom: 26px; font-size: ${LINE_SIZES.label}px; text-align: center; }`;
 
 function cellMarkup({
@@ -45,12 +47,16 @@ function cellMarkup({
   top,
   shaded,
   photo,
+  frame,
 }: FormCell): Html {
   const classes = ['box', top && 'top', shaded && 'shaded'].filter(Boolean).join(' ');
   const style = SIDES.flatMap(side =>
     edges[side] ? `border-${side}-style:${edges[side]}` : [],
   ).join(';');
-  const portrait = photo && html`<img class="portrait" alt="" data-image="${photo}" />`;
+  const portrait = [
+    photo && html`<img class="portrait" alt="" data-image="${photo}" />`,
+    frame && html`<div class="portrait empty as-label center">${FRAME_LABEL}</div>`,
+  ];
   return html`<td class="${classes}" colspan="${span}"${rowSpan > 1 && html` rowspan="${rowSpan}"`} style="${style}">${portrait}${texts.map(blockMarkup)}</td>`;
 }
 

@@ -24,6 +24,7 @@ const LEFT_EARLY = /中退|退学|除籍/;
 /** Employers that are not companies, and so take 入職 and 退職. */
 const NOT_A_COMPANY =
   /(医療|福祉|学校|大学|行政|財団|社団|活動|NPO)法人|病院|クリニック|役所|役場|[県都府]庁/;
+const COMPANY = /(株式|有限|合同|合資|合名)会社|[(（][株有][)）]|[㈱㈲]/;
 const SAYS_ITS_RESULT = /(取得|合格|修了|認定|登録|予定|見込み?|[習強]中)[)）]?$/;
 
 const remark = (text: string | undefined) => bracketed(clean(text), WORDING.ja);
@@ -105,7 +106,7 @@ function stayRows(roles: [Entry, ...Entry[]], day: CalendarDate): GridRow[] {
   const [enter, leave] =
     first.employmentType === 'freelance'
       ? ['業務開始', '業務終了']
-      : NOT_A_COMPANY.test(employer)
+      : NOT_A_COMPANY.test(employer) && !COMPANY.test(employer)
         ? ['入職', '退職']
         : ['入社', '退社'];
   const terms = ({ employmentType }: Entry) =>

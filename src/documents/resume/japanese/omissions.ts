@@ -4,7 +4,7 @@ import type { Content } from '../../../domain/records/kinds';
 import type { PersonalField } from '../../../domain/records/resume';
 import { isFilled } from '../../../domain/resume/content';
 import { RIREKISHO_ONLY } from '../../../domain/resume/format';
-import { specOf, valueIn, type EntryField } from '../../../domain/resume/sectionTable';
+import { isInFormat, specOf, valueIn, type EntryField } from '../../../domain/resume/sectionTable';
 import type { VisibleResume, VisibleSection } from '../visible';
 import { defaultHeading } from '../wording';
 
@@ -38,11 +38,12 @@ const PERSONAL_PLACES = {
 } satisfies Record<string, PersonalField[]>;
 
 const PERIOD = ['startDate', 'endDate', 'current'] as const;
+const WORDINGS = ['joinedAs', 'leftAs'] as const;
 
 /** The sections and fields that have a place in the 履歴書's grids. */
 const GRID_PLACES: Partial<Record<SectionKind, FieldName[]>> = {
-  experience: ['title', 'organisation', 'employmentType', ...PERIOD],
-  education: ['title', 'fieldOfStudy', 'organisation', 'endExpected', ...PERIOD],
+  experience: ['title', 'organisation', 'employmentType', ...PERIOD, ...WORDINGS],
+  education: ['title', 'fieldOfStudy', 'organisation', 'endExpected', ...PERIOD, ...WORDINGS],
   certification: ['title', 'startDate'],
   language: ['title', 'test', 'score', 'startDate'],
 };
@@ -64,17 +65,24 @@ export function isOnRirekisho({
 /** Schooling is told by the 履歴書 that goes with a 職務経歴書. */
 export const isOnShokumu = ({ section }: VisibleSection) => section !== 'education';
 
+function fieldsLeftOut(
+  id: SectionId,
+  entries: Entry[],
+  isLeftOut: (field: EntryField) => boolean,
+): Omission[] {
+  return specOf(id)
+    .fields.filter(
+      field => isLeftOut(field) && entries.some(entry => isFilled(valueIn(entry, field))),
+    )
+    .map(({ name }) => ({ of: 'field', id, field: name }));
+}
+
 function offTheGrid({ id, section, heading, entries }: VisibleSection): Omission[] {
   const placed = entries.filter(isOnRirekisho);
   if (placed.length === 0) return [{ of: 'section', id }];
-  const fields = specOf(id).fields.filter(
-    field =>
-      !GRID_PLACES[section]?.includes(field.name) &&
-      placed.some(entry => isFilled(valueIn(entry, field))),
-  );
   return [
     ...(heading === defaultHeading(section, 'ja') ? [] : [{ of: 'heading', id, heading } as const]),
-    ...fields.map(({ name }): Omission => ({ of: 'field', id, field: name })),
+    ...fieldsLeftOut(id, placed, ({ name }) => !GRID_PLACES[section]?.includes(name)),
     ...entries
       .filter(entry => !isOnRirekisho(entry))
       .map((entry): Omission => ({ of: 'entry', id, entry })),
@@ -93,19 +101,24 @@ export function omissionsOf({
   const details = (isLeftOut: (field: PersonalField) => boolean) =>
     filled.filter(isLeftOut).map((field): Omission => ({ of: 'personal', field }));
   const outside = (places: readonly PersonalField[]) => details(field => !places.includes(field));
+  const ofOtherForms = ({ id, entries }: VisibleSection) =>
+    fieldsLeftOut(id, entries, field => !isInFormat(field, format));
   switch (format) {
     case 'rirekisho':
       return [...sections.flatMap(offTheGrid), ...outside(PERSONAL_PLACES.rirekisho)];
     case 'shokumu':
       return [
-        ...sections
-          .filter(section => !isOnShokumu(section))
-          .map(({ id }): Omission => ({ of: 'section', id })),
+        ...sections.flatMap((section): Omission[] =>
+          isOnShokumu(section) ? ofOtherForms(section) : [{ of: 'section', id: section.id }],
+        ),
         ...(photo ? [{ of: 'photo' } as const] : []),
         ...outside(PERSONAL_PLACES.shokumu),
       ];
     default:
-      return details(field => RIREKISHO_ONLY.some(name => name === field));
+      return [
+        ...sections.flatMap(ofOtherForms),
+        ...details(field => RIREKISHO_ONLY.some(name => name === field)),
+      ];
   }
 }
 

@@ -80,7 +80,7 @@ export function personalBox(
             texts: line(`${spelledDate(day, eraYears)}現在`, 'label', { align: 'right' }),
             edges: OPEN,
           },
-          { texts: [], photo, rowSpan: 4, edges: OPEN },
+          { texts: [], photo, frame: !photo, rowSpan: 4, edges: OPEN },
         ],
       },
       { height: 24, cells: reading(personal.nameReading) },

@@ -21,7 +21,7 @@ import {
 import { DENSITIES } from '../../../domain/records/resume';
 import { toggleHidden } from '../../../domain/resume/arrangeLines';
 import { descriptionLines, storedLines } from '../../../domain/resume/descriptionLines';
-import { hasField, specOf } from '../../../domain/resume/sectionTable';
+import { hasField, isInFormat, specOf } from '../../../domain/resume/sectionTable';
 import { plainText } from '../../../domain/richText/richText';
 import { bullets, doc, marked, p } from '../../../testing/richText';
 import { records } from './resumes';
@@ -187,7 +187,9 @@ export const arbitraryResume = resumePlan.map(({ personal: sizes, entries: plans
       hidden,
       newPage: plan.newPage,
       ...Object.fromEntries(
-        fields.map((field, index) => [field.name, valueOf(field, plan.fields[index % 12])]),
+        fields
+          .filter(field => isInFormat(field))
+          .map((field, index) => [field.name, valueOf(field, plan.fields[index % 12])]),
       ),
       ...described(plan, shown),
       ...(plan.stray && !hasField(section, plan.stray) && { [plan.stray]: writer(false)(1) }),

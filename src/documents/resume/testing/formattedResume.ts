@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { kindOf } from '../../../domain/records/entry';
 import { RESUME_FORMATS } from '../../../domain/records/resume';
 import { RIREKISHO_ONLY } from '../../../domain/resume/format';
+import { isInFormat, specOf } from '../../../domain/resume/sectionTable';
 import { omissionsOf } from '../japanese/omissions';
 import { visibleResume } from '../visible';
 import { arbitraryResume, WORD } from './arbitraryResume';
@@ -40,7 +41,7 @@ export const formattedResume = fc
     fc.constantFrom(3, 40, 700),
     fc.subarray([...RIREKISHO_ONLY]),
   )
-  .map(([{ resume: plain, entries, visible }, format, eraYears, length, hidden]) => {
+  .map(([{ resume: plain, entries: common, visible }, format, eraYears, length, hidden]) => {
     let count = 900_000;
     const words = (size: number) => Array.from({ length: size }, () => `w${++count}q`).join(' ');
     const details = Object.fromEntries(RIREKISHO_ONLY.map(field => [field, words(1)]));
@@ -59,6 +60,17 @@ export const formattedResume = fc
       personal: { ...plain.personal, ...details },
       hiddenFields: [...plain.hiddenFields, ...hidden],
     };
+    const formWords = (entry): Record<string, string> =>
+      Object.fromEntries(
+        specOf(entry.section).fields.flatMap(field =>
+          isInFormat(field) ? [] : [[field.name, words(1)]],
+        ),
+      );
+    const added = new Map(common.map(entry => [entry.id, formWords(entry)]));
+    const entries = common.map(entry => ({ ...entry, ...(added.get(entry.id) as object) }));
+    const printed = visibleResume(resume, entries, 'en').sections.flatMap(
+      section => section.entries,
+    );
     const spellsHiddenPart = ['region', 'city', 'street'].some(part =>
       plain.hiddenFields.includes(part),
     );
@@ -70,6 +82,7 @@ export const formattedResume = fc
     );
     const own = wordsIn([
       shown.map(field => details[field]),
+      printed.map(({ id }) => added.get(id)),
       OWN_TEXTS[format]?.map(name => texts[name]),
     ]);
     const reported = reportedWords(resume, entries);

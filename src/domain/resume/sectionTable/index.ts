@@ -1,6 +1,8 @@
 import { uniqBy } from 'es-toolkit/array';
 import { kindOf, type SectionId, type SectionKind } from '../../records/entry';
+import type { ResumeFormat } from '../../records/resume';
 import { isFilled, type NewEntry } from '../content';
+import { isJapaneseForm } from '../format';
 import { ADDED } from './addedSections';
 import type { EntryField, SectionSpec } from './spec';
 import { STANDARD } from './standardSections';
@@ -17,6 +19,10 @@ export const specOf = (section: SectionId) => SECTION_TABLE[kindOf(section)];
 
 export const hasField = (section: SectionId, name: EntryField['name']) =>
   specOf(section).fields.some(field => field.name === name);
+
+/** False for a field that belongs to another format's form. */
+export const isInFormat = ({ print }: Pick<EntryField, 'print'>, format?: ResumeFormat) =>
+  !isJapaneseForm(print) || print === format;
 
 /** Whether a section is told by its dates. A skill's or a language's are only a remark. */
 export const isDated = (section: SectionId) =>
@@ -36,13 +42,14 @@ export const strayFields = (entry: NewEntry): EntryField[] =>
     field => isFilled(valueIn(entry, field)) && !hasField(entry.section, field.name),
   );
 
-/** A level, a group or a tick means nothing by itself. */
+/** A level, a group, a tick or a form's own wording means nothing by itself. */
 export const saysSomething = (entry: NewEntry) =>
   specOf(entry.section).fields.some(
     field =>
       field.kind !== 'toggle' &&
       field.print !== 'level' &&
       field.print !== 'group' &&
+      isInFormat(field) &&
       isFilled(valueIn(entry, field)),
   );
 

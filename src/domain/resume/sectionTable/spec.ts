@@ -1,5 +1,6 @@
 import type { Language } from '../../language';
 import type { Content } from '../../records/kinds';
+import type { JapaneseForm } from '../format';
 
 type Entry = Content<'entries'>;
 
@@ -51,7 +52,9 @@ export type Place =
   /** These three make up the label and the level of a skill or a language. */
   | 'group'
   | 'level'
-  | 'test';
+  | 'test'
+  /** A place that only this form has. Its field is offered while the form is chosen. */
+  | JapaneseForm;
 
 export type PrintedLabel = 'grade' | 'technologies' | 'credentialId' | 'validUntil' | 'doi';
 

@@ -32,6 +32,11 @@ const valuesOnly = (values: readonly (string | number)[]) => values.map(value =>
 // prettier-ignore
 const OWN_LEVEL = { name: 'levelText', kind: 'text', label: 'entry.levelText', hint: 'entry.levelTextHint', listed: true, print: 'level', json: ['ownLevel'] } as const;
 
+// prettier-ignore
+const JOINED_AS = { name: 'joinedAs', kind: 'text', label: 'format.joinedAs', more: true, print: 'rirekisho', json: ['joinedAs'] } as const;
+// prettier-ignore
+const LEFT_AS = { name: 'leftAs', kind: 'text', label: 'format.leftAs', print: 'rirekisho', json: ['leftAs'] } as const;
+
 const RARE_PERIOD = [
   { ...START, more: true },
   { ...END, more: true },
@@ -56,6 +61,9 @@ export const STANDARD = {
       DESCRIPTION,
       { name: 'employmentType', kind: 'choice', label: 'entry.employmentType', choices: employmentTypes, more: true, print: 'context', printedAs: 'employment', json: ['employmentType', 'type'] },
       LINK,
+      { ...JOINED_AS, hint: 'format.joinedJobHint' },
+      { ...LEFT_AS, hint: 'format.leftJobHint' },
+      { name: 'employerProfile', kind: 'text', label: 'format.employerProfile', hint: 'format.employerProfileHint', print: 'shokumu', json: ['employerProfile'] },
     ],
   },
   education: {
@@ -73,6 +81,8 @@ export const STANDARD = {
       GRADE,
       LINK,
       { ...NOTES, jsonBullets: ['courses', 'highlights'] },
+      { ...JOINED_AS, hint: 'format.joinedSchoolHint' },
+      { ...LEFT_AS, hint: 'format.leftSchoolHint' },
     ],
   },
   skill: {

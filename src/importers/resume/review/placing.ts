@@ -2,7 +2,7 @@ import { parseTypedDate } from '../../../domain/dates/typedDate';
 import type { SectionId } from '../../../domain/records/entry';
 import type { PersonalField } from '../../../domain/records/resume';
 import type { NewEntry } from '../../../domain/resume/content';
-import { specOf, type EntryField } from '../../../domain/resume/sectionTable';
+import { isInFormat, specOf, type EntryField } from '../../../domain/resume/sectionTable';
 import { plainText } from '../../../domain/richText/richText';
 import { clean, joined } from '../../../domain/text';
 import { entryOfLines, isListing, namesIn } from './entryOperations';
@@ -110,7 +110,7 @@ function valueFor(entry: NewEntry, { kind, name }: EntryField, text: Unplaced) {
 
 /** The fields of an entry that can hold a text. */
 export const fieldsFor = (entry: NewEntry, text: Unplaced) =>
-  specOf(entry.section).fields.filter(field => valueFor(entry, field, text));
+  specOf(entry.section).fields.filter(field => isInFormat(field) && valueFor(entry, field, text));
 
 export const canBeBirthDate = ({ text }: Unplaced) => !!dateIn(text);
 

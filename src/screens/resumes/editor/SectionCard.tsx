@@ -36,6 +36,7 @@ export function SectionCard(props: Props) {
           style={({ pressed }) => [
             styles.line,
             styles.toggle,
+            !badge && styles.alone,
             pressed && { backgroundColor: colors.recessed },
           ]}
         >
@@ -63,6 +64,7 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: 0 },
   line: { flexDirection: 'row', alignItems: 'center' },
   toggle: { flex: 1, padding: 12, paddingRight: space.sm, borderRadius: radius.card },
+  alone: { paddingRight: space.md },
   texts: { flex: 1, gap: 2, marginLeft: 12 },
   badge: { borderRadius: radius.card, marginRight: 12 },
   body: { borderTopWidth: 1, paddingVertical: space.xs },

@@ -1,5 +1,5 @@
 import { LANGUAGES } from '../../../domain/language';
-import { formatOf, printedLanguage } from '../../../domain/resume/format';
+import { formatOf, isJapaneseForm, printedLanguage } from '../../../domain/resume/format';
 import { useDraft, useDraftSelector, type Draft } from '../../../hooks/useDraft';
 import { useSetting } from '../../../redux/settings';
 import { useResumeEditor } from './editorContext';
@@ -23,6 +23,9 @@ export function useResumeFormat() {
     ) ?? 'standard'
   );
 }
+
+/** A Japanese form divides its own sheets. */
+export const useOwnPageBreaks = () => !isJapaneseForm(useResumeFormat());
 
 /** The résumé that the editor has open, and its language. */
 export function useResumeDraft() {

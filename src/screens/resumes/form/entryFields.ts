@@ -1,9 +1,9 @@
 import { kindOf, type SectionId, type SectionKind } from '../../../domain/records/entry';
 import type { Content } from '../../../domain/records/kinds';
-import { SECTION_ROWS, strayFields } from '../../../domain/resume/sectionTable';
+import { SECTION_ROWS, strayFields, type Place } from '../../../domain/resume/sectionTable';
 import type { FieldSpec } from './fieldSpec';
 
-export type EntryFieldSpec = FieldSpec<Content<'entries'>>;
+export type EntryFieldSpec = FieldSpec<Content<'entries'>> & { print: Place };
 
 /** The table of sections as the screens read it. This line has the compiler check its labels against the strings. */
 export const ENTRY_FORMS: Record<SectionKind, { fields: readonly EntryFieldSpec[] }> = SECTION_ROWS;

@@ -1,31 +1,20 @@
 import { kindOf, type SectionId, type SectionKind } from '../../../domain/records/entry';
 import type { ResumeFormat } from '../../../domain/records/resume';
+import { isInFormat } from '../../../domain/resume/sectionTable';
 import { ENTRY_FORMS, type EntryFieldSpec } from '../form/entryFields';
 
-// prettier-ignore
-const FORM_ONLY: Partial<Record<ResumeFormat, Partial<Record<SectionKind, EntryFieldSpec[]>>>> = {
-  rirekisho: {
-    education: [
-      { name: 'joinedAs', kind: 'text', label: 'format.joinedAs', hint: 'format.joinedSchoolHint', more: true },
-      { name: 'leftAs', kind: 'text', label: 'format.leftAs', hint: 'format.leftSchoolHint' },
-    ],
-    experience: [
-      { name: 'joinedAs', kind: 'text', label: 'format.joinedAs', hint: 'format.joinedJobHint', more: true },
-      { name: 'leftAs', kind: 'text', label: 'format.leftAs', hint: 'format.leftJobHint' },
-    ],
-  },
-  shokumu: {
-    experience: [{ name: 'employerProfile', kind: 'text', label: 'format.employerProfile', hint: 'format.employerProfileHint' }],
-  },
+type Changes = Partial<Record<string, Pick<EntryFieldSpec, 'label' | 'more' | 'half'>>>;
+
+/** The fields that a format's readers know by another name. A 履歴書 dates each test. */
+const RENAMED: Partial<Record<ResumeFormat, Partial<Record<SectionKind, Changes>>>> = {
+  us: { education: { grade: { label: 'format.gpa' } } },
+  rirekisho: { language: { startDate: { label: 'entry.issued', more: false, half: false } } },
 };
 
-/** A section's fields, with those that only this format prints, under the names that its readers use. */
+/** The fields of a section that this format can print, under the names that its readers use. */
 export function entryFieldsIn(format: ResumeFormat, section: SectionId): EntryFieldSpec[] {
   const kind = kindOf(section);
-  const fields = ENTRY_FORMS[kind].fields.map((field): EntryFieldSpec =>
-    format === 'us' && kind === 'education' && field.name === 'grade'
-      ? { ...field, label: 'format.gpa' }
-      : field,
-  );
-  return [...fields, ...(FORM_ONLY[format]?.[kind] ?? [])];
+  return ENTRY_FORMS[kind].fields
+    .filter(field => isInFormat(field, format))
+    .map(field => ({ ...field, ...RENAMED[format]?.[kind]?.[field.name] }));
 }

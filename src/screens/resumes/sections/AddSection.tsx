@@ -5,6 +5,7 @@ import { Row } from '../../../components/controls/Row';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { EXTRA_KINDS, type SectionId, type SectionKind } from '../../../domain/records/entry';
 import {
+  appended,
   newSectionId,
   withOrder,
   withSection,
@@ -34,7 +35,7 @@ export function AddSection({ sections, update, onAdded }: Props) {
     const ids = sections.map(({ id }) => id);
     const id = newSectionId(kind, ids);
     update(resume =>
-      withOrder({ ...resume, ...withSection(resume, id, { heading }) }, [...ids, id]),
+      withOrder({ ...resume, ...withSection(resume, id, { heading }) }, appended(ids, id)),
     );
     onAdded(id);
     // References may be "on request", which is chosen on the section's card.

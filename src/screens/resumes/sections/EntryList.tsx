@@ -19,6 +19,7 @@ import { BlockRow, VisibilityButton } from '../editor/BlockRow';
 import { PageShiftContext } from '../editor/editorContext';
 import { useEntryActions } from '../editor/useEntryActions';
 import { useEntryText } from '../editor/useEntryText';
+import { useOwnPageBreaks } from '../editor/useResumeDraft';
 import { useMoveToSection } from './useMoveToSection';
 
 // On a phone a pan that has begun cancels the press under it, and a finger never lands still.
@@ -39,9 +40,10 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
   const moveToSection = useMoveToSection();
   const text = useEntryText();
   const name = text.name(value);
+  const mayBreak = useOwnPageBreaks() && canStartPage(value);
   const details = [
     ...text.details(value),
-    ...(value.newPage && canStartPage(value) ? [t('design.onNewPage')] : []),
+    ...(value.newPage && mayBreak ? [t('design.onNewPage')] : []),
   ];
 
   const arrange = {
@@ -64,9 +66,7 @@ function DraggableRow({ entry: { value, unfinished }, index, count, onMove }: Ro
         disabled: index === count - 1,
         onPress: () => onMove(index, index + 1),
       },
-      ...(canStartPage(value)
-        ? [newPageRow(t, value.newPage, () => actions.toggleNewPage(value))]
-        : []),
+      ...(mayBreak ? [newPageRow(t, value.newPage, () => actions.toggleNewPage(value))] : []),
       { label: t('sections.moveTo'), icon: 'enter-outline', onPress: () => moveToSection(value) },
       {
         label: t('common.duplicate'),

@@ -20,6 +20,7 @@ import { HeadingSheet } from './HeadingSheet';
 import { SectionCard } from '../editor/SectionCard';
 import { useEntryActions } from '../editor/useEntryActions';
 import { useEntryText } from '../editor/useEntryText';
+import { useOwnPageBreaks } from '../editor/useResumeDraft';
 import { SECTION_ICONS, sectionName } from './sectionNames';
 
 /** More names than this do not fit on the summary's line. */
@@ -37,6 +38,7 @@ function Block({ entries, isNew, update, ...section }: Props) {
   const { t } = useTranslation();
   const actions = useEntryActions();
   const text = useEntryText();
+  const ownBreaks = useOwnPageBreaks();
   const [expanded, setExpanded] = useState(isNew);
   const [sheet, setSheet] = useState<'heading' | 'copy'>();
   const title = sectionName(section, t);
@@ -44,7 +46,7 @@ function Block({ entries, isNew, update, ...section }: Props) {
   const names = entries.slice(0, NAMED).map(({ value }) => text.name(value));
   const summary = [
     hidden && t('resume.hidden'),
-    newPage && t('design.onNewPage'),
+    newPage && ownBreaks && t('design.onNewPage'),
     isStandard(id) && heading?.trim() && t('resume.printedAs', { name: heading }),
     (onRequest && t('sections.onRequest')) || names.join(', ') || t('resume.nothingYet'),
   ];
@@ -62,6 +64,9 @@ function Block({ entries, isNew, update, ...section }: Props) {
     disabled: entries.length < 2,
     onPress: () => actions.sortByDate(id),
   };
+  const startPage = newPageRow(t, newPage, () =>
+    update(resume => ({ newPageSections: toggled(resume.newPageSections, id) })),
+  );
   const openMenu = () =>
     showMenu(title, [
       ...(isDated(id) ? [sort] : []),
@@ -72,9 +77,7 @@ function Block({ entries, isNew, update, ...section }: Props) {
         icon: hidden ? 'eye-outline' : 'eye-off-outline',
         onPress: () => change({ hidden: !hidden }),
       },
-      newPageRow(t, newPage, () =>
-        update(resume => ({ newPageSections: toggled(resume.newPageSections, id) })),
-      ),
+      ...(ownBreaks ? [startPage] : []),
       ...(isStandard(id) ? [] : [remove]),
     ]);
 
