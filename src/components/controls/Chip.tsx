@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  compact: { flexGrow: 1, maxWidth: 160, paddingHorizontal: 6 },
+  compact: { flexGrow: 1, maxWidth: 200, paddingHorizontal: 6 },
   tile: {
     flexDirection: 'column',
     borderRadius: radius.card,

@@ -11,6 +11,7 @@ import { line, paragraph, run, twips, xml, type RunLook, type Xml } from './xml'
 
 const DETAIL: RunLook = { style: 'Detail', bold: false };
 const SIGNATURE_HEIGHT = 52;
+const LABEL_EMS = 13;
 const BELOW_PHOTO = xml`<w:r><w:br w:type="textWrapping" w:clear="all"/></w:r>`;
 
 const between = (items: HtmlPart[], separator: Xml) =>
@@ -44,8 +45,14 @@ function postXml(file: WordPackage, post: Post, isRole: boolean): HtmlPart {
   return [line(head, { style, keep: keep || !!below, newPage }), below, rest];
 }
 
-function listingXml(file: WordPackage, { label, note, items, descriptions }: Listing): HtmlPart {
+/** `tabled` starts the value in a column of its own, as a Lebenslauf's personal data do. */
+function listingXml(
+  file: WordPackage,
+  { label, note, items, descriptions }: Listing,
+  tabled: boolean,
+): HtmlPart {
   const words = WORDING[file.look.language];
+  const column = twips(file.look.size * LABEL_EMS);
   const remark = (text: string) => run(bracketed(text, words), DETAIL);
   const names = items
     .filter(item => item.name || item.note)
@@ -54,20 +61,24 @@ function listingXml(file: WordPackage, { label, note, items, descriptions }: Lis
       remark(item.note),
     ]);
   return [
-    line([
-      label && [run(label, { style: 'Strong' }), remark(note), run(words.colon)],
-      between(names, run(words.comma)),
-    ]),
+    line(
+      [
+        label && [run(label, { style: 'Strong' }), remark(note), run(words.colon)],
+        tabled && run('\t'),
+        between(names, run(words.comma)),
+      ],
+      { more: tabled && xml`<w:ind w:left="${column}" w:hanging="${column}"/>` },
+    ),
     descriptions.map(text => richTextXml(file, text)),
   ];
 }
 
-function itemXml(file: WordPackage, item: OutlineItem): HtmlPart {
+function itemXml(file: WordPackage, item: OutlineItem, tabled: boolean): HtmlPart {
   switch (item.shape) {
     case 'text':
       return richTextXml(file, item.text);
     case 'listing':
-      return listingXml(file, item);
+      return listingXml(file, item, tabled);
     case 'post':
       return postXml(file, item, false);
     case 'employer':
@@ -123,9 +134,9 @@ export function outlineXml(file: WordPackage, outline: Outline, frame: Frame): H
     : undefined;
   return [
     headerXml(file, outline, photo),
-    outline.sections.map(({ heading, newPage, items }) => [
+    outline.sections.map(({ id, heading, newPage, items }) => [
       paragraph(run(heading), { style: 'Heading1', keep: true, newPage }),
-      items.map(item => itemXml(file, item)),
+      items.map(item => itemXml(file, item, id === 'personal')),
     ]),
     outline.closing && closingXml(file, outline.closing),
   ];

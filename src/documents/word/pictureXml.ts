@@ -55,6 +55,6 @@ export function pictureXml(file: WordPackage, dataUri: string, frame: Frame): Xm
   const graphic = xml`<wp:docPr ${name}/><a:graphic><a:graphicData uri="http://schemas.openxmlformats.org/drawingml/2006/picture"><pic:pic><pic:nvPicPr><pic:cNvPr ${name}/><pic:cNvPicPr/></pic:nvPicPr><pic:blipFill><a:blip r:embed="${id}"/><a:srcRect l="${l}" t="${t}" r="${l}" b="${b}"/><a:stretch><a:fillRect/></a:stretch></pic:blipFill><pic:spPr><a:xfrm ${turn}><a:off x="0" y="0"/><a:ext ${size}/></a:xfrm>${outline}</pic:spPr></pic:pic></a:graphicData></a:graphic>`;
   const placed = frame.floats
     ? xml`<wp:anchor distT="0" distB="0" distL="${emu(20)}" distR="0" simplePos="0" relativeHeight="${number}" behindDoc="0" locked="0" layoutInCell="1" allowOverlap="0"><wp:simplePos x="0" y="0"/><wp:positionH relativeFrom="margin"><wp:align>right</wp:align></wp:positionH><wp:positionV relativeFrom="margin"><wp:align>top</wp:align></wp:positionV>${extent}<wp:wrapSquare wrapText="left"/>${graphic}</wp:anchor>`
-    : xml`<wp:inline>${extent}${graphic}</wp:inline>`;
+    : xml`<wp:inline distT="0" distB="0" distL="0" distR="0">${extent}${graphic}</wp:inline>`;
   return xml`<w:r><w:drawing>${placed}</w:drawing></w:r>`;
 }

@@ -123,6 +123,7 @@ test('a Lebenslauf has its title, its personal data and the signature under its 
     /^Lebenslauf\nJördis[^]*Persönliche Daten\n[^]*Lübeck[^]*\nKiel, .*\n\nJördis Weißmüller$/,
   );
   expect(all(paragraphs.at(-2).node, 'wp:inline')).toHaveLength(1);
+  expect(text).toMatch(/\nGeburtsort: \tLübeck\n/);
 });
 
 test('a photo is cropped or rounded but never both, which LibreOffice cannot show', () => {
