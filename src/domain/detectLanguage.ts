@@ -16,7 +16,7 @@ const TELLING_WORDS: Partial<Record<Language, string>> = {
 
 /** Character forms and words that tell Japanese without kana from Chinese. */
 const JAPANESE =
-  /[々〆円込働営経発歴験駅県様実広関総検続権価択沢浜辺桜斎栄]|会社|学部|卒業|担当|東京|大阪|京都|[太一次二三]郎/g;
+  /[々〆円込働営経発歴験駅県様実広関総検続権価択沢浜辺桜斎栄気鉄転薬図売読済産団伝険対専応拡労単変処]|会社|学部|卒業|担当|東京|大阪|京都|[太一次二三]郎/g;
 const CHINESE = /[们这说负责经验项开发业务计师东华张刘陈软术设统语专电员]|公司|本科|北京|上海/g;
 
 const count = (text: string, pattern: RegExp) => text.match(pattern)?.length ?? 0;

@@ -188,6 +188,7 @@ test.each([
   ['pt', 'Dez anos de experiência em dados e sistemas'],
   ['ja', 'Javaによる決済システムの設計を担当'],
   ['ja', '山田 太郎 東京大学'],
+  ['ja', '佐藤 健 日本電気 技術者'],
   ['ja', '株式会社青空 営業部'],
   ['zh', '张伟 京都大学 软件工程'],
   ['zh', '负责 Java 支付系统的设计'],

@@ -56,4 +56,7 @@ export function ResumePages({ resume, entries, onLayout, ref }: ResumePagesProps
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, notice: { padding: space.sm } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  notice: { paddingVertical: space.sm, paddingHorizontal: space.md },
+});
