@@ -2,14 +2,17 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showError } from '../../../components/feedback/notices';
 import { confirm } from '../../../components/overlays/prompts';
+import { markUsed } from '../../../db/repositories/templates';
 import { labelOf } from '../../../domain/letters/fields';
 import { unmatchedFields } from '../../../domain/letters/mailMerge';
+import { useDatabase } from '../../../hooks/useDatabase';
 import type { PagePreviewHandle } from '../../shared/PagePreview';
 import type { Merge } from './useMerge';
 
 /** Exports the ticked rows through the page that previews them. */
-export function useExport(merge: Merge) {
+export function useExport(merge: Merge, templateId: string) {
   const { t } = useTranslation();
+  const database = useDatabase();
   const { fields, mapping, ticked, setup, documentOf, fileNamesOf } = merge;
   const preview = useRef<PagePreviewHandle>(null);
   const [job, setJob] = useState<AbortController>();
@@ -29,6 +32,8 @@ export function useExport(merge: Merge) {
     setJob(controller);
     try {
       setup.remember();
+      // The order of a list is no reason to stop an export, as from a full disk.
+      database.write(change => markUsed(change, templateId)).catch(() => undefined);
       const document = documentOf(await merge.takeNumbers());
       const options = { signal: controller.signal, onProgress: setProgress };
       await (format === 'zip'

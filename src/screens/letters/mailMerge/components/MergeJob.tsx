@@ -40,7 +40,7 @@ export function MergeJob({ template, choices, onChangeTemplate }: Props) {
   const { table, error, sheets = [] } = reading;
   const { file, leftOut, change } = choices;
   const [previewed, setPreviewed] = useState<NumberedRow>();
-  const exporting = useExport(merge);
+  const exporting = useExport(merge, template.id);
 
   // A tick further down must not lay the preview out again.
   const firstCells = JSON.stringify(
