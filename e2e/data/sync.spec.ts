@@ -209,6 +209,7 @@ test.describe('in Japanese', () => {
     await button(page, '戻る').click();
     await openTab(page, '手紙');
     await button(page, '最初の手紙を作成').click();
+    await button(page, '白紙').click();
     await page
       .frameLocator('iframe:not([inert])')
       .getByRole('textbox')

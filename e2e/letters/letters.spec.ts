@@ -71,6 +71,7 @@ test('a letter written offline under the Japanese interface reads back from its 
   await page.reload();
   await openTab(page, '手紙');
   await button(page, '最初の手紙を作成').click();
+  await button(page, '白紙').click();
   await field(page, 'タイトル').fill('お礼状');
   await page.frameLocator('iframe:not([inert])').getByRole('textbox').click();
   await page.keyboard.insertText('拝啓、長野の高田様。日本の青山より西へ。');
