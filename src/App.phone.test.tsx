@@ -100,6 +100,21 @@ describe('screens', () => {
     await user.see(/Wrote the first program/);
   });
 
+  test('a pasted résumé is reviewed, put right and stored', async () => {
+    await user.press('Import résumé');
+    await user.type(
+      'Or paste its text',
+      'Ada Byron\nada@example.com\nMarital status: single\n\nExperience\nNurse, Acme Ltd, 2020 – 2022\n• Led **triage**\n\nSkills\nWound care, Phlebotomy',
+    );
+    await user.press('Read text', 'Swap title and organisation: Nurse · Acme Ltd');
+    await user.press('Place “Marital status: single”', 'Add to the summary');
+    expect(await stored('resumes')).toBe('[]');
+    await user.press('Import');
+    await user.control('Preview');
+    expect(await stored('resumes')).toContain('Marital status: single');
+    expect(await stored('entries')).toMatch(/title\W+Acme Ltd/);
+  });
+
   test('an application reaches its list and the dashboard, and settings lead to the account', async () => {
     await user.press('Applications', 'New');
     await user.type('Company', 'Acme');

@@ -7,12 +7,18 @@ import { chooseResume, reviewResume } from '../support/resumeImport';
 const pick = (page, name) => button(page.getByRole('dialog'), name).click();
 const photoOffer = page => page.getByRole('checkbox', { name: 'Use photo' });
 
-const portrait = page =>
-  page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 300, height: 400 });
-    Object.assign(canvas.getContext('2d'), { fillStyle: '#f00' }).fillRect(0, 0, 300, 400);
+/** A square that runs from red to a colour. */
+const picture = (page, to) =>
+  page.evaluate(colour => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 400, height: 400 });
+    const pen = canvas.getContext('2d');
+    const fillStyle = pen.createLinearGradient(0, 0, 0, 400);
+    fillStyle.addColorStop(0, 'red');
+    fillStyle.addColorStop(1, colour);
+    Object.assign(pen, { fillStyle }).fillRect(0, 0, 400, 400);
     return canvas.toDataURL('image/png');
-  });
+  }, to);
+const portrait = page => picture(page, 'blue');
 
 async function imported(page) {
   await button(page, 'Import').click();
@@ -34,9 +40,9 @@ test('a PDF opens as a résumé, with its bullets and its portrait', async ({ pa
   const { resumes, entries } = await imported(page);
   expect(resumes).toMatchObject([{ title: 'Ada Byron', personal: { email: 'ada@example.com' } }]);
   const pixels = await page.evaluate(async uri => {
-    const picture = Object.assign(new Image(), { src: uri });
-    await picture.decode();
-    return [picture.width, picture.height];
+    const photo = Object.assign(new Image(), { src: uri });
+    await photo.decode();
+    return [photo.width, photo.height];
   }, resumes[0].photoUri);
   expect(pixels).toEqual([300, 400]);
   expect(entries.find(({ section }) => section === 'experience')).toMatchObject({
@@ -122,10 +128,18 @@ test('a refusal names its cause, Cancel ends a reading, and leaving stores nothi
   await expect(page.getByText('No résumés yet')).toBeVisible();
 });
 
-test('a Word file’s portrait can be declined', async ({ page }) => {
-  const picture = `<w:r><w:drawing><wp:inline><wp:extent cx="1143000" cy="1524000"/><a:blip r:embed="image"/></wp:inline></w:drawing></w:r>`;
-  const image = Buffer.from((await portrait(page)).split(',')[1], 'base64');
-  await reviewResume(page, wordFile(paragraph('Ada Byron') + paragraph(picture), { image }));
+test('a Word file’s portrait can be declined, and a logo is not taken unasked', async ({
+  page,
+}) => {
+  const drawing = `<w:r><w:drawing><wp:inline><wp:extent cx="1143000" cy="1524000"/><a:blip r:embed="image"/></wp:inline></w:drawing></w:r>`;
+  const fileWith = uri =>
+    wordFile(paragraph('Ada Byron') + paragraph(drawing), {
+      image: Buffer.from(uri.split(',')[1], 'base64'),
+    });
+  await reviewResume(page, fileWith(await picture(page, 'red')));
+  await expect(photoOffer(page)).not.toBeChecked();
+  await button(page, 'Back').click();
+  await reviewResume(page, fileWith(await portrait(page)));
   await photoOffer(page).click();
   const { resumes } = await imported(page);
   expect([resumes[0].title, resumes[0].photoUri]).toEqual(['Ada Byron', undefined]);

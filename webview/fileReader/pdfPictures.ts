@@ -55,7 +55,11 @@ const covers = (outer: Box, inner: Box) =>
  * The picture that the first page shows in a box. Reading the text decodes no picture, so the file
  * is opened again, and only if there is such a box.
  */
-async function pictureIn(data: Uint8Array, place: Box | undefined, encode: typeof photoOf) {
+async function pictureIn<T>(
+  data: Uint8Array,
+  place: Box | undefined,
+  encode: (pixels: ImageBitmapSource) => Promise<T>,
+) {
   if (!place) return undefined;
   const task = openPdf(data, MOST_PIXELS);
   try {

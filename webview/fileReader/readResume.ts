@@ -28,8 +28,8 @@ const toolsOf = (onPage: OnPage): PageTools => ({
     if (!Array.isArray(sheets)) throw withAdvice(sheets);
     const source = readSource(sheets);
     // A picture that cannot be decoded must not cost the text.
-    const photoUri = await pdfPortrait(bytes, sheets[0]?.pictures ?? []).catch(() => undefined);
-    return { source, photoUri };
+    const portrait = await pdfPortrait(bytes, sheets[0]?.pictures ?? []).catch(() => undefined);
+    return { source, portrait };
   },
   photoOf: picture => photoOf(new Blob([picture.slice()])),
 });

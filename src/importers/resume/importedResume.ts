@@ -54,6 +54,8 @@ export interface ImportedResume {
   entries: NewEntry[];
   remarks: Remark[];
   leftovers: Leftover[];
+  /** A picture that the review offers, also where the résumé does not hold it. */
+  offeredPhoto?: string;
   /** The pages without text, which may be scans. */
   emptyPages?: number[];
 }

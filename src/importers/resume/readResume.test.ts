@@ -6,7 +6,10 @@ const SKILLS = 'Name\nTriage\n';
 const PROFILE = 'First Name,Last Name,Headline\nAda,Byron,Nurse\n';
 const LINES = ['Ada Byron', 'ada@example.com', 'Skills', 'Triage, Wound care'];
 const SCAN = { blocks: [{ kind: 'emptyPage' }], asides: [], pages: [], bodySize: 11, serif: false };
-const tools = { readPdf: async () => ({ source: SCAN }), photoOf: async bytes => `photo ${bytes}` };
+const tools = {
+  readPdf: async () => ({ source: SCAN }),
+  photoOf: async bytes => ({ uri: `photo ${bytes}` }),
+};
 const file = (content, name = 'file') => ({
   name,
   bytes: typeof content === 'string' ? strToU8(content) : content,

@@ -14,17 +14,17 @@ import { readText } from '../text/readText';
 import { isWordArchive, readWord } from '../word/readWord';
 import { classifyResume } from './classify/classifyResume';
 import type { ImportedResume } from './importedResume';
-import { likelyPortrait } from './portrait';
+import { likelyPortrait, type Portrait } from './portrait';
 
 export interface ResumeFile {
   name: string;
   bytes: Uint8Array;
 }
 
-/** What only a page can do. Photos are `data:` URIs. */
+/** What only a page can do. */
 export interface PageTools {
-  readPdf(bytes: Uint8Array): Promise<{ source: SourceDocument; photoUri?: string }>;
-  photoOf(picture: Uint8Array): Promise<string | undefined>;
+  readPdf(bytes: Uint8Array): Promise<{ source: SourceDocument; portrait?: Portrait }>;
+  photoOf(picture: Uint8Array): Promise<Portrait | undefined>;
 }
 
 const JSON_START = /^\s*(\{\s*("|\}|$)|\[\s*[{"\]])/;
@@ -40,12 +40,18 @@ function textOf({ name, bytes }: ResumeFile): string {
 
 const csvOf = (file: ResumeFile) => ({ name: file.name, text: textOf(file) });
 
-function classified(source: SourceDocument, photoUri?: string): ImportedResume {
+function classified(source: SourceDocument, portrait?: Portrait): ImportedResume {
   const imported = classifyResume(source);
   const emptyPages = source.blocks.flatMap(({ kind, position }) =>
     kind === 'emptyPage' && position ? position.page : [],
   );
-  return { ...imported, resume: { ...imported.resume, photoUri }, emptyPages };
+  const photoUri = portrait?.looksDrawn ? undefined : portrait?.uri;
+  return {
+    ...imported,
+    resume: { ...imported.resume, photoUri },
+    offeredPhoto: portrait?.uri,
+    emptyPages,
+  };
 }
 
 /** Text that was pasted, or that a file holds. */
@@ -59,9 +65,9 @@ export function readResumeText(text: string, name = ''): ImportedResume {
 
 async function readPdf(bytes: Uint8Array, tools: PageTools) {
   checkEnds(bytes);
-  const { source, photoUri } = await tools.readPdf(bytes);
+  const { source, portrait } = await tools.readPdf(bytes);
   if (paragraphsIn(source.blocks).length === 0) throw new UserError('error.resumeScanned');
-  return classified(source, photoUri);
+  return classified(source, portrait);
 }
 
 async function readZip(bytes: Uint8Array, tools: PageTools) {

@@ -1,5 +1,6 @@
 import { createElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Channel, READY } from '../../bridge/contracts/channel';
+import { readResumeText } from '../../importers/resume/readResume';
 
 /** The running pages, oldest first. The pages' own code is tested in browsers; here they only answer. */
 export const pages = [];
@@ -16,6 +17,7 @@ const ANSWERS = {
   picture: () => 'data:image/jpeg;base64,/9j/',
   finishPdf: () => 'JVBERg==',
   selectedText: () => '',
+  readResume: ({ text }) => ({ imported: readResumeText(text) }),
   // A PDF that takes long to read.
   read: () => new Promise(() => {}),
 };

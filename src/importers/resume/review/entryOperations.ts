@@ -12,6 +12,7 @@ import {
 import { plainText, type RichNode } from '../../../domain/richText/richText';
 import { clean, joined } from '../../../domain/text';
 import { fieldsAsText, filledFields, withoutFields } from './fieldText';
+import { datesIn, namesOf } from './firstLine';
 import { extended, linesIn, plainLines, textOfLines } from './lines';
 import { changed, editedItems, entryAt, type Review } from './review';
 
@@ -124,18 +125,24 @@ const firstLink = (node: RichNode): unknown =>
   node.marks?.find(({ type }) => type === 'link')?.attrs?.href ??
   node.content?.map(firstLink).find(Boolean);
 
-/** A new entry whose title is the first line, where its section has titles. */
+/** A new entry named by the first line, where its section has titles. Its dates may have the next line. */
 export function entryOfLines(section: SectionId, lines: readonly RichNode[]): NewEntry {
   const blank = { section, title: '', current: false };
   const [first, ...rest] = lines;
   if (!first || specOf(section).layout === 'text')
     return { ...blank, description: textOfLines(lines) };
   const url = firstLink(first);
+  const title = clean(plainText(first));
+  const own = datesIn(title, section);
+  const next = own ? undefined : datesIn(clean(plainText(rest[0])), section);
+  const below = next?.rest === '' ? next : undefined;
+  const dated = own ?? below;
   return {
     ...blank,
-    title: clean(plainText(first)),
+    ...(dated ? namesOf(own?.rest ?? title, section) : { title }),
+    ...dated?.dates,
     ...(typeof url === 'string' && { url }),
-    description: textOfLines(rest),
+    description: textOfLines(below ? rest.slice(1) : rest),
   };
 }
 

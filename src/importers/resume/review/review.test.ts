@@ -76,6 +76,30 @@ test('joining fills empty fields and continues the bullets, and splitting starts
   ]);
 });
 
+const NURSE = { title: 'Nurse', organisation: 'Acme' };
+
+test.each([
+  [['Nurse, Acme, Jan 2015 - Mar 2017'], { ...NURSE, startDate: '2015-01', endDate: '2017-03' }],
+  [['Nurse | Acme (2019 – now)'], { ...NURSE, startDate: '2019', current: true }],
+  [['seit 04/2019: Nurse – Acme'], { ...NURSE, startDate: '2019-04', current: true }],
+  [['Nurse, Acme', '2015 – 2017'], { ...NURSE, startDate: '2015', endDate: '2017' }],
+  [['Nurse, 2015'], { title: 'Nurse', startDate: '2015', endDate: '2015' }],
+  ...[
+    'Moved to Office 2019',
+    'Ran the 2019 – 2020 audit',
+    'Nurse, Summer 2015',
+    'Nurse, 2017 – 2015',
+  ].map(title => [[title], { title }]),
+])('an entry that is split off at %j takes its dates, if they stand apart', (lines, fields) => {
+  const review = reviewOf([{ title: 'Cook', description: bullets(...lines, 'Triage') }]);
+  expect(entriesOf(split(review, 0, 0))[1]).toEqual({
+    section: 'experience',
+    current: false,
+    description: bullets('Triage'),
+    ...fields,
+  });
+});
+
 test('placed text sends what the field held to the unplaced, and a list becomes skills', () => {
   const review = reviewOf([], {
     personal: { fullName: 'Curriculum' },

@@ -122,7 +122,7 @@ export function ReviewForm({ imported, onEdit, onStored }: Props) {
         />
       )}
       <UnplacedCard review={review} onChange={onChange} />
-      <PersonalCard {...shared} photoUri={imported.resume.photoUri} />
+      <PersonalCard {...shared} photoUri={imported.offeredPhoto ?? imported.resume.photoUri} />
       {items.length === 0 && <Notice message={t('review.noEntries')} />}
       {sectionsOf(
         review.resume,
