@@ -114,6 +114,12 @@ function childrenOf(block: SourceBlock): SourceBlock[] {
 export const paragraphsIn = (blocks: readonly SourceBlock[]): SourceParagraph[] =>
   blocks.flatMap(block => (block.kind === 'paragraph' ? block : paragraphsIn(childrenOf(block))));
 
+/** Every run, also those outside the body. */
+export const runsIn = ({ blocks, asides }: SourceDocument) =>
+  paragraphsIn([...blocks, ...asides.flatMap(aside => aside.blocks)]).flatMap(({ lines }) =>
+    lines.flat(),
+  );
+
 export const textOfRuns = (runs: readonly SourceRun[]) => runs.map(run => run.text).join('');
 
 export const sameStyle = (a: SourceRun, b: SourceRun) =>

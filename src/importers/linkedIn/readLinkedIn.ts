@@ -88,5 +88,9 @@ export function readLinkedIn(files: readonly CsvFile[]): ImportedResume {
   const remarks = imported.remarks.filter(
     ({ kind, written }) => kind !== 'formatting' || MARKUP.test(written),
   );
-  return { ...imported, remarks };
+  const leftovers = imported.leftovers.map(leftover => ({
+    ...leftover,
+    place: leftover.place.map(key => (key === 'birthDate' ? 'Birth Date' : key)),
+  }));
+  return { ...imported, remarks, leftovers };
 }

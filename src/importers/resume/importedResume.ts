@@ -56,6 +56,8 @@ export interface ImportedResume {
   leftovers: Leftover[];
   /** A picture that the review offers, also where the résumé does not hold it. */
   offeredPhoto?: string;
+  /** Words in which the file has no text for a ligature, as they were completed. */
+  guessedWords?: string[];
   /** The pages without text, which may be scans. */
   emptyPages?: number[];
 }

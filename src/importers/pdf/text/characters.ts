@@ -7,6 +7,8 @@ export const startsCjk = (text: string) => CJK.test(String.fromCodePoint(text.co
 export const endsCjk = (text: string) => CJK.test(Array.from(text.slice(-2)).pop() ?? '');
 
 export const RIGHT_TO_LEFT = /[\u0590-\u08FF]/;
+/** Stands in a word for letters that the page shows and the file has no text for. */
+export const UNKNOWN_LETTERS = '\uFFFD';
 export const SOFT_HYPHEN = '\u00AD';
 
 const pairs = (text: string) =>

@@ -1,5 +1,5 @@
 import { splitWhere } from '../../../utils/collections';
-import { combiningAccent, hasCjk, mendGlyph } from './characters';
+import { combiningAccent, hasCjk, mendGlyph, UNKNOWN_LETTERS } from './characters';
 import { near, turnPoint } from '../geometry';
 import type { Glyph } from '../page';
 
@@ -101,10 +101,27 @@ function turnStacks(glyphs: Glyph[]): void {
   }
 }
 
+/** In ems. An icon keeps more distance from the word beside it. */
+const IN_WORD = 0.1;
+
+/** Some files give their ligatures no text. Dropped, they would cut "Certified" in two. */
+function isUnnamedLigature(glyph: Glyph, index: number, all: readonly Glyph[]): boolean {
+  if (glyph.text !== '\0' || glyph.width <= 0) return false;
+  const touches = (left?: Glyph, right?: Glyph) =>
+    !!left &&
+    !!right &&
+    left.face.font === right.face.font &&
+    /^\p{Ll}$/u.test((left.text + right.text).replace('\0', '')) &&
+    near(left.x + left.width, right.x, glyph.size * IN_WORD);
+  return touches(all[index - 1], glyph) || touches(glyph, all[index + 1]);
+}
+
 /** Each glyph once, with the text that a reader sees in it. Changes the glyphs in place, since a page has thousands. */
 export function cleanGlyphs(drawn: readonly Glyph[]): Glyph[] {
   const japanese = drawn.some(({ text }) => text >= 'ぁ' && text <= 'ヺ');
+  const unnamed = drawn.filter(isUnnamedLigature);
   for (const glyph of drawn) glyph.text = mendGlyph(glyph.text, japanese);
+  for (const glyph of unnamed) glyph.text = UNKNOWN_LETTERS;
   const glyphs = withAccentsAttached(withoutDoubles(drawn.filter(glyph => glyph.text)));
   if (glyphs.some(({ text }) => text >= '\u3000')) turnStacks(glyphs);
   return glyphs;

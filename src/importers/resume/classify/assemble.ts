@@ -9,14 +9,13 @@ import {
 import { WORDING } from '../../../documents/resume/wording';
 import { isCapitals } from '../../wording';
 import type { Leftover } from '../importedResume';
+import { saysOnRequest } from './closingLines';
 import type { Styles } from './entries/names';
 import type { Found } from './found';
 import { readSection, type Section } from './readSection';
 import { topicNamed } from './vocabulary/headings';
-import { lettersOf, plain } from './vocabulary/terms';
+import { lettersOf } from './vocabulary/terms';
 
-const ON_REQUEST =
-  /request|anfrage|wunsch|peticion|solicit|demande|pedido|ご要望|ご希望|备索|可提供/;
 const SMALL_WORD = /^(and|of|the|in|und|über|zur|für)$/;
 
 /** Capitals were the old design's; the new one decides for itself. */
@@ -67,11 +66,7 @@ export function assemble(sections: Section[], language: Language | undefined) {
     const heading = uncapitalised(section.heading, language);
     if (topic === 'summary' && !headings.has(topic)) headings.set(topic, heading);
     if (topic === 'contact' || topic === 'summary') return;
-    if (
-      topic === 'reference' &&
-      lines.length === 1 &&
-      ON_REQUEST.test(plain(lines[0]?.text ?? ''))
-    ) {
+    if (topic === 'reference' && lines.length === 1 && saysOnRequest(lines[0]?.text ?? '')) {
       fields = { ...fields, ...withSection(fields, topic, { onRequest: true }) };
       return void headings.set(topic, heading);
     }

@@ -7,6 +7,8 @@ import type { SourceDocument } from '../../source';
 import type { ImportedResume, Leftover, Reading, Remark } from '../importedResume';
 import { assemble } from './assemble';
 import { richTextOfLines, textOf } from './found';
+import { withLigatures } from './ligatures';
+import { lostLinks } from './lostLinks';
 import { outlineOf, type Outline } from './outline';
 import { detailsOf } from './personal/details';
 import { settleTopics } from './topics';
@@ -37,13 +39,14 @@ function nameRemarks({ name }: Outline): Remark[] {
 }
 
 /** Sorts a document's text into the fields of a résumé. What finds no field is among the leftovers. */
-export function classifyResume(source: SourceDocument): ImportedResume {
+export function classifyResume(written: SourceDocument): ImportedResume {
+  const { source, guessedWords } = withLigatures(written);
   const outline = outlineOf(source);
   settleTopics(outline);
   const language = languageOf(outline);
   const { personal, summary, rest } = detailsOf(outline);
   const { entries, fields, leftovers } = assemble(outline.sections, language);
-  return {
+  const imported: ImportedResume = {
     resume: {
       ...fields,
       title: truncate(clean(personal.fullName || personal.headline), MAX_TITLE_LENGTH),
@@ -51,6 +54,7 @@ export function classifyResume(source: SourceDocument): ImportedResume {
       personal: { ...personal, summary: richTextOfLines(summary) },
       language,
     },
+    guessedWords,
     entries: entries.map(({ entry }) => entry),
     remarks: [
       ...nameRemarks(outline),
@@ -66,4 +70,6 @@ export function classifyResume(source: SourceDocument): ImportedResume {
       ),
     ],
   };
+  imported.leftovers.push(...lostLinks(source, imported));
+  return imported;
 }

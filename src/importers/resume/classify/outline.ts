@@ -1,13 +1,14 @@
 import { uniqBy } from 'es-toolkit/array';
 import { phoneIn } from './vocabulary/contacts';
 import { paragraphsIn, type SourceBlock, type SourceDocument } from '../../source';
+import { isPlaceAndDay, referencesOffered } from './closingLines';
 import { findHeadings, HISTORY_HEAD } from './findHeadings';
 import { asLine, textOf } from './found';
 import { streamsOf } from './lines/columns';
 import { flowLines } from './lines/flowLines';
 import { fragmentsIn } from './lines/fragments';
 import { pageLines } from './lines/pageLines';
-import { bare, hasWords, joinedBy, slice, type Line } from './lines/phrase';
+import { bare, hasWords, hrefOf, joinedBy, slice, type Line } from './lines/phrase';
 import { findName, type Name } from './personal/name';
 import type { Section } from './readSection';
 import { topicNamed } from './vocabulary/headings';
@@ -24,7 +25,7 @@ export interface Outline {
   sections: Section[];
   /** Page headers and footers, each text once. */
   margins: Line[];
-  /** Watermarks, stamps and covered text. */
+  /** Watermarks, stamps, covered text, and the place and day of signing. */
   unseen: string[];
 }
 
@@ -61,7 +62,8 @@ const PAGE_NUMBER =
 
 /** "Ann Lee – Page 2 of 3", which the reader leaves in the text where only one page has it. */
 function isPageMark(text: string, name: string): boolean {
-  if (text.length > name.length + 50) return false;
+  // "annlee" is her name on a network.
+  if (text.length > name.length + 50 || /^@?[a-z][a-z\d._-]*$/.test(text)) return false;
   const number = PAGE_NUMBER.exec(plain(text));
   const rest = plain(text).replace(PAGE_NUMBER, '');
   const words = lettersOf(rest).replace(lettersOf(name), '');
@@ -106,18 +108,30 @@ export function outlineOf({ blocks, asides, bodySize }: SourceDocument): Outline
     let open = nameInMargin && lines === columns[0] ? outline.underName : [];
     if (open !== outline.underName) outline.openings.push(open);
     let section: Section | undefined;
+    const closing = lines
+      .slice(-2)
+      .find((line, at, last) =>
+        isPlaceAndDay(line.text, last.slice(at + 1).map(textOf), name?.text ?? ''),
+      );
     for (const line of lines) {
       const heading = headings.get(line);
+      const offer = section && section.topic !== 'reference' && referencesOffered(line.text);
       const isLabel = heading?.plain && heading.topic === 'skill' && section?.topic === 'skill';
       const isHeadline = !heading?.topic && open === outline.underName && open.length === 0;
       if (name?.lines.has(line)) [open, section] = [outline.underName, undefined];
-      else if (isPageMark(line.text, name?.text ?? '') && (section || /\d/.test(line.text)))
+      else if (
+        !hrefOf(line) &&
+        isPageMark(line.text, name?.text ?? '') &&
+        (section || /\d/.test(line.text))
+      )
         continue;
       else if (
         HISTORY_HEAD.test(line.text) &&
         /^(education|experience)$/.test(section?.topic ?? '')
       )
         continue;
+      else if (section && line === closing) outline.unseen.push(textOf(line));
+      else if (offer) outline.sections.push({ topic: 'reference', heading: offer, lines: [line] });
       else if (heading && !isLabel && !isHeadline) {
         const beside = bare(
           slice(line, line.text.indexOf(heading.words.text) + heading.words.text.length),

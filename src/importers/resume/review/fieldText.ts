@@ -27,6 +27,8 @@ export function fieldsAsText(entry: NewEntry, fields: EntryField[], language: La
   return fields
     .map((field, index) => {
       const inPeriod = field.print === 'dates' && fields[index - 1]?.print === 'dates';
+      // A post that starts and ends on one date prints it once.
+      if (inPeriod && field.name === 'endDate' && entry.endDate === entry.startDate) return '';
       const before = index === 0 ? '' : inPeriod ? ' – ' : WORDING[language].comma;
       return before + fieldText(entry, field, language);
     })

@@ -61,6 +61,11 @@ test('what a section has no field for opens the description, and a period stays 
   expect(plainText(award.description)).toBe('Leeds, 2019 – Present\nLed');
 });
 
+test('one date as start and end is written once', () => {
+  const review = reviewOf([{ title: 'Aide', startDate: '2015', endDate: '2015' }]);
+  expect(plainText(entriesOf(moveTo(review, [0], 'reference'))[0].description)).toBe('2015');
+});
+
 test('joining fills empty fields and continues the bullets, and splitting starts an entry at a line', () => {
   const review = reviewOf([
     { title: 'Nurse', description: bullets('Triage') },

@@ -10,6 +10,7 @@ import { entryLabel, type EntryLabel } from '../vocabulary/labels';
 import { isDuration, wholePeriod } from '../vocabulary/periods';
 import { isCity, isCountry, isPlace, isRegion } from '../vocabulary/places';
 import {
+  isContract,
   namesBusiness,
   namesCompany,
   namesDegree,
@@ -51,6 +52,7 @@ const namesSomething = ({ text }: Atom) =>
 
 export const couldBeTown = (atom: Atom) =>
   wordCount(atom.text) <= 4 &&
+  !isContract(atom.text) &&
   /^[\p{Lu}\p{Lo}][^\d]*$/u.test(atom.text) &&
   (isCity(atom.text) || !namesSomething(atom));
 
@@ -100,7 +102,14 @@ export function takeDetails(head: Head, section: SectionId): void {
   }
   for (const atom of head.atoms) {
     const { text } = atom;
-    if (isDuration(text)) head.leftovers.push({ reason: 'noPlace', text: take(head, [atom]) });
+    const label = entryLabel(text);
+    if (
+      label?.field === 'validUntil' &&
+      holds(section, label.field) &&
+      setDetail(head, label.field, text.slice(label.length))
+    )
+      take(head, [atom]);
+    else if (isDuration(text)) head.leftovers.push({ reason: 'noPlace', text: take(head, [atom]) });
     else if (
       holds(section, 'url') &&
       !values.url &&

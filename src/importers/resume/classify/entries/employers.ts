@@ -9,12 +9,16 @@ const [PLAIN_TITLE, PLAIN_ORGANISATION] = [2.5, 4.5];
 
 const rowOf = (span: Names['title']) => span?.atoms[0]?.row ?? 0;
 
+const followsAt = ({ atoms: [first] }: NonNullable<Names['organisation']>) =>
+  !!first && /\s(at|bei|chez|@)\s?$/.test(first.source.text.slice(0, first.from));
+
 /** "Engineer, Payments" is a role, though its second half could be a firm. */
 const isRole = ({ title, organisation }: Names, head: Head) =>
   !!title &&
   !head.values.organisation &&
   (!organisation ||
     (organisation.asOrganisation < PLAIN_ORGANISATION &&
+      !followsAt(organisation) &&
       organisation.atoms[0]?.source === title.atoms[0]?.source &&
       organisation.style === title.style));
 

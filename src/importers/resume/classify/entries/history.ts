@@ -29,7 +29,9 @@ const REASON = /中退|退学|都合|満了/;
 
 export const isHistory = (lines: Line[]) =>
   lines.some(
-    ({ text }) => ENTERS.test(text.replace(NOTE, '')) && periodsIn(text).some(one => !one.range),
+    ({ text }) =>
+      (ENTERS.test(text.replace(NOTE, '')) || /\s卒業$/.test(text)) &&
+      periodsIn(text).some(one => !one.range),
   );
 
 function eventOf(line: Line) {

@@ -14,12 +14,14 @@ import { rowsOf } from './rows';
 import { segment } from './segment';
 
 const MOST_NAME_WORDS = 8;
+const HOURS = /^\d+ ?(h|hs|hrs?|hours|horas|heures|std|stunden)\.?$/i;
 
 const isName = (unit: Atom[]) => {
   const { text } = spanOf(unit);
   return (
     !unit[0]?.label &&
     !isProse(text) &&
+    !HOURS.test(text) &&
     wordCount(text) <= MOST_NAME_WORDS &&
     /^[\p{L}\d].*\p{L}/u.test(text)
   );

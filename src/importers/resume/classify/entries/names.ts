@@ -2,6 +2,7 @@ import { hasCjk } from '../../../pdf/text/characters';
 import { startsLower } from '../../../wording';
 import { hrefOf, isProse, styleOf, wordCount } from '../lines/phrase';
 import {
+  isContract,
   namesBusiness,
   namesCompany,
   namesDegree,
@@ -67,8 +68,9 @@ interface Habits {
   titleFirst: number;
 }
 
-/** "(40 hours a week)" */
-const isAside = (atom: Atom) => isBracketed(atom) && /\d/.test(atom.text);
+/** "(40 hours a week)", or the kind of contract. */
+const isAside = (atom: Atom) =>
+  (isBracketed(atom) && /\d/.test(atom.text)) || isContract(atom.text);
 
 function spansOf({ atoms }: Head, leaning: Leaning): Span[] {
   const leanings = new Map(atoms.map(atom => [atom, leaning(atom.text)]));

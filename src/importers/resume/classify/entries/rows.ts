@@ -68,7 +68,7 @@ function rowOf(line: Line, opens: boolean): Row {
     entryLabel(
       line.text
         .slice(0, from)
-        .split(/[\t·|•]/)
+        .split(/[\t·|•,(]|\s[-–—]\s/)
         .pop()
         ?.trim() ?? '',
     )?.field === 'validUntil';

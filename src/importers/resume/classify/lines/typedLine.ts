@@ -1,6 +1,7 @@
 import { bulletPattern } from '../../../../domain/richText/bullets';
-import { endsCjk, startsCjk } from '../../../pdf/text/characters';
-import { endsSentence, startsLower } from '../../../wording';
+import { endsCjk, hasCjk, startsCjk } from '../../../pdf/text/characters';
+import { endsSentence, isCapitals, startsLower } from '../../../wording';
+import { topicNamed } from '../vocabulary/headings';
 import { joinedBy, phraseOf, slice, trimmed, type Line, type Phrase } from './phrase';
 
 const BULLET = new RegExp(
@@ -14,6 +15,12 @@ const evenlySpaced = (text: string) =>
     .replace(/\b([12]) (\d) (\d) (\d)\b/g, '$1$2$3$4')
     .replace(/\s+/g, gap => (/\t|[ \u00a0]{3}|\u3000/.test(gap) ? '\t' : ' '));
 
+/** In "■職務経歴" and "◆ EDUCATION" the sign is an ornament. */
+const marksHeading = (marker: string, text: string) =>
+  /[■□◆◇●◎★]/.test(marker) &&
+  (hasCjk(text) || (isCapitals(text) && text.length > 4)) &&
+  !!topicNamed(text)?.exact;
+
 /** The line with a typed bullet taken as a list item, and with one tab for each wide gap. */
 export function typedLine<T extends Line>(line: T): T {
   const text = trimmed(line);
@@ -22,6 +29,7 @@ export function typedLine<T extends Line>(line: T): T {
   const isTableRow = /^\|.*\|$/.test(text.text);
   const indent = /^ */.exec(line.text.replace(/^\t/, '    '))?.[0].length ?? 0;
   const { runs } = marker && !isWord ? slice(text, marker.length) : text;
+  const isItem = marker && !isWord && !marksHeading(marker, text.text.slice(marker.length));
   return {
     ...line,
     ...trimmed(
@@ -32,7 +40,7 @@ export function typedLine<T extends Line>(line: T): T {
         })),
       ),
     ),
-    depth: line.depth || (marker && !isWord ? 1 + Math.floor(indent / 2) : 0),
+    depth: line.depth || (isItem ? 1 + Math.floor(indent / 2) : 0),
   };
 }
 

@@ -60,6 +60,7 @@ export function detailsOf({
   );
   personal.email ||= elsewhere.map(text => EMAIL.exec(text)?.[0]).find(Boolean) ?? '';
   personal.phone ||= elsewhere.map(dialledIn).find(Boolean) ?? '';
-  details.rest.push(...unseen);
+  const labels = details.personal.links?.map(({ label }) => label) ?? [];
+  details.rest = [...details.rest.filter(text => !labels.includes(text)), ...unseen];
   return details;
 }

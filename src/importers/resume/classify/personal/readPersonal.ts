@@ -19,6 +19,7 @@ import { takeContacts, takeLabelled, type Details, type Labelled } from './field
 import { addAddress, isAddress } from './address';
 
 const SEPARATOR = /[\t|｜•●▪◆♦⋄◇⋅∙]|\s·\s?/g;
+const AGE = /(^|, )\d\d (anos|años|ans|Jahre|years old)(,|$)/;
 const MOST_HEADLINE_WORDS = 16;
 
 function readLine(details: Details, line: Line, underName: boolean): void {
@@ -62,6 +63,7 @@ function readLine(details: Details, line: Line, underName: boolean): void {
     ((underName && !hasCjk(text)) || namesRole(text)) &&
     wordCount(text) <= MOST_HEADLINE_WORDS &&
     !/[:：@]|\d{3}/.test(text) &&
+    !AGE.test(text) &&
     (untouched || namesRole(text)) &&
     !safeHref(text);
   if (

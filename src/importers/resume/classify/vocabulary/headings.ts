@@ -141,6 +141,5 @@ function named(key: string): Named | undefined {
 /** The topic that a heading names, in any of the seven languages. */
 export function topicNamed(text: string): Named | undefined {
   if (text.length > LONGEST_HEADING) return undefined;
-  // Some PDFs have no text for a ligature: "Pro les".
-  return named(lettersOf(text)) ?? named(lettersOf(text.replace(/^(pro|certi) (?=l|ca)/i, '$1fi')));
+  return named(lettersOf(text));
 }

@@ -55,7 +55,7 @@ const SHORT_END = new RegExp(
 const SHORT_START = new RegExp(`(?:^|[^\\da-z])((${MONTH}|\\d\\d)\\.?${TO} ?)$`);
 const SINCE = /\b(?:since|seit|ab|desde|depuis) $/;
 const FROM =
-  /\b(?:from|von|vom|de|du|del|grad\.|graduat(?:ed|ion):?|conclusao:|issued:?|class of) $/;
+  /\b(?:from|von|vom|de|du|del|grad\.|graduat(?:ed|ion):?|conclusao:|concluid[oa] em|issued:?|class of) $/;
 const EXPECTED_BEFORE = new RegExp(`${EXPECTED}:? ?$`);
 const EXPECTED_AFTER = new RegExp(`^\\s?(?:\\(${EXPECTED}\\)|${EXPECTED}(?![a-z]))`);
 const ONLY_PRESENT = new RegExp(`^-? ?${PRESENT}$`);

@@ -75,3 +75,6 @@ export const isDocumentName = isOneOf(
   `resume cv c\\.v curriculum_?vitae curriculum curriculo (?:tabellarischer_)?lebenslauf hoja_de_vida europass
   履_?歴_?書 職_?務_?経_?歴_?書 (?:个_?人_?|求职)?简_?历 personal_resume`,
 );
+
+/** French and Brazilian kinds of contract, which look like the initials of a firm. */
+export const isContract = (text: string) => /^(CDI|CDD|CLT)$/.test(text);

@@ -38,7 +38,7 @@ export function ReviewForm({ imported, onEdit, onStored }: Props) {
   const [onlyDoubts, setOnlyDoubts] = useState(false);
   const [saving, setSaving] = useState(false);
   const { items, doubts, unplaced } = review;
-  const { emptyPages = [] } = imported;
+  const { emptyPages = [], guessedWords = [] } = imported;
   const open = doubts.filter(({ settled }) => !settled).length;
   const filtered = onlyDoubts && doubts.length > 0;
   const reversed = items.find(({ entry }) => endsBeforeStart(entry))?.entry;
@@ -105,7 +105,13 @@ export function ReviewForm({ imported, onEdit, onStored }: Props) {
           })}
         />
       )}
-      {doubts.length + unplaced.length + emptyPages.length + earlier.length === 0 ? (
+      {guessedWords.length > 0 && (
+        <Notice
+          kind="warning"
+          message={t('review.guessedWords', { words: guessedWords.join(', ') })}
+        />
+      )}
+      {[doubts, unplaced, emptyPages, guessedWords, earlier].every(({ length }) => length === 0) ? (
         <Notice kind="success" message={t('review.complete')} />
       ) : (
         <Text tone="quiet">{t('review.lead')}</Text>
