@@ -12,7 +12,8 @@ describe('characters', () => {
     ['ligatures', 'oﬃce ﬁle', 'office file'],
     ['look-alike radicals', '⻑野 ⾼⽥ ⽇本 ⻘⼭ ⻄', '長野 高田 日本 青山 西'],
     ['a radical whose ideograph differs by language', '神⼾です', '神戸です'],
-    ['codes without meaning', 'a\u0000b\uE000', 'a b'],
+    ['codes without meaning', 'a\u0001b\uE000', 'a b'],
+    ['a ligature without text', 'Certi\0ed \0 x', 'Certi\uFFFDed x'],
     ['symbols that only look decomposable', '½ m² ™ ＡＢ', '½ m² ™ ＡＢ'],
     ['Hebrew, which is drawn from the left', 'םלוע 12 םולש', 'שלום 12 עולם'],
   ])('reads %s', (_, drawn, meant) => expect(read(text(60, 100, drawn))).toEqual([meant]));
