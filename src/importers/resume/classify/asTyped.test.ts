@@ -75,6 +75,11 @@ test('a lone 卒業 ends a degree', () => {
   expect(JSON.stringify(degree)).not.toContain('卒業');
 });
 
+test('the accent of a heading tells the language of a short résumé', () =>
+  expect(pasted('Ana Ribeiro\nExperiência\nEnfermeira, CUF, 2016 – 2020').resume.language).toBe(
+    'pt',
+  ));
+
 test('closing lines are no entries of the last section', () => {
   const signed = pasted('Ann Lee\n\nHobbys\nFußball, Angeln\n\nOberau, den 12.01.2026\nAnn Lee');
   expect([titles(signed), unplaced(signed)]).toEqual([

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { detectLanguage } from '../../../domain/detectLanguage';
 import { LANGUAGES, type Language } from '../../../domain/language';
 import { MAX_TITLE_LENGTH } from '../../../domain/records/resume';
@@ -17,11 +18,20 @@ import { lettersOf } from './vocabulary/terms';
 /** So many lines are enough to tell the language. */
 const SAMPLE_LINES = 200;
 
+const firstWord = (text: string) => text.toLowerCase().replace(/\s.*/, '');
+
 function languageOf({ underName, sections }: Outline): Language | undefined {
   const headings = sections.map(({ heading }) => lettersOf(heading));
+  // Accents are often left out, but where they stand they tell "Experiência" from "Experiencia".
+  const accented = sections
+    .map(({ heading }) => firstWord(heading))
+    .filter(one => /[à-ü]/.test(one));
   const countFor = (language: Language) =>
-    Object.values(WORDING[language].headings).filter(one => headings.includes(lettersOf(one)))
-      .length;
+    sumBy(
+      Object.values(WORDING[language].headings),
+      one =>
+        Number(headings.includes(lettersOf(one))) + (accented.includes(firstWord(one)) ? 0.5 : 0),
+    );
   const [best = 'en', second = 'en'] = [...LANGUAGES].sort((a, b) => countFor(b) - countFor(a));
   const lines = [...underName, ...sections.flatMap(section => section.lines)].slice(
     0,
