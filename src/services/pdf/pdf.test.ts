@@ -9,6 +9,7 @@ import { convertToPdf } from './pdf';
 jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('react-native-fs', () => require('../../testing/fakeFs'));
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-print', () => ({ print: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
