@@ -76,7 +76,7 @@ export async function tour(page, language, visit) {
   await press('common.done');
   await press('common.preview');
   await see('preview', pages);
-  if (page.viewportSize().width < 900) await press('resumePreview.otherFormats');
+  await press('resumePreview.otherFormats');
   await press('resumeText.title');
   await see('textView', button(page, t('resumeText.share')));
   for (let level = 0; level < 3; level++) await back();
