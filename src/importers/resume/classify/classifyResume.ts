@@ -4,12 +4,12 @@ import { LANGUAGES, type Language } from '../../../domain/language';
 import { MAX_TITLE_LENGTH } from '../../../domain/records/resume';
 import { clean, truncate } from '../../../domain/text';
 import { WORDING } from '../../../documents/resume/wording';
-import type { SourceDocument } from '../../source';
+import { runsIn, type SourceDocument } from '../../source';
 import type { ImportedResume, Leftover, Reading, Remark } from '../importedResume';
 import { assemble } from './assemble';
 import { richTextOfLines, textOf } from './found';
 import { withLigatures } from './ligatures';
-import { lostLinks } from './lostLinks';
+import { lostLinks } from '../lostLinks';
 import { outlineOf, type Outline } from './outline';
 import { detailsOf } from './personal/details';
 import { settleTopics } from './topics';
@@ -80,6 +80,6 @@ export function classifyResume(written: SourceDocument): ImportedResume {
       ),
     ],
   };
-  imported.leftovers.push(...lostLinks(source, imported));
+  imported.leftovers.push(...lostLinks(runsIn(source), imported));
   return imported;
 }

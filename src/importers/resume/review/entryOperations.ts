@@ -13,7 +13,7 @@ import { plainText, type RichNode } from '../../../domain/richText/richText';
 import { clean, joined } from '../../../domain/text';
 import { fieldsAsText, filledFields, withoutFields } from './fieldText';
 import { datesIn, namesOf } from './firstLine';
-import { extended, linesIn, plainLines, textOfLines } from './lines';
+import { extended, linesIn, linksIn, plainLines, textOfLines } from './lines';
 import { changed, editedItems, entryAt, type Review } from './review';
 
 /** Whether a section is a list of names, such as skills. */
@@ -121,17 +121,13 @@ export function join(review: Review, key: number): Review {
   });
 }
 
-const firstLink = (node: RichNode): unknown =>
-  node.marks?.find(({ type }) => type === 'link')?.attrs?.href ??
-  node.content?.map(firstLink).find(Boolean);
-
 /** A new entry named by the first line, where its section has titles. Its dates may have the next line. */
 export function entryOfLines(section: SectionId, lines: readonly RichNode[]): NewEntry {
   const blank = { section, title: '', current: false };
   const [first, ...rest] = lines;
   if (!first || specOf(section).layout === 'text')
     return { ...blank, description: textOfLines(lines) };
-  const url = firstLink(first);
+  const url = linksIn(first)[0]?.href;
   const title = clean(plainText(first));
   const own = datesIn(title, section);
   const next = own ? undefined : datesIn(clean(plainText(rest[0])), section);
@@ -141,7 +137,7 @@ export function entryOfLines(section: SectionId, lines: readonly RichNode[]): Ne
     ...blank,
     ...(dated ? namesOf(own?.rest ?? title, section) : { title }),
     ...dated?.dates,
-    ...(typeof url === 'string' && { url }),
+    ...(url && { url }),
     description: textOfLines(below ? rest.slice(1) : rest),
   };
 }

@@ -19,6 +19,16 @@ export function textOfLines(lines: readonly RichNode[]): RichText | undefined {
   return content.length > 0 ? { type: 'doc', content } : undefined;
 }
 
+/** The linked words of a line, with their addresses. */
+export function linksIn({
+  text = '',
+  marks,
+  content = [],
+}: RichNode): { text: string; href: string }[] {
+  const href = marks?.find(({ type }) => type === 'link')?.attrs?.href;
+  return typeof href === 'string' ? [{ text, href }] : content.flatMap(linksIn);
+}
+
 export const plainLines = (text: string): RichNode[] =>
   (richTextOf(text).content ?? []).filter(line => line.content);
 

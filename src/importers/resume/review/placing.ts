@@ -5,9 +5,10 @@ import type { NewEntry } from '../../../domain/resume/content';
 import { isInFormat, specOf, type EntryField } from '../../../domain/resume/sectionTable';
 import { plainText } from '../../../domain/richText/richText';
 import { clean, joined } from '../../../domain/text';
+import { lostLinks } from '../lostLinks';
 import { entryOfLines, isListing, namesIn } from './entryOperations';
 import { fieldText, filledFields, withoutFields } from './fieldText';
-import { extended, linesIn, plainLines, textOfLines } from './lines';
+import { extended, linesIn, linksIn, plainLines, textOfLines } from './lines';
 import {
   changed,
   editedItems,
@@ -133,13 +134,16 @@ function inSection(review: Review, text: Unplaced, section: SectionId) {
   return { ...review, items: [...review.items, ...added], nextKey: review.nextKey + added.length };
 }
 
-/** Gives a text a place. What a field held before joins the texts without one. */
+/** Gives a text a place. What a field held before, and a link that a plain field cannot hold, join the texts without one. */
 export function place(review: Review, text: Unplaced, target: Target): Review {
   const rest = { ...review, unplaced: review.unplaced.filter(other => other !== text) };
-  if ('section' in target) return inSection(rest, text, target.section);
   const placed =
-    'personal' in target
-      ? inPersonal(rest, text, target.personal)
-      : inEntry(rest, text, target.key, target.field);
-  return placed ?? review;
+    'section' in target
+      ? inSection(rest, text, target.section)
+      : 'personal' in target
+        ? inPersonal(rest, text, target.personal)
+        : inEntry(rest, text, target.key, target.field);
+  if (!placed) return review;
+  const links = lostLinks(linesOf(text).flatMap(linksIn), [placed.resume, placed.items]);
+  return { ...placed, unplaced: [...placed.unplaced, ...links] };
 }

@@ -119,6 +119,18 @@ test('placed text sends what the field held to the unplaced, and a list becomes 
   expect(placed.unplaced).toMatchObject([{ text: 'Curriculum' }]);
 });
 
+test('a linked line that goes into a plain field leaves its address among the unplaced', () => {
+  const marks = [{ type: 'link', attrs: { href: 'https://acme.example/team' } }];
+  const line = { type: 'paragraph', content: [{ type: 'text', text: 'Acme', marks }] };
+  const start = reviewOf([{ title: 'Lead', description: { type: 'doc', content: [line] } }]);
+  const [{ key }] = start.items;
+  const review = takeOut(start, { key, field: 'description', index: 0 });
+  const into = field => place(review, review.unplaced[0], { key, field });
+  expect(entriesOf(into('organisation'))).toMatchObject([{ organisation: 'Acme' }]);
+  expect(into('organisation').unplaced).toMatchObject([{ text: 'Acme https://acme.example/team' }]);
+  expect(into('description').unplaced).toEqual([]);
+});
+
 test.each(['soon', '01/02/2020', '2018'])('“%s” is not taken as the end of a job', text => {
   const review = reviewOf([{ startDate: '2019' }], { leftovers: [text] });
   expect(place(review, review.unplaced[0], { key: 0, field: 'endDate' })).toBe(review);
