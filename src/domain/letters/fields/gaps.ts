@@ -14,6 +14,10 @@ export interface Mistake {
 const keysOf = ({ name, part }: Input, values: Values) =>
   part ? itemNumbers(values).map(number => keyFor(name, number)) : [name];
 
+/** "Spring 2027", "Q3 2027": words and a year, with no day that could be wrong. */
+const isPeriod = (text: string) =>
+  /\p{L}/u.test(text) && !/\p{Nd}/u.test(text.replace(/\b[12]\d{3}\b|\bQ[1-4]\b/gi, ''));
+
 /** The fields that would print nothing. */
 export const emptyInputs = (inputs: readonly Input[], values: Values) =>
   inputs.filter(
@@ -22,7 +26,7 @@ export const emptyInputs = (inputs: readonly Input[], values: Values) =>
 
 /**
  * The answers of a form that cannot print. Words such as "as soon as possible" or "free" may stand
- * for a date or an amount, but what has digits must be one, and so must all that is added up.
+ * for a date or an amount, but what has digits other than a year must be one, and so must all that is added up.
  */
 export function mistakesIn(
   inputs: readonly Input[],
@@ -35,7 +39,7 @@ export function mistakesIn(
       const value = values.get(key) ?? '';
       if (!field.part && !/\p{Nd}/u.test(value)) return [];
       if (kindOf(field, language) === 'date')
-        return dateParts(value) ? [] : { field, key, reason: 'date' };
+        return dateParts(value) || isPeriod(value) ? [] : { field, key, reason: 'date' };
       const isWrong = problemOf({ ...field, currency }, value, language) === 'notNumber';
       return isWrong ? { field, key, reason: 'number' } : [];
     }),
