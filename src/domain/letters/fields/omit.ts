@@ -1,5 +1,6 @@
 import { isEmptyLine, plainText, type RichNode } from '../../richText/richText';
 import { isSwitch, keyOf, textAt, type Values } from './place';
+import { withoutEmptyTaxColumn } from './taxColumn';
 import { holdsInline, mapInline, nodesOfType } from './tree';
 
 type IsEmpty = (node: RichNode) => boolean;
@@ -149,7 +150,7 @@ function omitRows(table: RichNode, isEmpty: IsEmpty): RichNode | undefined {
 /** Gives nothing for a block that empty fields have left empty. */
 function omitIn(node: RichNode, isEmpty: IsEmpty): RichNode | undefined {
   if (!node.content?.length) return node;
-  if (node.type === 'table') return omitRows(node, isEmpty);
+  if (node.type === 'table') return omitRows(withoutEmptyTaxColumn(node, isEmpty), isEmpty);
   const content = holdsInline(node)
     ? omitInline(node.content, isEmpty)
     : node.content.flatMap(child => omitIn(child, isEmpty) ?? []);
@@ -161,8 +162,8 @@ function omitIn(node: RichNode, isEmpty: IsEmpty): RichNode | undefined {
 
 /**
  * A body without the fields whose text is empty, and without what only served them: separators,
- * labels, lines, list items and rows; nor the paragraphs that are switched off. It only ever deletes, and what stays keeps its attributes,
- * which is how `reopenLetter` finds what went.
+ * labels, lines, list items, rows and a tax column; nor the paragraphs that are switched off. It only ever deletes,
+ * and what stays keeps its attributes (but for a cell's span), which is how `reopenLetter` finds what went.
  */
 export function omitEmpty(doc: RichNode, texts: Values): RichNode {
   // A switch that is on has done its work. One that is off stays, to take its paragraph along.

@@ -1,10 +1,11 @@
-import { uniqBy } from 'es-toolkit/array';
+import { partition, uniqBy } from 'es-toolkit/array';
 import type { Filling } from '../../records/letter';
 import type { RichText } from '../../richText/richText';
 import { tidyRichText } from '../../richText/tidyRichText';
 import { fieldOf, listFields, printedTexts, withFieldNodes, type TemplateField } from '../fields';
 import { withOneRowEach } from '../fields/itemRows';
 import { omitEmpty } from '../fields/omit';
+import { withSumsOverTaxColumn } from '../fields/taxColumn';
 import { align } from './align';
 import { firstDraft, type Omission } from './firstDraft';
 import { locate, type Comparison, type Found } from './locate';
@@ -36,7 +37,7 @@ function rebuilt(now: Unit[], found: Found[], omissions: Omission[]): RichText {
     result.push(place ? { ...unit, sign: '\ufffc', node: place.field } : unit);
     skipTo = place?.to ?? 0;
   }
-  return tidyRichText(treeOf(result));
+  return tidyRichText(withSumsOverTaxColumn(treeOf(result)));
 }
 
 /** Where an omission may go back, the likelier position first: a line before the next line, a word after the last word. */
@@ -77,7 +78,14 @@ function restorable(comparison: Comparison, found: Found[], texts: ReadonlyMap<s
     const half = Math.ceil(open.length / 2);
     return accept(accept(accepted, open.slice(0, half)), open.slice(half));
   };
-  return accept([], candidates);
+  // The cells of a column fit only all together.
+  const [cells, others] = partition(candidates, ([first]) =>
+    (first?.units ?? []).some(({ node }) => node.type === 'tableCell' || node.type === 'tableHeader'),
+  );
+  const inTables = cells.flatMap(choices => choices.slice(0, 1));
+  return inTables.length > 0 && outcome(inTables) === wanted
+    ? accept(inTables, others)
+    : accept([], candidates);
 }
 
 /**
