@@ -116,6 +116,24 @@ test('next month’s invoice takes six taps, and other letters know the sender a
   expect(JSON.stringify(shared)).not.toMatch(/Okafor|Acme|signatureUri/);
 });
 
+test('a letter written again asks before it names the person of the last one', async ({ page }) => {
+  await seed(page, { templates: [{ name: 'Praise', body: paragraphs('{{Pupil}}', '{{Story}}') }] });
+  await openManager(page);
+  await cardCommand(page, 'Praise', 'Use');
+  await fillIn(page, { Pupil: 'Mia Chen', Story: 'Mia won a prize.' });
+  await button(page, 'Create letter').click();
+  await button(page, 'Write again').click();
+  await expect(field(page, 'Story')).toHaveValue('Mia won a prize.');
+  await fillIn(page, { Pupil: 'Leo Park' });
+  await button(page, 'Create letter').click();
+  await expect(page.getByRole('dialog')).toContainText('Still mentions “Mia”');
+  await button(page, 'Cancel').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await fillIn(page, { Story: '' });
+  await button(page, 'Create letter').click();
+  expect((await exportLetter(page)).text.trim()).toBe('Leo Park');
+});
+
 test('a tall footer is on every page, below the text', async ({ page }) => {
   const footer = [
     'FOOT WWW & <b>Söhne</b> Maschinenbau GmbH\nFOOT 2\nFOOT 3\nFOOT 4\nFOOT 5\nFOOT 6\nFOOT 7',

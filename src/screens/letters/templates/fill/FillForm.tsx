@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/controls/Button';
-import { choose } from '../../../../components/overlays/prompts';
+import { choose, confirm } from '../../../../components/overlays/prompts';
 import { Screen } from '../../../../components/layout/Screen';
 import { useIsSplit } from '../../../../components/layout/useIsSplit';
 import { useBackButton } from '../../../../hooks/useBackButton';
@@ -111,6 +111,16 @@ export function FillForm<Result>({
       throw new UserError(mistake.reason === 'date' ? 'error.fillDate' : 'error.fillNumber', {
         names,
       });
+    }
+    const [leftover] = answers.leftovers;
+    if (leftover) {
+      setPreviewing(false);
+      const meant = await confirm({
+        title: t('fill.leftover', { word: leftover.word }),
+        message: someOf(answers.leftovers.map(({ field }) => labelOf(field))),
+        confirmLabel: t('fill.createAnyway'),
+      });
+      if (!meant) return;
     }
     const detail = someOf(empty.map(labelOf));
     const gaps =

@@ -56,7 +56,7 @@ export function GreetingInput({ field, answers }: InputProps) {
   const named =
     form !== 'nobody' && !!(form ?? (addressee.name || addressee.title || addressee.first));
   return (
-    <Field label={label} hint={field.hint}>
+    <Field label={label} hint={field.hint} error={answers.errors.get(field.name)}>
       <Card style={styles.card}>
         <Text aria-live="polite">{answers.texts.get(field.name)}</Text>
         <ChipGroup<AddressForm>

@@ -4,6 +4,7 @@ import { neededFields, printedAnswers } from '../../../../documents/letters/fill
 import { listFields } from '../../../../domain/letters/fields';
 import { emptyInputs, mistakesIn } from '../../../../domain/letters/fields/gaps';
 import { inputsOf, isGreetingPart } from '../../../../domain/letters/fields/inputs';
+import { leftoversIn } from '../../../../domain/letters/leftovers';
 import { newDetails } from '../../../../domain/letters/senders';
 import type { Paper } from '../../../../domain/paper';
 import type { RichText } from '../../../../domain/richText/richText';
@@ -52,12 +53,15 @@ export function useAnswers({ body, paper, ...start }: Form) {
     };
   }, [body, inputs, fields, language, paper, values, t]);
   const reused = fields.filter(field => starting.isTaken(field, values.get(field.name) ?? ''));
+  const leftovers = start.again ? leftoversIn(fields, starting.earlier, values, language) : [];
   return {
     ...outcome,
+    leftovers,
     missing: outcome.missing.filter(({ name }) => !starting.wasLeftOut(name)),
-    // A number that is used again is pointed out, but does not hold the letter back.
+    // A number that is used again or a name left over is pointed out, but does not hold the letter back.
     errors: new Map([
       ...reused.map(({ name }) => [name, t('numbers.used')] as const),
+      ...leftovers.map(({ field, word }) => [field.name, t('fill.leftover', { word })] as const),
       ...outcome.errors,
     ]),
     inputs,

@@ -55,6 +55,7 @@ export function useStartingValues(fields: readonly TemplateField[], start: Start
 
   return {
     values,
+    earlier,
     choice,
     senderNames,
     pending: choice.pending ?? (taken ? undefined : numbers),
