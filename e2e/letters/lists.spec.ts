@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { unzipSync } from 'fflate';
 import { workbookFile } from '../../src/importers/sheets/testing/workbookFile';
 import { button, chooseFile, download, expect, field, pickFromMenu, test } from '../support/app';
-import { backupOf, importBackup, paragraphs, seed } from '../support/backup';
+import { backupOf, exportedBackup, importBackup, paragraphs, seed } from '../support/backup';
 import { chooseCsv, openMailMerge } from '../support/mailMerge';
 import { readPdf } from '../support/pdf';
 
@@ -90,6 +90,15 @@ test('a fee letter goes to the paying members of a workbook, and remembers its s
   await chooseWorkbook(page);
   await expect(tick(page, 'befreit')).toBeChecked();
   await expect(field(page, 'Text for Jahr')).toHaveValue('2026');
+});
+
+test('a merge can begin with a starter, which then is one of the templates', async ({ page }) => {
+  await openMailMerge(page, 'Use a starter');
+  await button(page, 'Membership fee notice').dblclick();
+  await chooseCsv(page, 'First name,Surname,Fee\nAnn,Lee,60');
+  await expect(page.frameLocator('iframe:not([inert])').getByText('Dear Ann Lee,')).toHaveCount(1);
+  await page.goto('/');
+  expect((await exportedBackup(page)).templates).toHaveLength(1);
 });
 
 test('chosen columns make an address and the file names, and long letters are padded or kept whole', async ({

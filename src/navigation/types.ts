@@ -32,7 +32,7 @@ export type Routes = {
   WriteAgain: { id: string };
   SenderList: undefined;
   SenderEditor: { id: string };
-  Gallery: { makes: 'letter' | 'template' };
+  Gallery: { makes: 'letter' | 'template' | 'merge' };
   TemplateManager: undefined;
   TemplateEditor: { id: string };
   TemplatePreview: { id: string };

@@ -9,9 +9,9 @@ import { Text } from '../../../../components/layout/Text';
 import { useTemplateList } from '../../../../redux/queries/templates';
 import { shownName } from '../../names';
 
-type Props = { onChoose: (id: string) => void; onManage: () => void };
+type Props = { onChoose: (id: string) => void; onStarters: () => void; onManage: () => void };
 
-export function TemplateChoice({ onChoose, onManage }: Props) {
+export function TemplateChoice({ onChoose, onStarters, onManage }: Props) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useTemplateList({ search });
@@ -25,6 +25,7 @@ export function TemplateChoice({ onChoose, onManage }: Props) {
           <>
             <Text tone="quiet">{t('merge.chooseTemplate')}</Text>
             <SearchField label={t('merge.search')} value={search} onChange={setSearch} />
+<Button kind="tinted" label={t('merge.useStarter')} onPress={onStarters} />
           </>
         )
       }
@@ -45,7 +46,8 @@ export function TemplateChoice({ onChoose, onManage }: Props) {
           title={t('merge.noTemplates')}
           message={none ? t('merge.noTemplatesHint') : undefined}
         >
-          {none && <Button label={t('merge.toTemplates')} onPress={onManage} />}
+          {none && <Button label={t('merge.useStarter')} onPress={onStarters} />}
+{none && <Button kind="tinted" label={t('merge.toTemplates')} onPress={onManage} />}
         </EmptyState>
       }
     />

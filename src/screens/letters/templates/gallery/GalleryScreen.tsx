@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../../components/controls/ChipGroup';
 import { QueryState } from '../../../../components/feedback/LoadState';
@@ -7,7 +7,7 @@ import { Batches } from '../../../../components/layout/Batches';
 import { FormScreen } from '../../../../components/layout/Screen';
 import { Text } from '../../../../components/layout/Text';
 import type { LetterSource } from '../../../../db/repositories/letters';
-import { newTemplate, templateCopy } from '../../../../db/repositories/templates';
+import { createTemplate, newTemplate, templateCopy } from '../../../../db/repositories/templates';
 import { loadStarter } from '../../../../documents/starters/loadStarter';
 import { STARTERS, type Starter } from '../../../../documents/starters/starter';
 import { LANGUAGE_CHOICES } from '../../../../domain/language';
@@ -26,7 +26,7 @@ const FIRST_OWN = 3;
 const MORE_OWN = 12;
 const [USUAL_STARTER, ...OTHER_STARTERS] = STARTERS;
 
-/** What a new letter or template starts from. */
+/** What a new letter, template or mail merge starts from. */
 export default function GalleryScreen({ navigation, route }: ScreenProps<'Gallery'>) {
   const { t } = useTranslation();
   const run = useAction();
@@ -35,7 +35,9 @@ export default function GalleryScreen({ navigation, route }: ScreenProps<'Galler
   const uiLanguage = useSetting('uiLanguage');
   const [language, setLanguage] = useState(uiLanguage);
   const languages = sortBy(LANGUAGE_CHOICES, [({ value }) => Number(value !== uiLanguage)]);
-  const makesLetter = route.params.makes === 'letter';
+  const { makes } = route.params;
+  const makesLetter = makes === 'letter';
+  const storing = useRef(false);
 
   function startLetter(source?: LetterSource) {
     if (source) return navigation.replace('TemplateFill', { source });
@@ -56,6 +58,21 @@ export default function GalleryScreen({ navigation, route }: ScreenProps<'Galler
         });
     });
 
+  // A merge remembers its setup by template, so the starter becomes one.
+  function startMerge(starter: Starter) {
+    if (storing.current) return;
+    storing.current = true;
+    run(async database => {
+      try {
+        const templateId = await createTemplate(database, await loadStarter(starter, language));
+        navigation.popTo('MailMerge', { templateId });
+      } catch (error) {
+        storing.current = false;
+        throw error;
+      }
+    });
+  }
+
   const start = makesLetter ? startLetter : startTemplate;
   const heading = (text: string) => (
     <Text role="heading" aria-level={2} variant="card">
@@ -66,7 +83,7 @@ export default function GalleryScreen({ navigation, route }: ScreenProps<'Galler
     <Tile
       key={starter}
       label={t(`starter.${starter}`)}
-      onPress={() => start({ starter, language })}
+      onPress={() => (makes === 'merge' ? startMerge(starter) : start({ starter, language }))}
     >
       <StarterThumbnail starter={starter} language={language} width={width} />
     </Tile>
@@ -75,7 +92,7 @@ export default function GalleryScreen({ navigation, route }: ScreenProps<'Galler
   return (
     <FormScreen title={makesLetter ? t('gallery.newLetter') : t('templates.new')}>
       {!own.data && <QueryState query={own} />}
-      {!!own.data?.length && (
+      {makes !== 'merge' && !!own.data?.length && (
         <>
           {heading(makesLetter ? t('gallery.own') : t('gallery.copyOwn'))}
           <Batches items={own.data} size={FIRST_OWN} step={MORE_OWN}>
@@ -107,9 +124,9 @@ export default function GalleryScreen({ navigation, route }: ScreenProps<'Galler
           />
           <Tiles>
             {starterTile(USUAL_STARTER)}
-            <Tile label={t('templates.blank')} onPress={() => start()}>
+{makes !== 'merge' && (<Tile label={t('templates.blank')} onPress={() => start()}>
               <BlankPage width={width} />
-            </Tile>
+            </Tile>)}
             {OTHER_STARTERS.map(starterTile)}
           </Tiles>
         </>
