@@ -117,21 +117,22 @@ test('next month’s invoice takes six taps, and other letters know the sender a
 });
 
 test('a letter written again asks before it names the person of the last one', async ({ page }) => {
-  await seed(page, { templates: [{ name: 'Praise', body: paragraphs('{{Pupil}}', '{{Story}}') }] });
+  await seed(page, { templates: [{ name: 'Praise', body: paragraphs('{{person}}', '{{Story}}') }] });
   await openManager(page);
   await cardCommand(page, 'Praise', 'Use');
-  await fillIn(page, { Pupil: 'Mia Chen', Story: 'Mia won a prize.' });
+  await fillIn(page, { person: 'Mia Chen', Story: 'Mia won a prize.' });
   await button(page, 'Create letter').click();
   await button(page, 'Write again').click();
   await expect(field(page, 'Story')).toHaveValue('Mia won a prize.');
-  await fillIn(page, { Pupil: 'Leo Park' });
+  await fillIn(page, { person: 'Leo Park' });
   await button(page, 'Create letter').click();
   await expect(page.getByRole('dialog')).toContainText('Still mentions “Mia”');
   await button(page, 'Cancel').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await fillIn(page, { Story: '' });
   await button(page, 'Create letter').click();
-  expect((await exportLetter(page)).text.trim()).toBe('Leo Park');
+  const { name, text } = await exportLetter(page);
+  expect([name, text.trim()]).toEqual(['Praise – Leo Park.pdf', 'Leo Park']);
 });
 
 test('a tall footer is on every page, below the text', async ({ page }) => {

@@ -27,10 +27,10 @@ export default function WriteAgainScreen({ navigation, route }: ScreenProps<'Wri
       source={earlier}
       applicationId={undefined}
       submitLabel={t('fill.create')}
-      onSubmit={(filled, company, database) =>
+      onSubmit={(filled, about, database) =>
         createLetter(database, {
           ...filled,
-          title: name === earlier.title ? name : letterTitle({ name, category: '' }, company),
+          title: name === earlier.title ? name : letterTitle({ name, category: '' }, about),
           templateId: earlier.templateId,
         })
       }

@@ -20,14 +20,14 @@ export const copyName = (name: string) => truncate(t('common.copyOf', { name }),
 /** A title also names the PDF, and an employer has no use for a note such as "(career starter)". */
 export function letterTitle(
   { name, category }: { name: string; category: string },
-  company?: string,
+  about?: string,
 ): string {
   const isCover = standardCategory(category) === 'coverLetter';
   const title = (isCover && name.replace(/[(（][^()（）]*[)）]$/, '').trim()) || name;
-  return company ? `${title} – ${company}` : title;
+  return about ? `${title} – ${about}` : title;
 }
 
-/** A letter's title without the company that `letterTitle` added from its form. */
+/** A letter's title without the name that `letterTitle` added from its form. */
 export function titleWithoutAnswer({ title, filling }: Pick<Letter, 'title' | 'filling'>): string {
   const suffix = filling?.answers
     .map(({ value }) => ` – ${value}`)

@@ -37,10 +37,10 @@ export default function TemplateFillScreen({ navigation, route }: ScreenProps<'T
       source={template}
       applicationId={applicationId}
       submitLabel={t('fill.create')}
-      onSubmit={(filled, company, database) =>
+      onSubmit={(filled, about, database) =>
         createLetter(database, {
           ...filled,
-          title: letterTitle(template, company),
+          title: letterTitle(template, about),
           templateId,
           applicationId,
         })

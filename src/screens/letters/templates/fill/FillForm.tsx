@@ -36,10 +36,10 @@ type Props<Result> = {
   again?: boolean;
   applicationId: string | undefined;
   submitLabel: string;
-  /** Stores the filled text. `company` is what the form holds for the addressee, if it asks. */
+  /** Stores the filled text. `about` is the person of a reference or else the addressed company, if the form asks. */
   onSubmit: (
     filled: Writing & Text,
-    company: string | undefined,
+    about: string | undefined,
     database: Database,
   ) => Result | Promise<Result>;
   onDone: (result: Result) => void;
@@ -136,7 +136,7 @@ export function FillForm<Result>({
     const id = asksForSender(answers.fields, language) && (await answers.keepSender.save(database));
     const result = await onSubmit(
       id ? { ...letter, sender: { images: [], ...letter.sender, id } } : letter,
-      company && values.get(company.name)?.trim(),
+      values.get('person')?.trim() || (company && values.get(company.name)?.trim()),
       database,
     );
     release();
