@@ -117,7 +117,9 @@ test('next month’s invoice takes six taps, and other letters know the sender a
 });
 
 test('a letter written again asks before it names the person of the last one', async ({ page }) => {
-  await seed(page, { templates: [{ name: 'Praise', body: paragraphs('{{person}}', '{{Story}}') }] });
+  await seed(page, {
+    templates: [{ name: 'Praise', body: paragraphs('{{person}}', '{{Story}}') }],
+  });
   await openManager(page);
   await cardCommand(page, 'Praise', 'Use');
   await fillIn(page, { person: 'Mia Chen', Story: 'Mia won a prize.' });

@@ -36,7 +36,8 @@ export function leftoversIn(
   language: Language,
 ): Leftover[] {
   const own = fields.filter(field => !field.part && groupOf(field, language) !== 'sender');
-  const ofKind = (...kinds: string[]) => own.filter(field => kinds.includes(kindOf(field, language)));
+  const ofKind = (...kinds: string[]) =>
+    own.filter(field => kinds.includes(kindOf(field, language)));
   const names = ofKind('text').flatMap(({ name }) =>
     replacedNames(earlier.get(name), values.get(name)),
   );

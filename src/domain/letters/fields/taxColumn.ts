@@ -68,7 +68,9 @@ export function withSumsOverTaxColumn<Node extends RichNode>(node: Node): Node {
   const content = node.content.map(withSumsOverTaxColumn).map(row => {
     if (!tax || widthOf(cellsOf(row)) !== tax.columns - 1) return row;
     const { cell } = cellAt(row, tax.column - 1);
-    return cell && spanOf(cell) > 1 ? resized(row, tax.column - 1, 1, widthsOf(tax.cell)?.[0]) : row;
+    return cell && spanOf(cell) > 1
+      ? resized(row, tax.column - 1, 1, widthsOf(tax.cell)?.[0])
+      : row;
   });
   return { ...node, content };
 }

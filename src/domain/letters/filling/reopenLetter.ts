@@ -80,7 +80,9 @@ function restorable(comparison: Comparison, found: Found[], texts: ReadonlyMap<s
   };
   // The cells of a column fit only all together.
   const [cells, others] = partition(candidates, ([first]) =>
-    (first?.units ?? []).some(({ node }) => node.type === 'tableCell' || node.type === 'tableHeader'),
+    (first?.units ?? []).some(
+      ({ node }) => node.type === 'tableCell' || node.type === 'tableHeader',
+    ),
   );
   const inTables = cells.flatMap(choices => choices.slice(0, 1));
   return inTables.length > 0 && outcome(inTables) === wanted

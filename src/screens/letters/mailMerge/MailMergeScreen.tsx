@@ -15,7 +15,11 @@ export default function MailMergeScreen({ route, navigation }: ScreenProps<'Mail
   const choose = (id?: string) => navigation.setParams({ templateId: id });
   if (!templateId)
     return (
-      <TemplateChoice onChoose={choose} onStarters={() => navigation.navigate('Gallery', { makes: 'merge' })} onManage={() => navigation.popTo('TemplateManager')} />
+      <TemplateChoice
+        onChoose={choose}
+        onStarters={() => navigation.navigate('Gallery', { makes: 'merge' })}
+        onManage={() => navigation.popTo('TemplateManager')}
+      />
     );
   if (query.data?.id === templateId)
     return (

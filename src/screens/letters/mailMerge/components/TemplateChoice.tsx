@@ -25,7 +25,7 @@ export function TemplateChoice({ onChoose, onStarters, onManage }: Props) {
           <>
             <Text tone="quiet">{t('merge.chooseTemplate')}</Text>
             <SearchField label={t('merge.search')} value={search} onChange={setSearch} />
-<Button kind="tinted" label={t('merge.useStarter')} onPress={onStarters} />
+            <Button kind="tinted" label={t('merge.useStarter')} onPress={onStarters} />
           </>
         )
       }
@@ -47,7 +47,7 @@ export function TemplateChoice({ onChoose, onStarters, onManage }: Props) {
           message={none ? t('merge.noTemplatesHint') : undefined}
         >
           {none && <Button label={t('merge.useStarter')} onPress={onStarters} />}
-{none && <Button kind="tinted" label={t('merge.toTemplates')} onPress={onManage} />}
+          {none && <Button kind="tinted" label={t('merge.toTemplates')} onPress={onManage} />}
         </EmptyState>
       }
     />

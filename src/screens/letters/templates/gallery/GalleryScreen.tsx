@@ -124,9 +124,11 @@ export default function GalleryScreen({ navigation, route }: ScreenProps<'Galler
           />
           <Tiles>
             {starterTile(USUAL_STARTER)}
-{makes !== 'merge' && (<Tile label={t('templates.blank')} onPress={() => start()}>
-              <BlankPage width={width} />
-            </Tile>)}
+            {makes !== 'merge' && (
+              <Tile label={t('templates.blank')} onPress={() => start()}>
+                <BlankPage width={width} />
+              </Tile>
+            )}
             {OTHER_STARTERS.map(starterTile)}
           </Tiles>
         </>
