@@ -1,3 +1,4 @@
+import { PACE } from '../../src/utils/pace';
 import { button, expect, fillIn, test } from '../support/app';
 import { paragraphs, seed } from '../support/backup';
 import { editorText } from '../support/editor';
@@ -36,6 +37,13 @@ test('a template that varies and adds up is made by touch, and answered in the f
   await insertAfter('Pay soon.', 'Optional paragraph', '');
   await add({ 'Field name': 'Reminder' });
   await expect(text).toContainText('ReminderPay soon.');
+  // From here on typing never seems to pause, and the field's sheet must still keep every edit.
+  await page.evaluate(pause => {
+    const later = window.setTimeout;
+    window.setTimeout = (run, delay, ...rest) =>
+      later(run, delay === pause ? 60_000 : delay, ...rest);
+    window.resumePauses = () => (window.setTimeout = later);
+  }, PACE.surroundings.pause);
   await insertAfter('Due', 'Deadline');
   await add({ 'Field name': 'Pay by' });
   await expect(text).toContainText('Due Pay by');
@@ -46,7 +54,8 @@ test('a template that varies and adds up is made by touch, and answered in the f
   await text.getByText('her / he').click();
   await fillIn(page, { 'Wording of option 2': 'him', Hint: 'The donor' });
   await button(page, 'Done').click();
-  await expect(text).toContainText('her / him');
+  await expect(text).toContainText(/her \/ him[^]*Subtotal/);
+  await page.evaluate(() => window.resumePauses());
 
   await button(page, 'Use').click();
   await button(page, 'Ms.').click();

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type {
@@ -41,8 +41,12 @@ export function LetterBodyEditor({
   const colors = useColors();
   const [sheet, setSheet] = useState<{ name: LetterSheet; selected: string }>();
   const otherPlaces = useOtherPlaces(onRewrite);
+  // `value` follows the keys only after a pause, and a sheet must not rewrite the text from before them.
+  const typed = useRef<{ over: RichText; body: RichText }>(undefined);
+  if (typed.current?.over !== props.value) typed.current = undefined;
+  const latest = typed.current?.body ?? props.value;
   const editing = useFieldEditing({
-    body: props.value,
+    body: latest,
     language: props.language,
     onChange: onRewrite,
   });
@@ -51,6 +55,7 @@ export function LetterBodyEditor({
     {
       ...props,
       onChange(body) {
+        typed.current = { over: props.value, body };
         props.onChange(body);
         otherPlaces.edited(body);
       },
@@ -87,7 +92,7 @@ export function LetterBodyEditor({
         <InsertFieldSheet
           language={props.language}
           selected={sheet.selected}
-          used={listFields(props.value)}
+          used={listFields(latest)}
           suggested={suggestedFields}
           onDone={onDone}
         />
