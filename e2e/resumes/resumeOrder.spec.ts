@@ -111,9 +111,17 @@ test.describe('with a finger', () => {
 
   test('holding an entry at the edge scrolls a long list', async ({ page }) => {
     await openJobs(page, jobs(...numbered(14)));
-    await drag(page, await finger(page), await handle(page, 0), 775, () =>
-      expect(button(page, 'Job 14')).toBeInViewport({ ratio: 1 }),
-    );
+    // A jump of the page would spoil the measuring that follows the list's last rows.
+    await button(page, 'Job 14').waitFor();
+    await page.waitForTimeout(1500);
+    await button(page, 'Job 1').evaluate(row => row.scrollIntoView({ block: 'center' }));
+    await expect(button(page, 'Job 14')).not.toBeInViewport();
+    await page.waitForTimeout(500);
+    await drag(page, await finger(page), await handle(page, 0), 775, async () => {
+      await expect(button(page, 'Job 14')).toBeInViewport({ ratio: 1 });
+      await page.waitForTimeout(1500);
+      await expect(button(page, 'Job 7')).toBeInViewport({ ratio: 1 });
+    });
     await expect.poll(async () => (await entryNames(page)).indexOf('Job 1')).toBeGreaterThan(10);
   });
 });

@@ -161,7 +161,7 @@ export function EntryList({ entries }: { entries: EditedEntry[] }) {
       )}
       onReorder={({ from, to }) => move(from, to)}
       style={{ marginBottom: -slack }}
-      contentContainerStyle={{ paddingBottom: slack }}
+      contentContainerStyle={[styles.rows, { paddingBottom: slack }]}
       panGesture={pan}
       scrollEnabled={false}
       keyboardShouldPersistTaps="handled"
@@ -186,6 +186,8 @@ export function ListStandIn({ listed }: { listed: boolean }) {
 const GRIP = { touchAction: 'none', cursor: 'grab', userSelect: 'none' } as unknown as ViewStyle;
 
 const styles = StyleSheet.create({
+  // In a browser, a row held past the end would lengthen the list, which then scrolls away without end.
+  rows: { overflow: 'hidden' },
   handle: {
     width: size.touch,
     alignSelf: 'stretch',
