@@ -10,6 +10,7 @@ type Props = Omit<ResumePagesProps, 'ref'> & {
   onThemeChange: ComponentProps<typeof ThemeChips>['onChange'];
 };
 
+const Chips = memo(ThemeChips);
 const Pages = memo(ResumePages);
 
 /** The pages beside an editor, under the theme chips. A new theme shows at once. */
@@ -21,7 +22,7 @@ export function ResumeLivePreview({ resume, entries, onThemeChange, onLayout }: 
   return (
     <View style={styles.fill}>
       <View style={styles.chips}>
-        <ThemeChips resume={resume} entries={shown.entries} onChange={onThemeChange} />
+        <Chips {...shown} onChange={onThemeChange} />
       </View>
       <Pages {...shown} onLayout={onLayout} />
     </View>
